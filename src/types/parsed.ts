@@ -1,0 +1,60 @@
+import type { Item, ItemBody } from './records'
+
+/** A document as it was received. */
+export interface RawDocument {
+  bytes: Uint8Array
+  /** The address after redirects. */
+  url: string
+  /** The charset of the Content-Type header. */
+  charset?: string
+}
+
+type ItemFacts = Pick<
+  Item,
+  'title' | 'link' | 'author' | 'imageUrl' | 'enclosureUrl' | 'enclosureType' | 'enclosureBytes' | 'durationSec' | 'season' | 'episode'
+>
+
+/** Addresses are absolute http(s), and `enclosureType` starts with `audio/` or `video/`. `contentHtml` is not yet sanitized. */
+export interface ParsedItem extends ItemFacts, ItemBody {
+  /** The item's key, distinct within the document. */
+  guid: string
+  /** A hash of the entry as written, by which it is skipped next time. */
+  fingerprint: string
+  /** Null when the entry has no readable date, or one over a day ahead. */
+  publishedAt: number | null
+  /** The entry has no guid and other entries use its link, so the link says nothing of which story this is. */
+  sharesLink: boolean
+}
+
+export interface FeedDetails {
+  title: string
+  siteUrl: string | null
+  /** Plain text. */
+  description: string
+  imageUrl: string | null
+  language: string | null
+}
+
+export interface ParsedFeed {
+  details: FeedDetails
+  /** Where `itunes:new-feed-url` says that the feed has moved. */
+  movedTo: string | null
+  /** The key of every item in the document, unchanged ones too, in file order. */
+  guids: string[]
+  /** The items whose fingerprints were not known, in file order, in batches small enough to store between two frames. Can be read again. */
+  changedItems(): AsyncIterable<ParsedItem[]>
+}
+
+export interface OpmlFeed {
+  url: string
+  title: string
+  siteUrl: string | null
+  folder: string | null
+}
+
+export interface ParsedOpml {
+  /** Every entry with a usable address, repeats included. */
+  feeds: OpmlFeed[]
+  /** How many entries have no usable address. */
+  invalid: number
+}

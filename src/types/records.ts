@@ -1,0 +1,168 @@
+// Times are milliseconds since 1970, and paths are relative to the app's media folder.
+
+export const AUTO_DOWNLOAD_CHOICES = ['off', 'articles', 'episodes', 'both'] as const
+export type AutoDownload = (typeof AUTO_DOWNLOAD_CHOICES)[number]
+
+export type FeedKind = 'article' | 'podcast'
+
+export interface Feed {
+  id: string
+  url: string
+  /** The user's name for the feed, else its own. */
+  title: string
+  customTitle: string | null
+  siteUrl: string | null
+  description: string
+  imageUrl: string | null
+  imagePath: string | null
+  language: string | null
+  kind: FeedKind
+  folderId: string | null
+  hidden: boolean
+  notify: boolean
+  autoDownload: AutoDownload
+  /** Keep only this many downloaded episodes; 0 keeps all. */
+  keepEpisodes: number
+  deleteWhenPlayed: boolean
+  speed: number
+  unread: number
+  etag: string | null
+  lastModified: string | null
+  /** When the whole feed was last received, as opposed to a 304. */
+  lastReceivedAt: number | null
+  lastFetchedAt: number | null
+  lastAttemptAt: number | null
+  lastError: Problem | null
+  failures: number
+  /** The server asked not to be called before this time. */
+  restUntil: number | null
+  openedAt: number | null
+  createdAt: number
+}
+
+export interface Folder {
+  id: string
+  name: string
+  position: number
+  collapsed: boolean
+}
+
+export type CachedState = 'none' | 'queued' | 'cached' | 'failed'
+
+/** An item without its text, which is stored apart so that lists stay light. */
+export interface Item {
+  id: string
+  feedId: string
+  sourceName: string
+  guid: string
+  title: string
+  link: string | null
+  author: string | null
+  publishedAt: number
+  read: boolean
+  starred: boolean
+  cachedState: CachedState
+  /** The item's picture; for an episode without one, the show's. */
+  imageUrl: string | null
+  imagePath: string | null
+  enclosureUrl: string | null
+  enclosureType: string | null
+  enclosureBytes: number | null
+  durationSec: number | null
+  season: number | null
+  episode: number | null
+  playPositionSec: number
+  played: boolean
+  /** How far down the page the reader stopped, from 0 to 1. 0 once finished. */
+  readProgress: number
+  fetchedAt: number
+}
+
+export interface ItemBody {
+  summary: string
+  contentHtml: string | null
+  /** What relative addresses inside `contentHtml` are resolved against. */
+  baseUrl: string
+  chapters: Chapter[]
+  chaptersUrl: string | null
+  transcriptUrl: string | null
+}
+
+export interface Chapter {
+  startSec: number
+  title: string
+}
+
+/** One timed passage of a transcript. */
+export interface Cue {
+  startSec: number
+  text: string
+  speaker?: string
+}
+
+export type DownloadType = 'article' | 'episode' | 'image'
+export type DownloadState = 'queued' | 'active' | 'done' | 'failed' | 'cancelled'
+
+export interface Download {
+  id: string
+  itemId: string
+  type: DownloadType
+  /** An image's address. Other jobs take theirs from the item when they run. */
+  url: string
+  state: DownloadState
+  bytesDone: number
+  bytesTotal: number | null
+  localPath: string | null
+  attempts: number
+  error: Problem | null
+  retryAt: number
+  manual: boolean
+  /** The user let this job use any network. */
+  anyNetwork: boolean
+  /** The user let this job exceed the cache limit. */
+  anySize: boolean
+}
+
+export interface CatalogSource {
+  title: string
+  url: string
+  category: string
+  language: string
+  kind?: string
+}
+
+export interface Login {
+  username: string
+  password: string
+}
+
+export type ProblemCode =
+  | 'badAddress'
+  | 'offline'
+  | 'unreachable'
+  | 'timeout'
+  | 'status'
+  | 'needsLogin'
+  | 'busy'
+  | 'tooManyRedirects'
+  | 'tooLarge'
+  | 'tooManyImages'
+  | 'cutShort'
+  | 'notFeed'
+  | 'notOpml'
+  | 'alreadySubscribed'
+  | 'badFolderName'
+  | 'wrongFileType'
+  | 'noArticle'
+  | 'diskFull'
+  | 'notBackup'
+  | 'newerBackup'
+  | 'newerDatabase'
+  | 'unexpected'
+
+/** Why something failed, in a form that can be stored and shown in any language. */
+export interface Problem {
+  code: ProblemCode
+  /** The HTTP status, or the limit that was passed (megabytes, seconds or a count). */
+  value?: number
+}

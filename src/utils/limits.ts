@@ -1,0 +1,13 @@
+export const MEGABYTE = 1024 * 1024
+
+export const LIMITS = {
+  feedMb: 50,
+  opmlMb: 10,
+  pageMb: 5,
+  imageMb: 15,
+  backupMb: 200,
+  imagesPerArticle: 200,
+  redirects: 10,
+  silenceSec: 20,
+  folderNameLength: 40
+} as const

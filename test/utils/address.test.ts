@@ -1,0 +1,35 @@
+import { addressKey, splitLogin, typedAddress, webAddress } from '@/src/utils/address'
+
+test.each([
+  ['  https://a.example/feed  ', 'https://a.example/feed'],
+  ['a.example/feed?x=1', 'https://a.example/feed?x=1'],
+  ['a.example:8080', 'https://a.example:8080/'],
+  ['feed://a.example/rss', 'https://a.example/rss'],
+  ['feed:http://a.example/rss', 'http://a.example/rss'],
+  ['PCAST://a.example/rss', 'https://a.example/rss'],
+  ['itpc://a.example/rss', 'https://a.example/rss']
+])('reads the typed address %j', (typed, address) => expect(typedAddress(typed)).toBe(address))
+
+test.each(['science', 'world news', 'st. louis', 'file:///etc/hosts', 'javascript:alert(1)', 'mailto:a@b.example', 'ftp://a.example', ''])(
+  'does not take %j for an address',
+  (typed) => expect(typedAddress(typed)).toBeNull()
+)
+
+test('resolves only to http and https', () => {
+  expect(webAddress('../b.png', 'https://a.example/x/y/')).toBe('https://a.example/x/b.png')
+  expect(webAddress('file:///etc/hosts', 'https://a.example/')).toBeNull()
+})
+
+test('one key serves every spelling of an address, but not another query', () => {
+  const key = addressKey('https://a.example/feed?x=1')
+  expect(addressKey('http://A.EXAMPLE:80/feed/?x=1#top')).toBe(key)
+  expect(addressKey('https://a.example/feed?x=2')).not.toBe(key)
+  expect(addressKey('https://bücher.example/')).toBe('xn--bcher-kva.example')
+})
+
+test('takes the login out of an address', () => {
+  expect(splitLogin('https://me:p%40ss@a.example/feed')).toEqual({
+    url: 'https://a.example/feed',
+    login: { username: 'me', password: 'p@ss' }
+  })
+})
