@@ -1,0 +1,21 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js'
+import { getEncoding } from 'encoding-sniffer/sniffer'
+
+import type { RawDocument } from '@/src/types/parsed'
+
+export type EncodedText = Pick<RawDocument, 'bytes' | 'charset'>
+
+const CHUNK_BYTES = 64 * 1024
+
+/** The text in pieces, none of which splits a character. */
+export function* decodeChunks({ bytes, charset }: EncodedText, chunkBytes = CHUNK_BYTES): Generator<string, void> {
+  const decoder = new TextDecoder(getEncoding(bytes, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' }))
+  for (let start = 0; start < bytes.length; start += chunkBytes) {
+    const end = start + chunkBytes
+    yield decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
+  }
+}
+
+export function decodeText(document: EncodedText): string {
+  return [...decodeChunks(document, Infinity)].join('')
+}
