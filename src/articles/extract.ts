@@ -1,0 +1,47 @@
+import { Readability } from '@mozilla/readability'
+import { parseHTML } from 'linkedom'
+
+import { decodeText } from '@/src/parsing/decode'
+import { htmlToText } from '@/src/parsing/text'
+import type { RawDocument } from '@/src/types/parsed'
+import { webAddress } from '@/src/utils/address'
+import { Failure } from '@/src/utils/failure'
+import { LIMITS, MEGABYTE } from '@/src/utils/limits'
+
+import { withoutClutter } from './clutter'
+import { withPlainImages } from './images'
+import { type Article, sanitizeArticle } from './sanitize'
+import { elementsOf, type HtmlNode, parseHtml, renderHtml, replaceElements, tagSet } from './tree'
+
+const FRAME = tagSet('html head body')
+const METADATA = tagSet('title meta link base')
+
+/** The article on a web page, or null when none is found. */
+export function extractArticle(page: RawDocument): (Article & { title: string }) | null {
+  if (page.bytes.length > LIMITS.pageMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.pageMb)
+  const nodes = parseHtml(decodeText(page))
+  const baseUrl = webAddress(elementsOf(nodes, 'base')[0]?.attributes.href, page.url) ?? page.url
+  const head = [...elementsOf(nodes, 'title'), ...elementsOf(nodes, 'meta')]
+  const found = findArticle(head, withoutClutter(withPlainImages(bodyOf(nodes), baseUrl)))
+  if (!found) return null
+  const article = sanitizeArticle(found.html, baseUrl)
+  return htmlToText(article.html) ? { ...article, title: found.title } : null
+}
+
+/** Pages may leave out or misplace `<head>` and `<body>`, which linkedom does not put right as a browser would. */
+function bodyOf(nodes: HtmlNode[]): HtmlNode[] {
+  return replaceElements(nodes, ({ tag, children }) => {
+    if (METADATA.has(tag)) return []
+    return FRAME.has(tag) ? bodyOf(children) : null
+  })
+}
+
+function findArticle(head: HtmlNode[], body: HtmlNode[]): { title: string; html: string } | null {
+  try {
+    const { document } = parseHTML(`<html><head>${renderHtml(head)}</head><body>${renderHtml(body)}</body></html>`)
+    const found = new Readability(document, { keepClasses: true }).parse()
+    return found?.content ? { title: found.title ?? '', html: found.content } : null
+  } catch {
+    return null
+  }
+}

@@ -1,0 +1,65 @@
+import { htmlToText } from '@/src/parsing/text'
+
+import { withPlainImages } from './images'
+import { blocksOf, type NoteBlock } from './notes'
+import { lengthInWords } from './readingTime'
+import { elementsOf, parseHtml } from './tree'
+
+const SHORTEST_WHOLE_WORDS = 120
+const LONGEST_TEASER_WORDS = 600
+const LONGEST_CAPTION_WORDS = 15
+const LONGEST_WALL_WORDS = 300
+
+const CUT_OFF = /(…|\.\.\.)[\])]?$|\[(…|\.\.\.)\]/
+const READ_ON = /[→»›>]$|\b(more|continue|full|weiter\w*|mehr|suite|más|mais|leggi|verder)\b|далее|дальше|全文|続き|더 ?보기|المزيد|ادامه/i
+const WALL = /cookie|consent|javascript|captcha|ad.?block|password|subscri|abonn|\b(log|sign).?(in|up)\b/gi
+
+/** Whether the feed seems to give only part of the article. A short text counts, since only its page can tell. */
+export function isTeaser(contentHtml: string | null): boolean {
+  const words = lengthInWords(htmlToText(contentHtml ?? ''))
+  if (!contentHtml || words < SHORTEST_WHOLE_WORDS) return true
+  // Feeds often add a line of their own after the place where the text breaks off.
+  return words <= LONGEST_TEASER_WORDS && blocksOf(parseHtml(contentHtml)).slice(-2).some(breaksOff)
+}
+
+/** Whether a page gave more of the story than the feed did, and not a login wall, a cookie notice or the site's small print. */
+export function isRicher(extractedHtml: string, feedHtml: string | null): boolean {
+  const [page, feed] = [extractedHtml, feedHtml ?? ''].map(measure)
+  const isPicturePost = feed.pictures > 0 && feed.words <= LONGEST_CAPTION_WORDS
+  const addsText = page.words > feed.words * 1.1
+  const addsPictures = page.pictures > feed.pictures && page.words >= feed.words * 0.9
+  if (!addsText && !addsPictures) return false
+
+  const isLong = page.words > LONGEST_WALL_WORDS
+  const sameStory = feed.words > 0 && sharedShare(feed.text, page.text) >= 0.5
+  if (sameStory && page.words - feed.words > LONGEST_WALL_WORDS) return true
+  const wallWords = page.wallWords - feed.wallWords
+  if (wallWords > 0 && wallWords * 30 > page.words - feed.words) return false
+  if (isPicturePost && page.pictures === 0) return sameStory && page.words >= 3 * LONGEST_CAPTION_WORDS
+  // A summary may be written apart from the story, or be no more than a link, so a long page needs no words in common with it.
+  return sameStory || (isLong && feed.words < SHORTEST_WHOLE_WORDS) || feed.words <= LONGEST_CAPTION_WORDS
+}
+
+function breaksOff({ spans }: NoteBlock): boolean {
+  const lastWorded = spans.findLastIndex(({ text }) => /\p{L}/u.test(text))
+  const href = spans[lastWorded]?.href
+  const linkStart = href ? spans.findLastIndex((span, index) => index < lastWorded && span.href !== href) + 1 : spans.length
+  const [prose, link] = [spans.slice(0, linkStart), spans.slice(linkStart)].map((part) => part.map(({ text }) => text).join(''))
+  return CUT_OFF.test(prose.trim()) || CUT_OFF.test(link) || READ_ON.test(link) || /#more\b/.test(href ?? '')
+}
+
+function measure(html: string): { text: string; words: number; wallWords: number; pictures: number } {
+  const text = htmlToText(html)
+  // Pictures are only counted here, so any base will do for those with relative addresses.
+  const images = elementsOf(withPlainImages(parseHtml(html), 'https://base.invalid/'), 'img')
+  const pictures = images.filter(({ attributes }) => attributes.class !== 'emoji').length
+  return { text, words: lengthInWords(text), wallWords: text.match(WALL)?.length ?? 0, pictures }
+}
+
+/** How much of a text's opening is found in another. It compares short runs of letters, since not every script has spaces. */
+function sharedShare(text: string, other: string): number {
+  const opening = text.slice(0, 500).toLowerCase()
+  const pieces = opening.match(/[\p{Script=Han}\p{Script=Hangul}]{2}|[\p{L}\p{M}]{4}/gu) ?? []
+  const searched = other.toLowerCase()
+  return pieces.filter((piece) => searched.includes(piece)).length / Math.max(1, pieces.length)
+}
