@@ -6,15 +6,7 @@ import type { MediaPlayer, MediaSource, PlayerStatus } from '@/src/types/device'
 import type { VideoViewProps } from '@/src/types/views'
 import { createEmitter, createStore } from '@/src/utils/observable'
 
-const LOADING: PlayerStatus = {
-  loaded: false,
-  playing: false,
-  buffering: true,
-  positionSec: 0,
-  durationSec: 0,
-  justFinished: false,
-  failed: false
-}
+import { LOADING } from './playerStatus'
 
 interface Clip {
   native: VideoPlayer

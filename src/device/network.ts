@@ -1,0 +1,21 @@
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network'
+
+import type { Connection, Network } from '@/src/types/device'
+import { createStore } from '@/src/utils/observable'
+
+function connectionOf({ type, isConnected, isInternetReachable }: NetworkState): Connection {
+  // Android calls a working network disconnected when it cannot name its type.
+  if (!isConnected && !isInternetReachable) return 'offline'
+  if (type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET) return 'wifi'
+  return type === NetworkStateType.CELLULAR ? 'cellular' : 'unknown'
+}
+
+export function createNetwork(): Network {
+  // Offline until the system answers, so that no download starts on a guess.
+  const { get, set, subscribe } = createStore<Connection>('offline')
+  const update = (state: NetworkState): void => set(connectionOf(state))
+  const check = async (): Promise<void> => update(await getNetworkStateAsync())
+  addNetworkStateListener(update)
+  void check()
+  return { get, subscribe, check }
+}

@@ -1,0 +1,60 @@
+import type { ComponentType } from 'react'
+
+import type { Catalog, Device } from '@/src/types/device'
+import type { PageViewProps, VideoViewProps } from '@/src/types/views'
+
+import { createAudio } from './audio'
+import { background } from './background'
+import { createClock } from './clock'
+import { downloader } from './downloader'
+import { fetchOnce } from './fetch'
+import { files } from './files'
+import { systemLanguages } from './languages'
+import { createNetwork } from './network'
+import { createNotifier } from './notifier'
+import { createOnScreen } from './onScreen'
+import { Page } from './Page'
+import { secrets } from './secrets'
+import { settingsStore } from './settingsStore'
+import { sharing } from './sharing'
+import { speech } from './speech'
+import { openSql } from './sql'
+import { withNativeRequests } from './streaming'
+import { createVideo } from './video'
+
+interface Phone {
+  device: Device
+  views: { Page: ComponentType<PageViewProps>; Video: ComponentType<VideoViewProps> }
+}
+
+export function createPhone(catalog: Catalog): Phone {
+  const onScreen = createOnScreen()
+  const video = createVideo()
+  // Video has no lock-screen controls, and the library pauses it only while its picture is mounted.
+  onScreen.subscribe((visible) => {
+    if (!visible) video.player.pause()
+  })
+
+  return {
+    device: {
+      openSql,
+      settingsStore,
+      secrets,
+      fetch: fetchOnce,
+      files,
+      downloader,
+      audio: withNativeRequests(createAudio()),
+      video: withNativeRequests(video.player),
+      speech,
+      notifier: createNotifier(),
+      network: createNetwork(),
+      onScreen,
+      background,
+      sharing,
+      clock: createClock(onScreen),
+      catalog,
+      systemLanguages
+    },
+    views: { Page, Video: video.View }
+  }
+}
