@@ -10,6 +10,7 @@ import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
 import { withoutClutter } from './clutter'
 import { withPlainImages } from './images'
+import { withoutLeftovers } from './leftovers'
 import { type Article, sanitizeArticle } from './sanitize'
 import { elementsOf, type HtmlNode, parseHtml, renderHtml, replaceElements, tagSet } from './tree'
 
@@ -24,7 +25,7 @@ export function extractArticle(page: RawDocument): (Article & { title: string })
   const head = [...elementsOf(nodes, 'title'), ...elementsOf(nodes, 'meta')]
   const found = findArticle(head, withoutClutter(withPlainImages(bodyOf(nodes), baseUrl)))
   if (!found) return null
-  const article = sanitizeArticle(found.html, baseUrl)
+  const article = sanitizeArticle(renderHtml(withoutLeftovers(parseHtml(found.html), found.title, baseUrl)), baseUrl)
   return htmlToText(article.html) ? { ...article, title: found.title } : null
 }
 

@@ -1,4 +1,4 @@
-import { blocksOf } from './notes'
+import { blocksOf } from './blocks'
 import { lengthInWords } from './readingTime'
 import { type HtmlElement, parseHtml, replaceElements, textOf } from './tree'
 

@@ -1,7 +1,7 @@
 import { htmlToText } from '@/src/parsing/text'
 
 import { withPlainImages } from './images'
-import { blocksOf, type NoteBlock } from './notes'
+import { blocksOf, type NoteBlock } from './blocks'
 import { lengthInWords } from './readingTime'
 import { elementsOf, parseHtml } from './tree'
 

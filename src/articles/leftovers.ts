@@ -1,0 +1,79 @@
+import { siteName, webAddress } from '@/src/utils/address'
+
+import { lengthInWords } from './readingTime'
+import { elementsOf, type HtmlElement, type HtmlNode, replaceElements, textOf } from './tree'
+
+const HEADING = /^h[1-6]$/
+const SHORTEST_HEADLINE_WORDS = 4
+const LONGEST_LABEL_WORDS = 5
+/** Past this share of the text, the links are the point of the article, as in a weekly digest. */
+const LARGEST_POINTER_SHARE = 0.25
+
+/** Takes out what Readability leaves around a story: its headline, pointers to the site's other stories, and repeated captions. */
+export function withoutLeftovers(article: HtmlNode[], title: string, pageUrl: string): HtmlNode[] {
+  return withoutRepeatedCaptions(withoutPointers(withoutHeadline(article, title), pageUrl))
+}
+
+function withoutHeadline(article: HtmlNode[], title: string): HtmlNode[] {
+  const first = elementsOf(article).find(({ tag }) => HEADING.test(tag))
+  // A page's title often goes on to name its site.
+  const isHeadline = first && gist([title]).startsWith(gist([first])) && gist([first]).length * 2 > gist([title]).length
+  return isHeadline ? replaceElements(article, (node) => (node === first ? [] : null)) : article
+}
+
+function withoutPointers(article: HtmlNode[], pageUrl: string): HtmlNode[] {
+  const clean = (nodes: HtmlNode[]): HtmlNode[] => {
+    const pointers = new Set(
+      nodes
+        .filter((node) => typeof node !== 'string')
+        .flatMap((node, index, siblings) => {
+          if (!isPointer(node, pageUrl)) return []
+          return node.tag === 'ul' && index > 0 && isLabel(siblings[index - 1]) ? [siblings[index - 1], node] : node
+        })
+    )
+    return replaceElements(nodes, (node) => (pointers.has(node) ? [] : [{ ...node, children: clean(node.children) }]))
+  }
+  const cleaned = clean(article)
+  return wordsIn(cleaned) >= wordsIn(article) * (1 - LARGEST_POINTER_SHARE) ? cleaned : article
+}
+
+/** A paragraph or list of headlines that link within the site, with at most a label such as "Read also:". */
+function isPointer(node: HtmlElement, pageUrl: string): boolean {
+  if (node.tag !== 'p' && node.tag !== 'ul') return false
+  const headlines = new Set(elementsOf(node.children, 'a').filter((link) => isOtherStory(link, pageUrl)))
+  if (headlines.size === 0) return false
+  const rest = replaceElements(node.children, (child) => (headlines.has(child) ? [] : null))
+  if (node.tag === 'ul') return headlines.size >= elementsOf([node], 'li').length * 0.75 && wordsIn(rest) < wordsIn([node]) * 0.6
+  return !/[\p{L}.]/u.test(textOf(rest)) || (wordsIn(rest) <= LONGEST_LABEL_WORDS && /[:：]/.test(textOf(rest)))
+}
+
+function isLabel(node: HtmlElement): boolean {
+  return wordsIn([node]) <= LONGEST_LABEL_WORDS && elementsOf([node], 'img').length === 0
+}
+
+function isOtherStory({ attributes: { href }, children }: HtmlElement, pageUrl: string): boolean {
+  const address = webAddress(href, pageUrl)
+  if (!address || siteName(address) !== siteName(pageUrl) || /#|\.(pdf|zip|gz|mp3|jpe?g|png)$/i.test(address)) return false
+  // A link that ends in a full stop is the author's own sentence.
+  return wordsIn(children) >= SHORTEST_HEADLINE_WORDS && !textOf(children).trim().endsWith('.')
+}
+
+/** Galleries hold each caption two or three times over, and show one by script. */
+function withoutRepeatedCaptions(nodes: HtmlNode[], seen = new Set<string>()): HtmlNode[] {
+  return replaceElements(nodes, (node) => {
+    if (!/caption/i.test(`${node.tag} ${node.attributes.class}`) || elementsOf([node], 'img').length > 0) return null
+    if (seen.has(gist([node]))) return []
+    const children = withoutRepeatedCaptions(node.children, seen)
+    seen.add(gist([node]))
+    return [{ ...node, children }]
+  })
+}
+
+/** Enough of a text to know it again when it has been shortened or spaced differently. */
+function gist(nodes: HtmlNode[]): string {
+  return textOf(nodes).replace(/\s+/g, '').slice(0, 150)
+}
+
+function wordsIn(nodes: HtmlNode[]): number {
+  return lengthInWords(textOf(nodes))
+}
