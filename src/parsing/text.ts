@@ -1,23 +1,74 @@
 import { decode, encode } from 'html-entities'
 
 const BLOCKS =
-  'p|br|hr|div|h[1-6]|[uod]l|li|d[dt]|t[dhr]|table|caption|blockquote|pre|figure|figcaption|img|section|article|aside|header|footer|main|nav|address|details|summary|center|option'
+  'p|br|hr|div|h[1-6]|[uod]l|li|d[dt]|t[dhr]|table|caption|blockquote|pre|figure|figcaption|img|' +
+  'section|article|aside|header|footer|main|nav|address|details|summary|center|option'
 
-// Each pattern either runs to the end of the text or stops at the next `<`, so none is tried twice over the same stretch.
-const UNSEEN = /<!--[^]*?(?:-->|$)|<(script|style)[\s>][^]*?(?:<\/\1\s*>|$)/gi
+// Each pattern either runs to the end of the text or gives up at the next `<`, which keeps the time linear.
+const UNSEEN = /<(?:!--[^]*?(?:-->|$)|(script|style)[\s>][^]*?(?:<\/\1\s*>|$))/gi
 const TAG_END = `(?:[\\s/](?:[^<>"]*(?:"[^<"]*"[^<>"]*){1,64}|[^<>]*))?>`
 const BLOCK_TAG = new RegExp(`</?(?:${BLOCKS})${TAG_END}`, 'gi')
-const OTHER_TAG = new RegExp(`</?[a-zA-Z][\\w:-]*${TAG_END}|<[!?][^<>]*>`, 'g')
+const OTHER_TAG = new RegExp(`<(?:/?[a-zA-Z][\\w:-]*${TAG_END}|[!?][^<>]*>)`, 'g')
+const SURE_TAG = /<(?:\/[a-z][\w:-]*\s*>|(?:p|br|hr|li)\s*\/?>|[a-z][\w:-]*\s+[\w:-]+=)/i
+
+const UNWRITABLE = /[\0-\x08\x0e-\x1f\ud800-\udfff\ufffe\uffff]/gu
+const LONGEST_ENTITY = 34
 
 export function htmlToText(html: string): string {
   const text = html.includes('<') ? html.replace(UNSEEN, '').replace(BLOCK_TAG, ' ').replace(OTHER_TAG, '') : html
-  return collapseSpaces(decode(text))
+  return oneLine(decode(text, { scope: 'attribute' }))
 }
 
 export function escapeHtml(text: string): string {
   return encode(text, { mode: 'specialChars', level: 'xml' })
 }
 
-export function collapseSpaces(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim()
+export function textToHtml(text: string): string {
+  const lines = escapeHtml(text.trim()).replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n')
+  const html = lines.map((line) => line.trim()).join('<br>')
+  return html && `<p>${html.replace(/(?:<br>){2,}/g, '</p><p>')}</p>`
+}
+
+/** For text whose type the feed does not state. `Vec<T>` and `the <dialog> element` are not HTML. */
+export function guessHtml(text: string): string {
+  return SURE_TAG.test(text) ? text : textToHtml(decodeEntities(text))
+}
+
+/** The same guess as `guessHtml`, giving one line of plain text. */
+export function guessText(text: string): string {
+  return SURE_TAG.test(text) ? htmlToText(text) : oneLine(decodeEntities(text))
+}
+
+/** Decodes only references that end in a semicolon, so `?a=1&copy=2` stays as it is. */
+export function decodeEntities(text: string): string {
+  if (!text.includes('&')) return text
+  // Escaped HTML is mostly these three, and replacing them needs no call for each one.
+  return decode(text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&quot;', '"'), { scope: 'strict' })
+}
+
+/** Drops control characters and lone surrogates, which SQLite and XML cannot hold. */
+export function writable(text: string): string {
+  return text.replace(UNWRITABLE, '')
+}
+
+export function oneLine(text: string): string {
+  return writable(text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim()
+}
+
+/** The first words of some HTML as plain text, reading no more of it than they need. */
+export function openingWords(html: string, length: number): string {
+  for (let end = length * 2; end < html.length; end *= 3) {
+    const text = htmlToText(html.slice(0, end).replace(/<[^<]*$/, (rest) => (rest.includes('>') ? rest : '')))
+    if (text.length > length + LONGEST_ENTITY) return shorten(text, length)
+  }
+  return shorten(htmlToText(html), length)
+}
+
+export function shorten(text: string, length: number): string {
+  if (text.length <= length) return text
+  const lastSpace = text.lastIndexOf(' ', length - 1)
+  // Chinese, Japanese and Thai have no spaces to cut at.
+  return `${lastSpace > length / 2 ? text.slice(0, lastSpace) : writable(text.slice(0, length - 1))}…`
 }

@@ -1,0 +1,98 @@
+import type { ParsedFeed, ParsedItem, RawDocument } from '@/src/types/parsed'
+import { siteName } from '@/src/utils/address'
+import { Failure } from '@/src/utils/failure'
+import { hashText } from '@/src/utils/hash'
+import { LIMITS, MEGABYTE } from '@/src/utils/limits'
+
+import type { Entry, FeedHead } from './entry'
+import { toItem } from './item'
+import { createKeyChooser, identify, type Identity, type ItemKey, type KeyChooser } from './keys'
+import { scanFeed } from './scan'
+
+interface Options {
+  now: number
+  breathe(): Promise<void>
+  /** From fingerprint to guid, for the entries of the feed's previous document. These are not parsed again, and keep their guid. */
+  known?: ReadonlyMap<string, string>
+}
+
+/** What is noted about one entry. */
+interface Slot {
+  /** Its place within its step of the scan. */
+  index: number
+  identity: Identity
+  entry?: Entry
+  /** Given once the entry has turned out to be a changed item. */
+  key?: ItemKey
+}
+
+const KEYS_PER_TURN = 500
+
+/** Parsed entries are kept until they come to this many characters. Any further ones are parsed again when their items are asked for. */
+const MOST_KEPT_TEXT = 3 * MEGABYTE
+
+/** Goes through the whole document before it hands out any item, because keys depend on one another and the end may be missing. */
+export async function parseFeed(document: RawDocument, options: Options): Promise<ParsedFeed> {
+  if (document.bytes.length > LIMITS.feedMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.feedMb)
+  const keys = createKeyChooser()
+  await inTurns(options.known ?? [], options, (pair) => keys.remember(...pair))
+  const { steps, head } = await survey(document, keys, options)
+  const guids = await chooseKeys(steps.flat(), keys, options)
+  return {
+    details: { ...head.details, title: head.details.title || siteName(head.details.siteUrl ?? document.url) },
+    movedTo: head.movedTo,
+    guids,
+    changedItems: () => changedItems(document, steps, options)
+  }
+}
+
+async function survey(document: RawDocument, keys: KeyChooser, options: Options): Promise<{ steps: Slot[][]; head: FeedHead }> {
+  const steps: Slot[][] = []
+  const scan = scanFeed(document)
+  let changedText = 0
+  for (let step = scan.next(); ; step = scan.next()) {
+    if (step.done) return { steps, head: step.value }
+    const slots = step.value.flatMap(({ text, read }, index): Slot[] => {
+      const textHash = hashText(text)
+      const unchanged = keys.recognize(textHash)
+      if (unchanged) return [{ index, identity: unchanged }]
+      const entry = read()
+      const identity = identify(entry, textHash)
+      changedText += text.length
+      return identity ? [{ index, identity, entry: changedText <= MOST_KEPT_TEXT ? entry : undefined }] : []
+    })
+    steps.push(slots)
+    await options.breathe()
+  }
+}
+
+async function chooseKeys(slots: Slot[], keys: KeyChooser, options: Options): Promise<string[]> {
+  const admitted: Slot[] = []
+  await inTurns(slots, options, (slot) => {
+    if (slot.identity.knownKey || keys.admit(slot.identity)) admitted.push(slot)
+  })
+  const guids = new Set<string>()
+  await inTurns(admitted, options, (slot) => {
+    guids.add(slot.identity.knownKey ?? (slot.key = keys.choose(slot.identity)).guid)
+  })
+  return [...guids]
+}
+
+async function* changedItems(document: RawDocument, steps: Slot[][], options: Options): AsyncGenerator<ParsedItem[]> {
+  const rescan = steps.some((slots) => slots.some(({ key, entry }) => key && !entry)) ? scanFeed(document) : null
+  for (const slots of steps) {
+    const step = rescan?.next()
+    const unread = step?.done === false ? step.value : []
+    const items = slots.flatMap(({ index, key, entry }) => (key ? [toItem(entry ?? unread[index].read(), key, options.now)] : []))
+    if (items.length > 0) yield items
+    if (items.length > 0 || rescan) await options.breathe()
+  }
+}
+
+async function inTurns<Value>(values: Iterable<Value>, options: Options, visit: (value: Value) => void): Promise<void> {
+  let count = 0
+  for (const value of values) {
+    visit(value)
+    if (++count % KEYS_PER_TURN === 0) await options.breathe()
+  }
+}

@@ -1,0 +1,52 @@
+import type { ParsedItem } from '@/src/types/parsed'
+import { siteName } from '@/src/utils/address'
+import { DAY } from '@/src/utils/time'
+
+import { parseDate } from './dates'
+import { fullTextOf, summaryOf, type Entry } from './entry'
+import type { ItemKey } from './keys'
+import { mediaType } from './mediaType'
+import { firstPicture, isPicture } from './pictures'
+import { shorten, writable } from './text'
+
+const MADE_UP_TITLE_LENGTH = 80
+
+export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey, now: number): ParsedItem {
+  const body = entry.body()
+  const { description, content, baseUrl } = body
+  const summary = summaryOf(body)
+  const files = entry.attachments.map((file) => ({ ...file, type: mediaType(file.url, file.type) }))
+  const enclosure = files.find(({ type }) => type.startsWith('audio/') || type.startsWith('video/'))
+  const attachedPicture = files.find(({ url, type }) => type.startsWith('image/') && isPicture(url))
+  return {
+    guid,
+    fingerprint,
+    sharesLink,
+    title: entry.title || shorten(summary, MADE_UP_TITLE_LENGTH) || siteName(baseUrl),
+    link: entry.link,
+    author: entry.author,
+    publishedAt: publishedAt(entry.dates, now),
+    summary,
+    contentHtml: writable(fullTextOf(body)) || null,
+    baseUrl,
+    imageUrl: entry.imageUrl ?? attachedPicture?.url ?? firstPicture(content, baseUrl) ?? firstPicture(description, baseUrl),
+    enclosureUrl: enclosure?.url ?? null,
+    enclosureType: enclosure?.type ?? null,
+    enclosureBytes: enclosure?.bytes ?? null,
+    durationSec: enclosure?.durationSec ?? entry.durationSec,
+    season: entry.season,
+    episode: entry.episode,
+    chapters: entry.chapters,
+    chaptersUrl: entry.chaptersUrl,
+    transcriptUrl: entry.transcriptUrl
+  }
+}
+
+/** A date far ahead would pin its item to the top of every list. */
+function publishedAt(dates: string[], now: number): number | null {
+  for (const date of dates) {
+    const instant = parseDate(date)
+    if (instant !== null) return instant <= now + DAY ? instant : null
+  }
+  return null
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot'
+
+import { writable } from './text'
+
+/** Text, or '' where a document has anything else. */
+export const lenientText = v.fallback(v.pipe(v.string(), v.transform(writable)), '')
+
+export const seconds = v.pipe(v.union([v.number(), v.pipe(v.string(), v.decimal(), v.transform(Number))]), v.finite(), v.minValue(0))
+
+/** A list in which a broken member costs only itself. */
+export function lenientList<Member>(member: v.GenericSchema<unknown, Member>): v.GenericSchema<unknown, Member[]> {
+  return v.pipe(
+    v.array(v.fallback(v.nullable(member), null)),
+    v.transform((members) => members.filter((value) => value !== null))
+  )
+}
+
+/** Null when the text is not JSON, or not of this shape. */
+export function parseJson<Value>(text: string, schema: v.GenericSchema<unknown, Value>): Value | null {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text)
+  return result.success ? result.output : null
+}

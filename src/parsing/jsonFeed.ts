@@ -1,0 +1,97 @@
+import * as v from 'valibot'
+
+import { Failure } from '@/src/utils/failure'
+
+import { positiveInteger, type Attachment, type Entry, type FeedScan } from './entry'
+import { lenientList, lenientText, parseJson, seconds } from './json'
+import { resolveLink } from './links'
+import { guessHtml, guessText, oneLine, textToHtml } from './text'
+
+const count = v.fallback(v.pipe(seconds, v.transform(Math.round)), 0)
+const person = v.object({ name: lenientText })
+const credits = { author: v.fallback(person, { name: '' }), authors: v.fallback(lenientList(person), []) }
+
+const attachmentSchema = v.object({ url: lenientText, mime_type: lenientText, size_in_bytes: count, duration_in_seconds: count })
+
+const itemSchema = v.object({
+  id: v.fallback(v.pipe(v.union([v.string(), v.number()]), v.transform(String)), ''),
+  url: lenientText,
+  external_url: lenientText,
+  title: lenientText,
+  summary: lenientText,
+  content_html: lenientText,
+  content_text: lenientText,
+  image: lenientText,
+  banner_image: lenientText,
+  date_published: lenientText,
+  date_modified: lenientText,
+  attachments: v.fallback(lenientList(attachmentSchema), []),
+  ...credits
+})
+
+const feedSchema = v.object({
+  version: v.pipe(v.string(), v.includes('jsonfeed.org')),
+  title: lenientText,
+  home_page_url: lenientText,
+  description: lenientText,
+  icon: lenientText,
+  favicon: lenientText,
+  language: lenientText,
+  items: v.fallback(lenientList(itemSchema), []),
+  ...credits
+})
+
+type JsonItem = v.InferOutput<typeof itemSchema>
+type JsonFeed = v.InferOutput<typeof feedSchema>
+
+/** JSON Feed 1 and 1.1. */
+export function* scanJsonFeed(text: string, url: string): FeedScan {
+  const feed = parseJson(text, feedSchema)
+  if (!feed) throw new Failure(/"version"\s*:\s*"[^"]*jsonfeed\.org/.test(text) ? 'cutShort' : 'notFeed')
+  yield feed.items.map((item) => ({ text: JSON.stringify(item), read: () => readItem(item, feed, url) }))
+  return {
+    details: {
+      title: guessText(feed.title),
+      siteUrl: resolveLink(feed.home_page_url, url),
+      description: guessText(feed.description),
+      imageUrl: resolveLink(feed.icon || feed.favicon, url),
+      language: oneLine(feed.language) || null
+    },
+    movedTo: null
+  }
+}
+
+function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {
+  const link = resolveLink(item.url || item.external_url, url) ?? resolveLink(item.id)
+  return {
+    id: oneLine(item.id),
+    link,
+    title: guessText(item.title),
+    dates: [item.date_published, item.date_modified].filter(Boolean),
+    author: authorOf(item) || authorOf(feed) || null,
+    imageUrl: resolveLink(item.image || item.banner_image, url),
+    attachments: item.attachments.flatMap((attachment) => attachmentOf(attachment, url)),
+    durationSec: null,
+    season: null,
+    episode: null,
+    chapters: [],
+    chaptersUrl: null,
+    transcriptUrl: null,
+    body: () => ({
+      description: guessHtml(item.summary),
+      content: item.content_html.trim() || textToHtml(item.content_text),
+      baseUrl: link ?? url
+    })
+  }
+}
+
+function authorOf({ author, authors }: JsonItem | JsonFeed): string {
+  const names = (authors.length > 0 ? authors : [author]).map(({ name }) => guessText(name))
+  return names.filter(Boolean).join(', ')
+}
+
+function attachmentOf(file: v.InferOutput<typeof attachmentSchema>, base: string): Attachment[] {
+  const url = resolveLink(file.url, base)
+  if (!url) return []
+  return [{ url, type: file.mime_type, bytes: positiveInteger(file.size_in_bytes), durationSec: positiveInteger(file.duration_in_seconds) }]
+}

@@ -1,0 +1,107 @@
+import type { ParsedItem } from '@/src/types/parsed'
+import { hashText } from '@/src/utils/hash'
+
+import { fullTextOf, summaryOf, type Entry } from './entry'
+
+export type ItemKey = Pick<ParsedItem, 'guid' | 'fingerprint' | 'sharesLink'>
+
+/** What is held of each entry until the whole document has been seen. */
+export interface Identity {
+  /** The guid, else the link, else a hash of title and date. It is the key, unless different stories share it. */
+  base: string
+  /**
+   * The hash of the entry as written, then its marks. Entries that have a mark in common are one story: under one guid a matching
+   * link, title or date is enough, and without a guid all three must match. The marks ride along so that the next document can
+   * compare its changed entries with those that it does not parse, or no longer lists.
+   */
+  fingerprint: string
+  /** The key that the entry had in the previous document, if it is unchanged. */
+  knownKey?: string
+}
+
+/** Joins a shared base to what tells its stories apart. A base is one line, so it never holds this itself. */
+const KEY_SEPARATOR = '\n'
+const MARK_SEPARATOR = '.'
+
+/** Null for an entry that holds nothing. */
+export function identify(entry: Entry, textHash: string): Identity | null {
+  const address = entry.link ?? entry.attachments.at(0)?.url ?? ''
+  const date = entry.dates.at(0) ?? ''
+  if (entry.id) {
+    const marks = [`link ${address}`, `title ${entry.title}`, `date ${date}`].map((fact) => hashText(`${entry.id}\n${fact}`))
+    return { base: detached(entry.id), fingerprint: [textHash, ...marks].join(MARK_SEPARATOR) }
+  }
+  const name =
+    entry.title || summaryOf(entry.body()) || entry.attachments.at(0)?.url || entry.imageUrl || address || fullTextOf(entry.body())
+  if (!name) return null
+  const mark = hashText(`${entry.link ?? ''}\n${name}\n${date}`)
+  return { base: entry.link ?? mark, fingerprint: textHash + MARK_SEPARATOR + mark }
+}
+
+/** Chooses the keys of one document. Its methods are called in the order in which they stand here. */
+export interface KeyChooser {
+  /** Takes an entry of the previous document. */
+  remember(fingerprint: string, key: string): void
+  /** The identity of the unchanged entry that has this hash, if there is one. Its story and its key are then reserved for it. */
+  recognize(textHash: string): Identity | undefined
+  /** Takes a changed entry, once every unchanged one is in. False when it repeats a story that is already there. */
+  admit(identity: Identity): boolean
+  /** The key of a changed entry, once all have been admitted. */
+  choose(identity: Identity): ItemKey
+}
+
+export function createKeyChooser(): KeyChooser {
+  const previousByHash = new Map<string, Required<Identity>>()
+  const previousKeysByStory = new Map<string, string>()
+  const stories = new Set<string>()
+  const bases = new Set<string>()
+  const sharedBases = new Set<string>()
+  const takenKeys = new Set<string>()
+
+  function claim(identity: Identity): void {
+    if (bases.has(identity.base)) sharedBases.add(identity.base)
+    bases.add(identity.base)
+    marksOf(identity).forEach((mark) => stories.add(mark))
+  }
+
+  return {
+    remember(fingerprint, knownKey) {
+      const identity = { base: knownKey.split(KEY_SEPARATOR, 1)[0], fingerprint, knownKey }
+      previousByHash.set(fingerprint.split(MARK_SEPARATOR, 1)[0], identity)
+      marksOf(identity).forEach((mark) => previousKeysByStory.set(mark, knownKey))
+      // A base that was shared stays so, or the last story to use it would pass for each one that follows.
+      if (identity.base !== knownKey) sharedBases.add(identity.base)
+    },
+    recognize(textHash) {
+      const identity = previousByHash.get(textHash)
+      if (identity && !takenKeys.has(identity.knownKey)) {
+        takenKeys.add(identity.knownKey)
+        claim(identity)
+      }
+      return identity
+    },
+    admit(identity) {
+      const isRepeat = marksOf(identity).some((mark) => stories.has(mark))
+      if (!isRepeat) claim(identity)
+      return !isRepeat
+    },
+    choose(identity) {
+      const { base, fingerprint } = identity
+      if (!sharedBases.has(base)) return { guid: base, fingerprint, sharesLink: false }
+      const marks = marksOf(identity)
+      const candidates = [...marks.map((mark) => previousKeysByStory.get(mark)), base + KEY_SEPARATOR + marks[0]]
+      const guid = candidates.find((key) => key && !takenKeys.has(key)) ?? base + KEY_SEPARATOR + fingerprint
+      takenKeys.add(guid)
+      return { guid, fingerprint, sharesLink: marks.length === 1 }
+    }
+  }
+}
+
+function marksOf({ fingerprint }: Identity): string[] {
+  return fingerprint.split(MARK_SEPARATOR).slice(1)
+}
+
+/** A copy. In V8 a slice keeps the whole string that it came from alive, so the guids would hold the entire document in memory. */
+function detached(text: string): string {
+  return JSON.parse(JSON.stringify(text))
+}

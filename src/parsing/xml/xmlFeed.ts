@@ -1,0 +1,50 @@
+import { Failure } from '@/src/utils/failure'
+
+import type { FeedHead, FeedScan, UnreadEntry } from '../entry'
+import { oneLine } from '../text'
+import { cutFeed } from './cut'
+import { childrenNamed, firstValue, parseElement, type Element } from './element'
+import { imageOf, linkOf, readEntry } from './readEntry'
+import { addressOf, textOf } from './values'
+
+/** RSS 0.9x, 1.0 and 2.0, and Atom 0.3 and 1.0. Feeds mix their elements freely, so one reader serves them all. */
+export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
+  let head = ''
+  let channel: Element | undefined
+  let hasLateDetails = false
+
+  for (const pieces of cutFeed(chunks)) {
+    const entries: UnreadEntry[] = []
+    for (const { text, isEntry } of pieces) {
+      if (isEntry) {
+        const parent = (channel ??= parseChannel(head, url))
+        entries.push({ text, read: () => readEntry(parseElement(text, parent), parent) })
+      } else if (text.includes('<')) {
+        head += text
+        hasLateDetails ||= channel !== undefined && /<\w/.test(text)
+      }
+    }
+    yield entries
+  }
+  return readHead(channel && !hasLateDetails ? channel : parseChannel(head, url), head)
+}
+
+function parseChannel(head: string, documentUrl: string): Element {
+  const root = parseElement(head, { prefixes: new Map(), documentUrl, base: null })
+  return childrenNamed(root, 'channel')[0] ?? root
+}
+
+function readHead(channel: Element, head: string): FeedHead {
+  // RDF describes many things besides feeds.
+  if (channel.name !== 'channel' && /^<(?:[\w.-]+:)?rdf\b/i.test(head)) throw new Failure('notFeed')
+  return {
+    details: {
+      title: firstValue(channel, ['title', 'dc:title', 'itunes:title'], textOf) ?? '',
+      siteUrl: linkOf(channel),
+      description: firstValue(channel, ['description', 'subtitle', 'tagline', 'itunes:summary', 'dc:description'], textOf) ?? '',
+      imageUrl: firstValue(channel, ['itunes:image', 'image', 'icon', 'logo', 'media:thumbnail'], imageOf),
+      language: firstValue(channel, ['language', 'dc:language'], textOf) ?? (oneLine(channel.attributes['xml:lang'] ?? '') || null)
+    },
+    movedTo: firstValue(channel, ['itunes:new-feed-url'], addressOf)
+  }
+}
