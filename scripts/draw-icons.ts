@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test'
-import { execFileSync } from 'node:child_process'
+
+import { launchOptions } from '@/e2e/support/chromium'
 
 interface Colours {
   sack: string
@@ -61,17 +62,7 @@ function svg({ size, scale, colours, ground }: Picture): string {
 }
 
 async function drawIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: [
-      '--disable-gpu',
-      '--disable-quic',
-      '--no-first-run',
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--disable-sync'
-    ]
-  })
+  const browser = await chromium.launch(launchOptions)
   const page = await browser.newPage({ viewport: { width: 1100, height: 1100 } })
   for (const [name, picture] of Object.entries(PICTURES)) {
     await page.setContent(svg(picture))

@@ -13,6 +13,7 @@ interface NativeRequest {
 }
 
 const REDIRECTS = [301, 302, 303, 307, 308]
+const PROBE_HEADERS = { Range: 'bytes=0-0', 'Cache-Control': 'no-cache' }
 const isLogin = (header: string): boolean => header.toLowerCase() === 'authorization'
 
 /** Native address parsers refuse characters that the web's leaves as they are. */
@@ -25,7 +26,7 @@ function escapeAddress(address: string): string {
 async function redirectOf({ url, headers }: NativeRequest, signal: AbortSignal): Promise<string | null> {
   const probe = new AbortController()
   try {
-    const response = await fetchOnce(url, { headers: { ...headers, Range: 'bytes=0-0' }, signal: AbortSignal.any([signal, probe.signal]) })
+    const response = await fetchOnce(url, { headers: { ...headers, ...PROBE_HEADERS }, signal: AbortSignal.any([signal, probe.signal]) })
     if (!REDIRECTS.includes(response.status)) return null
     const target = webAddress(response.headers.get('Location'), url)
     if (!target) throw new Failure('status', response.status)
