@@ -2,8 +2,8 @@ import { BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, replaceEl
 
 const FURNITURE_TAGS = tagSet('dialog nav time')
 const FURNITURE_NAMES = tagSet(`
-  advert advertisement breadcrumb breadcrumbs byline consent cookie cookies date dateline disclosure meta modal nav newsletter popup promo
-  recirc recommended related share sharing signup subscribe tags timestamp trending`)
+  advert advertisement breadcrumb breadcrumbs byline consent cookie cookies date dateline disclosure meta nav newsletter promo
+  recirc recommended related sharing signup subscribe tags timestamp trending`)
 /** Inside these, names such as "date" and "meta" mark up the text itself. */
 const TEXT_HOLDERS = tagSet('blockquote code pre table')
 /** A wrapper may be called "has-newsletter" and hold the whole story. */

@@ -1,6 +1,6 @@
 import { BLOCKS, type HtmlNode } from './tree'
 
-export type Direction = 'ltr' | 'rtl'
+type Direction = 'ltr' | 'rtl'
 
 interface WordCount {
   all: number

@@ -16,17 +16,27 @@ import { elementsOf, type HtmlNode, parseHtml, renderHtml, replaceElements, tagS
 
 const FRAME = tagSet('html head body')
 const METADATA = tagSet('title meta link base')
+/** Readability cannot be interrupted, so it is not started on a page with many times the markup of a long article. */
+const MOST_EFFORT = 600_000
+const EFFORT_AT_TOP = 10
 
 /** The article on a web page, or null when none is found. */
 export function extractArticle(page: RawDocument): (Article & { title: string }) | null {
   if (page.bytes.length > LIMITS.pageMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.pageMb)
   const nodes = parseHtml(decodeText(page))
+  if (effortOf(nodes) > MOST_EFFORT) return null
   const baseUrl = webAddress(elementsOf(nodes, 'base')[0]?.attributes.href, page.url) ?? page.url
   const head = [...elementsOf(nodes, 'title'), ...elementsOf(nodes, 'meta')]
   const found = findArticle(head, withoutClutter(withPlainImages(bodyOf(nodes), baseUrl)))
   if (!found) return null
-  const article = sanitizeArticle(renderHtml(withoutLeftovers(parseHtml(found.html), found.title, baseUrl)), baseUrl)
+  const story = withoutLeftovers(parseHtml(found.html), found.title, baseUrl)
+  const article = sanitizeArticle(renderHtml(story), baseUrl)
   return htmlToText(article.html) ? { ...article, title: found.title } : null
+}
+
+/** Readability reads each element again for every element around it. */
+function effortOf(nodes: HtmlNode[], each = EFFORT_AT_TOP): number {
+  return nodes.reduce((sum, node) => (typeof node === 'string' ? sum : sum + each + effortOf(node.children, each + 1)), 0)
 }
 
 /** Pages may leave out or misplace `<head>` and `<body>`, which linkedom does not put right as a browser would. */

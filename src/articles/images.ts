@@ -1,6 +1,6 @@
 import { webAddress } from '@/src/utils/address'
 
-import { type Attributes, element, elementsOf, type HtmlElement, type HtmlNode, replaceElements } from './tree'
+import { type Attributes, element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, tagSet } from './tree'
 
 const PHONE_POINTS = 400
 const SHARP_PIXELS = 2 * PHONE_POINTS
@@ -9,29 +9,35 @@ const SPECK_POINTS = 3
 /** A shorter embedded image is a blur that holds the place of a lazy one. */
 const SHORTEST_EMBEDDED = 3000
 
+const IMAGE_HOLDERS = tagSet('img noscript picture')
 const LAZY_SOURCES = ['data-src', 'data-lazy-src', 'data-original', 'data-original-src', 'data-lazy', 'data-actualsrc', 'data-hi-res-src']
 const SOURCE_SETS = ['data-srcset', 'data-lazy-srcset', 'srcset']
 const STAND_IN =
-  /\/(1x1|blank|clear|gr[ae]y|lazy\w*|loading|pixel|placeholder|spacer|transparent)([._-][\w.-]{0,12})?\.(gif|png|svg)(\?|$)/i
-const COUNTER =
-  /^https?:\/\/((pixel|stats?|counter|analytics)\.[^/]+\.|[^?]*\/(~r\/[^/]+\/~4\/|~ff\/|(beacon|pixel|stat|track)(\.php)?\?))/i
+  /\/(1x1(\.trans)?|blank|clear|gr[ae]y|lazy(load)?|loading|pixel|(lazy.)?placeholder|spacer|transparent)\.(gif|png|svg)(\?|$)/i
+/** Counters that state no size. */
+const COUNTERS = [
+  /\/(~r\/[^/]+\/~4\/|~ff\/|(beacon|pixel|stat|track)(\.php)?\?)/,
+  /^https?:\/\/(analytics|counter|pixel|stats?)\.[^?]+\?/,
+  /^https?:\/\/[^/]+\.(doubleclick\.net|vgwort\.de)\//
+]
 const SIZE_FOLDER = /^(\d+x\d*|[swh]\d+(-.*)?|\d{2,4}|.*[,:=].*)$/
 const SIZE_SUFFIX = /([-_.@](\d+x\d*|\d+w|w\d+|scaled|thumb(nail)?|small|medium|large)){1,3}$|^\d+px-|=[swh]\d.*/
 
 /** Turns lazy images of every kind into a plain `<img src>`, and drops those that only count readers or hold a place. */
 export function withPlainImages(nodes: HtmlNode[], baseUrl?: string): HtmlNode[] {
-  const plainImagesIn = (parent: HtmlElement): HtmlElement[] => {
-    const source = bestSource(parent)
-    return elementsOf([parent], 'img').flatMap((image) => plainImage(image.attributes, source, baseUrl))
-  }
+  const fallbacks = new Map<string, HtmlElement>()
   const keyOf = (image: HtmlElement): string => pictureKey(image.attributes.src ?? '')
-  // What a site offers to browsers without scripts is the real picture, so its lazy twin gives way.
-  const fallbacks = new Set(elementsOf(nodes, 'noscript').flatMap(plainImagesIn).map(keyOf))
-  return replaceElements(nodes, (node) => {
-    if (node.tag === 'noscript') return plainImagesIn(node)
-    if (node.tag !== 'img' && node.tag !== 'picture') return null
-    return plainImagesIn(node).filter((image) => fallbacks.size === 0 || !fallbacks.has(keyOf(image)))
+  const plain = replaceElements(nodes, (node) => {
+    if (!IMAGE_HOLDERS.has(node.tag)) return null
+    const source = bestSource(node)
+    const images = elementsOf([node], 'img').flatMap((image) => plainImage(image.attributes, source, baseUrl))
+    if (node.tag === 'noscript') for (const image of images) fallbacks.set(keyOf(image), image)
+    return images
   })
+  if (fallbacks.size === 0) return plain
+  // What a site offers to browsers without scripts is the real picture, so its lazy twin gives way.
+  const isTwin = (node: HtmlElement): boolean => node.tag === 'img' && (fallbacks.get(keyOf(node)) ?? node) !== node
+  return replaceElements(plain, (node) => (isTwin(node) ? [] : null))
 }
 
 /** The same for one picture at any size and in any format. */
@@ -56,7 +62,7 @@ function plainImage(attributes: Attributes, source: string | undefined, baseUrl?
   const { src = '', alt, title, id } = attributes
   const realAddress = (text: string | undefined): string[] => {
     const address = webAddress(text, baseUrl)
-    return address && !STAND_IN.test(address) && !COUNTER.test(address) ? [address] : []
+    return address && !STAND_IN.test(address) && !COUNTERS.some((counter) => counter.test(address)) ? [address] : []
   }
   const [lazy] = [sizeForPhone(attributes), source, ...LAZY_SOURCES.map((name) => attributes[name])].flatMap(realAddress)
   const isEmbedded = src.length >= SHORTEST_EMBEDDED && /^data:image\/(png|jpeg|gif|webp|avif);base64,/.test(src)

@@ -4,6 +4,7 @@ import { element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, 
 const NARROWEST_LEAD_POINTS = 360
 /** With less text than this, as in a comic, the picture is the article and belongs under its headline. */
 const SHORTEST_STORY = 200
+const LONGEST_DATELINE = 60
 
 /**
  * Chooses what goes above the headline, so that no picture shows twice. A copy that opens the body moves up with its caption.
@@ -24,7 +25,7 @@ export function splitLead(
 
   const [width, height] = [copy.attributes.width, copy.attributes.height].map(Number)
   const isUnsuited = width < NARROWEST_LEAD_POINTS || height > width || textOf(nodes).length < SHORTEST_STORY
-  if (isUnsuited || firstContent(nodes) !== copy) return { lead: [], body: nodes }
+  if (isUnsuited || !opensBody(copy, nodes)) return { lead: [], body: nodes }
   const figure = elementsOf(nodes, 'figure').find(({ children }) => elementsOf(children, 'img').at(-1) === copy)
   const lead = [copy, ...elementsOf(figure?.children ?? [], 'figcaption').slice(0, 1)]
   return { lead, body: replaceElements(nodes, (node) => (lead.includes(node) ? [] : null)) }
@@ -35,10 +36,8 @@ export function copyOf(pictureUrl: string, nodes: HtmlNode[]): HtmlElement | und
   return elementsOf(nodes, 'img').find(({ attributes: { src = '' } }) => pictureKey(src) === key)
 }
 
-function firstContent(nodes: HtmlNode[]): HtmlNode | undefined {
-  for (const node of nodes) {
-    if (typeof node !== 'string' && node.tag === 'img') return node
-    const content = typeof node === 'string' ? node.trim() : firstContent(node.children)
-    if (content) return content
-  }
+/** A dateline or a credit may come before the picture, but no sentence. */
+function opensBody(picture: HtmlElement, nodes: HtmlNode[]): boolean {
+  const [before] = textOf(replaceElements(nodes, (node) => (node === picture ? ['\0'] : null))).split('\0')
+  return before.replace(/\s/g, '').length <= LONGEST_DATELINE && !/[.:!?。：]$/.test(before.trim())
 }

@@ -24,7 +24,8 @@ export function embedLink(embed: HtmlElement, baseUrl?: string): HtmlElement[] {
 /** Makes every link absolute, except one to a place in the article itself, which becomes a bare `#fragment`. */
 export function resolveLinks(nodes: HtmlNode[], baseUrl?: string): void {
   const ids = elementsOf(nodes).flatMap(({ attributes: { id } }) => (id ? `#${id}` : []))
-  const places = new Set([...ids, ...ids.map((id) => fragmentOf(webAddress(id, baseUrl) ?? id))])
+  // A link may name a place as it is written, or percent-encoded.
+  const places = new Set(ids.flatMap((id) => [id, new URL(id, 'https://base.invalid/').hash]))
   const resolve = (href: string): string | undefined => {
     if (places.has(href) || /^mailto:/i.test(href)) return href
     const address = webAddress(href, baseUrl)

@@ -4,8 +4,10 @@ import { MEGABYTE } from '@/src/utils/limits'
 import { keepAllowed } from './allowlist'
 import { directionOf } from './direction'
 import { copyOf, splitLead } from './lead'
+import { resolveLinks } from './links'
 import type { Article } from './sanitize'
 import { type PageLook, styleSheet } from './style'
+import { markWideTables } from './tables'
 import { withTimestampLinks } from './timestamps'
 import { element, type HtmlElement, type HtmlNode, parseHtml, renderHtml, replaceElements } from './tree'
 
@@ -33,7 +35,7 @@ const ROOM_FOR_REPEATS = 4 * MEGABYTE
 /** The Reader's whole document, in which no script can run. */
 export function buildPage(content: PageContent, look: PageLook): string {
   const imageSources = content.remoteImages ? 'http: https: data:' : 'data:'
-  const main = element('main', { lang: content.language ?? undefined }, withShownImages(layOut(content), content))
+  const main = element('main', { lang: content.language ?? undefined }, withShownImages(layOut(content, look), content))
   return `<!DOCTYPE html>
 <html dir="${look.direction === 'rtl' ? 'rtl' : 'ltr'}">
 <head>
@@ -49,9 +51,11 @@ ${renderHtml([element('title', {}, [content.title])])}
 </html>`
 }
 
-function layOut(content: PageContent): HtmlNode[] {
+function layOut(content: PageContent, look: PageLook): HtmlNode[] {
   // A stored article may have come from a backup file, so it passes the gate again.
   const nodes = parseHtml(keepAllowed(content.article.html))
+  resolveLinks(nodes)
+  markWideTables(nodes, look.textSize)
   const { pictureUrl } = content
   const text = (children: HtmlNode[]): HtmlElement => element('div', { class: 'text' }, children)
   if (content.timestamps) {
@@ -89,6 +93,6 @@ function withShownImages(nodes: HtmlNode[], content: PageContent): HtmlNode[] {
 
 function shownSource(url: string, { localImages, remoteImages }: PageContent): string | null {
   const local = localImages.get(url) ?? url
-  if (local.startsWith('data:image/')) return local
+  if (local.startsWith('data:')) return local
   return remoteImages ? webAddress(url) : null
 }

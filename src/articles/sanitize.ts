@@ -4,7 +4,18 @@ import { ALLOWED_TAGS, keepAllowed } from './allowlist'
 import { markDirections } from './direction'
 import { withPlainImages } from './images'
 import { embedLink, EMBEDS, resolveLinks } from './links'
-import { BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, parseHtml, renderHtml, replaceElements, tagSet } from './tree'
+import {
+  append,
+  BLOCKS,
+  element,
+  elementsOf,
+  type HtmlElement,
+  type HtmlNode,
+  parseHtml,
+  renderHtml,
+  replaceElements,
+  tagSet
+} from './tree'
 
 export interface Article {
   html: string
@@ -23,7 +34,7 @@ export function sanitizeArticle(html: string, baseUrl: string): Article {
     if (NOT_CONTENT.has(node.tag) || isHidden(node)) return []
     return EMBEDS.has(node.tag) ? embedLink(node, base) : null
   })
-  const nodes = withPlainImages(content, base).flatMap(simplify)
+  const nodes = simplify(withPlainImages(content, base))
   resolveLinks(nodes, base)
   markDirections(nodes)
   const sources = elementsOf(nodes, 'img').flatMap(({ attributes: { src } }) => (src?.startsWith('http') ? src : []))
@@ -34,10 +45,13 @@ function isHidden({ attributes }: HtmlElement): boolean {
   return attributes.hidden !== undefined || /display:\s*none/i.test(attributes.style ?? '')
 }
 
+function simplify(nodes: HtmlNode[]): HtmlNode[] {
+  return nodes.flatMap((node) => (typeof node === 'string' ? node : simplifyElement(node))).reduce(append, [])
+}
+
 /** Drops what is empty. Unknown tags are renamed, since without them their children could be parsed differently next time. */
-function simplify(node: HtmlNode): HtmlNode[] {
-  if (typeof node === 'string') return [node]
-  const children = node.children.flatMap(simplify)
+function simplifyElement(node: HtmlElement): HtmlNode[] {
+  const children = simplify(node.children)
   const id = node.attributes.id || (node.tag === 'a' ? node.attributes.name : undefined)
   const isBlock = BLOCKS.has(node.tag)
   if (!id && !MEANINGFUL_WHEN_EMPTY.has(node.tag) && children.every(isBlank)) return isBlock ? ['\n'] : children

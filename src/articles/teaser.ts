@@ -1,6 +1,6 @@
 import { htmlToText } from '@/src/parsing/text'
 
-import { withPlainImages } from './images'
+import { pictureKey, withPlainImages } from './images'
 import { blocksOf, type NoteBlock } from './blocks'
 import { lengthInWords } from './readingTime'
 import { elementsOf, parseHtml } from './tree'
@@ -8,7 +8,9 @@ import { elementsOf, parseHtml } from './tree'
 const SHORTEST_WHOLE_WORDS = 120
 const LONGEST_TEASER_WORDS = 600
 const LONGEST_CAPTION_WORDS = 15
-const LONGEST_WALL_WORDS = 300
+const LONGEST_NOTICE_WORDS = 300
+const WORDS_PER_WALL_WORD = 30
+const OPENING_LENGTH = 500
 
 const CUT_OFF = /(…|\.\.\.)[\])]?$|\[(…|\.\.\.)\]/
 const READ_ON = /[→»›>]$|\b(more|continue|full|weiter\w*|mehr|suite|más|mais|leggi|verder)\b|далее|дальше|全文|続き|더 ?보기|المزيد|ادامه/i
@@ -25,19 +27,19 @@ export function isTeaser(contentHtml: string | null): boolean {
 /** Whether a page gave more of the story than the feed did, and not a login wall, a cookie notice or the site's small print. */
 export function isRicher(extractedHtml: string, feedHtml: string | null): boolean {
   const [page, feed] = [extractedHtml, feedHtml ?? ''].map(measure)
-  const isPicturePost = feed.pictures > 0 && feed.words <= LONGEST_CAPTION_WORDS
   const addsText = page.words > feed.words * 1.1
-  const addsPictures = page.pictures > feed.pictures && page.words >= feed.words * 0.9
+  const addsPictures = page.pictures.length > feed.pictures.length && page.words >= feed.words * 0.9
   if (!addsText && !addsPictures) return false
 
-  const isLong = page.words > LONGEST_WALL_WORDS
-  const sameStory = feed.words > 0 && sharedShare(feed.text, page.text) >= 0.5
-  if (sameStory && page.words - feed.words > LONGEST_WALL_WORDS) return true
-  const wallWords = page.wallWords - feed.wallWords
-  if (wallWords > 0 && wallWords * 30 > page.words - feed.words) return false
-  if (isPicturePost && page.pictures === 0) return sameStory && page.words >= 3 * LONGEST_CAPTION_WORDS
-  // A summary may be written apart from the story, or be no more than a link, so a long page needs no words in common with it.
-  return sameStory || (isLong && feed.words < SHORTEST_WHOLE_WORDS) || feed.words <= LONGEST_CAPTION_WORDS
+  const added = page.words - feed.words
+  const addsWall = (page.wallWords - feed.wallWords) * WORDS_PER_WALL_WORD > Math.max(0, added)
+  if (sharesOpening(feed.text, page.text)) return !addsWall || added > LONGEST_NOTICE_WORDS
+  if (addsWall) return false
+  // A summary may be written apart from its story, so a long page needs no words in common with it.
+  if (page.words > LONGEST_NOTICE_WORDS) return feed.words < SHORTEST_WHOLE_WORDS
+  // A short page with other words can only improve on next to nothing, and must not cost a comic its picture.
+  const shown = new Set(page.pictures)
+  return feed.words <= LONGEST_CAPTION_WORDS && feed.pictures.every((picture) => shown.has(picture))
 }
 
 function breaksOff({ spans }: NoteBlock): boolean {
@@ -48,18 +50,18 @@ function breaksOff({ spans }: NoteBlock): boolean {
   return CUT_OFF.test(prose.trim()) || CUT_OFF.test(link) || READ_ON.test(link) || /#more\b/.test(href ?? '')
 }
 
-function measure(html: string): { text: string; words: number; wallWords: number; pictures: number } {
+function measure(html: string): { text: string; words: number; wallWords: number; pictures: string[] } {
   const text = htmlToText(html)
-  // Pictures are only counted here, so any base will do for those with relative addresses.
+  // Pictures are only compared here, so any base will do for those with relative addresses.
   const images = elementsOf(withPlainImages(parseHtml(html), 'https://base.invalid/'), 'img')
-  const pictures = images.filter(({ attributes }) => attributes.class !== 'emoji').length
+  const pictures = images.flatMap(({ attributes }) => (attributes.class === 'emoji' ? [] : pictureKey(attributes.src ?? '')))
   return { text, words: lengthInWords(text), wallWords: text.match(WALL)?.length ?? 0, pictures }
 }
 
-/** How much of a text's opening is found in another. It compares short runs of letters, since not every script has spaces. */
-function sharedShare(text: string, other: string): number {
-  const opening = text.slice(0, 500).toLowerCase()
+/** Whether most of a text's opening is found in another. It compares short runs of letters, since not every script has spaces. */
+function sharesOpening(text: string, other: string): boolean {
+  const opening = text.slice(0, OPENING_LENGTH).toLowerCase()
   const pieces = opening.match(/[\p{Script=Han}\p{Script=Hangul}]{2}|[\p{L}\p{M}]{4}/gu) ?? []
   const searched = other.toLowerCase()
-  return pieces.filter((piece) => searched.includes(piece)).length / Math.max(1, pieces.length)
+  return pieces.filter((piece) => searched.includes(piece)).length > pieces.length / 2
 }

@@ -27,6 +27,12 @@ export function element(tag: string, attributes: Attributes = {}, children: Html
   return { tag, attributes, children }
 }
 
+/** Text that follows text joins it, so that no word is split between two nodes. */
+export function append(nodes: HtmlNode[], node: HtmlNode): HtmlNode[] {
+  nodes.push(typeof node === 'string' && typeof nodes.at(-1) === 'string' ? `${nodes.pop()}${node}` : node)
+  return nodes
+}
+
 /** Leaves out code and controls. The tree is shallow enough to walk by recursion, however the markup nests. */
 export function parseHtml(html: string): HtmlNode[] {
   const root = element('')
@@ -50,10 +56,7 @@ function parseUntilTooDeep(html: string, root: HtmlElement): string {
     onclosetag(tag) {
       if (open[open.length - 1].tag === tag) open.pop()
     },
-    ontext(text) {
-      const { children } = open[open.length - 1]
-      children.push(typeof children.at(-1) === 'string' ? `${children.pop()}${text}` : text)
-    }
+    ontext: (text) => append(open[open.length - 1].children, text)
   })
   parser.end(html)
   return rest

@@ -1,0 +1,42 @@
+import { parseHTML } from 'linkedom'
+
+import { buildPage } from '@/src/articles/page'
+import { sanitizeArticle } from '@/src/articles/sanitize'
+
+export const ADDRESS = 'https://harbour.example/news/tides'
+
+export const LOOK = {
+  colors: { background: '#fafdfc', text: '#191c1c', muted: '#3f4949', accent: 'rgb(0, 105, 110)', raised: '#e9efef', rule: '#bec8c9' },
+  dark: false,
+  textSize: 18,
+  font: 'sans',
+  direction: 'ltr'
+}
+
+export const sanitize = (html) => sanitizeArticle(html, ADDRESS)
+
+/** Paragraphs of 25 words each. */
+export function story(paragraphs) {
+  const sentence = 'the tide came in early, and the crews, who had waited since dawn, carried their nets down to the boats without a word.'
+  return Array.from({ length: paragraphs }, (_, index) => `<p>Day ${index + 1}: ${sentence}</p>`).join('')
+}
+
+export function pageHtml({ body = story(3), look = {}, ...content } = {}) {
+  const defaults = {
+    title: 'The early tide',
+    source: 'Harbour News',
+    byline: [],
+    language: null,
+    pictureUrl: null,
+    localImages: new Map(),
+    remoteImages: true,
+    timestamps: false
+  }
+  return buildPage({ ...defaults, article: sanitize(body), ...content }, { ...LOOK, ...look })
+}
+
+/** An attribute of each matching element, or its text when none is named. */
+export function select(html, selector, attribute) {
+  const { document } = parseHTML(html.startsWith('<!DOCTYPE') ? html : `<html><body>${html}</body></html>`)
+  return [...document.querySelectorAll(selector)].map((element) => (attribute ? element.getAttribute(attribute) : element.textContent))
+}
