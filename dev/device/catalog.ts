@@ -1,0 +1,13 @@
+import { bundledCatalog } from '@/src/feeds/catalog/bundled'
+import type { Catalog } from '@/src/types/device'
+import { hashText } from '@/src/utils/hash'
+
+import { OPEN_FEEDS, SAMPLE_FEEDS, sampleAddress } from '../samples/addresses'
+import { switches } from '../switches'
+
+const samples = OPEN_FEEDS.map((feed) => ({ ...SAMPLE_FEEDS[feed], url: sampleAddress(location.origin, switches.get().site, feed) }))
+
+export const catalog: Catalog = {
+  version: `${bundledCatalog.version}-${hashText(JSON.stringify(samples))}`,
+  load: async () => [...samples, ...(await bundledCatalog.load())]
+}

@@ -1,0 +1,59 @@
+import { toBase64 } from '@exodus/bytes/base64.js'
+
+import type { Files } from '@/src/types/device'
+
+import { fileAt, folderAt, locate, nullIfMissing, writeFile } from './opfs'
+
+declare global {
+  // Browsers have this, but TypeScript's DOM types do not.
+  interface FileSystemFileHandle {
+    move(folder: FileSystemDirectoryHandle, name: string): Promise<void>
+  }
+}
+
+const blobUrls = new Map<string, string>()
+
+/** A blob stands for a file as it was, so its address ends when the file changes. */
+function forget(path: string): void {
+  URL.revokeObjectURL(blobUrls.get(path) ?? '')
+  blobUrls.delete(path)
+}
+
+const read = async (path: string): Promise<File> => (await fileAt(path)).getFile()
+const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer())
+
+export const files: Files = {
+  size: (path) => read(path).then((file) => file.size, nullIfMissing),
+  async list(path) {
+    const folder = await folderAt(path).catch(nullIfMissing)
+    const entries = folder ? await Array.fromAsync(folder.values()) : []
+    return entries.filter(({ kind }) => kind === 'file').map(({ name }) => `${path}/${name}`)
+  },
+  readText: async (path) => (await read(path)).text(),
+  readBase64: async (path) => toBase64(await bytesOf(await read(path))),
+  readFirstBytes: async (path, count) => bytesOf((await read(path)).slice(0, count)),
+  async writeText(path, text) {
+    await writeFile(path, new Blob([text]).stream())
+    forget(path)
+  },
+  async move(from, to) {
+    const { folder, name } = await locate(to, true)
+    await (await fileAt(from)).move(folder, name)
+    forget(from)
+    forget(to)
+  },
+  async remove(path) {
+    await locate(path)
+      .then(({ folder, name }) => folder.removeEntry(name))
+      .catch(nullIfMissing)
+    forget(path)
+  },
+  async uri(path) {
+    const file = await read(path).catch(nullIfMissing)
+    // As on a phone, a missing file has an address too, which fails when it is opened.
+    if (!file) return 'data:,'
+    const url = blobUrls.get(path) ?? URL.createObjectURL(file)
+    blobUrls.set(path, url)
+    return url
+  }
+}

@@ -1,0 +1,59 @@
+import type { ComponentType } from 'react'
+
+import { createAudio } from '@/src/device/audio'
+import { createClock } from '@/src/device/clock'
+import { systemLanguages } from '@/src/device/languages'
+import { createOnScreen } from '@/src/device/onScreen'
+import { settingsStore } from '@/src/device/settingsStore'
+import type { Device } from '@/src/types/device'
+import type { PageViewProps, VideoViewProps } from '@/src/types/views'
+
+import { record } from '../log'
+import { catalog } from './catalog'
+import { movable } from './clock'
+import { createDownloader } from './downloader'
+import { createRelayedFetch } from './fetch'
+import { files } from './files'
+import { network } from './network'
+import { notifier } from './notifier'
+import { switchable } from './onScreen'
+import { Page } from './Page'
+import { secrets } from './secrets'
+import { sharing } from './sharing'
+import { speech } from './speech'
+import { openSql } from './sql'
+import { createVideo } from './video'
+
+interface BrowserDevice {
+  device: Device
+  views: { Page: ComponentType<PageViewProps>; Video: ComponentType<VideoViewProps> }
+}
+
+/** The phone's own parts where they work in a browser, and stand-ins for the rest. */
+export function createBrowserDevice(): BrowserDevice {
+  const onScreen = switchable(createOnScreen())
+  const fetch = createRelayedFetch(network)
+  const video = createVideo()
+  return {
+    views: { Page, Video: video.View },
+    device: {
+      openSql,
+      settingsStore,
+      secrets,
+      fetch,
+      files,
+      downloader: createDownloader(fetch),
+      audio: createAudio(),
+      video: video.player,
+      speech,
+      notifier,
+      network,
+      onScreen,
+      background: { runEvery: async (minutes) => record('schedule', `Background task every ${minutes} minutes`) },
+      sharing,
+      clock: movable(createClock(onScreen)),
+      catalog,
+      systemLanguages
+    }
+  }
+}

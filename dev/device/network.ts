@@ -1,0 +1,14 @@
+import type { Connection, Network } from '@/src/types/device'
+import { createStore } from '@/src/utils/observable'
+
+import { switches } from '../switches'
+
+const current = (): Connection => (navigator.onLine ? switches.get().connection : 'offline')
+const connection = createStore(current())
+const check = async (): Promise<void> => connection.set(current())
+
+switches.subscribe(check)
+addEventListener('online', check)
+addEventListener('offline', check)
+
+export const network: Network = { get: connection.get, subscribe: connection.subscribe, check }

@@ -1,0 +1,48 @@
+import type { SqlConnection, SqlValue } from '@/src/types/device'
+import { createStore } from '@/src/utils/observable'
+
+const LOCK = 'haversack-database'
+
+/** SQLite's browser file system serves one tab at a time, so tabs queue for a lock that each keeps until it closes. */
+export const databaseHolder = createStore<'unknown' | 'thisTab' | 'anotherTab'>('unknown')
+
+const turn = new Promise<void>((resolve) => {
+  const keep = (): Promise<never> => {
+    databaseHolder.set('thisTab')
+    resolve()
+    return new Promise(() => {})
+  }
+  void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
+    if (lock) return keep()
+    databaseHolder.set('anotherTab')
+    return navigator.locks.request(LOCK, keep)
+  })
+})
+
+let connection: Promise<SqlConnection> | undefined
+
+export function openSql(): Promise<SqlConnection> {
+  return (connection ??= turn.then(connect))
+}
+
+async function connect(): Promise<SqlConnection> {
+  const worker = new Worker('/sqlite-worker.js', { type: 'module' })
+
+  function ask<Result>(operation: 'open' | 'exec' | 'all', sql?: string, params?: SqlValue[]): Promise<Result> {
+    const { port1: replies, port2 } = new MessageChannel()
+    return new Promise<Result>((resolve, reject) => {
+      replies.onmessage = ({ data }) => ('error' in data ? reject(new Error(data.error)) : resolve(data.result))
+      worker.onerror = () => reject(new Error('The database worker could not run.'))
+      worker.postMessage({ operation, sql, params }, [port2])
+    }).finally(() => replies.close())
+  }
+
+  try {
+    await ask('open')
+  } catch (error) {
+    worker.terminate()
+    connection = undefined
+    throw error
+  }
+  return { exec: (sql) => ask('exec', sql), all: (sql, params) => ask('all', sql, params) }
+}

@@ -1,0 +1,11 @@
+const path = require('node:path')
+const { getDefaultConfig } = require('expo/metro-config')
+const tsx = require('tsx/cjs/api')
+
+const { createDevServer } = tsx.require('./server/app.ts', module.filename)
+
+const config = getDefaultConfig(__dirname)
+config.watchFolders = [path.join(__dirname, '..')]
+config.server.enhanceMiddleware = (metro) => createDevServer().use(metro)
+
+module.exports = config

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Haversack</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/shell.css" />
+    <link rel="stylesheet" href="/panel.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react'
+
+import type { Observable } from '@/src/types/device'
+
+export function useObserved<Value>({ subscribe, get }: Observable<Value>): Value {
+  return useSyncExternalStore(subscribe, get)
+}
