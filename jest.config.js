@@ -9,7 +9,8 @@ const esModules = [
   'css-[a-z]+',
   'nth-check',
   'boolbase',
-  'cssomnom'
+  'cssomnom',
+  '@plussub'
 ]
 
 module.exports = {

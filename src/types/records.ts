@@ -25,6 +25,7 @@ export interface Feed {
   keepEpisodes: number
   deleteWhenPlayed: boolean
   speed: number
+  hasLogin: boolean
   unread: number
   etag: string | null
   lastModified: string | null
@@ -103,6 +104,10 @@ export interface Cue {
 export type DownloadType = 'article' | 'episode' | 'image'
 export type DownloadState = 'queued' | 'active' | 'done' | 'failed' | 'cancelled'
 
+/** Who asked for a download. Higher goes first. */
+export const PRIORITY = { automatic: 0, pack: 1, manual: 2 } as const
+export type Priority = (typeof PRIORITY)[keyof typeof PRIORITY]
+
 export interface Download {
   id: string
   itemId: string
@@ -116,7 +121,7 @@ export interface Download {
   attempts: number
   error: Problem | null
   retryAt: number
-  manual: boolean
+  priority: Priority
   /** The user let this job use any network. */
   anyNetwork: boolean
   /** The user let this job exceed the cache limit. */
@@ -136,11 +141,17 @@ export interface Login {
   password: string
 }
 
+/** A login and the only origin that it may be sent to. */
+export interface SiteLogin extends Login {
+  origin: string
+}
+
 export type ProblemCode =
   | 'badAddress'
   | 'offline'
   | 'unreachable'
   | 'timeout'
+  | 'tooSlow'
   | 'status'
   | 'needsLogin'
   | 'busy'
@@ -152,9 +163,12 @@ export type ProblemCode =
   | 'notOpml'
   | 'alreadySubscribed'
   | 'badFolderName'
+  | 'folderExists'
   | 'wrongFileType'
   | 'noArticle'
   | 'diskFull'
+  | 'needsDownload'
+  | 'noVoice'
   | 'notBackup'
   | 'newerBackup'
   | 'newerDatabase'

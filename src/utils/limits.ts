@@ -9,5 +9,6 @@ export const LIMITS = {
   imagesPerArticle: 200,
   redirects: 10,
   silenceSec: 20,
+  documentMinutes: 5,
   folderNameLength: 40
 } as const

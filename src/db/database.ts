@@ -1,0 +1,77 @@
+import { Mutex } from 'async-mutex'
+
+import type { SqlConnection, Unsubscribe } from '@/src/types/device'
+import { Failure } from '@/src/utils/failure'
+import { createEmitter } from '@/src/utils/observable'
+
+import { MIGRATIONS } from './migrations'
+import { fromStored, type Param, toStored } from './values'
+
+/** What a write changed. `items` is their fields, and `arrivals` and `removals` are which items exist. */
+export type Topic = 'feeds' | 'items' | 'arrivals' | 'removals' | 'positions' | 'downloads' | 'upNext'
+
+export interface Db {
+  query<Row = never>(sql: string, params?: Param[]): Promise<Row[]>
+  /** Inside, use only the `Db` that is handed in, and never wait for the network. A nested transaction joins the outer one. */
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>
+  /** Tells listeners once the change is committed. */
+  announce(...topics: Topic[]): void
+}
+
+export interface Database extends Db {
+  onChange(listener: (topics: Topic[]) => void): Unsubscribe
+  /** Resolves once no statement is waiting. */
+  drain(): Promise<void>
+}
+
+export async function openDatabase(connection: SqlConnection, migrations: readonly string[] = MIGRATIONS): Promise<Database> {
+  // One lock for everything, since a statement on the shared connection would join whichever transaction is open.
+  const lock = new Mutex()
+  const changes = createEmitter<Topic[]>()
+
+  async function query<Row>(sql: string, params: Param[] = []): Promise<Row[]> {
+    return fromStored<Row>(await connection.all<Record<string, unknown>>(sql, params.map(toStored)).catch(explain))
+  }
+
+  async function atomically<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      await connection.exec('BEGIN IMMEDIATE')
+      const result = await work()
+      await connection.exec('COMMIT')
+      return result
+    } catch (error) {
+      // After some errors SQLite has rolled back already.
+      await connection.exec('ROLLBACK').catch(() => {})
+      return explain(error)
+    }
+  }
+
+  await connection.exec('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON')
+  const [{ user_version: version }] = await query<{ user_version: number }>('PRAGMA user_version')
+  if (version > migrations.length) throw new Failure('newerDatabase')
+  for (let next = version; next < migrations.length; next++) {
+    await atomically(() => connection.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`))
+  }
+
+  return {
+    query: (sql, params) => lock.runExclusive(() => query(sql, params)),
+    async transaction(work) {
+      const topics = new Set<Topic>()
+      const inside: Db = {
+        query,
+        transaction: (nested) => nested(inside),
+        announce: (...more) => more.forEach((topic) => topics.add(topic))
+      }
+      const result = await lock.runExclusive(() => atomically(() => work(inside)))
+      if (topics.size > 0) changes.emit([...topics])
+      return result
+    },
+    announce: (...topics) => changes.emit(topics),
+    onChange: changes.subscribe,
+    drain: () => lock.waitForUnlock()
+  }
+}
+
+function explain(error: unknown): never {
+  throw /database or disk is full/.test(String(error)) ? new Failure('diskFull') : error
+}

@@ -1,0 +1,141 @@
+import { type Download, PRIORITY, type Priority, type Problem } from '@/src/types/records'
+
+import type { Db } from './database'
+import { IDS, queryIds, queryOne, TEXTS, updateRows } from './statements'
+import { deleteExtras } from './texts'
+
+/** An item has one job of its own, for its text or its episode, and one for each of its pictures. */
+export const OWN_JOB = "downloads.url = ''"
+const PENDING = "state IN ('queued', 'active')"
+const AFRESH = "state = 'queued', attempts = 0, error = NULL, retryAt = 0, localPath = NULL, bytesDone = 0"
+
+/** Runs a change to some items' jobs, and brings their `cachedState` in line. A picture that has failed once holds nothing up. */
+function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
+  if (itemIds.length === 0) return Promise.resolve()
+  return db.transaction(async (tx) => {
+    await change(tx)
+    const wanted = `coalesce((
+      SELECT CASE state WHEN 'cancelled' THEN 'none' WHEN 'failed' THEN 'failed' ELSE iif(
+        state = 'done' AND NOT EXISTS (SELECT 1 FROM downloads WHERE itemId = items.id AND +${PENDING} AND attempts = 0), 'cached', 'queued') END
+      FROM downloads WHERE itemId = items.id AND ${OWN_JOB}), 'none')`
+    const changed = await tx.query(`UPDATE items SET cachedState = ${wanted} WHERE id IN ${IDS} AND cachedState <> ${wanted} RETURNING 1`, [
+      itemIds
+    ])
+    tx.announce('downloads')
+    if (changed.length > 0) tx.announce('items')
+  })
+}
+
+/** Queues items in the order given. An automatic request leaves alone any item that has had a job; others also retry what failed. */
+export function queueDownloads(db: Db, itemIds: string[], priority: Priority): Promise<void> {
+  return changeJobs(db, itemIds, async (tx) => {
+    const isAsked = priority !== PRIORITY.automatic
+    if (isAsked)
+      await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${OWN_JOB} AND +state IN ('failed', 'cancelled')`, [itemIds])
+    await tx.query(
+      `INSERT OR IGNORE INTO downloads (itemId, type, bytesTotal, priority)
+       SELECT items.id, iif(enclosureUrl IS NULL, 'article', 'episode'), enclosureBytes, ?
+       FROM json_each(?) CROSS JOIN items ON items.id = CAST(value AS INTEGER) ORDER BY key`,
+      [priority, itemIds]
+    )
+    if (!isAsked) return
+    await tx.query(`UPDATE downloads SET ${AFRESH}, anyNetwork = 0 WHERE itemId IN ${IDS} AND +state = 'failed'`, [itemIds])
+    await tx.query(`UPDATE downloads SET priority = max(priority, ?), retryAt = 0 WHERE itemId IN ${IDS}`, [priority, itemIds])
+  })
+}
+
+/** Cancels or deletes, whichever applies. The files go when the cache is next swept. */
+export function cancelDownloads(db: Db, itemIds: string[]): Promise<void> {
+  return changeJobs(db, itemIds, async (tx) => {
+    await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND NOT ${OWN_JOB}`, [itemIds])
+    await tx.query(`UPDATE downloads SET state = 'cancelled', localPath = NULL, bytesDone = 0, error = NULL WHERE itemId IN ${IDS}`, [
+      itemIds
+    ])
+    await deleteExtras(tx, itemIds)
+  })
+}
+
+export interface Outcome {
+  path: string
+  /** The pictures to fetch next, on the same terms. */
+  imageUrls?: string[]
+  remark?: Problem
+}
+
+/** False when the job was cancelled meanwhile. */
+export async function finishDownload(db: Db, job: Download, { path, imageUrls = [], remark }: Outcome): Promise<boolean> {
+  let isWanted = false
+  await changeJobs(db, [job.itemId], async (tx) => {
+    const finished = await tx.query(
+      `UPDATE downloads SET state = 'done', localPath = path, bytesDone = bytes, bytesTotal = bytes, error = ?
+       FROM files WHERE path = ? AND id = ? AND state <> 'cancelled' RETURNING 1`,
+      [remark ?? null, path, job.id]
+    )
+    isWanted = finished.length > 0
+    if (!isWanted || imageUrls.length === 0) return
+    await tx.query(
+      `INSERT OR IGNORE INTO downloads (itemId, type, url, priority, anyNetwork, anySize)
+       SELECT itemId, 'image', value, priority, anyNetwork, anySize FROM downloads, json_each(?) WHERE downloads.id = ? ORDER BY key`,
+      [imageUrls, job.id]
+    )
+  })
+  return isWanted
+}
+
+/** Changes a job only if it is still in the state that the caller saw, and says whether it was. */
+export async function moveDownload(
+  db: Db,
+  job: Download,
+  fields: Partial<Pick<Download, 'state' | 'attempts' | 'error' | 'retryAt'>>
+): Promise<boolean> {
+  let isUnchanged = false
+  await changeJobs(db, [job.itemId], async (tx) => {
+    const ids = await queryIds(tx, 'SELECT id FROM downloads WHERE id = ? AND state = ?', [job.id, job.state])
+    isUnchanged = ids.length > 0
+    await updateRows(tx, 'downloads', ids, ['state', 'attempts', 'error', 'retryAt'], fields)
+  })
+  return isUnchanged
+}
+
+/** Lifts a restriction for some items' pending jobs, or with null for all that are pending now. */
+export async function allowDownloads(db: Db, itemIds: string[] | null, permission: 'anyNetwork' | 'anySize'): Promise<void> {
+  await db.query(
+    `UPDATE downloads SET ${permission} = 1 WHERE ${PENDING} ${itemIds ? `AND itemId IN ${IDS}` : ''}`,
+    itemIds ? [itemIds] : []
+  )
+  db.announce('downloads')
+}
+
+/** An item whose own file is gone is no longer downloaded; a picture that is gone counts as missing, and can be retried. */
+export function forgetFiles(db: Db, paths: string[]): Promise<void> {
+  return db.transaction(async (tx) => {
+    await cancelDownloads(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS} AND +${OWN_JOB}`, [paths]))
+    await changeJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS}`, [paths]), () =>
+      tx.query(`UPDATE downloads SET state = 'failed', localPath = NULL, bytesDone = 0 WHERE localPath IN ${TEXTS}`, [paths])
+    )
+  })
+}
+
+/** An item's own job first, then its pictures. */
+export function downloadsOf(db: Db, itemId: string): Promise<Download[]> {
+  return db.query(`SELECT * FROM downloads WHERE itemId = ? ORDER BY NOT ${OWN_JOB}, id`, [itemId])
+}
+
+export async function downloadedFile(db: Db, itemId: string): Promise<string | null> {
+  return (await queryOne<Download>(db, `SELECT localPath FROM downloads WHERE itemId = ? AND ${OWN_JOB}`, [itemId]))?.localPath ?? null
+}
+
+export interface StoredImage {
+  url: string
+  path: string
+}
+
+/** Those of the pictures that any download has, in the order given. */
+export function storedImages(db: Db, urls: string[]): Promise<StoredImage[]> {
+  return db.query(
+    `SELECT url, path FROM (
+       SELECT key, value AS url, (SELECT localPath FROM downloads WHERE url = value AND localPath IS NOT NULL) AS path FROM json_each(?))
+     WHERE path IS NOT NULL ORDER BY key`,
+    [urls]
+  )
+}

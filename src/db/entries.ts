@@ -1,0 +1,71 @@
+import type { Db } from './database'
+import { insertRows, queryNumber, TEXTS } from './statements'
+
+/** A key that a feed has listed, whether or not its item is stored. */
+export interface Entry {
+  guid: string
+  fingerprint: string
+  /** The same for one story under any guid. */
+  story: string
+  /** The date as the feed gave it. */
+  publishedAt: number | null
+  leftFeedAt: number | null
+  restoredAs: 'read' | 'played' | null
+}
+
+export interface StoredEntry extends Entry {
+  itemId: string | null
+}
+
+const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'restoredAs'] as const
+const ITEM_ID = '(SELECT id FROM items WHERE items.feedId = entries.feedId AND items.guid = entries.guid)'
+
+/** The guid for each fingerprint in the feed's last document. */
+export async function listedEntries(db: Db, feedId: string): Promise<Map<string, string>> {
+  const [{ pairs }] = await db.query<{ pairs: string }>(
+    'SELECT json_group_array(json_array(fingerprint, guid)) AS pairs FROM entries INDEXED BY entries_listed WHERE feedId = ? AND leftFeedAt IS NULL',
+    [feedId]
+  )
+  return new Map(JSON.parse(pairs))
+}
+
+export function findEntries(db: Db, feedId: string, column: 'guid' | 'story', values: string[]): Promise<StoredEntry[]> {
+  const index = column === 'story' ? 'INDEXED BY entries_by_story' : ''
+  return db.query(`SELECT *, ${ITEM_ID} AS itemId FROM entries ${index} WHERE feedId = ? AND ${column} IN ${TEXTS}`, [feedId, values])
+}
+
+/** Leaves alone the entries that exist. */
+export async function insertEntries(db: Db, feedId: string, entries: Entry[]): Promise<void> {
+  const rows = entries.map((entry) => ({ ...entry, feedId }))
+  await insertRows(db, 'entries', COLUMNS, rows, 'ON CONFLICT DO NOTHING')
+}
+
+export async function deleteEntries(db: Db, feedId: string, guids: string[]): Promise<void> {
+  if (guids.length > 0) await db.query(`DELETE FROM entries WHERE feedId = ? AND guid IN ${TEXTS}`, [feedId, guids])
+}
+
+export async function markLeftFeed(db: Db, feedId: string, guids: string[], now: number): Promise<void> {
+  if (guids.length > 0) await db.query(`UPDATE entries SET leftFeedAt = ? WHERE feedId = ? AND guid IN ${TEXTS}`, [now, feedId, guids])
+}
+
+/** How many pruned items the feed still lists. */
+export function countRestorable(db: Db, feedId: string): Promise<number> {
+  return queryNumber(db, `SELECT count(*) FROM entries WHERE feedId = ? AND leftFeedAt IS NULL AND ${ITEM_ID} IS NULL`, [feedId])
+}
+
+export async function forgetPrunedEntries(db: Db, feedId: string): Promise<void> {
+  await db.query(`DELETE FROM entries WHERE feedId = ? AND ${ITEM_ID} IS NULL`, [feedId])
+}
+
+export async function forgetEntriesGoneSince(db: Db, time: number): Promise<void> {
+  await db.query(`DELETE FROM entries WHERE leftFeedAt < ? AND ${ITEM_ID} IS NULL`, [time])
+}
+
+/** Read items, and pruned ones, which were read too. */
+export function readEntries(db: Db, feedId: string): Promise<(Pick<Entry, 'guid' | 'story'> & { played: boolean })[]> {
+  return db.query(
+    `SELECT guid, story, coalesce(played, restoredAs = 'played', 0) AS played
+     FROM entries LEFT JOIN items USING (feedId, guid) WHERE feedId = ? AND read IS NOT 0`,
+    [feedId]
+  )
+}

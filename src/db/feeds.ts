@@ -1,0 +1,130 @@
+import type { FeedScope } from '@/src/types/lists'
+import type { Feed } from '@/src/types/records'
+import { addressKey } from '@/src/utils/address'
+
+import type { Db } from './database'
+import { forgetPrunedEntries } from './entries'
+import { queryOne, storedPicture, updateRows } from './statements'
+import type { Param } from './values'
+
+/** What a feed starts with, also when it was deleted and comes back. */
+const FRESH = {
+  customTitle: null,
+  folderId: null,
+  hidden: false,
+  deleted: false,
+  notify: false,
+  autoDownload: 'off',
+  keepEpisodes: 0,
+  deleteWhenPlayed: false,
+  speed: 1,
+  hasLogin: false,
+  etag: null,
+  lastModified: null,
+  lastReceivedAt: null,
+  lastFetchedAt: null,
+  lastAttemptAt: null,
+  lastError: null,
+  failures: 0,
+  restUntil: null,
+  openedAt: null
+} as const
+
+const COLUMNS = [
+  ...(Object.keys(FRESH) as (keyof typeof FRESH)[]),
+  'title',
+  'siteUrl',
+  'description',
+  'imageUrl',
+  'language',
+  'kind'
+] as const
+
+export interface StoredFeed extends Feed {
+  ownTitle: string
+  deleted: boolean
+}
+
+export type FeedFields = Partial<Pick<StoredFeed, (typeof COLUMNS)[number]>>
+
+const SELECT_FEEDS = `
+  SELECT id, url, unread, createdAt, ${COLUMNS.filter((column) => column !== 'title').join()},
+    coalesce(customTitle, title) AS title, title AS ownTitle, ${storedPicture('feeds.imageUrl')} AS imagePath
+  FROM feeds`
+
+/** A condition on the feeds table. A hidden feed belongs to no scope but its own. */
+export function feedsIn(scope: FeedScope): { where: string; params: Param[] } {
+  if (scope.kind === 'all') return { where: 'deleted = 0 AND hidden = 0', params: [] }
+  return { where: `deleted = 0 AND ${scope.kind === 'feed' ? 'feeds.id = ?' : 'hidden = 0 AND folderId = ?'}`, params: [scope.id] }
+}
+
+/** The subscribed feeds of a scope, or without one all of them, hidden ones too. */
+export function listFeeds(db: Db, scope?: FeedScope): Promise<Feed[]> {
+  const { where, params } = scope ? feedsIn(scope) : { where: 'deleted = 0', params: [] }
+  return db.query(`${SELECT_FEEDS} WHERE ${where}`, params)
+}
+
+export function listStoredFeeds(db: Db): Promise<StoredFeed[]> {
+  return db.query(SELECT_FEEDS)
+}
+
+export function getFeed(db: Db, id: string): Promise<StoredFeed | null> {
+  return queryOne(db, `${SELECT_FEEDS} WHERE id = ?`, [id])
+}
+
+export function findFeed(db: Db, url: string): Promise<StoredFeed | null> {
+  return queryOne(db, `${SELECT_FEEDS} WHERE urlKey = ?`, [addressKey(url)])
+}
+
+/** Gives the feed's id, or null when it is subscribed already. */
+export function insertFeed(db: Db, url: string, fields: FeedFields & { title: string }, now: number): Promise<string | null> {
+  return db.transaction(async (tx) => {
+    const added = await queryOne<{ id: string }>(
+      tx,
+      `INSERT INTO feeds (url, urlKey, title, createdAt) VALUES (?, ?, ?, ?)
+       ON CONFLICT (urlKey) DO UPDATE SET url = excluded.url, createdAt = excluded.createdAt WHERE deleted = 1
+       RETURNING id`,
+      [url, addressKey(url), fields.title, now]
+    )
+    if (!added) return null
+    await forgetPrunedEntries(tx, added.id)
+    await updateFeeds(tx, [added.id], { ...FRESH, ...fields })
+    return added.id
+  })
+}
+
+export async function updateFeeds(db: Db, ids: string[], fields: FeedFields): Promise<void> {
+  await updateRows(db, 'feeds', ids, COLUMNS, fields)
+  db.announce('feeds')
+  if (fields.customTitle !== undefined) db.announce('items')
+}
+
+/** False when another subscription has that address. */
+export function moveFeed(db: Db, id: string, url: string): Promise<boolean> {
+  return db.transaction(async (tx) => {
+    await tx.query('UPDATE feeds SET urlKey = NULL WHERE urlKey = ? AND deleted = 1', [addressKey(url)])
+    const moved = await tx.query('UPDATE OR IGNORE feeds SET url = ?, urlKey = ? WHERE id = ? RETURNING id', [url, addressKey(url), id])
+    tx.announce('feeds')
+    return moved.length > 0
+  })
+}
+
+export interface FeedContents {
+  /** Items and downloads that would go with the feed. */
+  itemCount: number
+  downloadCount: number
+  starredCount: number
+}
+
+export async function feedContents(db: Db, id: string): Promise<FeedContents> {
+  const [contents] = await db.query<FeedContents>(
+    `SELECT total(starred = 0) AS itemCount, total(starred = 0 AND cachedState = 'cached') AS downloadCount, total(starred) AS starredCount
+     FROM items WHERE feedId = ?`,
+    [id]
+  )
+  return contents
+}
+
+export async function dropEmptyDeletedFeeds(db: Db): Promise<void> {
+  await db.query('DELETE FROM feeds WHERE deleted = 1 AND NOT EXISTS (SELECT 1 FROM items WHERE feedId = feeds.id)')
+}

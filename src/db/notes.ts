@@ -1,0 +1,25 @@
+import type { Db } from './database'
+import { queryOne } from './statements'
+
+/** Small facts that have to change in the same transaction as the rows they describe. */
+const DEFAULTS = {
+  catalogVersion: '',
+  titleOrderLanguage: '',
+  prunedAt: 0,
+  downloadsPaused: false,
+  /** New items that no notification has counted yet. */
+  unannounced: 0,
+  /** The count in the notification that is showing. */
+  announced: 0
+}
+
+type Notes = typeof DEFAULTS
+
+export async function readNote<Name extends keyof Notes>(db: Db, name: Name): Promise<Notes[Name]> {
+  const row = await queryOne<{ note: Notes[Name] }>(db, 'SELECT note FROM notes WHERE name = ?', [name])
+  return row?.note ?? DEFAULTS[name]
+}
+
+export async function writeNote<Name extends keyof Notes>(db: Db, name: Name, note: Notes[Name]): Promise<void> {
+  await db.query('INSERT OR REPLACE INTO notes VALUES (?, ?)', [name, JSON.stringify(note)])
+}

@@ -1,0 +1,10 @@
+interface Language {
+  /** In the language itself. */
+  name: string
+  /** The bundler evaluates a file only once this is called. */
+  load(): object
+}
+
+export const LANGUAGES: Record<string, Language> = {
+  en: { name: 'English', load: () => require('./en.json') }
+}

@@ -1,0 +1,29 @@
+import type { Db } from '@/src/db/database'
+import { getFeed, updateFeeds } from '@/src/db/feeds'
+import type { KeyValueStore } from '@/src/types/device'
+import type { SiteLogin } from '@/src/types/records'
+
+export interface Logins {
+  of(feedId: string): Promise<SiteLogin | null>
+  save(feedId: string, login: SiteLogin): Promise<void>
+  remove(feedId: string): Promise<void>
+}
+
+/** Logins live in the device's secure storage. The database knows only which feeds have one, which spares the others a slow look-up. */
+export function createLogins(db: Db, secrets: KeyValueStore): Logins {
+  const keyOf = (feedId: string): string => `login.${feedId}`
+  return {
+    async of(feedId) {
+      const stored = (await getFeed(db, feedId))?.hasLogin ? await secrets.get(keyOf(feedId)) : null
+      return stored ? JSON.parse(stored) : null
+    },
+    async save(feedId, login) {
+      await secrets.set(keyOf(feedId), JSON.stringify(login))
+      await updateFeeds(db, [feedId], { hasLogin: true })
+    },
+    async remove(feedId) {
+      await secrets.remove(keyOf(feedId))
+      await updateFeeds(db, [feedId], { hasLogin: false })
+    }
+  }
+}
