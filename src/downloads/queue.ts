@@ -1,0 +1,177 @@
+import type { Database } from '@/src/db/database'
+import { moveDownload } from '@/src/db/downloads'
+import { getItem } from '@/src/db/items'
+import { readNote } from '@/src/db/notes'
+import { activeJobs, type Conditions, hasQueuedJobs, nextJob, nextRetryAt } from '@/src/db/queue'
+import type { SettingsService } from '@/src/settings/settings'
+import type { Device, Observable, Unsubscribe } from '@/src/types/device'
+import type { Download } from '@/src/types/records'
+import { coalesce } from '@/src/utils/coalesce'
+import { problemOf } from '@/src/utils/failure'
+import { createStore } from '@/src/utils/observable'
+
+import type { ArticleDownloads } from './articles'
+import type { Cache } from './cache'
+import type { MediaDownloads } from './media'
+import { afterFailure, isHeldBy, networkWait, type NetworkWait, type WaitReason } from './rules'
+
+const JOBS_AT_ONCE = 3
+const PROGRESS_EVERY_MS = 200
+
+export interface EpisodeProgress {
+  itemId: string
+  bytesDone: number
+  bytesTotal: number | null
+}
+
+export interface Queue {
+  /** Why jobs are queued with none running. */
+  waitingFor: Observable<WaitReason | null>
+  /** Of the one episode that is downloading. It is not stored, since an interrupted download starts again from zero. */
+  progress: Observable<EpisodeProgress | null>
+  /** The queue starts no job before `open` or after `close`; those that are running go on. */
+  open(): void
+  close(): void
+  /** Resolves when nothing is running or can start. */
+  whenIdle(): Promise<void>
+}
+
+interface Parts extends Pick<Device, 'network' | 'clock'> {
+  db: Database
+  settings: SettingsService
+  cache: Cache
+  articles: ArticleDownloads
+  media: MediaDownloads
+  report(error: unknown): void
+}
+
+/** The stored rows say what should happen, and the queue follows them: to add or cancel a job, change its row. */
+export function createQueue({ db, settings, cache, articles, media, network, clock, report }: Parts): Queue {
+  const waitingFor = createStore<WaitReason | null>(null)
+  const progress = createStore<EpisodeProgress | null>(null)
+  const running = new Map<string, { job: Download; controller: AbortController; ended: Promise<void> }>()
+  const currentWait = (): NetworkWait | null => networkWait(network.get(), settings.get())
+  let isOpen = false
+  let cancelRetryTimer: Unsubscribe | undefined
+
+  async function perform(job: Download, signal: AbortSignal): Promise<void> {
+    const item = await getItem(db, job.itemId)
+    if (!item) return
+    if (job.type === 'article') return articles.run(job, item, signal)
+    if (job.type === 'image') return media.runImage(job, item, signal)
+    let shownAt = -Infinity
+    return media.runEpisode(job, item, signal, (bytesDone, bytesTotal) => {
+      if (signal.aborted || Math.abs(clock.now() - shownAt) < PROGRESS_EVERY_MS) return
+      shownAt = clock.now()
+      progress.set({ itemId: item.id, bytesDone, bytesTotal })
+    })
+  }
+
+  async function run(job: Download, controller: AbortController): Promise<void> {
+    try {
+      await perform(job, controller.signal)
+    } catch (error) {
+      // A job that was stopped, or that lost its network, is left active and so is queued again at no cost.
+      await network.check()
+      const wasInterrupted = controller.signal.aborted || isHeldBy(currentWait(), job)
+      if (!wasInterrupted) await moveDownload(db, job, afterFailure(job, problemOf(error), clock.now()))
+    } finally {
+      controller.abort()
+      running.delete(job.id)
+      if (job.type === 'episode') progress.set(null)
+    }
+    void advance()
+  }
+
+  /** Stops what may no longer run, and queues again what is marked active but is not, as after a restart. */
+  async function followRows(isPaused: boolean): Promise<void> {
+    const active = await activeJobs(db)
+    for (const [id, { controller }] of running) {
+      const row = active.find((job) => job.id === id)
+      if (!row || isPaused || isHeldBy(currentWait(), row)) controller.abort()
+    }
+    for (const job of active) if (!running.has(job.id)) await moveDownload(db, job, { state: 'queued' })
+  }
+
+  function conditions(roomBytes: number): Conditions {
+    const episodesAllowed = [...running.values()].every(({ job }) => job.type !== 'episode')
+    return { now: clock.now(), networkAllowed: currentWait() === null, episodesAllowed, roomBytes }
+  }
+
+  /** The next job that may run, with room made for it. */
+  async function takeNext(): Promise<Download | null> {
+    const reserved = [...running.values()].reduce((sum, { job }) => sum + (job.bytesTotal ?? 0), 0)
+    const needs = (job: Download): number => reserved + (job.bytesTotal ?? 0) + 1
+    const first = await nextJob(db, conditions(Number.MAX_SAFE_INTEGER))
+    if (!first || needs(first) <= (await cache.freeBytes())) return first
+    const reachable = await cache.reachableBytes()
+    const fitting = await nextJob(db, conditions(reachable - reserved))
+    if (fitting && needs(fitting) <= reachable) await cache.makeRoom(needs(fitting))
+    return fitting
+  }
+
+  async function whyWaiting(isPaused: boolean): Promise<WaitReason | null> {
+    if (running.size > 0 || !(await hasQueuedJobs(db))) return null
+    if (isPaused) return 'paused'
+    if (network.get() === 'offline') return 'offline'
+    return (await nextJob(db, conditions(Number.MAX_SAFE_INTEGER))) && !(await takeNext()) ? 'space' : (currentWait() ?? retryWait())
+  }
+
+  async function retryWait(): Promise<'retry' | null> {
+    return (await nextRetryAt(db, clock.now())) > 0 ? 'retry' : null
+  }
+
+  async function step(): Promise<void> {
+    const isPaused = await readNote(db, 'downloadsPaused')
+    await followRows(isPaused)
+    await cache.sweep()
+    await cache.makeRoom(0)
+
+    while (isOpen && !isPaused && network.get() !== 'offline' && running.size < JOBS_AT_ONCE) {
+      const queued = await takeNext()
+      if (!queued) break
+      if (!(await moveDownload(db, queued, { state: 'active' })) || isHeldBy(currentWait(), queued)) continue
+      const job: Download = { ...queued, state: 'active' }
+      const controller = new AbortController()
+      running.set(job.id, { job, controller, ended: run(job, controller).catch(report) })
+    }
+
+    waitingFor.set(await whyWaiting(isPaused))
+    // The timer only wakes the queue. The due time is stored, so any other event does as well where timers are stopped.
+    const retryAt = await nextRetryAt(db, clock.now())
+    cancelRetryTimer?.()
+    cancelRetryTimer = isOpen && retryAt > 0 ? clock.after(retryAt - clock.now(), () => void advance()) : undefined
+  }
+
+  const advance = coalesce(() => step().catch(report))
+
+  function stopHeldJobs(): void {
+    for (const { job, controller } of running.values()) if (isHeldBy(currentWait(), job)) controller.abort()
+    void advance()
+  }
+
+  db.onChange((topics) => topics.includes('downloads') && void advance())
+  // Reading or unstarring an item can make its files evictable.
+  db.onChange((topics) => waitingFor.get() === 'space' && topics.includes('items') && void advance())
+  network.subscribe(stopHeldJobs)
+  settings.subscribe(stopHeldJobs)
+
+  return {
+    waitingFor,
+    progress,
+    open() {
+      isOpen = true
+      void advance()
+    },
+    close() {
+      isOpen = false
+    },
+    async whenIdle() {
+      await advance()
+      while (running.size > 0) {
+        await Promise.race([...running.values()].map(({ ended }) => ended))
+        await advance()
+      }
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import type { Db } from '@/src/db/database'
+import { getBody, getExtras, saveExtras } from '@/src/db/texts'
+import type { Http } from '@/src/http'
+import { parseChapters } from '@/src/parsing/chapters'
+import { parseTranscript } from '@/src/parsing/transcript'
+import type { Logins } from '@/src/settings/logins'
+import type { RawDocument } from '@/src/types/parsed'
+import type { Chapter, Cue, Item } from '@/src/types/records'
+import { LIMITS } from '@/src/utils/limits'
+
+export interface EpisodeGuide {
+  chapters: Chapter[]
+  cues: Cue[]
+}
+
+export interface EpisodeExtras {
+  /** An episode's chapters and transcript, fetched and stored if they are not yet. One that is broken or out of reach is left empty. */
+  load(item: Pick<Item, 'id' | 'feedId'>): Promise<EpisodeGuide>
+}
+
+export function createEpisodeExtras({ db, http, logins }: { db: Db; http: Http; logins: Logins }): EpisodeExtras {
+  async function fetchList<Entry>(
+    feedId: string,
+    url: string | null,
+    parse: (document: RawDocument) => Entry[]
+  ): Promise<Entry[] | undefined> {
+    if (!url) return undefined
+    const reply = await http.get(url, { limitMb: LIMITS.pageMb, login: await logins.of(feedId) }).catch(() => null)
+    const entries = reply ? parse(reply) : []
+    return entries.length > 0 ? entries : undefined
+  }
+
+  return {
+    async load({ id, feedId }) {
+      const [body, stored] = await Promise.all([getBody(db, id), getExtras(db, id)])
+      if (!body) return { chapters: [], cues: [] }
+      const [chapters, cues] = await Promise.all([
+        fetchList(feedId, stored?.chapters ? null : body.chaptersUrl, parseChapters),
+        fetchList(feedId, stored?.cues ? null : body.transcriptUrl, parseTranscript)
+      ])
+      if (chapters || cues) await saveExtras(db, id, { chapters, cues })
+      return { chapters: chapters ?? stored?.chapters ?? body.chapters, cues: cues ?? stored?.cues ?? [] }
+    }
+  }
+}
+
+/** The chapter or cue that a position falls in, or -1 before the first. */
+export function indexAt(entries: readonly { startSec: number }[], positionSec: number): number {
+  // Players land a hair before the time that they were sent to.
+  return entries.findLastIndex(({ startSec }) => startSec <= positionSec + 0.1)
+}
