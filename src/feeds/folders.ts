@@ -1,0 +1,40 @@
+import type { Db } from '@/src/db/database'
+import { insertFolder, listFolders, orderFolders, updateFolder } from '@/src/db/folders'
+import type { Folder } from '@/src/types/records'
+import { Failure } from '@/src/utils/failure'
+import { LIMITS } from '@/src/utils/limits'
+
+export function isFolderName(name: string): boolean {
+  const { length } = [...name.trim()]
+  return length >= 1 && length <= LIMITS.folderNameLength
+}
+
+async function findFolder(db: Db, name: string): Promise<Folder | undefined> {
+  if (!isFolderName(name)) throw new Failure('badFolderName', LIMITS.folderNameLength)
+  return (await listFolders(db)).find((folder) => folder.name.toLowerCase() === name.trim().toLowerCase())
+}
+
+/** The folder of that name, made if there is none. Names are unique, since OPML files and backups know folders by nothing else. */
+export function ensureFolder(db: Db, name: string): Promise<Folder> {
+  return db.transaction(async (tx) => (await findFolder(tx, name)) ?? insertFolder(tx, name.trim()))
+}
+
+/** Renames a folder, or without an id makes one. Gives its id. */
+export function nameFolder(db: Db, id: string | null, name: string): Promise<string> {
+  return db.transaction(async (tx) => {
+    const namesake = await findFolder(tx, name)
+    if (namesake && namesake.id !== id) throw new Failure('folderExists')
+    if (id === null) return (await insertFolder(tx, name.trim())).id
+    await updateFolder(tx, id, { name: name.trim() })
+    return id
+  })
+}
+
+export function moveFolder(db: Db, id: string, places: number): Promise<void> {
+  return db.transaction(async (tx) => {
+    const ids = (await listFolders(tx)).map((folder) => folder.id)
+    const others = ids.filter((other) => other !== id)
+    others.splice(Math.max(ids.indexOf(id) + places, 0), 0, id)
+    await orderFolders(tx, others)
+  })
+}

@@ -1,0 +1,103 @@
+import { Mutex } from 'async-mutex'
+
+import type { Db } from '@/src/db/database'
+import { queueDownloads } from '@/src/db/downloads'
+import { deleteEntries, insertEntries, listedEntries, markLeftFeed } from '@/src/db/entries'
+import { type FeedFields, getFeed, updateFeeds } from '@/src/db/feeds'
+import { createIdSupply, type IdSupply } from '@/src/db/itemIds'
+import { insertItems, updateContents } from '@/src/db/items'
+import { readNote, writeNote } from '@/src/db/notes'
+import { isWanted, queueLatest } from '@/src/downloads/automatic'
+import type { Reply } from '@/src/http'
+import { parseFeed } from '@/src/parsing/feed'
+import type { Clock } from '@/src/types/device'
+import type { ParsedFeed } from '@/src/types/parsed'
+import { type Feed, PRIORITY } from '@/src/types/records'
+import { SECOND } from '@/src/utils/time'
+
+import { type Match, matchEntries } from './identity'
+
+export interface Ingest {
+  /** Stores what a feed's document adds or changes, and gives the address that the document says the feed has moved to. */
+  store(feedId: string, reply: Reply): Promise<string | null>
+  /** Runs other work that parses a feed or adds items, in turn with this. */
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result>
+}
+
+export function successAt(now: number): FeedFields {
+  return { lastAttemptAt: now, lastFetchedAt: now, lastError: null, failures: 0, restUntil: null }
+}
+
+export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
+  // Parsing holds the only thread, so documents take turns however many were fetched side by side.
+  const turns = new Mutex()
+
+  async function storeMatches(tx: Db, feed: Feed, matches: Match[], supplyIds: IdSupply, firstSeenAt: number): Promise<void> {
+    const replacedGuids = matches.flatMap(({ entry }) => entry?.guid ?? [])
+    const entries = matches.map(({ item, story }) => ({ ...item, story, leftFeedAt: null, restoredAs: null }))
+    await deleteEntries(tx, feed.id, replacedGuids)
+    await insertEntries(tx, feed.id, entries)
+
+    const edited = matches.flatMap(({ item, entry }) => (entry?.itemId ? { ...item, id: entry.itemId } : []))
+    await updateContents(tx, edited)
+
+    // An entry with no item was pruned, and stays away.
+    const added = matches
+      .filter(({ entry }) => !entry || (entry.restoredAs && !entry.itemId))
+      .map(({ item, entry }) => ({
+        ...item,
+        publishedAt: item.publishedAt ?? firstSeenAt,
+        read: !!entry,
+        played: entry?.restoredAs === 'played'
+      }))
+    const ids = await insertItems(tx, feed.id, added, supplyIds, clock.now())
+    if (feed.kind === 'article' && matches.some(({ item }) => item.enclosureUrl)) await updateFeeds(tx, [feed.id], { kind: 'podcast' })
+
+    // What a first fetch brings is an archive, not news.
+    if (feed.lastReceivedAt === null) return
+    const wantedIds = ids.filter((_, index) => !added[index].read && isWanted(feed.autoDownload, added[index]))
+    await queueDownloads(tx, wantedIds, PRIORITY.automatic)
+    if (feed.notify && !feed.hidden) {
+      await writeNote(tx, 'unannounced', (await readNote(tx, 'unannounced')) + added.filter(({ read }) => !read).length)
+    }
+  }
+
+  /** The feed may be deleted or changed between two batches. */
+  function whileSubscribed(feedId: string, work: (tx: Db, feed: Feed) => Promise<void>): Promise<void> {
+    return db.transaction(async (tx) => {
+      const feed = await getFeed(tx, feedId)
+      if (feed && !feed.deleted) await work(tx, feed)
+    })
+  }
+
+  async function store(feedId: string, reply: Reply): Promise<ParsedFeed['movedTo']> {
+    const now = clock.now()
+    const known = await listedEntries(db, feedId)
+    const parsed = await parseFeed(reply, { now, breathe: clock.breathe, known })
+    const listedBefore = new Set(known.values())
+    const listed = new Set(parsed.guids)
+    const supplyIds = createIdSupply(parsed.guids.filter((guid) => !listedBefore.has(guid)).length)
+
+    for await (const items of parsed.changedItems()) {
+      await whileSubscribed(feedId, async (tx, feed) =>
+        storeMatches(tx, feed, await matchEntries(tx, feedId, items, listed), supplyIds, now - (now % SECOND))
+      )
+    }
+
+    // Validators go last: saved any earlier, a 304 would hide the items that an interrupted run never stored.
+    await whileSubscribed(feedId, async (tx, feed) => {
+      const gone = [...listedBefore].filter((guid) => !listed.has(guid))
+      await markLeftFeed(tx, feedId, gone, now)
+      const { etag, lastModified } = reply
+      await updateFeeds(tx, [feedId], { ...parsed.details, ...successAt(now), etag, lastModified, lastReceivedAt: now })
+      if (feed.lastFetchedAt === null) await queueLatest(tx, feedId, feed.autoDownload)
+    })
+    return parsed.movedTo
+  }
+
+  return {
+    store: (feedId, reply) => turns.runExclusive(() => store(feedId, reply)),
+    // Someone is waiting for such work, so it goes ahead of a refresh.
+    inTurn: (work) => turns.runExclusive(work, 1)
+  }
+}
