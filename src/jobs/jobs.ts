@@ -1,0 +1,129 @@
+import type { Database } from '@/src/db/database'
+import { listFeeds } from '@/src/db/feeds'
+import { trimEpisodes } from '@/src/downloads/automatic'
+import type { Cache } from '@/src/downloads/cache'
+import type { Queue } from '@/src/downloads/queue'
+import type { Refresher } from '@/src/feeds/refresh'
+import { isDue, nextFetchAt } from '@/src/feeds/schedule'
+import type { SettingsService } from '@/src/settings/settings'
+import type { Device, Unsubscribe } from '@/src/types/device'
+import type { FeedScope } from '@/src/types/lists'
+import type { Feed } from '@/src/types/records'
+import { MINUTE } from '@/src/utils/time'
+
+import { announceArrivals, forgetArrivals } from './announce'
+import type { CleanUp } from './cleanUp'
+
+// Android allows a background run ten minutes, and iOS does not say, so news comes first and downloads take what is left.
+const BACKGROUND_REFRESH_TIME = 2 * MINUTE
+const BACKGROUND_TIME = 8 * MINUTE
+const CHECK_EVERY = MINUTE
+
+export interface Jobs {
+  refreshProgress: Refresher['progress']
+  /** Fetches every feed of a scope now, whatever its backoff. */
+  refresh(scope: FeedScope): Promise<void>
+  refreshDue(): Promise<void>
+  /** Keeps feeds fresh and downloads going for as long as the interface is mounted. */
+  runInForeground(): Unsubscribe
+  /** One whole run of the system's background task. */
+  runInBackground(): Promise<void>
+}
+
+interface Parts extends Pick<Device, 'clock' | 'network' | 'onScreen' | 'notifier' | 'background'> {
+  db: Database
+  settings: SettingsService
+  refresher: Refresher
+  queue: Queue
+  cache: Cache
+  cleanUp: CleanUp
+  report(error: unknown): void
+}
+
+export function createJobs(parts: Parts): Jobs {
+  const { db, settings, refresher, queue, cache, cleanUp, clock, network, onScreen, background, report } = parts
+  let hasInterface = false
+  let recovery: Promise<void> | undefined
+
+  /** Tidies up after the last run of the app, which may have been killed. */
+  const recover = (): Promise<void> => (recovery ??= cache.reconcile().then(cleanUp.finishDeletions).catch(report))
+
+  async function refreshFeeds(feeds: Feed[], deadline?: number): Promise<void> {
+    const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get().refreshMinutes)
+    feeds.sort((one, other) => dueAt(one) - dueAt(other))
+    await refresher.refresh(feeds, deadline)
+    // A call that joined a longer refresh leaves the one notification to that.
+    if (!refresher.progress.get()) await announceArrivals(parts)
+    if (feeds.length > 0) await trimEpisodes(db)
+  }
+
+  async function refreshDue(deadline?: number): Promise<void> {
+    const feeds = await listFeeds(db, { kind: 'all' })
+    const due = feeds.filter((feed) => isDue(feed, settings.get().refreshMinutes, clock.now()))
+    await refreshFeeds(due, deadline)
+  }
+
+  function runInForeground(): Unsubscribe {
+    let cancelTimer: Unsubscribe | undefined
+    let scheduledMinutes = 0
+
+    function catchUp(): void {
+      cancelTimer?.()
+      if (!hasInterface || !onScreen.get()) return
+      cancelTimer = clock.after(CHECK_EVERY, catchUp)
+      refreshDue().then(cleanUp.pruneIfDue).catch(report)
+    }
+
+    function welcomeBack(): void {
+      if (!onScreen.get()) return
+      queue.open()
+      void Promise.all([forgetArrivals(db), network.check()])
+        .catch(report)
+        .then(catchUp)
+    }
+
+    function schedule(): void {
+      if (settings.get().refreshMinutes === scheduledMinutes) return
+      scheduledMinutes = settings.get().refreshMinutes
+      background.runEvery(scheduledMinutes).catch(report)
+    }
+
+    hasInterface = true
+    const subscriptions = [onScreen.subscribe(welcomeBack), network.subscribe(catchUp), settings.subscribe(schedule)]
+    schedule()
+    welcomeBack()
+    void recover()
+    return () => {
+      hasInterface = false
+      cancelTimer?.()
+      subscriptions.forEach((unsubscribe) => unsubscribe())
+    }
+  }
+
+  async function runInBackground(): Promise<void> {
+    const startedAt = clock.now()
+    let cancelTimer: Unsubscribe | undefined
+    const timeIsUp = new Promise<void>((resolve) => (cancelTimer = clock.after(BACKGROUND_TIME, resolve)))
+    try {
+      await network.check()
+      await refreshDue(startedAt + BACKGROUND_REFRESH_TIME)
+      await recover()
+      await cleanUp.pruneIfDue()
+      queue.open()
+      await Promise.race([queue.whenIdle(), timeIsUp])
+    } finally {
+      cancelTimer?.()
+      // The system is about to end the process, which must not find a transaction open.
+      if (!hasInterface) queue.close()
+      await db.drain()
+    }
+  }
+
+  return {
+    refreshProgress: refresher.progress,
+    refresh: async (scope) => refreshFeeds(await listFeeds(db, scope)),
+    refreshDue: () => refreshDue(),
+    runInForeground,
+    runInBackground
+  }
+}

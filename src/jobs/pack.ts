@@ -1,0 +1,130 @@
+import type { Database } from '@/src/db/database'
+import { type Candidate, newestUnplayedEpisodes, newestUnreadArticles, upNextIn } from '@/src/db/downloadChoices'
+import { cancelDownloads, queueDownloads } from '@/src/db/downloads'
+import { jobsOfItems, type Tally, tallyDownloads } from '@/src/db/queue'
+import type { Cache } from '@/src/downloads/cache'
+import type { Queue } from '@/src/downloads/queue'
+import type { Device, Observable } from '@/src/types/device'
+import type { FeedScope } from '@/src/types/lists'
+import { PRIORITY } from '@/src/types/records'
+import { coalesce } from '@/src/utils/coalesce'
+import { Failure } from '@/src/utils/failure'
+import { MEGABYTE } from '@/src/utils/limits'
+import { createStore } from '@/src/utils/observable'
+import { DAY } from '@/src/utils/time'
+
+import type { Jobs } from './jobs'
+
+const RECENT = 30 * DAY
+const ARTICLES_PER_FEED = 25
+const TYPICAL = { articleBytes: 0.3 * MEGABYTE, episodeSec: 45 * 60, bytesPerSec: 16_000 }
+// Feeds that do not know an episode's size give 0, 1 or the like.
+const SMALLEST_EPISODE_BYTES = 10_000
+
+export interface PackPlan {
+  /** All that the pack holds, what is downloaded already included. */
+  itemIds: string[]
+  /** What is still to be fetched. */
+  articles: number
+  episodes: number
+  bytes: number
+  /** How many items the cache limit has no room for. */
+  leftOut: number
+}
+
+export interface PackRun extends Tally {
+  plan: PackPlan
+  /** Nothing more will happen: every job has ended, or those still pending have no room. */
+  isOver: boolean
+}
+
+export interface Packer extends Observable<PackRun | null> {
+  /** Refreshes a scope and works out what packing it would fetch. */
+  plan(scope: FeedScope): Promise<PackPlan>
+  start(plan: PackPlan): Promise<void>
+  /** Cancels what has not been downloaded yet. */
+  stop(): Promise<void>
+  /** Forgets the report. */
+  dismiss(): void
+}
+
+interface Parts extends Pick<Device, 'clock' | 'network'> {
+  db: Database
+  jobs: Jobs
+  queue: Queue
+  cache: Cache
+  report(error: unknown): void
+}
+
+function estimatedBytes({ enclosureUrl, enclosureBytes, durationSec }: Candidate): number {
+  if (!enclosureUrl) return TYPICAL.articleBytes
+  return enclosureBytes && enclosureBytes > SMALLEST_EPISODE_BYTES
+    ? enclosureBytes
+    : (durationSec ?? TYPICAL.episodeSec) * TYPICAL.bytesPerSec
+}
+
+/** Takes candidates in order for as long as they fit. */
+function planWithin(roomBytes: number, candidates: Candidate[]): PackPlan {
+  const plan: PackPlan = { itemIds: [], articles: 0, episodes: 0, bytes: 0, leftOut: 0 }
+  for (const item of new Map(candidates.map((candidate) => [candidate.id, candidate])).values()) {
+    if (item.cachedState !== 'cached') {
+      if (plan.bytes + estimatedBytes(item) > roomBytes) {
+        plan.leftOut++
+        continue
+      }
+      plan.bytes += estimatedBytes(item)
+      plan[item.enclosureUrl ? 'episodes' : 'articles']++
+    }
+    plan.itemIds.push(item.id)
+  }
+  return plan
+}
+
+export function createPacker({ db, jobs, queue, cache, clock, network, report }: Parts): Packer {
+  const run = createStore<PackRun | null>(null)
+  let current: PackPlan | null = null
+
+  const recount = coalesce(async () => {
+    const plan = current
+    if (!plan) return
+    const tally = await tallyDownloads(db, plan.itemIds)
+    if (plan === current) run.set({ ...tally, plan, isOver: tally.pending === 0 || queue.waitingFor.get() === 'space' })
+  })
+  const follow = (): void => void (run.get()?.pending !== 0 && recount().catch(report))
+  db.onChange((topics) => (topics.includes('items') || topics.includes('removals')) && follow())
+  queue.waitingFor.subscribe(follow)
+
+  return {
+    get: run.get,
+    subscribe: run.subscribe,
+
+    async plan(scope) {
+      if (network.get() === 'offline') throw new Failure('offline')
+      await jobs.refresh(scope)
+      return planWithin(await cache.reachableBytes(), [
+        ...(await upNextIn(db, scope)),
+        ...(await newestUnreadArticles(db, scope, ARTICLES_PER_FEED, clock.now() - RECENT)),
+        ...(await newestUnplayedEpisodes(db, scope))
+      ])
+    },
+
+    async start(plan) {
+      await queueDownloads(db, plan.itemIds, PRIORITY.pack)
+      current = plan
+      await recount()
+    },
+
+    async stop() {
+      const unfinished = (await jobsOfItems(db, current?.itemIds ?? [])).filter(({ state }) => state === 'queued' || state === 'active')
+      const ids = unfinished.filter(({ priority }) => priority !== PRIORITY.manual).map(({ id }) => id)
+      await cancelDownloads(db, ids)
+      current = null
+      run.set(null)
+    },
+
+    dismiss() {
+      current = null
+      run.set(null)
+    }
+  }
+}

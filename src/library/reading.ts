@@ -1,0 +1,90 @@
+import { type Article, sanitizeArticle } from '@/src/articles/sanitize'
+import { isRicher, isTeaser } from '@/src/articles/teaser'
+import type { Db } from '@/src/db/database'
+import { forgetFiles, queueDownloads, storedImages } from '@/src/db/downloads'
+import { getFeed } from '@/src/db/feeds'
+import { getItem, setItemState, setOpenItem } from '@/src/db/items'
+import { getBody } from '@/src/db/texts'
+import { escapeHtml } from '@/src/parsing/text'
+import { presentFile } from '@/src/playback/sources'
+import type { Device } from '@/src/types/device'
+import { type Item, PRIORITY } from '@/src/types/records'
+import { MEGABYTE } from '@/src/utils/limits'
+
+// A page given to an iPhone as a string cannot load files, so pictures go into it as data, up to what a page can bear.
+const INLINE_BUDGET = 32 * MEGABYTE
+const HALF_READ = { from: 0.1, to: 0.9 }
+
+/** Everything that the Reader shows of an item, as it was when asked for. */
+export interface ReaderContent {
+  item: Item
+  language: string | null
+  feedText: Article
+  /** The downloaded text, where it holds more than the feed's. */
+  fullText: Article | null
+  isTeaser: boolean
+  isDownloaded: boolean
+  /** A `data:` URI for each picture that is stored. */
+  localImages: ReadonlyMap<string, string>
+}
+
+export interface Reader {
+  contentOf(itemId: string): Promise<ReaderContent | null>
+  /** Marks an item read, and spares it from pruning and eviction until the next is opened or the Reader closes. */
+  open(itemId: string): Promise<void>
+  close(): Promise<void>
+  /** Queues an article that has held the user's attention. */
+  keep(item: Item): Promise<void>
+  saveProgress(itemId: string, progress: number): Promise<void>
+}
+
+export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'files' | 'clock'>): Reader {
+  async function inlineImages(urls: string[]): Promise<Map<string, string>> {
+    const inlined = new Map<string, string>()
+    let budget = INLINE_BUDGET
+    for (const { url, path } of await storedImages(db, [...new Set(urls)])) {
+      const bytes = await files.size(path)
+      if (bytes === null) await forgetFiles(db, [path])
+      if (bytes === null || bytes > budget) continue
+      budget -= bytes
+      const subtype = path.slice(path.lastIndexOf('.') + 1).replace('svg', 'svg+xml')
+      inlined.set(url, `data:image/${subtype};base64,${await files.readBase64(path)}`)
+    }
+    return inlined
+  }
+
+  return {
+    async contentOf(itemId) {
+      const [item, body, path] = await Promise.all([getItem(db, itemId), getBody(db, itemId), presentFile({ db, files }, itemId)])
+      if (!item || !body) return null
+      const feedText = sanitizeArticle(body.contentHtml ?? escapeHtml(body.summary), body.baseUrl)
+      const saved = path?.endsWith('.html') ? await files.readText(path) : feedText.html
+      const fullText = saved !== feedText.html && isRicher(saved, body.contentHtml) ? sanitizeArticle(saved, body.baseUrl) : null
+      return {
+        item,
+        feedText,
+        fullText,
+        language: (await getFeed(db, item.feedId))?.language ?? null,
+        isTeaser: isTeaser(body.contentHtml),
+        isDownloaded: path !== null,
+        localImages: await inlineImages([item.imageUrl ?? [], fullText?.imageUrls ?? [], feedText.imageUrls].flat())
+      }
+    },
+
+    open: (itemId) =>
+      db.transaction(async (tx) => {
+        await setOpenItem(tx, 'reader', itemId)
+        await setItemState(tx, [itemId], { read: true })
+      }),
+
+    close: () => setOpenItem(db, 'reader', null),
+
+    keep: async ({ id, enclosureUrl }) => (enclosureUrl ? undefined : queueDownloads(db, [id], PRIORITY.automatic)),
+
+    saveProgress: (itemId, progress) =>
+      setItemState(db, [itemId], {
+        readProgress: progress > HALF_READ.from && progress < HALF_READ.to ? progress : 0,
+        leftOffAt: clock.now()
+      })
+  }
+}

@@ -1,0 +1,52 @@
+import { createStore } from '@/src/utils/observable'
+
+import { createFakeClock } from './clock'
+import { createFakeDownloader } from './downloader'
+import { createFakeFiles } from './files'
+import { createFakeNotifier } from './notifier'
+import { createFakePlayer } from './player'
+import { createFakeSharing } from './sharing'
+import { createFakeSpeech } from './speech'
+import { openTestSql } from './sql'
+import { createFakeWeb } from './web'
+
+function createFakeStore() {
+  const values = new Map()
+  return {
+    values,
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key)
+  }
+}
+
+export function createFakeDevice(overrides = {}) {
+  const clock = overrides.clock ?? createFakeClock()
+  const network = { ...createStore('wifi'), check: async () => {} }
+  const files = createFakeFiles()
+  const web = createFakeWeb(network)
+  const sql = overrides.sql ?? openTestSql()
+  const intervals = []
+  return {
+    clock,
+    network,
+    files,
+    web,
+    sql,
+    openSql: async () => sql,
+    fetch: web.fetch,
+    downloader: createFakeDownloader(files, network),
+    settingsStore: createFakeStore(),
+    secrets: createFakeStore(),
+    audio: createFakePlayer(clock),
+    video: createFakePlayer(clock),
+    speech: createFakeSpeech(),
+    notifier: createFakeNotifier(),
+    sharing: createFakeSharing(),
+    onScreen: createStore(true),
+    background: { intervals, runEvery: async (minutes) => void intervals.push(minutes) },
+    catalog: { version: 'empty', load: async () => [] },
+    systemLanguages: () => ['en-GB'],
+    ...overrides
+  }
+}

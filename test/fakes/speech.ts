@@ -1,0 +1,16 @@
+import { settle } from './clock'
+
+export function createFakeSpeech() {
+  const spoken = []
+  let current = null
+  return {
+    spoken,
+    speak(text, language) {
+      spoken.push({ text, language })
+      return new Promise((resolve, reject) => (current = { resolve, reject }))
+    },
+    stop: () => current?.resolve(),
+    finishSentence: () => (current.resolve(), settle()),
+    fail: () => current.reject(new Error('no voice'))
+  }
+}

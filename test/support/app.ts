@@ -1,0 +1,48 @@
+import { getFeed } from '@/src/db/feeds'
+import { createRuntime } from '@/src/services'
+
+import { createFakeDevice } from '../fakes/device'
+import { rss } from './samples'
+
+export const FEED_URL = 'https://site.example/feed.xml'
+export const ALL = { kind: 'all' }
+export const listOf = (changes) => ({ scope: ALL, sort: 'dateDesc', hideRead: false, downloadedOnly: false, ...changes })
+
+/** The real services on a fake device, with shorthands for what most tests do. */
+export async function startApp(device = createFakeDevice()) {
+  const services = await createRuntime(device).services()
+
+  async function itemsOf(source) {
+    const items = []
+    let cursor = null
+    do {
+      const page = await services.library.page(source, cursor)
+      items.push(...page.items)
+      cursor = page.next
+    } while (cursor)
+    return items
+  }
+
+  const items = (list) => itemsOf({ list: listOf(list) })
+
+  return {
+    ...services,
+    device,
+    items,
+    titles: async (list) => (await items(list)).map(({ title }) => title),
+    item: async (guid) => (await items()).find((item) => item.guid === guid),
+    search: (typed) => itemsOf({ search: typed }),
+    feed: (id) => getFeed(services.db, id),
+
+    async subscribe(entries, { url = FEED_URL, channel, ...options } = {}) {
+      device.web.serve(url, rss(entries, channel))
+      return services.subscriptions.subscribe(await services.subscriptions.preview(url), options)
+    },
+
+    /** Replaces a feed's document and refreshes. */
+    async publish(entries, { url = FEED_URL, channel } = {}) {
+      device.web.serve(url, rss(entries, channel))
+      await services.jobs.refresh(ALL)
+    }
+  }
+}
