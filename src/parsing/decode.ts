@@ -6,10 +6,23 @@ import type { RawDocument } from '@/src/types/parsed'
 export type EncodedText = Pick<RawDocument, 'bytes' | 'charset'>
 
 const CHUNK_BYTES = 32 * 1024
+const META_TAG_BYTES = 1024
+const XML_DECLARATION_BYTES = 128
+const SPACES = [0x09, 0x0a, 0x0d, 0x20]
 
-/** The text in pieces, none of which splits a character. */
-export function* decodeChunks({ bytes, charset }: EncodedText, chunkBytes = CHUNK_BYTES): Generator<string, void> {
-  const encoding = getEncoding(bytes, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' })
+export function decodeText(document: EncodedText): string {
+  return [...decode(document, Infinity, META_TAG_BYTES)].join('')
+}
+
+/** A feed's text in pieces, none of which splits a character. A meta tag inside its first entry has no say in the encoding. */
+export function decodeChunks(document: EncodedText): Generator<string, void> {
+  return decode(document, CHUNK_BYTES, XML_DECLARATION_BYTES)
+}
+
+function* decode({ bytes, charset }: EncodedText, chunkBytes: number, maxBytes: number): Generator<string, void> {
+  // An XML declaration counts only as the very first thing, and many generators print a blank line ahead of it.
+  const opening = bytes.subarray(Math.max(0, bytes.subarray(0, CHUNK_BYTES).findIndex((byte) => !SPACES.includes(byte))))
+  const encoding = getEncoding(opening, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8', maxBytes })
   // The Encoding Standard gives this name to retired encodings, which hold no readable text.
   if (encoding === 'replacement') return
   const decoder = new TextDecoder(encoding)
@@ -17,8 +30,4 @@ export function* decodeChunks({ bytes, charset }: EncodedText, chunkBytes = CHUN
     const end = start + chunkBytes
     yield decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
   }
-}
-
-export function decodeText(document: EncodedText): string {
-  return [...decodeChunks(document, Infinity)].join('')
 }

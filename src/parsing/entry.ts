@@ -26,8 +26,9 @@ export interface Entry extends Pick<
 > {
   id: string
   title: string
-  /** As written, the most telling first. */
-  dates: string[]
+  /** Both dates are as written. */
+  published: string
+  updated: string
   attachments: Attachment[]
   /** Decoded on demand, since finding an entry's key seldom needs it. */
   body(): Body

@@ -7,7 +7,7 @@ import { fullTextOf, summaryOf, type Entry } from './entry'
 import type { ItemKey } from './keys'
 import { mediaType } from './mediaType'
 import { firstPicture, isPicture } from './pictures'
-import { shorten, writable } from './text'
+import { shorten } from './text'
 
 const MADE_UP_TITLE_LENGTH = 80
 
@@ -15,6 +15,7 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
   const body = entry.body()
   const { description, content, baseUrl } = body
   const summary = summaryOf(body)
+  const date = parseDate(entry.published) ?? parseDate(entry.updated)
   const files = entry.attachments.map((file) => ({ ...file, type: mediaType(file.url, file.type) }))
   const enclosure = files.find(({ type }) => type.startsWith('audio/') || type.startsWith('video/'))
   const attachedPicture = files.find(({ url, type }) => type.startsWith('image/') && isPicture(url))
@@ -25,9 +26,10 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
     title: entry.title || shorten(summary, MADE_UP_TITLE_LENGTH) || siteName(baseUrl),
     link: entry.link,
     author: entry.author,
-    publishedAt: publishedAt(entry.dates, now),
+    // A date far ahead would pin its item to the top of every list.
+    publishedAt: date !== null && date <= now + DAY ? date : null,
     summary,
-    contentHtml: writable(fullTextOf(body)) || null,
+    contentHtml: fullTextOf(body).replaceAll('\0', '') || null,
     baseUrl,
     imageUrl: entry.imageUrl ?? attachedPicture?.url ?? firstPicture(content, baseUrl) ?? firstPicture(description, baseUrl),
     enclosureUrl: enclosure?.url ?? null,
@@ -40,13 +42,4 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
     chaptersUrl: entry.chaptersUrl,
     transcriptUrl: entry.transcriptUrl
   }
-}
-
-/** A date far ahead would pin its item to the top of every list. */
-function publishedAt(dates: string[], now: number): number | null {
-  for (const date of dates) {
-    const instant = parseDate(date)
-    if (instant !== null) return instant <= now + DAY ? instant : null
-  }
-  return null
 }

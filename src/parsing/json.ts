@@ -1,9 +1,9 @@
 import * as v from 'valibot'
 
-import { writable } from './text'
+import { wellFormed } from './text'
 
 /** Text, or '' where a document has anything else. */
-export const lenientText = v.fallback(v.pipe(v.string(), v.transform(writable)), '')
+export const lenientText = v.fallback(v.pipe(v.string(), v.transform(wellFormed)), '')
 
 export const seconds = v.pipe(v.union([v.number(), v.pipe(v.string(), v.decimal(), v.transform(Number))]), v.finite(), v.minValue(0))
 

@@ -5,7 +5,7 @@ import { Failure } from '@/src/utils/failure'
 import { positiveInteger, type Attachment, type Entry, type FeedScan } from './entry'
 import { lenientList, lenientText, parseJson, seconds } from './json'
 import { resolveLink } from './links'
-import { guessHtml, guessText, oneLine, textToHtml } from './text'
+import { guessHtml, guessText, oneLine, textToHtml, wellFormed } from './text'
 
 const count = v.fallback(v.pipe(seconds, v.transform(Math.round)), 0)
 const person = v.object({ name: lenientText })
@@ -64,10 +64,11 @@ export function* scanJsonFeed(text: string, url: string): FeedScan {
 function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {
   const link = resolveLink(item.url || item.external_url, url) ?? resolveLink(item.id)
   return {
-    id: oneLine(item.id),
+    id: oneLine(wellFormed(item.id)),
     link,
     title: guessText(item.title),
-    dates: [item.date_published, item.date_modified].filter(Boolean),
+    published: item.date_published,
+    updated: item.date_modified,
     author: authorOf(item) || authorOf(feed) || null,
     imageUrl: resolveLink(item.image || item.banner_image, url),
     attachments: item.attachments.flatMap((attachment) => attachmentOf(attachment, url)),

@@ -26,16 +26,20 @@ const MARK_SEPARATOR = '.'
 /** Null for an entry that holds nothing. */
 export function identify(entry: Entry, textHash: string): Identity | null {
   const address = entry.link ?? entry.attachments.at(0)?.url ?? ''
-  const date = entry.dates.at(0) ?? ''
+  const date = entry.published || entry.updated
   if (entry.id) {
     const marks = [`link ${address}`, `title ${entry.title}`, `date ${date}`].map((fact) => hashText(`${entry.id}\n${fact}`))
     return { base: detached(entry.id), fingerprint: [textHash, ...marks].join(MARK_SEPARATOR) }
   }
-  const name =
-    entry.title || summaryOf(entry.body()) || entry.attachments.at(0)?.url || entry.imageUrl || address || fullTextOf(entry.body())
-  if (!name) return null
+  const name = entry.title || standInForTitle(entry)
+  if (!name && !date && !address) return null
   const mark = hashText(`${entry.link ?? ''}\n${name}\n${date}`)
   return { base: entry.link ?? mark, fingerprint: textHash + MARK_SEPARATOR + mark }
+}
+
+function standInForTitle(entry: Entry): string {
+  const body = entry.body()
+  return (summaryOf(body) || fullTextOf(body)) + (entry.attachments.at(0)?.url ?? entry.imageUrl ?? '')
 }
 
 /** Chooses the keys of one document. Its methods are called in the order in which they stand here. */

@@ -5,7 +5,7 @@ import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
 import { decodeText, type EncodedText } from './decode'
 import { resolveLink } from './links'
-import { oneLine, writable } from './text'
+import { oneLine, wellFormed } from './text'
 import { parseTree, type XmlNode } from './xml/tree'
 
 interface Outline {
@@ -37,12 +37,12 @@ export function parseOpml(document: EncodedText): ParsedOpml {
     const { node, folder, isBelowFeed } = next
     const { text = '', title = '', type = '', xmlurl, htmlurl, url: otherUrl, leaf } = node[':@'] ?? {}
     const name = oneLine(text) || oneLine(title)
-    const url = typedAddress(writable(xmlurl || (FEED_TYPE.test(type) && otherUrl) || ''))
+    const url = typedAddress(xmlurl || (FEED_TYPE.test(type) && otherUrl) || '')
     const isEntry = xmlurl !== undefined || FEED_TYPE.test(type) || (leaf !== undefined && !isBelowFeed)
     if (url) list.feeds.push({ url, title: name || siteName(resolveLink(htmlurl) ?? url), siteUrl: resolveLink(htmlurl), folder })
     else if (isEntry && node.outline.length === 0) list.invalid++
 
-    const innerFolder = url ? folder : oneLine(name.slice(0, LIMITS.folderNameLength)) || folder
+    const innerFolder = url ? folder : wellFormed(name.slice(0, LIMITS.folderNameLength)).trim() || folder
     for (const child of node.outline.toReversed())
       waiting.push({ node: child, folder: innerFolder, isBelowFeed: isBelowFeed || url !== null })
   }

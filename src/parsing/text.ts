@@ -1,4 +1,4 @@
-import { decode, encode } from 'html-entities'
+import { decode } from 'html-entities'
 
 const BLOCKS =
   'p|br|hr|div|h[1-6]|[uod]l|li|d[dt]|t[dhr]|table|caption|blockquote|pre|figure|figcaption|img|' +
@@ -11,7 +11,8 @@ const BLOCK_TAG = new RegExp(`</?(?:${BLOCKS})${TAG_END}`, 'gi')
 const OTHER_TAG = new RegExp(`<(?:/?[a-zA-Z][\\w:-]*${TAG_END}|[!?][^<>]*>)`, 'g')
 const SURE_TAG = /<(?:\/[a-z][\w:-]*\s*>|(?:p|br|hr|li)\s*\/?>|[a-z][\w:-]*\s+[\w:-]+=)/i
 
-const UNWRITABLE = /[\0-\x08\x0e-\x1f\ud800-\udfff\ufffe\uffff]/gu
+const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1f]/g
+const NOT_A_CHARACTER = /[\ud800-\udfff\ufffe\uffff]/gu
 const LONGEST_ENTITY = 34
 
 export function htmlToText(html: string): string {
@@ -20,13 +21,14 @@ export function htmlToText(html: string): string {
 }
 
 export function escapeHtml(text: string): string {
-  return encode(text, { mode: 'specialChars', level: 'xml' })
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('"', '&quot;').replaceAll("'", '&#39;')
 }
 
 export function textToHtml(text: string): string {
-  const lines = escapeHtml(text.trim()).replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n')
-  const html = lines.map((line) => line.trim()).join('<br>')
-  return html && `<p>${html.replace(/(?:<br>){2,}/g, '</p><p>')}</p>`
+  const escaped = escapeHtml(text.trim())
+  if (!escaped.includes('\n') && !escaped.includes('\r')) return escaped && `<p>${escaped}</p>`
+  const lines = escaped.split(/\r\n?|\n/).map((line) => line.trim())
+  return `<p>${lines.join('<br>').replace(/(?:<br>){2,}/g, '</p><p>')}</p>`
 }
 
 /** For text whose type the feed does not state. `Vec<T>` and `the <dialog> element` are not HTML. */
@@ -46,21 +48,26 @@ export function decodeEntities(text: string): string {
   return decode(text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&quot;', '"'), { scope: 'strict' })
 }
 
-/** Drops control characters and lone surrogates, which SQLite and XML cannot hold. */
-export function writable(text: string): string {
-  return text.replace(UNWRITABLE, '')
+/** Drops lone surrogates, which SQLite and XML cannot hold. Decoding leaves none, but JSON escapes and cutting a text can. */
+export function wellFormed(text: string): string {
+  return text.replace(NOT_A_CHARACTER, '')
 }
 
+/** Collapses white space and drops control characters. An interpreter runs these simple patterns far faster than `\s+`. */
 export function oneLine(text: string): string {
-  return writable(text)
-    .replace(/\s{2,}|[^\S ]/g, ' ')
+  const spaced = text
+    .replace(CONTROL_CHARACTER, '')
+    .replace(/[\t-\r]/g, ' ')
+    .replaceAll('\xa0', ' ')
     .trim()
+  return spaced.includes('  ') ? spaced.replace(/ {2,}/g, ' ') : spaced
 }
 
 /** The first words of some HTML as plain text, reading no more of it than they need. */
 export function openingWords(html: string, length: number): string {
-  for (let end = length * 2; end < html.length; end *= 3) {
-    const text = htmlToText(html.slice(0, end).replace(/<[^<]*$/, (rest) => (rest.includes('>') ? rest : '')))
+  for (let end = length * 1.5; end < html.length; end *= 2) {
+    const lastTag = html.lastIndexOf('<', end)
+    const text = htmlToText(html.slice(0, lastTag > html.lastIndexOf('>', end - 1) ? lastTag : end))
     if (text.length > length + LONGEST_ENTITY) return shorten(text, length)
   }
   return shorten(htmlToText(html), length)
@@ -70,5 +77,5 @@ export function shorten(text: string, length: number): string {
   if (text.length <= length) return text
   const lastSpace = text.lastIndexOf(' ', length - 1)
   // Chinese, Japanese and Thai have no spaces to cut at.
-  return `${lastSpace > length / 2 ? text.slice(0, lastSpace) : writable(text.slice(0, length - 1))}…`
+  return `${lastSpace > length / 2 ? text.slice(0, lastSpace) : wellFormed(text.slice(0, length - 1))}…`
 }

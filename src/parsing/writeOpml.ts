@@ -1,7 +1,7 @@
 import type { OpmlFeed } from '@/src/types/parsed'
 import { splitLogin } from '@/src/utils/address'
 
-import { escapeHtml, oneLine } from './text'
+import { escapeHtml, oneLine, wellFormed } from './text'
 
 export function writeOpml(feeds: OpmlFeed[]): string {
   const folders = [...new Set(feeds.map((feed) => feed.folder))]
@@ -19,7 +19,7 @@ function feedOutline({ url, title, siteUrl }: OpmlFeed): string {
 
 function attributes(values: Record<string, string | null>): string {
   return Object.entries(values)
-    .map(([name, value]) => (value === null ? '' : ` ${name}="${escapeHtml(oneLine(value))}"`))
+    .map(([name, value]) => (value === null ? '' : ` ${name}="${escapeHtml(oneLine(wellFormed(value)))}"`))
     .join('')
 }
 

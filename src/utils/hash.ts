@@ -1,17 +1,26 @@
-const encoder = new TextEncoder()
+const BLOCK_BYTES = 16
+const MOST_BYTES_PER_CHARACTER = 3
 
-/** A 64-bit hash for telling texts apart, not for security. It reads 32-bit words, since Hermes is slow at a loop over characters. */
+const encoder = new TextEncoder()
+const sharedBytes = new Uint8Array(256 * 1024)
+const sharedWords = new Int32Array(sharedBytes.buffer)
+
+/** A 64-bit hash for telling texts apart, not for security. It reads four 32-bit words a turn, since Hermes is slow at loops. */
 export function hashText(text: string): string {
-  const bytes = encoder.encode(`${text}\0\0\0`)
-  const words = new Uint32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2)
-  let high = 0x243f6a88 ^ bytes.length
+  const room = text.length * MOST_BYTES_PER_CHARACTER + BLOCK_BYTES
+  const words = room <= sharedBytes.length ? sharedWords : new Int32Array(Math.ceil(room / 4))
+  const bytes = words === sharedWords ? sharedBytes : new Uint8Array(words.buffer)
+  const { written } = encoder.encodeInto(text, bytes)
+  bytes.fill(0, written, written + BLOCK_BYTES)
+
+  const { imul } = Math
+  let high = 0x243f6a88 ^ written
   let low = 0x13198a2e
-  for (let index = 0; index < words.length; index++) {
-    const word = words[index]
-    high = Math.imul(high ^ word, 0x9e3779b1)
-    high ^= high >>> 15
-    low = Math.imul(low ^ word, 0x85ebca77) + high
-    low ^= low >>> 13
+  for (let index = 0, end = (written + 3) >> 2; index < end; index += 4) {
+    high = imul((low >>> 15) ^ words[index] ^ high, 0x1e3779b1)
+    low = imul((high >>> 13) ^ words[index + 1] ^ low, 0x45ebca77)
+    high = imul((low >>> 15) ^ words[index + 2] ^ high, 0x1e3779b1)
+    low = imul((high >>> 13) ^ words[index + 3] ^ low, 0x45ebca77)
   }
   return (high >>> 0).toString(36).padStart(7, '0') + (low >>> 0).toString(36).padStart(7, '0')
 }

@@ -5,6 +5,7 @@ import type { Element } from './element'
 const CDATA_START = '<![CDATA['
 const CDATA_END = ']]>'
 const COMMENT = /<!--[^]*?(?:-->|$)/g
+const FIRST_MARKUP = /<!\[CDATA\[|&lt;[a-z]|(<[a-z]\w*[\s/>])/i
 const XHTML_TAG = /<(\/?)(?:[\w.-]+:)?([a-zA-Z][\w-]*)((?:[\s/][^<>]*)?)>/g
 const VOID_TAG = /^(?:area|br|col|embed|hr|img|input|link|meta|source|track|wbr)$/i
 
@@ -43,7 +44,7 @@ function typeOf({ attributes: { type, mode } }: Element): 'text' | 'html' | 'xht
 
 /** True when a real tag comes ahead of any CDATA or escaped tag. Its entities are then already those of the HTML. */
 function holdsUnescapedHtml(content: string): boolean {
-  return /<!\[CDATA\[|&lt;[a-z]|<[a-z]\w*[\s/>]/i.exec(content)?.[0].match(/^<\w/) != null
+  return content.includes('<') && FIRST_MARKUP.exec(content)?.[1] !== undefined
 }
 
 /** HTML knows no prefixes, and takes `<a/>` for a link that never ends. */
@@ -59,7 +60,8 @@ function joinSections(content: string, outside: (text: string) => string, inside
   for (let position = 0; position < content.length;) {
     const start = indexOrEnd(content, CDATA_START, position)
     const end = indexOrEnd(content, CDATA_END, start)
-    joined += outside(content.slice(position, start).replace(COMMENT, '')) + inside(content.slice(start + CDATA_START.length, end))
+    if (start > position) joined += outside(content.slice(position, start).replace(COMMENT, ''))
+    joined += inside(content.slice(start + CDATA_START.length, end))
     position = end + CDATA_END.length
   }
   return joined

@@ -3,8 +3,9 @@ import { Failure } from '@/src/utils/failure'
 import type { FeedHead, FeedScan, UnreadEntry } from '../entry'
 import { oneLine } from '../text'
 import { cutFeed } from './cut'
-import { childrenNamed, firstValue, parseElement, type Element } from './element'
-import { imageOf, linkOf, readEntry } from './readEntry'
+import { firstValue, parseElement, type Element } from './element'
+import { linkOf, readEntry } from './readEntry'
+import { imageOf } from './readMedia'
 import { addressOf, textOf } from './values'
 
 /** RSS 0.9x, 1.0 and 2.0, and Atom 0.3 and 1.0. Feeds mix their elements freely, so one reader serves them all. */
@@ -31,7 +32,7 @@ export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
 
 function parseChannel(head: string, documentUrl: string): Element {
   const root = parseElement(head, { prefixes: new Map(), documentUrl, base: null })
-  return childrenNamed(root, 'channel')[0] ?? root
+  return root.children.channel?.[0] ?? root
 }
 
 function readHead(channel: Element, head: string): FeedHead {
