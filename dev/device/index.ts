@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react'
 
-import { createAudio } from '@/src/device/audio'
 import { createClock } from '@/src/device/clock'
 import { systemLanguages } from '@/src/device/languages'
 import { createOnScreen } from '@/src/device/onScreen'
@@ -9,6 +8,7 @@ import type { Device } from '@/src/types/device'
 import type { PageViewProps, VideoViewProps } from '@/src/types/views'
 
 import { record } from '../log'
+import { createBrowserAudio } from './audio'
 import { catalog } from './catalog'
 import { movable } from './clock'
 import { createDownloader } from './downloader'
@@ -43,7 +43,7 @@ export function createBrowserDevice(): BrowserDevice {
       fetch,
       files,
       downloader: createDownloader(fetch),
-      audio: createAudio(),
+      audio: createBrowserAudio(),
       video: video.player,
       speech,
       notifier,

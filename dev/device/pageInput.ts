@@ -15,32 +15,32 @@ export function linkScrolling({ page, scroller, signal }: PageParts, startAt: nu
   const fit = (): void => scroller.style.setProperty('--page-height', `${content.scrollHeight}px`)
   page.documentElement.style.scrollbarWidth = 'none'
   fit()
-  const sizes = new ResizeObserver(fit)
+  // Our own window's observer would report a loop for an element of another document.
+  const sizes = new (page.defaultView ?? window).ResizeObserver(fit)
   sizes.observe(page.body)
-  sizes.observe(scroller)
   signal.addEventListener('abort', () => sizes.disconnect())
+  page.defaultView?.addEventListener('resize', fit, { signal })
 
-  let followedTo = 0
-  const followScroller = (): void => {
-    content.scrollTo({ top: scroller.scrollTop, behavior: 'instant' })
-    followedTo = content.scrollTop
-  }
-  const pageMoved = (): void => {
+  let pageTop = 0
+  const align = (): void => {
     // The page also moves by itself, for a footnote or a focused link.
-    if (content.scrollTop !== followedTo) scroller.scrollTop = content.scrollTop
-    onScroll(content.scrollTop, range() > 0 ? Math.min(1, content.scrollTop / range()) : 0)
+    if (content.scrollTop !== pageTop) scroller.scrollTop = content.scrollTop
+    else content.scrollTo({ top: scroller.scrollTop, behavior: 'instant' })
+    pageTop = content.scrollTop
   }
-  scroller.addEventListener('scroll', followScroller, { signal })
-  page.addEventListener('scroll', pageMoved, { signal })
+  const report = (): void => onScroll(pageTop, range() > 0 ? Math.min(1, pageTop / range()) : 0)
+  scroller.addEventListener('scroll', align, { signal })
+  page.addEventListener('scroll', align, { signal })
+  page.addEventListener('scroll', report, { signal })
   scroller.scrollTop = startAt * range()
-  followScroller()
+  align()
 }
 
 export function forwardClicks({ page, scroller, signal }: PageParts, onLink: PageViewProps['onLink']): void {
   function activate(target: Element | null): void {
     const href = target?.closest('a[href]')?.getAttribute('href')
     if (!href) target?.closest('summary')?.parentElement?.toggleAttribute('open')
-    else if (href.startsWith('#')) (page.getElementById(href.slice(1)) ?? page.getElementsByName(href.slice(1))[0])?.scrollIntoView()
+    else if (href.startsWith('#')) page.location.replace(`about:srcdoc${href}`)
     else onLink(href)
   }
 

@@ -8,16 +8,16 @@ import { Banner } from './Banner'
 import { alignTextAsOnPhones } from './textAlign'
 import { useObserved } from './useObserved'
 
-const currentLocale = (): { lang: string; dir: string } => ({ lang: i18n.language, dir: i18n.dir() })
-const locale = createStore(currentLocale())
-i18n.on('languageChanged', () => locale.set(currentLocale()))
+const language = createStore(i18n.language ?? 'en')
+i18n.on('languageChanged', language.set)
 alignTextAsOnPhones()
 
 export function Frame({ children }: { children: ReactNode }): ReactNode {
+  const lang = useObserved(language)
   return (
     <main className="frame">
       {/* react-native-web resolves start and end styles from the nearest view with a `dir`. */}
-      <View style={StyleSheet.absoluteFill} {...useObserved(locale)}>
+      <View style={StyleSheet.absoluteFill} {...{ lang, dir: i18n.dir(lang) }}>
         {children}
         <Banner />
       </View>
