@@ -102,6 +102,8 @@ export const blog: Publication = {
         let you ask for the longer change if you look under the advanced options.</p>
         <figure><img class="lazyload" src="data:image/gif;base64,R0lGODlhAQABAAAAACH5BAEKAAEALAAAAAABAAEAAAICTAEAOw=="
         data-src="../media/town.webp" alt="A row of tall, narrow houses"><figcaption>The view from the window seat.</figcaption></figure>
+        <p>Nowhere else is so certain of when you will leave. The soup is served at a temperature that can be finished in nine minutes,
+        the bill comes with the spoon, and whoever is behind the counter knows that your train is late well before the screens do.</p>
         <p>Order whatever the train crew are having, and sit where you can see the signal.</p>`
     },
     {
@@ -112,6 +114,11 @@ export const blog: Publication = {
       summary: 'Three stretches of the towpath are shut for repairs until spring.',
       body: `<p>The locks are being drained and regated this winter, and the path closes wherever the crane is standing. Diversions are
         signed in yellow, and none adds more than a kilometre.</p>
+        <p>The longest closure is at the flight of seven, where the diversion climbs through a farmyard and is muddy in any weather.
+        Cyclists will do better on the lane. At the aqueduct the path stays open at weekends, and at the tunnel mouth a volunteer will
+        wave you through between lifts.</p>
+        <p>Each new gate is built from green oak to the measurements of the one that it replaces, since no two locks are quite alike. It
+        leaks for a fortnight, swells, and then holds.</p>
         <p>If you pass an empty lock, stop and look in. The brickwork at the bottom is seen about once in twenty-five years.</p>`
     },
     {
@@ -125,6 +132,8 @@ export const blog: Publication = {
         an hour in a straight line will bring you out. Now put the map at the bottom of the bag.</p>
         <p>For ten minutes every tree looks the same. Then the ground starts to speak: it drains one way, the light comes from another,
         and the sound of the weir turns out to be as good as a compass.</p>
+        <p>Birch is the kindest wood to try this in. The canopy is thin enough to show where the sun is, and little grows underneath but
+        bilberry and moss. Turn round every so often as you go, because a path looks quite different from the other end.</p>
         <p>We came out four hundred metres from where we meant to, and remember every step. Next time we will try it by moonlight, and
         this short film shows how to pick the night.</p>
         <iframe src="../media/moon-phases.mp4" title="A month of the Moon" width="640" height="360" allowfullscreen></iframe>`
@@ -140,6 +149,9 @@ export const blog: Publication = {
         can climb or sink until a layer is going somewhere useful.</p>
         <p>From the ridge you can watch them do it. The low ones drift down the valley with the cold air, the high ones come back over
         the top, and for a few minutes the whole fleet turns like a slow wheel.</p>
+        <p>What surprises people is the sound. On a still morning a burner carries for two kilometres, like a large animal breathing
+        out, and between breaths you can hear the passengers pointing out their own houses. By eight the sun has stirred the layers
+        together, and everyone is down in a field, folding.</p>
         <p>Start walking at half past four, and take a flask.</p>`
     }
   ]
