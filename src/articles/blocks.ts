@@ -1,4 +1,4 @@
-import { BLOCKS, type HtmlElement, type HtmlNode, parseHtml } from './tree'
+import { BLOCKS, type HtmlElement, type HtmlNode } from './tree'
 
 export interface NoteSpan {
   text: string

@@ -34,9 +34,11 @@ export function extractArticle(page: RawDocument): (Article & { title: string })
   return htmlToText(article.html) ? { ...article, title: found.title } : null
 }
 
-/** Readability reads each element again for every element around it. */
+/** Readability reads each element again for every element around it, and linkedom makes a node of each escaped character. */
 function effortOf(nodes: HtmlNode[], each = EFFORT_AT_TOP): number {
-  return nodes.reduce((sum, node) => (typeof node === 'string' ? sum : sum + each + effortOf(node.children, each + 1)), 0)
+  return nodes.reduce((sum, node) => {
+    return sum + (typeof node === 'string' ? node.split(/[<>&"']/).length : each + effortOf(node.children, each + 1))
+  }, 0)
 }
 
 /** Pages may leave out or misplace `<head>` and `<body>`, which linkedom does not put right as a browser would. */

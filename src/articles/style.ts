@@ -72,7 +72,7 @@ figcaption :is(p, div) { margin: 0 }
 
 pre, code, kbd, samp { border-radius: 4px; background: var(--raised); font-family: ui-monospace, Menlo, monospace }
 code, kbd, samp { padding: 0.1em 0.3em; font-size: 0.85em; unicode-bidi: plaintext }
-pre { margin: 1.2rem 0; padding: 14px 16px; border-radius: 12px; font-size: max(12px, 0.76rem); line-height: 1.5; white-space: pre-wrap; tab-size: 2 }
+pre { margin: 1.2rem 0; padding: 14px 16px; border-radius: 12px; font-size: max(12px, 0.76rem); line-height: 1.5; white-space: break-spaces; tab-size: 2 }
 pre :is(code, kbd, samp, div) { margin: 0; padding: 0; font-size: inherit }
 table { width: 100%; margin: 1.2rem 0; border-collapse: collapse; font-variant-numeric: tabular-nums; overflow-wrap: break-word }
 th, td { padding: 8px 0.3em; border-bottom: 1px solid var(--rule); text-align: start; vertical-align: top }
