@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto'
+import { test as base, expect } from '@playwright/test'
+
+import { SWITCHES_KEY } from '@/dev/protocol'
+import type { Switches } from '@/dev/switches'
+
+import { driveControls, type Dev } from './dev'
+import { createTouch, type Touch } from './touch'
+
+interface Fixtures {
+  /** How the panel's switches stand when the app starts. Set it with `test.use`. */
+  switches: Partial<Switches>
+  /** Any console error or uncaught error fails the test, unless a pattern pushed here matches it. */
+  expectedErrors: RegExp[]
+  /** Opens the empty app, with a copy of the sample site to itself. */
+  dev: Dev
+  touch: Touch
+}
+
+export { expect }
+
+export const test = base.extend<Fixtures>({
+  switches: [{}, { option: true }],
+
+  storageState: async ({ baseURL, switches }, provide) => {
+    const value = JSON.stringify({ site: randomUUID().slice(0, 8), ...switches })
+    await provide({ cookies: [], origins: [{ origin: String(baseURL), localStorage: [{ name: SWITCHES_KEY, value }] }] })
+  },
+
+  expectedErrors: [
+    async ({ context }, provide) => {
+      // Offline, a picture that was never downloaded is meant to fail.
+      const expected = [/^Failed to load resource: net::ERR_INTERNET_DISCONNECTED/]
+      const errors: string[] = []
+      context.on('console', (message) => message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`))
+      context.on('weberror', (thrown) => errors.push(thrown.error().stack || thrown.error().message))
+      await provide(expected)
+      const unexpected = errors.filter((error) => !expected.some((pattern) => pattern.test(error)))
+      expect(unexpected, 'errors in the browser').toEqual([])
+    },
+    { auto: true }
+  ],
+
+  dev: async ({ page }, provide) => {
+    await page.goto('/')
+    await provide(driveControls(page))
+  },
+
+  touch: async ({ page, context }, provide) => {
+    await provide(createTouch(page, await context.newCDPSession(page)))
+  }
+})

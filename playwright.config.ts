@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test'
+
+import { launchOptions } from './e2e/support/chromium'
+
+// With a port of its own, a run has its own build and results, and uses a server that is already running there.
+const port = Number(process.env.E2E_PORT ?? 8090)
+const build = `dist/web-${port}`
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  retries: 0,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions
+  },
+  webServer: {
+    command: `npm run -s expo -- export -p web --output-dir ${build} dev && npx tsx dev/server/serve.ts dev/${build} ${port}`,
+    port,
+    reuseExistingServer: process.env.E2E_PORT !== undefined,
+    timeout: 600_000
+  }
+})
