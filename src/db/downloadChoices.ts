@@ -39,7 +39,10 @@ export function upNextIn(db: Db, scope: FeedScope): Promise<Candidate[]> {
   )
 }
 
-/** Episodes past their show's limit. A file stays until enough newer ones have arrived, and one that was asked for by hand stays for good. */
+/**
+ * Episodes past their show's limit, in which played ones count last. A file stays until enough newer ones have arrived,
+ * and one that was asked for by hand stays for good.
+ */
 export function surplusEpisodes(db: Db): Promise<string[]> {
   return queryIds(
     db,
@@ -47,7 +50,7 @@ export function surplusEpisodes(db: Db): Promise<string[]> {
        SELECT itemId, starred, priority, keepEpisodes, iif(state = 'done', sum(state = 'done') OVER newer, count(*) OVER newer) AS place
        FROM feeds CROSS JOIN items INDEXED BY items_by_feed ON feedId = feeds.id CROSS JOIN downloads ON itemId = items.id AND ${OWN_JOB}
        WHERE keepEpisodes > 0 AND type = 'episode' AND +state IN ('queued', 'active', 'done')
-       WINDOW newer AS (PARTITION BY feedId ORDER BY itemId DESC))
+       WINDOW newer AS (PARTITION BY feedId ORDER BY played, itemId DESC))
      WHERE place > keepEpisodes AND starred = 0 AND priority < ${PRIORITY.manual} AND itemId NOT IN items_in_use`
   )
 }

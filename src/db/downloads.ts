@@ -1,13 +1,14 @@
 import { type Download, PRIORITY, type Priority, type Problem } from '@/src/types/records'
 
 import type { Db } from './database'
-import { IDS, queryIds, queryOne, TEXTS, updateRows } from './statements'
+import { IDS, queryIds, queryNumber, queryOne, TEXTS, updateRows } from './statements'
 import { deleteExtras } from './texts'
 
 /** An item has one job of its own, for its text or its episode, and one for each of its pictures. */
 export const OWN_JOB = "downloads.url = ''"
 const PENDING = "state IN ('queued', 'active')"
 const AFRESH = "state = 'queued', attempts = 0, error = NULL, retryAt = 0, localPath = NULL, bytesDone = 0"
+const GAINED_EPISODE = "type = 'article' AND (SELECT enclosureUrl FROM items WHERE id = itemId) IS NOT NULL"
 
 /** Runs a change to some items' jobs, and brings their `cachedState` in line. A picture that has failed once holds nothing up. */
 function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
@@ -30,8 +31,8 @@ function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unkno
 export function queueDownloads(db: Db, itemIds: string[], priority: Priority): Promise<void> {
   return changeJobs(db, itemIds, async (tx) => {
     const isAsked = priority !== PRIORITY.automatic
-    if (isAsked)
-      await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${OWN_JOB} AND +state IN ('failed', 'cancelled')`, [itemIds])
+    const outdated = `${OWN_JOB} AND (+state IN ('failed', 'cancelled') OR ${GAINED_EPISODE})`
+    if (isAsked) await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${outdated}`, [itemIds])
     await tx.query(
       `INSERT OR IGNORE INTO downloads (itemId, type, bytesTotal, priority)
        SELECT items.id, iif(enclosureUrl IS NULL, 'article', 'episode'), enclosureBytes, ?
@@ -55,6 +56,15 @@ export function cancelDownloads(db: Db, itemIds: string[]): Promise<void> {
   })
 }
 
+/** Cancels what has yet to arrive and keeps the rest, whose pictures then count as missing. Jobs asked for by hand go on. */
+export function stopDownloads(db: Db, itemIds: string[]): Promise<void> {
+  const unfinished = `itemId IN ${IDS} AND +${PENDING} AND priority < ${PRIORITY.manual}`
+  return changeJobs(db, itemIds, async (tx) => {
+    await cancelDownloads(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE ${unfinished} AND ${OWN_JOB}`, [itemIds]))
+    await tx.query(`UPDATE downloads SET state = 'failed' WHERE ${unfinished}`, [itemIds])
+  })
+}
+
 export interface Outcome {
   path: string
   /** The pictures to fetch next, on the same terms. */
@@ -62,22 +72,24 @@ export interface Outcome {
   remark?: Problem
 }
 
-/** False when the job was cancelled meanwhile. */
+/** False when the job was cancelled meanwhile, or finished another way. */
 export async function finishDownload(db: Db, job: Download, { path, imageUrls = [], remark }: Outcome): Promise<boolean> {
   let isWanted = false
   await changeJobs(db, [job.itemId], async (tx) => {
     const finished = await tx.query(
       `UPDATE downloads SET state = 'done', localPath = path, bytesDone = bytes, bytesTotal = bytes, error = ?
-       FROM files WHERE path = ? AND id = ? AND state <> 'cancelled' RETURNING 1`,
-      [remark ?? null, path, job.id]
+       FROM files WHERE path = ? AND id = ? AND state = ? RETURNING 1`,
+      [remark ?? null, path, job.id, job.state]
     )
     isWanted = finished.length > 0
-    if (!isWanted || imageUrls.length === 0) return
+    if (!isWanted || job.type === 'image') return
     await tx.query(
       `INSERT OR IGNORE INTO downloads (itemId, type, url, priority, anyNetwork, anySize)
        SELECT itemId, 'image', value, priority, anyNetwork, anySize FROM downloads, json_each(?) WHERE downloads.id = ? ORDER BY key`,
       [imageUrls, job.id]
     )
+    // An unread item is safe from eviction until it has been read.
+    if (!(await queryNumber(tx, 'SELECT read FROM items WHERE id = ?', [job.itemId]))) await allowEviction(tx, job.itemId)
   })
   return isWanted
 }
@@ -104,6 +116,11 @@ export async function allowDownloads(db: Db, itemIds: string[] | null, permissio
     itemIds ? [itemIds] : []
   )
   db.announce('downloads')
+}
+
+/** Ends the leave that a download had to exceed the cache limit. */
+export async function allowEviction(db: Db, itemId: string): Promise<void> {
+  await db.query(`UPDATE downloads SET anySize = 0 WHERE itemId = ? AND ${OWN_JOB} AND +state = 'done'`, [itemId])
 }
 
 /** An item whose own file is gone is no longer downloaded; a picture that is gone counts as missing, and can be retried. */

@@ -1,7 +1,8 @@
 import type { DownloadType } from '@/src/types/records'
 
 import type { Db } from './database'
-import { queryIds, queryNumber, TEXTS } from './statements'
+import { OWN_JOB } from './downloads'
+import { IDS, queryIds, queryNumber, TEXTS } from './statements'
 
 export interface StoredFile {
   path: string
@@ -42,8 +43,10 @@ export async function unregisterFiles(db: Db, paths: string[]): Promise<void> {
   db.announce('downloads')
 }
 
-const EVICTABLE =
-  "FROM items INDEXED BY items_downloaded WHERE cachedState = 'cached' AND read = 1 AND starred = 0 AND id NOT IN items_in_use"
+// A read item that the user let past the limit would otherwise be evicted the moment that it arrived.
+const EVICTABLE = `FROM items INDEXED BY items_downloaded
+  WHERE cachedState = 'cached' AND read = 1 AND starred = 0 AND id NOT IN items_in_use
+    AND NOT EXISTS (SELECT 1 FROM downloads WHERE itemId = items.id AND ${OWN_JOB} AND anySize)`
 
 /** The oldest download that may go to make room. Episodes that were never played go last. */
 export async function nextToEvict(db: Db): Promise<string | null> {
@@ -56,10 +59,12 @@ export async function nextToEvict(db: Db): Promise<string | null> {
 }
 
 /** How much eviction could free. A picture counts only if every download that uses it could go. */
-export function evictableBytes(db: Db): Promise<number> {
+export function evictableBytes(db: Db, sparedIds: string[]): Promise<number> {
   return queryNumber(
     db,
-    `SELECT sum(bytes) FROM (SELECT localPath, count(*) AS leaving FROM downloads WHERE itemId IN (SELECT id ${EVICTABLE}) GROUP BY +localPath)
-     CROSS JOIN files ON path = localPath WHERE users = leaving`
+    `SELECT sum(bytes) FROM (
+       SELECT localPath, count(*) AS leaving FROM downloads WHERE itemId IN (SELECT id ${EVICTABLE} AND id NOT IN ${IDS}) GROUP BY +localPath)
+     CROSS JOIN files ON path = localPath WHERE users = leaving`,
+    [sparedIds]
   )
 }

@@ -28,7 +28,7 @@ export async function removeFromUpNext(db: Db, itemId: string): Promise<void> {
 export function placeInUpNext(db: Db, itemId: string, place: number): Promise<void> {
   return db.transaction(async (tx) => {
     await addToUpNext(tx, itemId, 'last')
-    const ids = (await listUpNext(tx)).map(({ id }) => id).slice(0, -1)
+    const ids = (await listUpNext(tx)).map(({ id }) => id).filter((id) => id !== itemId)
     ids.splice(Math.max(place, 0), 0, itemId)
     await tx.query('UPDATE up_next SET position = wanted.key FROM json_each(?) AS wanted WHERE itemId = wanted.value', [ids])
   })

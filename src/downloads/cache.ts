@@ -25,10 +25,10 @@ export interface Cache {
   reconcile(): Promise<void>
   /** Negative when the cache is over its limit. */
   freeBytes(): Promise<number>
-  /** The room that there would be after evicting all that may go. */
-  reachableBytes(): Promise<number>
-  /** Evicts the oldest read, unstarred downloads until this much is free, or nothing more may go. */
-  makeRoom(bytes: number): Promise<void>
+  /** The room that there would be after evicting all that may go, these items apart. */
+  reachableBytes(sparedIds?: string[]): Promise<number>
+  /** Evicts the oldest read, unstarred downloads until this much is free. False when too little may go. */
+  makeRoom(bytes: number): Promise<boolean>
 }
 
 export function createCache({ db, files, settings }: { db: Db; files: Files; settings: SettingsService }): Cache {
@@ -51,7 +51,7 @@ export function createCache({ db, files, settings }: { db: Db; files: Files; set
   return {
     sweep,
     freeBytes,
-    reachableBytes: async () => (await freeBytes()) + (await evictableBytes(db)),
+    reachableBytes: async (sparedIds = []) => (await freeBytes()) + (await evictableBytes(db, sparedIds)),
 
     async add(type, write, claim) {
       const partialPath = `${PARTIAL_FOLDER}/${++partialCount}`
@@ -86,9 +86,10 @@ export function createCache({ db, files, settings }: { db: Db; files: Files; set
           if (itemId) await cancelDownloads(tx, [itemId])
           return itemId
         })
-        if (!evicted) return
+        if (!evicted) return false
         await sweep()
       }
+      return true
     }
   }
 }

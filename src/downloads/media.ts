@@ -88,7 +88,7 @@ export function createMediaDownloads({ db, http, logins, cache, extras, download
       await cache.add(
         'episode',
         async (path) => {
-          await extras.load(item)
+          await extras.load(item, signal)
           const head = await stream(item, { url: item.enclosureUrl ?? '', path, signal, onProgress, limitMb: Infinity })
           return named(item.id, mediaExtension(head, item.enclosureType ?? ''))
         },

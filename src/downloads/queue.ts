@@ -1,4 +1,4 @@
-import type { Database } from '@/src/db/database'
+import type { Database, Topic } from '@/src/db/database'
 import { moveDownload } from '@/src/db/downloads'
 import { getItem } from '@/src/db/items'
 import { readNote } from '@/src/db/notes'
@@ -17,6 +17,7 @@ import { afterFailure, isHeldBy, networkWait, type NetworkWait, type WaitReason 
 
 const JOBS_AT_ONCE = 3
 const PROGRESS_EVERY_MS = 200
+const UNLIMITED = Number.MAX_SAFE_INTEGER
 
 export interface EpisodeProgress {
   itemId: string
@@ -32,6 +33,8 @@ export interface Queue {
   /** The queue starts no job before `open` or after `close`; those that are running go on. */
   open(): void
   close(): void
+  /** Resolves once the queue has acted on every change so far. */
+  advance(): Promise<void>
   /** Resolves when nothing is running or can start. */
   whenIdle(): Promise<void>
 }
@@ -52,6 +55,8 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
   const running = new Map<string, { job: Download; controller: AbortController; ended: Promise<void> }>()
   const currentWait = (): NetworkWait | null => networkWait(network.get(), settings.get())
   let isOpen = false
+  let isOverLimit = false
+  let retryAt = 0
   let cancelRetryTimer: Unsubscribe | undefined
 
   async function perform(job: Download, signal: AbortSignal): Promise<void> {
@@ -72,7 +77,7 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
       await perform(job, controller.signal)
     } catch (error) {
       // A job that was stopped, or that lost its network, is left active and so is queued again at no cost.
-      await network.check()
+      await network.check().catch(report)
       const wasInterrupted = controller.signal.aborted || isHeldBy(currentWait(), job)
       if (!wasInterrupted) await moveDownload(db, job, afterFailure(job, problemOf(error), clock.now()))
     } finally {
@@ -102,7 +107,7 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
   async function takeNext(): Promise<Download | null> {
     const reserved = [...running.values()].reduce((sum, { job }) => sum + (job.bytesTotal ?? 0), 0)
     const needs = (job: Download): number => reserved + (job.bytesTotal ?? 0) + 1
-    const first = await nextJob(db, conditions(Number.MAX_SAFE_INTEGER))
+    const first = await nextJob(db, conditions(UNLIMITED))
     if (!first || needs(first) <= (await cache.freeBytes())) return first
     const reachable = await cache.reachableBytes()
     const fitting = await nextJob(db, conditions(reachable - reserved))
@@ -110,37 +115,41 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     return fitting
   }
 
+  async function start(queued: Download): Promise<void> {
+    // A change of network is missed while the app is suspended.
+    await network.check().catch(report)
+    if (!(await moveDownload(db, queued, { state: 'active' })) || !isOpen || isHeldBy(currentWait(), queued)) return
+    const job: Download = { ...queued, state: 'active' }
+    const controller = new AbortController()
+    running.set(job.id, { job, controller, ended: run(job, controller).catch(report) })
+  }
+
   async function whyWaiting(isPaused: boolean): Promise<WaitReason | null> {
     if (running.size > 0 || !(await hasQueuedJobs(db))) return null
     if (isPaused) return 'paused'
-    if (network.get() === 'offline') return 'offline'
-    return (await nextJob(db, conditions(Number.MAX_SAFE_INTEGER))) && !(await takeNext()) ? 'space' : (currentWait() ?? retryWait())
-  }
-
-  async function retryWait(): Promise<'retry' | null> {
-    return (await nextRetryAt(db, clock.now())) > 0 ? 'retry' : null
+    const inTime = (roomBytes: number): Promise<Download | null> => nextJob(db, { ...conditions(roomBytes), now: UNLIMITED })
+    if (network.get() === 'offline' || !(await inTime(UNLIMITED))) return currentWait()
+    const fitting = await inTime(await cache.reachableBytes())
+    if (!fitting) return 'space'
+    return fitting.retryAt > 0 ? 'retry' : null
   }
 
   async function step(): Promise<void> {
     const isPaused = await readNote(db, 'downloadsPaused')
     await followRows(isPaused)
     await cache.sweep()
-    await cache.makeRoom(0)
+    isOverLimit = !(await cache.makeRoom(0))
+    // Read before jobs are chosen, or a retry that fell due in between would be neither started nor waited for.
+    retryAt = await nextRetryAt(db, clock.now())
+    cancelRetryTimer?.()
+    cancelRetryTimer = isOpen && retryAt > 0 ? clock.after(retryAt - clock.now(), () => void advance()) : undefined
 
     while (isOpen && !isPaused && network.get() !== 'offline' && running.size < JOBS_AT_ONCE) {
       const queued = await takeNext()
       if (!queued) break
-      if (!(await moveDownload(db, queued, { state: 'active' })) || isHeldBy(currentWait(), queued)) continue
-      const job: Download = { ...queued, state: 'active' }
-      const controller = new AbortController()
-      running.set(job.id, { job, controller, ended: run(job, controller).catch(report) })
+      await start(queued)
     }
-
     waitingFor.set(await whyWaiting(isPaused))
-    // The timer only wakes the queue. The due time is stored, so any other event does as well where timers are stopped.
-    const retryAt = await nextRetryAt(db, clock.now())
-    cancelRetryTimer?.()
-    cancelRetryTimer = isOpen && retryAt > 0 ? clock.after(retryAt - clock.now(), () => void advance()) : undefined
   }
 
   const advance = coalesce(() => step().catch(report))
@@ -150,15 +159,21 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     void advance()
   }
 
-  db.onChange((topics) => topics.includes('downloads') && void advance())
-  // Reading or unstarring an item can make its files evictable.
-  db.onChange((topics) => waitingFor.get() === 'space' && topics.includes('items') && void advance())
+  function concernsQueue(topic: Topic): boolean {
+    // Android stops the retry timer off screen, where any other event has to do instead.
+    if (topic === 'downloads' || (retryAt > 0 && retryAt <= clock.now())) return true
+    // An item that is read, unstarred or taken out of Up next may now be evicted.
+    return (isOverLimit || waitingFor.get() === 'space') && (topic === 'items' || topic === 'upNext')
+  }
+
+  db.onChange((topics) => topics.some(concernsQueue) && void advance())
   network.subscribe(stopHeldJobs)
   settings.subscribe(stopHeldJobs)
 
   return {
     waitingFor,
     progress,
+    advance,
     open() {
       isOpen = true
       void advance()

@@ -1,7 +1,9 @@
-import type { Database } from '@/src/db/database'
+import { Mutex } from 'async-mutex'
+
+import type { Database, Topic } from '@/src/db/database'
 import { type Candidate, newestUnplayedEpisodes, newestUnreadArticles, upNextIn } from '@/src/db/downloadChoices'
-import { cancelDownloads, queueDownloads } from '@/src/db/downloads'
-import { jobsOfItems, type Tally, tallyDownloads } from '@/src/db/queue'
+import { queueDownloads, stopDownloads } from '@/src/db/downloads'
+import { type Tally, tallyDownloads } from '@/src/db/queue'
 import type { Cache } from '@/src/downloads/cache'
 import type { Queue } from '@/src/downloads/queue'
 import type { Device, Observable } from '@/src/types/device'
@@ -82,6 +84,7 @@ function planWithin(roomBytes: number, candidates: Candidate[]): PackPlan {
 
 export function createPacker({ db, jobs, queue, cache, clock, network, report }: Parts): Packer {
   const run = createStore<PackRun | null>(null)
+  const commands = new Mutex()
   let current: PackPlan | null = null
 
   const recount = coalesce(async () => {
@@ -90,9 +93,17 @@ export function createPacker({ db, jobs, queue, cache, clock, network, report }:
     const tally = await tallyDownloads(db, plan.itemIds)
     if (plan === current) run.set({ ...tally, plan, isOver: tally.pending === 0 || queue.waitingFor.get() === 'space' })
   })
-  const follow = (): void => void (run.get()?.pending !== 0 && recount().catch(report))
-  db.onChange((topics) => (topics.includes('items') || topics.includes('removals')) && follow())
+  const follow = (): void => void recount().catch(report)
+  // Pictures are still being retried when the report appears.
+  const changesTally = (topic: Topic): boolean =>
+    topic === 'items' || topic === 'removals' || (topic === 'downloads' && !!run.get()?.isOver)
+  db.onChange((topics) => topics.some(changesTally) && follow())
   queue.waitingFor.subscribe(follow)
+
+  function dismiss(): void {
+    current = null
+    run.set(null)
+  }
 
   return {
     get: run.get,
@@ -101,30 +112,24 @@ export function createPacker({ db, jobs, queue, cache, clock, network, report }:
     async plan(scope) {
       if (network.get() === 'offline') throw new Failure('offline')
       await jobs.refresh(scope)
-      return planWithin(await cache.reachableBytes(), [
+      const candidates = [
         ...(await upNextIn(db, scope)),
         ...(await newestUnreadArticles(db, scope, ARTICLES_PER_FEED, clock.now() - RECENT)),
         ...(await newestUnplayedEpisodes(db, scope))
-      ])
+      ]
+      return planWithin(await cache.reachableBytes(candidates.map(({ id }) => id)), candidates)
     },
 
-    async start(plan) {
-      await queueDownloads(db, plan.itemIds, PRIORITY.pack)
-      current = plan
-      await recount()
-    },
+    start: (plan) =>
+      commands.runExclusive(async () => {
+        await queueDownloads(db, plan.itemIds, PRIORITY.pack)
+        // Until then, the queue's reason for waiting is about other jobs.
+        await queue.advance()
+        current = plan
+        await recount()
+      }),
 
-    async stop() {
-      const unfinished = (await jobsOfItems(db, current?.itemIds ?? [])).filter(({ state }) => state === 'queued' || state === 'active')
-      const ids = unfinished.filter(({ priority }) => priority !== PRIORITY.manual).map(({ id }) => id)
-      await cancelDownloads(db, ids)
-      current = null
-      run.set(null)
-    },
-
-    dismiss() {
-      current = null
-      run.set(null)
-    }
+    stop: () => commands.runExclusive(() => stopDownloads(db, current?.itemIds ?? []).then(dismiss)),
+    dismiss
   }
 }

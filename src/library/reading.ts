@@ -1,10 +1,10 @@
 import { type Article, sanitizeArticle } from '@/src/articles/sanitize'
 import { isRicher, isTeaser } from '@/src/articles/teaser'
 import type { Db } from '@/src/db/database'
-import { forgetFiles, queueDownloads, storedImages } from '@/src/db/downloads'
+import { allowEviction, forgetFiles, queueDownloads, storedImages } from '@/src/db/downloads'
 import { getFeed } from '@/src/db/feeds'
 import { getItem, setItemState, setOpenItem } from '@/src/db/items'
-import { getBody } from '@/src/db/texts'
+import { getBody, getExtras } from '@/src/db/texts'
 import { escapeHtml } from '@/src/parsing/text'
 import { presentFile } from '@/src/playback/sources'
 import type { Device } from '@/src/types/device'
@@ -20,7 +20,7 @@ export interface ReaderContent {
   item: Item
   language: string | null
   feedText: Article
-  /** The downloaded text, where it holds more than the feed's. */
+  /** The downloaded text, where it came from the page or holds more than the feed now gives. */
   fullText: Article | null
   isTeaser: boolean
   isDownloaded: boolean
@@ -55,11 +55,13 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
 
   return {
     async contentOf(itemId) {
-      const [item, body, path] = await Promise.all([getItem(db, itemId), getBody(db, itemId), presentFile({ db, files }, itemId)])
+      const path = await presentFile({ db, files }, itemId)
+      const [item, body] = await Promise.all([getItem(db, itemId), getBody(db, itemId)])
       if (!item || !body) return null
       const feedText = sanitizeArticle(body.contentHtml ?? escapeHtml(body.summary), body.baseUrl)
       const saved = path?.endsWith('.html') ? await files.readText(path) : feedText.html
-      const fullText = saved !== feedText.html && isRicher(saved, body.contentHtml) ? sanitizeArticle(saved, body.baseUrl) : null
+      const isFuller = saved !== feedText.html && (!!(await getExtras(db, itemId))?.fullText || isRicher(saved, body.contentHtml))
+      const fullText = isFuller ? sanitizeArticle(saved, body.baseUrl) : null
       return {
         item,
         feedText,
@@ -75,9 +77,11 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
       db.transaction(async (tx) => {
         await setOpenItem(tx, 'reader', itemId)
         await setItemState(tx, [itemId], { read: true })
+        if (!(await getItem(tx, itemId))?.enclosureUrl) await allowEviction(tx, itemId)
       }),
 
-    close: () => setOpenItem(db, 'reader', null),
+    // A job may be waiting for the item's room.
+    close: () => setOpenItem(db, 'reader', null).then(() => db.announce('downloads')),
 
     keep: async ({ id, enclosureUrl }) => (enclosureUrl ? undefined : queueDownloads(db, [id], PRIORITY.automatic)),
 

@@ -15,28 +15,26 @@ export interface EpisodeGuide {
 
 export interface EpisodeExtras {
   /** An episode's chapters and transcript, fetched and stored if they are not yet. One that is broken or out of reach is left empty. */
-  load(item: Pick<Item, 'id' | 'feedId'>): Promise<EpisodeGuide>
+  load(item: Pick<Item, 'id' | 'feedId'>, signal?: AbortSignal): Promise<EpisodeGuide>
 }
 
 export function createEpisodeExtras({ db, http, logins }: { db: Db; http: Http; logins: Logins }): EpisodeExtras {
-  async function fetchList<Entry>(
-    feedId: string,
-    url: string | null,
-    parse: (document: RawDocument) => Entry[]
-  ): Promise<Entry[] | undefined> {
-    if (!url) return undefined
-    const reply = await http.get(url, { limitMb: LIMITS.pageMb, login: await logins.of(feedId) }).catch(() => null)
-    const entries = reply ? parse(reply) : []
-    return entries.length > 0 ? entries : undefined
-  }
-
   return {
-    async load({ id, feedId }) {
+    async load({ id, feedId }, signal) {
+      async function fetchList<Entry>(url: string | null, parse: (document: RawDocument) => Entry[]): Promise<Entry[] | undefined> {
+        try {
+          const entries = url ? parse(await http.get(url, { limitMb: LIMITS.pageMb, login: await logins.of(feedId), signal })) : []
+          return entries.length > 0 ? entries : undefined
+        } catch {
+          return undefined
+        }
+      }
+
       const [body, stored] = await Promise.all([getBody(db, id), getExtras(db, id)])
       if (!body) return { chapters: [], cues: [] }
       const [chapters, cues] = await Promise.all([
-        fetchList(feedId, stored?.chapters ? null : body.chaptersUrl, parseChapters),
-        fetchList(feedId, stored?.cues ? null : body.transcriptUrl, parseTranscript)
+        fetchList(stored?.chapters ? null : body.chaptersUrl, parseChapters),
+        fetchList(stored?.cues ? null : body.transcriptUrl, parseTranscript)
       ])
       if (chapters || cues) await saveExtras(db, id, { chapters, cues })
       return { chapters: chapters ?? stored?.chapters ?? body.chapters, cues: cues ?? stored?.cues ?? [] }

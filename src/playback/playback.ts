@@ -1,30 +1,22 @@
 import { Mutex } from 'async-mutex'
 
 import { getFeed, updateFeeds } from '@/src/db/feeds'
-import { getItem, getOpenItem, setItemState, setOpenItem } from '@/src/db/items'
+import { getItem, getOpenItem, setOpenItem } from '@/src/db/items'
 import { listUpNext, removeFromUpNext } from '@/src/db/upNext'
 import type { Device, Observable, PlayerStatus } from '@/src/types/device'
 import type { Item } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
-import { createStore } from '@/src/utils/observable'
 
 import { recordFinished } from './finish'
+import { createNowPlaying, isAudible, type NowPlaying, storePosition } from './nowPlaying'
 import { openSession, type Session } from './session'
 import { createSleepTimer, type SleepTimer } from './sleepTimer'
 import { type Source, sourceOf, type SourceParts } from './sources'
 
+export { isAudible, type NowPlaying }
+
 export const SKIP_SEC = 15
 export const SPEEDS = [0.5, 0.75, 0.9, 1, 1.1, 1.25, 1.5, 1.75, 2] as const
-const SAVE_EVERY_SEC = 3
-
-export interface NowPlaying {
-  itemId: string
-  feedId: string
-  /** `waiting` is between asking to play and hearing it, and while a stream buffers. */
-  state: 'paused' | 'waiting' | 'playing' | 'failed'
-  positionSec: number
-  durationSec: number
-}
 
 export interface Playback extends Observable<NowPlaying | null> {
   sleepTimer: SleepTimer
@@ -47,49 +39,22 @@ export function isVideo(item: Item): boolean {
   return !!item.enclosureType?.startsWith('video/')
 }
 
-export function isAudible(now: NowPlaying | null): boolean {
-  return now?.state === 'playing' || now?.state === 'waiting'
-}
-
-function pausedAt({ id, feedId, playPositionSec, durationSec }: Item): NowPlaying {
-  return { itemId: id, feedId, state: 'paused', positionSec: playPositionSec, durationSec: durationSec ?? 0 }
-}
-
 export async function createPlayback(parts: Parts): Promise<Playback> {
   const { db, audio, video, clock, network, report } = parts
-  const lastOpen = await getOpenItem(db, 'player')
-  const now = createStore(lastOpen && pausedAt(lastOpen))
-  const sleepTimer = createSleepTimer(clock, () => void pause().catch(report))
-  // Changing episode takes several steps, which a second tap must not cut into.
-  const changing = new Mutex()
+  const now = createNowPlaying(db, clock)
+  now.show(await getOpenItem(db, 'player'))
+  // A command takes several steps, which a second tap or a player's event must not cut into.
+  const turns = new Mutex()
+  const react = (work: () => Promise<unknown>): void => void turns.runExclusive(work).catch(report)
+  const sleepTimer = createSleepTimer(clock, () => react(pause))
   let session: Session | null = null
-  let savedSec = 0
 
-  function update(change: Partial<NowPlaying>): void {
-    const current = now.get()
-    if (current) now.set({ ...current, ...change })
-  }
-
-  async function savePosition(): Promise<void> {
-    const current = now.get()
-    if (!current) return
-    savedSec = current.positionSec
-    await setItemState(db, [current.itemId], { playPositionSec: Math.floor(savedSec), leftOffAt: clock.now() })
-  }
-
-  function onStatus({ playing, buffering, positionSec, durationSec }: PlayerStatus): void {
-    const before = now.get()
-    if (!before) return
-    // The lock screen plays and pauses without asking, so the player has the last word.
-    const state = buffering && (playing || isAudible(before)) ? 'waiting' : playing ? 'playing' : 'paused'
-    update({ state, positionSec, durationSec: durationSec || before.durationSec })
-
-    if (durationSec > 0 && Math.round(durationSec) !== Math.round(before.durationSec)) {
-      setItemState(db, [before.itemId], { fileDurationSec: Math.round(durationSec) }).catch(report)
-    }
-    const hasStopped = state === 'paused' && before.state !== 'paused'
-    if (hasStopped || Math.abs(positionSec - savedSec) >= SAVE_EVERY_SEC) savePosition().catch(report)
-    if (before.state === 'paused') sleepTimer.dropIfOver()
+  function onStatus(status: PlayerStatus): void {
+    const before = now.get()?.state
+    now.follow(status).catch(report)
+    // A stream that has dried up may never fail.
+    if (before === 'playing' && status.buffering) react(switchToFile)
+    if (before === 'paused') sleepTimer.dropIfOver()
     else sleepTimer.check()
   }
 
@@ -99,8 +64,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     const start = { rate, positionSec: now.get()?.positionSec ?? 0, playing: isAudible(now.get()) }
     const opened = openSession(isVideo(item) ? video : audio, source, start, {
       onStatus,
-      onEnd: (outcome) =>
-        void changing.runExclusive(async () => session === opened && (outcome === 'finished' ? advance(item.id) : recover())).catch(report)
+      onEnd: (outcome) => react(async () => session === opened && (outcome === 'finished' ? advance(item.id) : recover()))
     })
     session = opened
   }
@@ -117,24 +81,24 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   async function recover(): Promise<void> {
     if (await switchToFile()) return
     session = null
-    update({ state: 'failed' })
-    await savePosition()
+    now.update({ state: 'failed' })
+    await now.savePosition()
   }
 
   async function advance(finishedId: string): Promise<void> {
     session = null
-    update({ state: 'paused', positionSec: 0 })
+    now.update({ state: 'paused', positionSec: 0 })
     await recordFinished(db, finishedId)
     if (sleepTimer.get() === 'endOfEpisode') sleepTimer.set(null)
-    else for (const next of await listUpNext(db)) if (await sourceOf(parts, next)) return play(next.id)
-    now.set(null)
+    else if (!sleepTimer.dropIfOver()) for (const next of await listUpNext(db)) if (await sourceOf(parts, next)) return play(next.id)
+    now.show(null)
   }
 
   async function leaveCurrent(): Promise<void> {
     const wasOpen = session !== null
     session?.close()
     session = null
-    if (wasOpen) await savePosition().catch(report)
+    if (wasOpen) await now.savePosition().catch(report)
   }
 
   async function play(itemId: string, fromSec?: number): Promise<void> {
@@ -144,60 +108,63 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     if (!source) throw new Failure('needsDownload')
     if (now.get()?.itemId !== itemId) {
       await leaveCurrent()
-      now.set(pausedAt(item))
-      savedSec = item.playPositionSec
+      now.show(item)
     }
     sleepTimer.dropIfOver()
-    if (fromSec !== undefined) seek(item, fromSec).catch(report)
-    if (now.get()?.state !== 'playing') update({ state: 'waiting' })
+    if (fromSec !== undefined) seek(itemId, fromSec).catch(report)
+    if (now.get()?.state !== 'playing') now.update({ state: 'waiting' })
     if (session?.isLocal === source.isLocal) session.setPlaying(true)
     else await open(item, source)
     await db.transaction((tx) => setOpenItem(tx, 'player', itemId).then(() => removeFromUpNext(tx, itemId)))
   }
 
   async function pause(): Promise<void> {
-    if (!isAudible(now.get())) return
     session?.setPlaying(false)
-    update({ state: 'paused' })
-    await savePosition()
+    if (!isAudible(now.get())) return
+    now.update({ state: 'paused' })
+    await now.savePosition()
   }
 
-  async function seek(item: Item, wantedSec: number): Promise<void> {
-    const current = now.get()
-    // Until the file is loaded the duration is only the feed's word, and no reason to stop short.
-    const endSec = current?.itemId === item.id && session ? current.durationSec || Infinity : Infinity
-    const positionSec = Math.max(0, Math.min(wantedSec, endSec))
-    if (current?.itemId !== item.id)
-      return setItemState(db, [item.id], { playPositionSec: Math.floor(positionSec), leftOffAt: clock.now() })
-    session?.seek(positionSec)
-    update({ positionSec })
-    await savePosition()
+  async function seek(itemId: string, wantedSec: number): Promise<void> {
+    const positionSec = Math.max(0, wantedSec)
+    if (now.get()?.itemId !== itemId) return storePosition(db, itemId, positionSec, clock.now())
+    now.update({ positionSec: session?.seek(positionSec) ?? positionSec })
+    await now.savePosition()
   }
 
-  network.subscribe(() => void changing.runExclusive(switchToFile).catch(report))
+  async function skip(itemId: string, seconds: number): Promise<void> {
+    const fromSec = now.get()?.itemId === itemId ? now.get()?.positionSec : (await getItem(db, itemId))?.playPositionSec
+    await seek(itemId, (fromSec ?? 0) + seconds)
+  }
+
+  async function setSpeed(feedId: string, wanted: number): Promise<void> {
+    const speed = Math.max(SPEEDS[0], Math.min(wanted, Math.max(...SPEEDS)))
+    if (now.get()?.feedId === feedId) session?.setRate(speed)
+    await updateFeeds(db, [feedId], { speed })
+  }
+
+  async function close(): Promise<void> {
+    await leaveCurrent()
+    now.show(null)
+    sleepTimer.set(null)
+    await setOpenItem(db, 'player', null)
+    // A job may be waiting for the episode's room.
+    db.announce('downloads')
+  }
+
+  network.subscribe(() => react(switchToFile))
+  // The lock screen and headsets can still start an episode that has been closed or left.
+  for (const player of [audio, video]) player.subscribe(({ playing }) => playing && session?.player !== player && player.pause())
 
   return {
     get: now.get,
     subscribe: now.subscribe,
     sleepTimer,
-    pause,
-    seek,
-    play: (itemId, fromSec) => changing.runExclusive(() => play(itemId, fromSec)),
-    skip(item, seconds) {
-      const current = now.get()
-      return seek(item, (current?.itemId === item.id ? current.positionSec : item.playPositionSec) + seconds)
-    },
-    async setSpeed(feedId, wanted) {
-      const speed = Math.max(SPEEDS[0], Math.min(wanted, Math.max(...SPEEDS)))
-      if (now.get()?.feedId === feedId) session?.setRate(speed)
-      await updateFeeds(db, [feedId], { speed })
-    },
-    close: () =>
-      changing.runExclusive(async () => {
-        await leaveCurrent()
-        now.set(null)
-        sleepTimer.set(null)
-        await setOpenItem(db, 'player', null)
-      })
+    play: (itemId, fromSec) => turns.runExclusive(() => play(itemId, fromSec)),
+    pause: () => turns.runExclusive(pause),
+    seek: ({ id }, positionSec) => turns.runExclusive(() => seek(id, positionSec)),
+    skip: ({ id }, seconds) => turns.runExclusive(() => skip(id, seconds)),
+    setSpeed: (feedId, speed) => turns.runExclusive(() => setSpeed(feedId, speed)),
+    close: () => turns.runExclusive(close)
   }
 }

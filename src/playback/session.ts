@@ -4,9 +4,11 @@ import type { Source } from './sources'
 
 /** One source in one player, from loading to its end. */
 export interface Session {
+  player: MediaPlayer
   isLocal: boolean
   setPlaying(playing: boolean): void
-  seek(positionSec: number): void
+  /** Gives the position that it goes to, which is within the file once that has loaded. */
+  seek(positionSec: number): number
   setRate(rate: number): void
   close(): void
 }
@@ -48,6 +50,8 @@ export function openSession(player: MediaPlayer, source: Source, start: Start, {
   }
 
   async function seek(): Promise<void> {
+    // A player sent to the very end finishes even while paused, and does not play from there.
+    if (durationSec > 1) wanted.positionSec = Math.min(wanted.positionSec, durationSec - 1)
     pendingSeeks++
     await player.seek(wanted.positionSec).catch(() => end('broken'))
     pendingSeeks--
@@ -72,13 +76,15 @@ export function openSession(player: MediaPlayer, source: Source, start: Start, {
       return end(isCutOff ? 'broken' : 'finished')
     }
     if (pendingSeeks > 0) return
-    if (status.loaded) wanted.positionSec = status.positionSec
+    // Zero is also what a player says when it has lost its source, or has yet to make a seek.
+    if (status.loaded && status.positionSec > 0) wanted.positionSec = status.positionSec
     onStatus({ ...status, positionSec: wanted.positionSec, durationSec })
   })
 
   player.load(source).catch(() => end('broken'))
 
   return {
+    player,
     isLocal: source.isLocal,
     close,
     setPlaying(playing) {
@@ -90,6 +96,7 @@ export function openSession(player: MediaPlayer, source: Source, start: Start, {
     seek(positionSec) {
       wanted.positionSec = positionSec
       if (phase === 'ready' || phase === 'resuming') void seek()
+      return wanted.positionSec
     },
     setRate(rate) {
       wanted.rate = rate

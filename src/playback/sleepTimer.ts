@@ -11,8 +11,8 @@ export interface SleepTimer extends Observable<Bedtime> {
   set(choice: number | 'endOfEpisode' | null): void
   /** Pauses if the time has come. Android stops timers off screen, so this is also called on player events. */
   check(): void
-  /** Drops a timer that ran out while nothing was playing. */
-  dropIfOver(): void
+  /** Drops a timer that ran out while nothing was playing, and says whether there was one. */
+  dropIfOver(): boolean
 }
 
 export function createSleepTimer(clock: Clock, pause: () => void): SleepTimer {

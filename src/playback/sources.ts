@@ -31,7 +31,8 @@ export async function sourceOf(parts: SourceParts, item: Item): Promise<Source |
   const labels = { title: item.title, artist: item.sourceName, artworkUri }
 
   const path = await presentFile(parts, item.id)
-  if (path) return { ...labels, uri: await files.uri(path), headers: {}, isLocal: true }
+  // A post can be downloaded as an article before its episode is attached.
+  if (path && !path.endsWith('.html')) return { ...labels, uri: await files.uri(path), headers: {}, isLocal: true }
   if (!isOnline || !item.enclosureUrl) return null
   const { url, headers } = requestFor(item.enclosureUrl, await logins.of(item.feedId))
   return { ...labels, uri: url, headers, isLocal: false }

@@ -35,12 +35,14 @@ export function createReadAloud({ speech, playback }: { speech: Speech; playback
 
   function pause(): void {
     const current = reading.get()
-    if (current?.speaking) silence({ ...current, speaking: false })
+    if (current) silence({ ...current, speaking: false })
   }
 
   async function speakFrom(start: Reading): Promise<void> {
+    const waiting = { ...start, speaking: false }
+    silence(waiting)
     await playback.pause()
-    pause()
+    if (reading.get() !== waiting) return
     for (let index = start.index; index < start.sentences.length; index++) {
       const step = { ...start, index, speaking: true }
       reading.set(step)
@@ -56,7 +58,7 @@ export function createReadAloud({ speech, playback }: { speech: Speech; playback
     reading.set(null)
   }
 
-  playback.subscribe((now) => isAudible(now) && pause())
+  playback.subscribe((now) => isAudible(now) && reading.get()?.speaking && pause())
 
   return {
     get: reading.get,

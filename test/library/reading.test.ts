@@ -1,0 +1,75 @@
+import { htmlToText } from '@/src/parsing/text'
+
+import { settle } from '../fakes/clock'
+import { article, at, episode, expectStorageInOrder, launchWith, pictures, teaser, webPage } from '../support/offline'
+import { longText, png } from '../support/samples'
+
+let app
+beforeEach(async () => {
+  app = await launchWith([teaser('short'), article('whole', 'a.png'), episode('show')])
+  app.device.web.serve(at('short'), webPage(longText('estuary') + pictures(['a.png'])))
+  app.device.downloader.complete(at('a.png'), png())
+})
+afterEach(() => expectStorageInOrder(app))
+
+test.each(['wifi', 'offline'])(
+  "with the network %s, an article that isn't downloaded gives the feed's text with no request",
+  async (connection) => {
+    await app.connect(connection)
+    const content = await app.content('short')
+    expect(content).toMatchObject({ isTeaser: true, isDownloaded: false, fullText: null })
+    expect(htmlToText(content.feedText.html)).toBe('On day 0 we walked along the…')
+    expect(app.device.web.requests.map(({ url }) => url)).toEqual([at('feed.xml')])
+  }
+)
+
+test('a downloaded article has its pictures in the page, and no second text when the feed gave it whole', async () => {
+  await app.download('whole')
+  const localImages = new Map([[at('a.png'), `data:image/png;base64,${png().toString('base64')}`]])
+  expect(await app.content('whole')).toMatchObject({ isTeaser: false, isDownloaded: true, fullText: null, localImages })
+})
+
+test('"Load full article" works on cellular, and leaves the pictures for Wi-Fi', async () => {
+  await app.connect('cellular')
+  await app.reader.keep(await app.item('short'))
+  await app.articles.loadFullText(await app.item('short')).then(settle)
+  expect(htmlToText((await app.content('short')).fullText.html)).toBe(htmlToText(longText('estuary')))
+  expect(app.transfers()).toEqual([])
+  await app.connect('wifi')
+  expect([await app.inState('cached'), app.transfers()]).toEqual([['short'], ['a.png']])
+})
+
+test('"Load full article" says when the page has none, and stores nothing', async () => {
+  app.device.web.serve(at('short'), webPage('<p>Please log in.</p>'))
+  await expect(app.articles.loadFullText(await app.item('short'))).rejects.toMatchObject({ problem: { code: 'noArticle' } })
+  expect(await app.job('short')).toBe(undefined)
+})
+
+test('the full text outlasts an edit in the feed', async () => {
+  await app.download('short')
+  await app.publish(app.offer([{ ...teaser('short'), html: `<p>${'A summary that shares no phrase at all. '.repeat(18)}</p>` }]))
+  expect(htmlToText((await app.content('short')).fullText.html)).toBe(htmlToText(longText('estuary')))
+  expect(await app.search('estuary')).toMatchObject([{ guid: 'short' }])
+})
+
+test.each([
+  ['stays open', (item) => app.reader.keep(item)],
+  ['is starred', (item) => app.library.setStarred(item, true)]
+])('an article that %s is cached, and an episode is not', async (_, act) => {
+  for (const guid of ['short', 'show']) await act(await app.item(guid)).then(settle)
+  expect(await app.inState('cached')).toEqual(['short'])
+})
+
+test('opening an item marks it read', async () => {
+  await app.reader.open(await app.id('whole'))
+  expect(await app.titles({ hideRead: true })).toEqual(['Story short', 'Story show'])
+})
+
+test.each([
+  [0.05, 0],
+  [0.5, 0.5],
+  [0.95, 0]
+])('leaving an article at %d keeps its place as %d', async (progress, kept) => {
+  await app.reader.saveProgress(await app.id('whole'), progress)
+  expect((await app.item('whole')).readProgress).toBe(kept)
+})
