@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test'
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe']
 
 function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(path.delimiter)
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter)
   const found = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync)
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.')
   return found
