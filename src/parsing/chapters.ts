@@ -4,10 +4,10 @@ import type { RawDocument } from '@/src/types/parsed'
 import type { Chapter } from '@/src/types/records'
 
 import { decodeText } from './decode'
-import { lenientList, lenientText, parseJson, seconds } from './json'
+import { lenient, lenientList, lenientText, parseJson, seconds } from './json'
 import { guessText } from './text'
 
-const schema = v.object({ chapters: lenientList(v.object({ startTime: seconds, title: lenientText, toc: v.fallback(v.boolean(), true) })) })
+const schema = v.object({ chapters: lenientList(v.object({ startTime: seconds, title: lenientText, toc: lenient(v.boolean(), true) })) })
 
 /** Podcasting 2.0 chapters. Those with `toc: false` only change the artwork, and are not meant to be listed. */
 export function parseChapters(document: RawDocument): Chapter[] {

@@ -60,7 +60,8 @@ export function parseDate(text: string): number | null {
   if (written.length > LONGEST_DATE) return null
   const date = written.includes(':') ? written : written.replace(TIME_WITHOUT_COLON, '$1:$2')
   const time = TIME.exec(date)
-  const withoutTime = time ? date.replace(time[0], ' ') : date
+  // The word after the time stays, since it may be the month and not a zone.
+  const withoutTime = time ? date.replace(time[0], ` ${time[5] ?? ''} `) : date
   const day = numericDay(withoutTime) ?? namedDay(withoutTime)
   const midnight = day && startOfDay(day)
   const sinceMidnight = time ? timeOfDay(time) : 0

@@ -21,7 +21,12 @@ export function decodeChunks(document: EncodedText): Generator<string, void> {
 
 function* decode({ bytes, charset }: EncodedText, chunkBytes: number, maxBytes: number): Generator<string, void> {
   // An XML declaration counts only as the very first thing, and many generators print a blank line ahead of it.
-  const opening = bytes.subarray(Math.max(0, bytes.subarray(0, CHUNK_BYTES).findIndex((byte) => !SPACES.includes(byte))))
+  const opening = bytes.subarray(
+    Math.max(
+      0,
+      bytes.subarray(0, CHUNK_BYTES).findIndex((byte) => !SPACES.includes(byte))
+    )
+  )
   const encoding = getEncoding(opening, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8', maxBytes })
   // The Encoding Standard gives this name to retired encodings, which hold no readable text.
   if (encoding === 'replacement') return

@@ -1,5 +1,7 @@
 import type { ParsedFeed, ParsedItem } from '@/src/types/parsed'
 
+import { resolveLink } from './links'
+import { mediaType } from './mediaType'
 import { openingWords } from './text'
 
 const SUMMARY_LENGTH = 400
@@ -51,6 +53,12 @@ export function summaryOf({ description, content }: Body): string {
 
 export function fullTextOf({ description, content }: Body): string {
   return content || description
+}
+
+/** Many podcasts use the audio's address as the id. That is no page, and can hold a private token that sharing would give away. */
+export function idAsLink(id: string | undefined, attachments: Attachment[]): string | null {
+  const link = resolveLink(id)
+  return link && !mediaType(link, '') && !attachments.some(({ url }) => url === link) ? link : null
 }
 
 /** A size, season or episode number. Feeds write 0 or -1 for "unknown". */

@@ -49,15 +49,19 @@ export async function parseFeed(document: RawDocument, options: Options): Promis
 async function survey(document: RawDocument, keys: KeyChooser, options: Options): Promise<{ steps: Slot[][]; head: FeedHead }> {
   const steps: Slot[][] = []
   const scan = scanFeed(document)
+  const copies = new Map<string, number>()
   let changedText = 0
   for (let step = scan.next(); ; step = scan.next()) {
     if (step.done) return { steps, head: step.value }
     const slots = step.value.flatMap(({ text, read }, index): Slot[] => {
-      const textHash = hashText(text)
+      const hash = hashText(text)
+      const copy = copies.get(hash) ?? 0
+      copies.set(hash, copy + 1)
+      const textHash = hash + (copy || '')
       const unchanged = keys.recognize(textHash)
       if (unchanged) return [{ index, identity: unchanged }]
       const entry = read()
-      const identity = identify(entry, textHash)
+      const identity = identify(entry, textHash, copy)
       changedText += text.length
       return identity ? [{ index, identity, entry: changedText <= MOST_KEPT_TEXT ? entry : undefined }] : []
     })
@@ -73,7 +77,9 @@ async function chooseKeys(slots: Slot[], keys: KeyChooser, options: Options): Pr
   })
   const guids = new Set<string>()
   await inTurns(admitted, options, (slot) => {
-    guids.add(slot.identity.knownKey ?? (slot.key = keys.choose(slot.identity)).guid)
+    if (slot.identity.knownKey) return void guids.add(slot.identity.knownKey)
+    slot.key = keys.choose(slot.identity)
+    guids.add(slot.key.guid)
   })
   return [...guids]
 }

@@ -16,9 +16,11 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
   const { description, content, baseUrl } = body
   const summary = summaryOf(body)
   const date = parseDate(entry.published) ?? parseDate(entry.updated)
-  const files = entry.attachments.map((file) => ({ ...file, type: mediaType(file.url, file.type) }))
-  const enclosure = files.find(({ type }) => type.startsWith('audio/') || type.startsWith('video/'))
-  const attachedPicture = files.find(({ url, type }) => type.startsWith('image/') && isPicture(url))
+  const { attachments } = entry
+  const types = attachments.map(({ url, type }) => mediaType(url, type))
+  const playable = types.findIndex((type) => type.startsWith('audio/') || type.startsWith('video/'))
+  const enclosure = playable < 0 ? null : attachments[playable]
+  const attachedPicture = attachments.find(({ url }, index) => types[index].startsWith('image/') && isPicture(url))
   return {
     guid,
     fingerprint,
@@ -33,7 +35,7 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
     baseUrl,
     imageUrl: entry.imageUrl ?? attachedPicture?.url ?? firstPicture(content, baseUrl) ?? firstPicture(description, baseUrl),
     enclosureUrl: enclosure?.url ?? null,
-    enclosureType: enclosure?.type ?? null,
+    enclosureType: enclosure && types[playable],
     enclosureBytes: enclosure?.bytes ?? null,
     durationSec: enclosure?.durationSec ?? entry.durationSec,
     season: entry.season,

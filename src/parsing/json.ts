@@ -2,8 +2,12 @@ import * as v from 'valibot'
 
 import { wellFormed } from './text'
 
-/** Text, or '' where a document has anything else. */
-export const lenientText = v.fallback(v.pipe(v.string(), v.transform(wellFormed)), '')
+/** A field that takes the fallback when it is missing or malformed. A missing one is let through first, as that is far cheaper. */
+export function lenient<Value>(schema: v.GenericSchema<unknown, Value>, fallback: Value): v.GenericSchema<unknown, Value> {
+  return v.fallback(v.optional(schema, fallback), fallback) as v.GenericSchema<unknown, Value>
+}
+
+export const lenientText = lenient(v.pipe(v.string(), v.transform(wellFormed)), '')
 
 export const seconds = v.pipe(v.union([v.number(), v.pipe(v.string(), v.decimal(), v.transform(Number))]), v.finite(), v.minValue(0))
 

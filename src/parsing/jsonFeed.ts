@@ -2,19 +2,19 @@ import * as v from 'valibot'
 
 import { Failure } from '@/src/utils/failure'
 
-import { positiveInteger, type Attachment, type Entry, type FeedScan } from './entry'
-import { lenientList, lenientText, parseJson, seconds } from './json'
+import { idAsLink, positiveInteger, type Attachment, type Entry, type FeedScan } from './entry'
+import { lenient, lenientList, lenientText, parseJson, seconds } from './json'
 import { resolveLink } from './links'
 import { guessHtml, guessText, oneLine, textToHtml, wellFormed } from './text'
 
-const count = v.fallback(v.pipe(seconds, v.transform(Math.round)), 0)
+const count = lenient(v.pipe(seconds, v.transform(Math.round)), 0)
 const person = v.object({ name: lenientText })
-const credits = { author: v.fallback(person, { name: '' }), authors: v.fallback(lenientList(person), []) }
+const credits = { author: lenient(person, { name: '' }), authors: lenient(lenientList(person), []) }
 
 const attachmentSchema = v.object({ url: lenientText, mime_type: lenientText, size_in_bytes: count, duration_in_seconds: count })
 
 const itemSchema = v.object({
-  id: v.fallback(v.pipe(v.union([v.string(), v.number()]), v.transform(String)), ''),
+  id: lenient(v.pipe(v.union([v.string(), v.number()]), v.transform(String)), ''),
   url: lenientText,
   external_url: lenientText,
   title: lenientText,
@@ -25,7 +25,7 @@ const itemSchema = v.object({
   banner_image: lenientText,
   date_published: lenientText,
   date_modified: lenientText,
-  attachments: v.fallback(lenientList(attachmentSchema), []),
+  attachments: lenient(lenientList(attachmentSchema), []),
   ...credits
 })
 
@@ -37,7 +37,7 @@ const feedSchema = v.object({
   icon: lenientText,
   favicon: lenientText,
   language: lenientText,
-  items: v.fallback(lenientList(itemSchema), []),
+  items: lenient(lenientList(itemSchema), []),
   ...credits
 })
 
@@ -62,7 +62,8 @@ export function* scanJsonFeed(text: string, url: string): FeedScan {
 }
 
 function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {
-  const link = resolveLink(item.url || item.external_url, url) ?? resolveLink(item.id)
+  const attachments = item.attachments.flatMap((attachment) => attachmentOf(attachment, url))
+  const link = resolveLink(item.url || item.external_url, url) ?? idAsLink(item.id, attachments)
   return {
     id: oneLine(wellFormed(item.id)),
     link,
@@ -71,7 +72,7 @@ function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {
     updated: item.date_modified,
     author: authorOf(item) || authorOf(feed) || null,
     imageUrl: resolveLink(item.image || item.banner_image, url),
-    attachments: item.attachments.flatMap((attachment) => attachmentOf(attachment, url)),
+    attachments,
     durationSec: null,
     season: null,
     episode: null,

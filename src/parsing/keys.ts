@@ -23,8 +23,8 @@ export interface Identity {
 const KEY_SEPARATOR = '\n'
 const MARK_SEPARATOR = '.'
 
-/** Null for an entry that holds nothing. */
-export function identify(entry: Entry, textHash: string): Identity | null {
+/** Null for an entry that holds nothing. `copy` counts the entries above it that are written exactly alike. */
+export function identify(entry: Entry, textHash: string, copy: number): Identity | null {
   const address = entry.link ?? entry.attachments.at(0)?.url ?? ''
   const date = entry.published || entry.updated
   if (entry.id) {
@@ -33,7 +33,9 @@ export function identify(entry: Entry, textHash: string): Identity | null {
   }
   const name = entry.title || standInForTitle(entry)
   if (!name && !date && !address) return null
-  const mark = hashText(`${entry.link ?? ''}\n${name}\n${date}`)
+  // With no link, title or date, nothing shows that a second copy of a short note is the same post, so each is kept.
+  const place = entry.link ?? (entry.title || date ? '' : copy)
+  const mark = hashText(`${place}\n${name}\n${date}`)
   return { base: entry.link ?? mark, fingerprint: textHash + MARK_SEPARATOR + mark }
 }
 
@@ -78,7 +80,7 @@ export function createKeyChooser(): KeyChooser {
     },
     recognize(textHash) {
       const identity = previousByHash.get(textHash)
-      if (identity && !takenKeys.has(identity.knownKey)) {
+      if (identity) {
         takenKeys.add(identity.knownKey)
         claim(identity)
       }

@@ -26,7 +26,7 @@ const TYPES_BY_EXTENSION = new Map(
 
 /** The audio, video or image type of a file, or '' when it is none of these. */
 export function mediaType(url: string, statedType: string): string {
-  const path = url.split('#', 1)[0].split('?', 1)[0]
+  const path = url.replace(/[?#].*/, '')
   const byExtension = TYPES_BY_EXTENSION.get(path.slice(path.lastIndexOf('.') + 1).toLowerCase()) ?? ''
   // Some generators call every enclosure audio/mpeg, pictures included.
   if (byExtension.startsWith('image/')) return byExtension

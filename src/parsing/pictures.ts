@@ -3,27 +3,47 @@ import { decodeEntities } from './text'
 
 const SMALLEST_PICTURE = 33
 
-/** Counters, share buttons and emoji, which often state no size. */
-const NOT_PICTURE =
-  /\/(?:(?:pixel|beacon|spacer|blank|1x1|track|tracking|stat)(?:\.(?:gif|png|php))?(?:\?|$)|~(?:r|ff)\/|(?:emoji|smilies)\/|\/(?:pixel|stats?)\.)|[-_]pixel\.(?:gif|png)|\.(?:doubleclick\.net|vgwort\.de)\//i
+/** Counters, FeedBurner's badges, emoji and share buttons, which often state no size. */
+const NOT_PICTURES = [
+  /[/_-]pixel\.(?:gif|png)/,
+  /\/(?:pixel|beacon|spacer|blank|1x1|track|tracking|stat)(?:\.gif|\.png|\.php)?(?:\?|$)/,
+  /\/\/(?:pixel|stats?)\./,
+  /\/~(?:r|ff)\//,
+  /\.(?:doubleclick\.net|vgwort\.de)\//,
+  /\/(?:emoji|smilies)\//,
+  /\/(?:twitter|facebook|share)[_-]?(?:icon|button)/
+]
+const NOT_PICTURE = new RegExp(NOT_PICTURES.map(({ source }) => source).join('|'))
 
 const IMAGE_TAG = /<img\s[^<>]*/gi
-const IMAGE_ATTRIBUTE = /\s(src|srcset|data-src|data-lazy-src|data-original|width|height)\s*=\s*(?:"([^"]*)|'([^']*)|(\S+))/gi
+const WIDTH = attributePattern('width')
+const HEIGHT = attributePattern('height')
+// Where a page loads its images lazily, `src` is only a placeholder.
+const LAZY_SOURCE = attributePattern('data-(?:src|lazy-src|original)')
+const SOURCE = attributePattern('src')
+const SOURCE_SET = attributePattern('srcset')
 
 export function isPicture(url: string, width?: string, height?: string): boolean {
   return !isTiny(width) && !isTiny(height) && !NOT_PICTURE.test(url)
 }
 
 export function firstPicture(html: string, baseUrl: string): string | null {
-  for (const [tag] of html.matchAll(IMAGE_TAG)) {
-    const image: Partial<Record<string, string>> = {}
-    for (const match of tag.matchAll(IMAGE_ATTRIBUTE)) image[match[1].toLowerCase()] = match[2] ?? match[3] ?? match[4]
-    // Where a page loads its images lazily, `src` is only a placeholder.
-    const source = image['data-src'] || image['data-lazy-src'] || image['data-original'] || image.src || image.srcset?.trim().split(' ')[0]
-    const url = source && resolveLink(decodeEntities(source), baseUrl)
-    if (url && isPicture(url, image.width, image.height)) return url
+  IMAGE_TAG.lastIndex = 0
+  for (let tag; (tag = IMAGE_TAG.exec(html)?.[0]);) {
+    const source = valueIn(tag, LAZY_SOURCE) || valueIn(tag, SOURCE) || valueIn(tag, SOURCE_SET).split(' ')[0]
+    const url = resolveLink(decodeEntities(source), baseUrl)
+    if (url && isPicture(url, valueIn(tag, WIDTH), valueIn(tag, HEIGHT))) return url
   }
   return null
+}
+
+function attributePattern(name: string): RegExp {
+  return new RegExp(`\\s${name}\\s*=\\s*(?:"([^"]*)|'([^']*)|(\\S+))`, 'i')
+}
+
+function valueIn(tag: string, attribute: RegExp): string {
+  const match = attribute.exec(tag)
+  return match ? (match[1] ?? match[2] ?? match[3]).trim() : ''
 }
 
 function isTiny(size = ''): boolean {

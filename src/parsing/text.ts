@@ -6,13 +6,14 @@ const BLOCKS =
 
 // Each pattern either runs to the end of the text or gives up at the next `<`, which keeps the time linear.
 const UNSEEN = /<(?:!--[^]*?(?:-->|$)|(script|style)[\s>][^]*?(?:<\/\1\s*>|$))/gi
-const TAG_END = `(?:[\\s/](?:[^<>"]*(?:"[^<"]*"[^<>"]*){1,64}|[^<>]*))?>`
+const TAG_END = `(?:[\\s/=](?:[^<>"]*(?:"[^<"]*"[^<>"]*){1,64}|[^<>]*))?>`
 const BLOCK_TAG = new RegExp(`</?(?:${BLOCKS})${TAG_END}`, 'gi')
 const OTHER_TAG = new RegExp(`<(?:/?[a-zA-Z][\\w:-]*${TAG_END}|[!?][^<>]*>)`, 'g')
 const SURE_TAG = /<(?:\/[a-z][\w:-]*\s*>|(?:p|br|hr|li)\s*\/?>|[a-z][\w:-]*\s+[\w:-]+=)/i
 
-const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1f]/g
 const NOT_A_CHARACTER = /[\ud800-\udfff\ufffe\uffff]/gu
+// Without the Unicode flag it also matches whole pairs, but runs ten times as fast.
+const MAYBE_NOT_A_CHARACTER = new RegExp(NOT_A_CHARACTER.source)
 const LONGEST_ENTITY = 34
 
 export function htmlToText(html: string): string {
@@ -50,16 +51,13 @@ export function decodeEntities(text: string): string {
 
 /** Drops lone surrogates, which SQLite and XML cannot hold. Decoding leaves none, but JSON escapes and cutting a text can. */
 export function wellFormed(text: string): string {
-  return text.replace(NOT_A_CHARACTER, '')
+  return MAYBE_NOT_A_CHARACTER.test(text) ? text.replace(NOT_A_CHARACTER, '') : text
 }
 
 /** Collapses white space and drops control characters. An interpreter runs these simple patterns far faster than `\s+`. */
 export function oneLine(text: string): string {
-  const spaced = text
-    .replace(CONTROL_CHARACTER, '')
-    .replace(/[\t-\r]/g, ' ')
-    .replaceAll('\xa0', ' ')
-    .trim()
+  const plain = /[\0-\x1f]/.test(text) ? text.replace(/[\t-\r]+/g, ' ').replace(/[\0-\x1f]/g, '') : text
+  const spaced = plain.replaceAll('\xa0', ' ').trim()
   return spaced.includes('  ') ? spaced.replace(/ {2,}/g, ' ') : spaced
 }
 

@@ -1,9 +1,9 @@
 import { resolveLink } from '../links'
-import { lift, type Lifted } from './lift'
-import type { Prefixes } from './namespaces'
+import { declarePrefixes, usualName, type Prefixes } from './namespaces'
+import { closingTag, gapAt, nextTag } from './tags'
 import { parseTree, type Attributes, type XmlNode } from './tree'
 
-/** What an element inherits from the ones around it. */
+/** What an element hands down to the ones inside it. */
 interface Scope {
   prefixes: Prefixes
   documentUrl: string
@@ -11,45 +11,50 @@ interface Scope {
   base: string | null
 }
 
-export interface Element extends Scope {
+export interface Element {
   /** In lower case, under its usual prefix. */
   name: string
   attributes: Attributes
   /** What stands between its tags, as written. */
   content: string
-  children: Children
+  children: Partial<Record<string, Element[]>>
+  scope: Scope
 }
 
-type Children = Partial<Record<string, Element[]>>
+/** Well-formed XML without any text, and the element that each of its tags stands for, in document order. */
+interface Skeleton {
+  xml: string
+  elements: Element[]
+}
+
+const PARENTS = new Set(['channel', 'image', 'author', 'media:group', 'media:content', 'psc:chapters'])
+const USED = new Set([
+  ...PARENTS,
+  ...`title link guid id name url language description subtitle tagline summary content content:encoded enclosure logo icon
+    pubdate published issued created updated modified
+    dc:title dc:creator dc:description dc:language dc:date dc:issued dc:created dc:modified
+    itunes:title itunes:author itunes:summary itunes:subtitle itunes:image itunes:duration itunes:season itunes:episode itunes:new-feed-url
+    media:title media:description media:thumbnail
+    podcast:chapters podcast:transcript podcast:season podcast:episode psc:chapter`.split(/\s+/)
+])
+
+// Far beyond any real entry. They bound the work that a hostile one can cause.
+const MOST_LEVELS = 4
+const MOST_TAGS = 5000
 
 const NO_ATTRIBUTES: Attributes = {}
-const NO_CHILDREN: Children = {}
 
-/** Parses one element, keeping the descendants that `lift` lists. */
+/**
+ * Parses one element. The XML parser reads text a character at a time and loses its place at a stray `<br>`, so text, tags that
+ * hold nothing else, and elements that the app does not use are all lifted out before it gets there.
+ */
 export function parseElement(text: string, outer: Scope): Element {
-  const { xml, lifted } = lift(text, outer.prefixes)
-  return putBack(parseTree(xml)[0], lifted, outer)
-}
-
-function putBack(node: XmlNode, lifted: Lifted[], { documentUrl, base: outerBase }: Scope): Element {
-  const { name, content, prefixes, texts } = lifted.shift()!
-  const attributes = node[':@'] ?? NO_ATTRIBUTES
-  const base = (attributes['xml:base'] && resolveLink(attributes['xml:base'], outerBase ?? documentUrl)) || outerBase
-  const element: Element = { name, attributes, content, children: {}, prefixes, documentUrl, base }
-  texts.forEach(({ name, content }) =>
-    adopt(element, { name, attributes: NO_ATTRIBUTES, content, children: NO_CHILDREN, prefixes, documentUrl, base })
-  )
-  node[name].forEach((child) => adopt(element, putBack(child, lifted, element)))
-  return element
-}
-
-function adopt(parent: Element, child: Element): void {
-  const siblings = (parent.children[child.name] ??= [])
-  siblings.push(child)
-  // Media RSS lets its elements stand in the entry, in a group, or inside one another, all to the same effect.
-  if (child.name === 'media:group' || child.name === 'media:content') {
-    Object.values(child.children).forEach((nested) => nested?.forEach((element) => adopt(parent, element)))
-  }
+  const { attributes = '', end = 0 } = nextTag(text, 0) ?? {}
+  const root = createElement('root', text.slice(end), innerScope(outer, attributes))
+  const skeleton: Skeleton = { xml: '', elements: [] }
+  lift(root, attributes, skeleton, 0)
+  if (skeleton.xml) fillIn(parseTree(skeleton.xml), skeleton.elements.reverse(), outer.base)
+  return root
 }
 
 /** The first value that is not empty, trying the names in turn. */
@@ -63,4 +68,68 @@ export function firstValue<Value>({ children }: Element, names: string[], read: 
     }
   }
   return null
+}
+
+function lift(element: Element, attributes: string, skeleton: Skeleton, level: number): void {
+  const isParent = level === 0 || (level < MOST_LEVELS && PARENTS.has(element.name) && element.content.includes('<'))
+  if (attributes) {
+    skeleton.elements.push(element)
+    skeleton.xml += `<${element.name}${attributes}${isParent ? '' : '/'}>`
+  }
+  if (!isParent) return
+  liftChildren(element, skeleton, level + 1)
+  if (attributes) skeleton.xml += `</${element.name}>`
+}
+
+function liftChildren(parent: Element, skeleton: Skeleton, level: number): void {
+  const xml = parent.content
+  const hasLink = xml.includes('<link>http')
+  const unclosed: string[] = []
+  for (let tag, position = 0, count = 0; skeleton.elements.length + count++ < MOST_TAGS && (tag = nextTag(xml, position));) {
+    position = tag.end
+    if (tag.kind === 'close') continue
+    const scope = innerScope(parent.scope, tag.attributes)
+    const name = usualName(tag.name.toLowerCase(), scope.prefixes)
+    // A channel is read before its end has arrived, and RSS 1.0 puts its image after that end.
+    const closing = name === 'channel' ? gapAt(xml.length) : closingTag(xml, tag, unclosed)
+    position = closing.end
+    if (!USED.has(name)) continue
+
+    const child = createElement(name, xml.slice(tag.end, closing.start), scope)
+    // A guid's attribute says only whether it can stand in for a missing link.
+    lift(child, name === 'guid' && hasLink ? '' : tag.attributes, skeleton, level)
+    adopt(parent, child)
+  }
+}
+
+/** Gives each element of a skeleton what the parser found in its tag. `waiting` holds them last to first. */
+function fillIn(nodes: XmlNode[], waiting: Element[], outerBase: string | null): void {
+  for (const node of nodes) {
+    const element = waiting.pop()
+    if (!element) return
+    const { scope } = element
+    element.attributes = node[':@'] ?? NO_ATTRIBUTES
+    const ownBase = element.attributes['xml:base']
+    scope.base = (ownBase && resolveLink(ownBase, outerBase ?? scope.documentUrl)) || outerBase
+    fillIn(node[element.name], waiting, scope.base)
+  }
+}
+
+function createElement(name: string, content: string, scope: Scope): Element {
+  return { name, attributes: NO_ATTRIBUTES, content, children: {}, scope }
+}
+
+/** An element without attributes shares its parent's scope, and so gets the base that is later filled in there. */
+function innerScope(outer: Scope, attributes: string): Scope {
+  return attributes ? { prefixes: declarePrefixes(attributes, outer.prefixes), documentUrl: outer.documentUrl, base: outer.base } : outer
+}
+
+function adopt(parent: Element, child: Element): void {
+  const siblings = parent.children[child.name]
+  if (siblings) siblings.push(child)
+  else parent.children[child.name] = [child]
+  // Media RSS lets its elements stand in the entry, in a group, or inside one another, all to the same effect.
+  if (child.name === 'media:group' || child.name === 'media:content') {
+    Object.values(child.children).forEach((nested) => nested?.forEach((element) => adopt(parent, element)))
+  }
 }

@@ -1,5 +1,4 @@
-import type { Entry } from '../entry'
-import { resolveLink } from '../links'
+import { idAsLink, type Entry } from '../entry'
 import { oneLine } from '../text'
 import { firstValue, type Element } from './element'
 import { attachmentsOf, chaptersOf, durationOf, numberOf, pictureOf, transcriptOf } from './readMedia'
@@ -14,7 +13,8 @@ const CONTENTS = ['content:encoded', 'content']
 const DESCRIPTIONS = ['description', 'summary', 'dc:description', 'itunes:summary', 'media:description', 'itunes:subtitle']
 
 export function readEntry(entry: Element, channel: Element): Entry {
-  const link = linkOf(entry) ?? firstValue(entry, IDS, permalinkOf) ?? resolveLink(entry.attributes['rdf:about'])
+  const attachments = attachmentsOf(entry)
+  const link = linkOf(entry) ?? idAsLink(firstValue(entry, IDS, permalinkOf) ?? entry.attributes['rdf:about'], attachments)
   return {
     id: oneLine(firstValue(entry, IDS, stringOf) ?? ''),
     link,
@@ -23,7 +23,7 @@ export function readEntry(entry: Element, channel: Element): Entry {
     updated: firstValue(entry, UPDATED, stringOf) ?? '',
     author: authorOf(entry) ?? authorOf(channel),
     imageUrl: pictureOf(entry),
-    attachments: attachmentsOf(entry),
+    attachments,
     durationSec: firstValue(entry, ['itunes:duration'], durationOf),
     season: firstValue(entry, ['itunes:season', 'podcast:season'], numberOf),
     episode: firstValue(entry, ['itunes:episode', 'podcast:episode'], numberOf),
@@ -33,8 +33,8 @@ export function readEntry(entry: Element, channel: Element): Entry {
     body() {
       const description = firstValue(entry, DESCRIPTIONS, bodyOf)
       const content = firstValue(entry, CONTENTS, bodyOf)
-      const { base } = content ?? description ?? entry
-      return { description: description?.html ?? '', content: content?.html ?? '', baseUrl: base ?? link ?? entry.documentUrl }
+      const { base } = content ?? description ?? entry.scope
+      return { description: description?.html ?? '', content: content?.html ?? '', baseUrl: base ?? link ?? entry.scope.documentUrl }
     }
   }
 }
@@ -63,7 +63,7 @@ function isAtomPageLink({ attributes: { href, type = 'text/html' } }: Element): 
 }
 
 function permalinkOf(guid: Element): string | null {
-  return guid.attributes.ispermalink?.toLowerCase() === 'false' ? null : resolveLink(stringOf(guid))
+  return guid.attributes.ispermalink?.toLowerCase() === 'false' ? null : stringOf(guid)
 }
 
 /** Atom gives a name element, and RSS `mail@example.com (Name)`. */
@@ -73,5 +73,5 @@ function personOf(person: Element): string | null {
 
 function bodyOf(element: Element): { html: string; base: string | null } | null {
   const html = htmlOf(element)
-  return html ? { html, base: element.base } : null
+  return html ? { html, base: element.scope.base } : null
 }

@@ -21,6 +21,7 @@ const parser = new XMLParser({
   // Without a decoder, the parser builds one of its own for every entry.
   entityDecoder: { decode: decodeEntities, reset: ignore, setXmlVersion: ignore, addInputEntities: ignore, setExternalEntities: ignore },
   maxNestedTags: Infinity,
+  strictReservedNames: false,
   jPath: false
 })
 

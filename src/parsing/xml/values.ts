@@ -32,7 +32,7 @@ export function htmlOf(element: Element): string {
 /** The address that an element gives, in an attribute or as its text. */
 export function addressOf(element: Element): string | null {
   const reference = element.attributes.href || element.attributes.url || stringOf(element)
-  return reference.startsWith('<') ? null : resolveLink(reference, element.base ?? element.documentUrl)
+  return reference.startsWith('<') ? null : resolveLink(reference, element.scope.base ?? element.scope.documentUrl)
 }
 
 function typeOf({ attributes: { type, mode } }: Element): 'text' | 'html' | 'xhtml' | null {

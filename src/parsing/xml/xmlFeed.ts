@@ -19,7 +19,7 @@ export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
     for (const { text, isEntry } of pieces) {
       if (isEntry) {
         const parent = (channel ??= parseChannel(head, url))
-        entries.push({ text, read: () => readEntry(parseElement(text, parent), parent) })
+        entries.push({ text, read: () => readEntry(parseElement(text, parent.scope), parent) })
       } else if (text.includes('<')) {
         head += text
         hasLateDetails ||= channel !== undefined && /<\w/.test(text)

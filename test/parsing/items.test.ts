@@ -1,0 +1,163 @@
+import { atomItem, FEED_URL, NOW, read, rss, rssItem } from './documents'
+
+describe('titles', () => {
+  test.each([
+    ['<title>&lt;b&gt;High&lt;/b&gt;\n tide</title>', 'High tide'],
+    ['<title><![CDATA[Fish &amp; <i>chips</i>]]></title>', 'Fish & chips'],
+    ['<title>It&amp;#8217;s late</title>', 'It’s late'],
+    ['<title>Using Vec&lt;T&gt;</title>', 'Using Vec<T>'],
+    ['<title/><description>&lt;p&gt;A short note&lt;/p&gt;</description>', 'A short note'],
+    [`<description>${'wave '.repeat(40)}</description>`, `${'wave '.repeat(15)}wave…`],
+    ['<link>https://www.port.example/1</link>', 'port.example']
+  ])('makes plain text of %j', async (item, title) => {
+    expect((await rssItem(item)).title).toBe(title)
+  })
+
+  test('leaves an Atom title that is declared as text alone', async () => {
+    expect((await atomItem('<title type="text">&lt;b&gt;x&lt;/b&gt; &amp;amp;</title>')).title).toBe('<b>x</b> &amp;')
+  })
+})
+
+describe('bodies', () => {
+  test('keeps the content as HTML and the description as the summary', async () => {
+    const item = await rssItem('<description>Teaser</description><content:encoded><![CDATA[<p>All &lt; of it</p>]]></content:encoded>')
+    expect(item).toMatchObject({ summary: 'Teaser', contentHtml: '<p>All &lt; of it</p>' })
+  })
+
+  test('takes a summary from far into the content, and cuts it at a word', async () => {
+    const html = `<style>${'p{}'.repeat(900)}</style>${'<a href="https://news.example/long">harbour</a> '.repeat(200)}`
+    expect((await rssItem(`<content:encoded><![CDATA[${html}]]></content:encoded>`)).summary).toBe(`${'harbour '.repeat(49)}harbour…`)
+  })
+
+  test.each(['<itunes:summary>$</itunes:summary>', '<media:group><media:description>$</media:description></media:group>'])(
+    'escapes plain text and keeps its paragraphs in %s',
+    async (element) => {
+      expect((await rssItem(element.replace('$', '1 &lt; 2\r\n\r\nb\nc'))).contentHtml).toBe('<p>1 &lt; 2</p><p>b<br>c</p>')
+    }
+  )
+
+  test('has no content when the entry gives no text', async () => {
+    expect(await rssItem('<title>Tide</title><description> </description>')).toMatchObject({ summary: '', contentHtml: null })
+  })
+
+  test('keeps the order and text of XHTML content', async () => {
+    const item = await atomItem('<content type="xhtml"><h:div>a <h:b>x</h:b> &lt;c&gt;<h:a id="n"/><h:br/><![CDATA[<]]></h:div></content>')
+    expect(item.contentHtml).toBe('<div>a <b>x</b> &lt;c&gt;<a id="n"></a><br/>&lt;</div>')
+  })
+})
+
+describe('dates and authors', () => {
+  test.each([
+    ['<pubDate>soon</pubDate>', null],
+    ['<pubDate>2025-01-16T00:00:01Z</pubDate>', null],
+    ['<pubDate>2025-01-15T23:00:00Z</pubDate>', NOW + 23 * 3_600_000],
+    ['<pubDate>soon</pubDate><updated>2025-01-15</updated>', NOW]
+  ])('dates %s as %s', async (dates, publishedAt) => {
+    expect((await rssItem(`<title>Tide</title>${dates}`)).publishedAt).toBe(publishedAt)
+  })
+
+  test.each([
+    ['<author>desk@news.example (News Desk)</author>', 'News Desk'],
+    ['<author><name>Desk</name><email>a@b.example</email></author><author><name>Port</name></author>', 'Desk, Port'],
+    ['', 'The Show']
+  ])('credits %j to %s', async (credits, author) => {
+    const { items } = await read(rss([`<title>Tide</title>${credits}`], '<itunes:author>The Show</itunes:author>'))
+    expect(items[0].author).toBe(author)
+  })
+})
+
+describe('addresses', () => {
+  const entry = '<link href="a/1"/><link rel="enclosure" href="1.mp3"/><content type="html">&lt;img src="1.jpg"&gt;</content>'
+
+  test("resolves against the feed's address, and inside the body against the item's link", async () => {
+    expect(await atomItem(entry)).toMatchObject({
+      link: 'https://news.example/feeds/a/1',
+      enclosureUrl: 'https://news.example/feeds/1.mp3',
+      baseUrl: 'https://news.example/feeds/a/1',
+      imageUrl: 'https://news.example/feeds/a/1.jpg',
+      contentHtml: '<img src="1.jpg">'
+    })
+    expect((await rssItem('<title>Tide</title>')).baseUrl).toBe(FEED_URL)
+  })
+
+  test('resolves against the nearest xml:base', async () => {
+    expect(await atomItem(entry.replace('<content', '<content xml:base="text/"'), 'xml:base="https://port.example/blog/"')).toMatchObject({
+      link: 'https://port.example/blog/a/1',
+      enclosureUrl: 'https://port.example/blog/1.mp3',
+      baseUrl: 'https://port.example/blog/text/',
+      imageUrl: 'https://port.example/blog/text/1.jpg'
+    })
+  })
+
+  test.each([
+    ['<link>https://news.example/?a=1&copy=2&amp;b=3</link>', 'https://news.example/?a=1&copy=2&b=3'],
+    ['<link>javascript:alert(1)</link>', null],
+    ['<guid>https://news.example/1</guid>', 'https://news.example/1'],
+    ['<guid isPermaLink="false">https://news.example/1</guid>', null],
+    ['<guid>12</guid>', null],
+    ['<guid>https://news.example/play?key=1</guid><enclosure url="https://news.example/play?key=1" type="audio/mpeg"/>', null]
+  ])('links %s to %s', async (item, link) => {
+    expect((await rssItem(`<title>Tide</title>${item}`)).link).toBe(link)
+  })
+
+  test('lets no login through', async () => {
+    const items = ['<link>https://me:secret@news.example/1</link>', '<link>/2</link>', '<enclosure url="3.mp3"/>']
+    const feed = await read(rss(items), { url: 'https://me:secret@news.example/feed' })
+    expect(feed.items).toHaveLength(3)
+    expect(JSON.stringify(feed)).not.toContain('secret')
+  })
+})
+
+describe('episodes', () => {
+  test.each([
+    ['url="a.MP3?b=c.d"', 'audio/mpeg'],
+    ['url="a.m4v" type="application/octet-stream"', 'video/mp4'],
+    ['url="play" type="Audio/X-M4A; codecs=aac"', 'audio/x-m4a'],
+    ['url="a.pdf" type="application/pdf"', null],
+    ['url="a.jpg" type="audio/mpeg"', null],
+    ['url="" type="audio/mpeg"', null]
+  ])('takes an enclosure with %s for %s', async (attributes, type) => {
+    const item = await rssItem(`<title>Tide</title><enclosure ${attributes}/>`)
+    expect(item).toMatchObject({ enclosureType: type, enclosureUrl: type && expect.any(String) })
+  })
+
+  test('reads numbers, chapters and the best transcript under any prefix', async () => {
+    const item = await rssItem(`<enclosure url="/1.png"/><enclosure url="/1.mp3" length="900"/>
+      <i:duration xmlns:i="http://www.itunes.com/DTDs/Podcast-1.0.dtd">1:02:03</i:duration>
+      <itunes:season>2</itunes:season><podcast:episode>7</podcast:episode><podcast:chapters url="/1.json"/>
+      <podcast:transcript url="/1.html" type="text/html"/><podcast:transcript url="/1.vtt" type="text/vtt"/>
+      <psc:chapters><psc:chapter start="01:30.5" title="Q &amp; A"/><psc:chapter start="0" title="Hello"/><psc:chapter/></psc:chapters>`)
+    expect(item).toMatchObject({
+      enclosureUrl: 'https://news.example/1.mp3',
+      enclosureBytes: 900,
+      durationSec: 3723,
+      season: 2,
+      episode: 7,
+      chaptersUrl: 'https://news.example/1.json',
+      transcriptUrl: 'https://news.example/1.vtt',
+      chapters: [
+        { startSec: 0, title: 'Hello' },
+        { startSec: 90.5, title: 'Q & A' }
+      ]
+    })
+  })
+})
+
+describe('pictures', () => {
+  const body = (html) => `<description><![CDATA[${html}]]></description>`
+
+  test.each([
+    '<itunes:image href="/right.jpg"/>',
+    '<enclosure url="/right.jpg"/>',
+    '<media:content url="/small.jpg" width="140"/><media:content url="/right.jpg" width="460"/>',
+    '<media:group><media:content url="/a.mp4"><media:thumbnail url="/right.jpg"/></media:content></media:group>',
+    body('<img src="/a.gif" width=1 height=1><img src="https://pixel.stats.example/b"><img src="/emoji/c.png"><IMG SRC=/right.jpg>'),
+    body('<img src="data:image/gif;base64,AAAA" data-src="/right.jpg" width="30%">')
+  ])('finds the picture in %s', async (item) => {
+    expect(await rssItem(item)).toMatchObject({ imageUrl: 'https://news.example/right.jpg', enclosureUrl: null })
+  })
+
+  test('has no picture when there is only a tracking pixel', async () => {
+    expect((await rssItem(body('<img src="https://news.example/rss-pixel.png?story=1">'))).imageUrl).toBeNull()
+  })
+})

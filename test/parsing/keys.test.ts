@@ -1,0 +1,87 @@
+import { read, rss, titlesOf } from './documents'
+
+const HOME = 'https://news.example/'
+const linked = (title, rest = '') => `<link>${HOME}</link><title>${title}</title>${rest}`
+const story = (number, rest = '') =>
+  `<guid>same</guid><link>${HOME}${number}</link><title>Story ${number}</title><pubDate>${number} Jan 2025</pubDate>${rest}`
+const EDIT = '<description>Edited</description>'
+
+const after = (previous, items) => read(rss(items), { known: previous.known })
+
+describe('in one document', () => {
+  test('keys by guid, else link, else title and date, and keeps guids as strings', async () => {
+    const dated = (day) => `<title>Tide</title><pubDate>${day} Jan 2025</pubDate>`
+    const { guids } = await read(rss(['<guid>007</guid>', '<guid>7</guid>', linked('Tide'), dated(1), dated(2), dated(2) + EDIT]))
+    expect(guids).toEqual(['007', '7', HOME, expect.any(String), expect.any(String)])
+  })
+
+  test('keeps every story that shares a link', async () => {
+    const { items } = await read(rss([linked('One'), linked('Two'), linked('Two', '<pubDate>2 Jan 2025</pubDate>')]))
+    expect(new Set(items.map((item) => item.guid)).size).toBe(3)
+    expect(items.every((item) => item.sharesLink && item.link === HOME)).toBe(true)
+  })
+
+  test('does not take a plain repeat for a shared link', async () => {
+    expect((await read(rss([linked('One'), linked('One'), linked('One', EDIT)]))).items).toMatchObject([{ guid: HOME, sharesLink: false }])
+  })
+
+  test('keeps entries that share a guid only when link, title and date all differ', async () => {
+    expect((await read(rss([story(1), story(2)]))).items).toMatchObject([{ sharesLink: false }, { sharesLink: false }])
+    for (const part of [`${HOME}#`, 'Story #', '# Jan']) {
+      const alike = story(2).replace(part.replace('#', '2'), part.replace('#', '1'))
+      expect((await read(rss([story(1), alike]))).items).toMatchObject([{ guid: 'same', title: 'Story 1' }])
+    }
+  })
+
+  test('keeps each note that has nothing but text, and no entry that is empty', async () => {
+    const notes = ['Gate open', 'Gate shut', 'Gate open'].map((note) => `<description>${note}</description>`)
+    const first = await read(rss([...notes, '']))
+    expect(titlesOf(first)).toEqual(['Gate open', 'Gate shut', 'Gate open'])
+    expect(await after(first, notes)).toMatchObject({ guids: first.guids, items: [] })
+  })
+})
+
+describe('from one document to the next', () => {
+  test('hands out only new and edited items, and lists them all', async () => {
+    const first = await read(rss(['<guid>b</guid>', '<guid>a</guid>']))
+    const second = await after(first, ['<guid>c</guid>', '<guid>b</guid>', `<guid>a</guid>${EDIT}`])
+    expect(second).toMatchObject({ guids: ['c', 'b', 'a'], items: [{ guid: 'c' }, { guid: 'a' }] })
+  })
+
+  test('keeps the key of a linked entry whose title changes', async () => {
+    expect((await after(await read(rss([linked('Tdie')])), [linked('Tide')])).items).toMatchObject([{ guid: HOME, title: 'Tide' }])
+  })
+
+  describe.each([
+    ['link', (number, rest) => linked(`Story ${number}`, rest)],
+    ['guid', story]
+  ])('with a shared %s', (_name, entry) => {
+    test('gives a newcomer a key of its own, and leaves the first story its key even after an edit', async () => {
+      const first = await read(rss([entry(1)]))
+      const second = await after(first, [entry(2), entry(1)])
+      expect(titlesOf(second)).toEqual(['Story 2'])
+      expect(second.guids).toEqual([second.items[0].guid, first.guids[0]])
+      expect((await after(second, [entry(2, EDIT), entry(1, EDIT)])).guids).toEqual(second.guids)
+    })
+
+    test('never hands the key of a story that has left to another', async () => {
+      const second = await after(await read(rss([entry(1)])), [entry(2), entry(1)])
+      expect(second.guids).not.toContain((await after(second, [entry(3), entry(2)])).items[0].guid)
+    })
+
+    test('keeps telling stories apart when only one is listed', async () => {
+      const first = await read(rss([entry(2), entry(1)]))
+      const second = await after(first, [entry(2, EDIT)])
+      const third = await after(second, [entry(3)])
+      const fourth = await after(third, [entry(4)])
+      expect(second.guids).toEqual([first.guids[0]])
+      expect(new Set([...first.guids, ...third.guids, ...fourth.guids]).size).toBe(4)
+    })
+
+    test('never lets a dropped repeat replace the entry that was kept', async () => {
+      const first = await read(rss([entry(1), entry(1, EDIT)]))
+      expect(await after(first, [entry(1), entry(1, EDIT)])).toMatchObject({ guids: first.guids, items: [] })
+      expect(await after(first, [entry(1, EDIT), entry(1)])).toMatchObject({ guids: first.guids, items: [] })
+    })
+  })
+})
