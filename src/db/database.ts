@@ -46,9 +46,11 @@ export async function openDatabase(connection: SqlConnection, migrations: readon
     }
   }
 
-  await connection.exec('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON')
+  await connection.exec('PRAGMA busy_timeout = 5000')
   const [{ user_version: version }] = await query<{ user_version: number }>('PRAGMA user_version')
   if (version > migrations.length) throw new Failure('newerDatabase')
+  // The journal mode is written to the file, so it waits until the file is known to be ours to change.
+  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON').catch(explain)
   for (let next = version; next < migrations.length; next++) {
     await atomically(() => connection.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`))
   }

@@ -2,7 +2,7 @@ import type { Item, ItemBody } from '@/src/types/records'
 
 import type { Db } from './database'
 import type { IdSupply } from './itemIds'
-import { IDS, insertRows, storedPicture, updateRows } from './statements'
+import { IDS, insertRows, queryNumber, storedPicture, updateRows } from './statements'
 import { addToIndex, BODY_COLUMNS, reindex } from './texts'
 
 /** The columns that a feed supplies, and may change later. */
@@ -45,10 +45,12 @@ export async function getItem(db: Db, id: string): Promise<Item | null> {
 }
 
 /** Call inside a transaction. Gives the new ids, in order. */
-export async function insertItems(db: Db, feedId: string, items: NewItem[], supplyIds: IdSupply, fetchedAt: number): Promise<string[]> {
+export async function insertItems(db: Db, feedId: string, items: NewItem[], supplyIds: IdSupply, now: number): Promise<string[]> {
   if (items.length === 0) return []
   const dates = items.map(({ publishedAt }) => publishedAt)
   const ids = await supplyIds(db, dates)
+  // Lists tell what is new to them by this, so it rises even when the clock stands still or is set back.
+  const fetchedAt = Math.max(now, await queryNumber(db, 'SELECT max(fetchedAt) + 1 FROM items'))
   const rows = items.map((item, index) => ({ ...item, id: ids[index], itemId: ids[index], feedId, fetchedAt }))
   await insertRows(db, 'items', ['id', 'feedId', 'publishedAt', 'fetchedAt', 'read', 'played', ...FEED_COLUMNS], rows)
   await insertRows(db, 'bodies', ['itemId', ...BODY_COLUMNS], rows)

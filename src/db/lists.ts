@@ -22,18 +22,20 @@ function readStatesOf({ scope, hideRead, downloadedOnly }: ListQuery): number[] 
 }
 
 /** Left to itself the planner sorts whole scopes; each of these has the page at one end. */
-function indexFor({ scope, sort, downloadedOnly }: ListQuery): string {
+export function indexFor({ scope, sort, downloadedOnly }: ListQuery, byFeed = scope.kind !== 'all'): string {
   if (scope.kind === 'starred') return 'items_starred'
   if (downloadedOnly) return 'items_downloaded'
-  if (scope.kind !== 'all') return 'items_by_feed'
-  return sort === 'title' ? 'items_by_title' : 'items_by_read'
+  if (sort === 'title') return byFeed ? 'items_by_feed_title' : 'items_by_title'
+  return byFeed ? 'items_by_feed' : 'items_by_read'
 }
 
 /** The FROM and WHERE clauses for a list's items. */
 export function itemsOf(list: ListQuery, readStates = readStatesOf(list), index = indexFor(list)): { from: string; params: Param[] } {
   const feeds = list.scope.kind === 'starred' ? null : feedsIn(list.scope)
   // The plus keeps feedId a filter, where it is not what the index is entered by.
-  const inScope = feeds ? `${index === 'items_by_feed' ? '' : '+'}feedId IN (SELECT id FROM feeds WHERE ${feeds.where})` : 'starred = 1'
+  const inScope = feeds
+    ? `${index.startsWith('items_by_feed') ? '' : '+'}feedId IN (SELECT id FROM feeds WHERE ${feeds.where})`
+    : 'starred = 1'
   const downloaded = list.downloadedOnly ? "AND cachedState = 'cached'" : ''
   return {
     from: `FROM items INDEXED BY ${index} WHERE read IN (${readStates.join()}) AND ${inScope} ${downloaded}`,

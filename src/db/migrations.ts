@@ -72,10 +72,11 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX items_by_read ON items (read, id, feedId);
   CREATE INDEX items_by_feed ON items (feedId, read);
-  CREATE INDEX items_by_title ON items (read, titleRank, id DESC, feedId);
+  CREATE INDEX items_by_feed_title ON items (feedId, read, titleRank, id DESC);
+  CREATE INDEX items_by_title ON items (read, titleRank, id DESC, feedId) WHERE titleRank IS NOT NULL;
   CREATE INDEX items_by_arrival ON items (fetchedAt);
-  CREATE INDEX items_starred ON items (read) WHERE starred = 1;
-  CREATE INDEX items_downloaded ON items (read) WHERE cachedState = 'cached';
+  CREATE INDEX items_starred ON items (read, id, titleRank) WHERE starred = 1;
+  CREATE INDEX items_downloaded ON items (read, id, feedId, titleRank) WHERE cachedState = 'cached';
   CREATE INDEX items_half_played ON items (leftOffAt) WHERE playPositionSec > 0;
   CREATE INDEX items_half_read ON items (leftOffAt) WHERE readProgress > 0;
 
@@ -104,9 +105,9 @@ export const MIGRATIONS: readonly string[] = [
     fullText TEXT
   );
 
-  CREATE VIRTUAL TABLE search USING fts5 (
-    words, content = '', contentless_delete = 1, tokenize = "unicode61 remove_diacritics 0 categories 'L* N* Co M*'"
-  );
+  CREATE VIRTUAL TABLE search USING fts5 (words, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#'");
+  -- By default the index is rewritten each time a tenth of it has been deleted, which would be most of the work of pruning.
+  INSERT INTO search (search, rank) VALUES ('deletemerge', 50);
 
   -- Every key that a feed has listed. An entry with no item was pruned, or was read in a backup and has yet to arrive (restoredAs).
   CREATE TABLE entries (

@@ -52,13 +52,15 @@ export function searchableItems(db: Db, ids: string[]): Promise<SearchableItem[]
 
 /** An item's written text, without markup. */
 export function writtenTexts({ summary, contentHtml, fullText }: SearchableItem): string[] {
-  return [fullText ?? '', htmlToText(contentHtml ?? ''), summary]
+  const feedText = htmlToText(contentHtml ?? '')
+  // Most summaries are the text's opening words, with an ellipsis.
+  return [fullText ?? '', feedText, feedText.startsWith(summary.replace(/…$/, '')) ? '' : summary]
 }
 
 export async function addToIndex(db: Db, items: SearchableItem[]): Promise<void> {
   const rows = items.map((item) => ({
     rowid: item.id,
-    words: indexedForm([item.title, ...writtenTexts(item), ...(item.cues ?? []).map(({ text }) => text)].join('\n'))
+    words: indexedForm([item.title, ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
   }))
   // FTS5 starts a new segment whenever a rowid is lower than the last.
   rows.sort((one, other) => Number(one.rowid) - Number(other.rowid))

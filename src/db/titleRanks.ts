@@ -1,7 +1,7 @@
 import type { ListQuery } from '@/src/types/lists'
 
 import type { Db } from './database'
-import { itemsOf } from './lists'
+import { indexFor, itemsOf } from './lists'
 
 /** Ranks lie between 0 and this, with gaps for the titles to come. */
 export const RANK_LIMIT = 2 ** 52
@@ -11,8 +11,13 @@ export interface Titled {
   title: string
 }
 
+export interface Ranked extends Titled {
+  rank: number
+}
+
 export function unrankedTitles(db: Db, list: ListQuery): Promise<Titled[]> {
-  const { from, params } = itemsOf(list)
+  // Only the title index that goes by feed holds unranked items.
+  const { from, params } = itemsOf(list, undefined, indexFor(list, true))
   return db.query(`SELECT id, title ${from} AND titleRank IS NULL`, params)
 }
 
@@ -35,9 +40,11 @@ function nearest(read: number, range: string): string {
   return `(SELECT id FROM items INDEXED BY items_by_title WHERE read = ${read} AND ${range} LIMIT 1)`
 }
 
-export async function saveRanks(db: Db, ranks: [id: string, rank: number][]): Promise<void> {
+/** Passes over an item whose title has been edited since it was read. */
+export async function saveRanks(db: Db, ranks: Ranked[]): Promise<void> {
   await db.query(
-    'UPDATE items SET titleRank = ranked.value ->> 1 FROM json_each(?) AS ranked WHERE items.id = CAST(ranked.value ->> 0 AS INTEGER)',
+    `UPDATE items SET titleRank = value ->> 'rank' FROM json_each(?)
+     WHERE items.id = CAST(value ->> 'id' AS INTEGER) AND title = value ->> 'title'`,
     [ranks]
   )
 }

@@ -5,15 +5,21 @@ import { fold } from '@/src/utils/fold'
 const LENGTH_BEFORE = 30
 const LENGTH_AFTER = 120
 
+/** Moves an offset that falls between the two halves of a character, such as an emoji. */
+function edgeAt(text: string, offset: number, direction: 1 | -1): number {
+  return (text.codePointAt(offset - 1) ?? 0) > 0xffff ? offset + direction : offset
+}
+
 /** The offset in a text at which its folded form has reached a length. Marks that fold away stay with the letter before them. */
 function unfoldOffset(text: string, foldedLength: number): number {
   let offset = 0
   let left = foldedLength
   for (const stride of [2048, 64, 1]) {
     while (offset < text.length) {
-      const { length } = fold(text.slice(offset, offset + stride))
+      const end = edgeAt(text, offset + stride, 1)
+      const { length } = fold(text.slice(offset, end))
       if (length > left) break
-      offset += stride
+      offset = end
       left -= length
     }
   }
@@ -25,8 +31,9 @@ function excerptIn(text: string, pattern: RegExp, spokenAtSec: number | null): E
   if (!found) return null
   const start = unfoldOffset(text, found.index)
   const end = start + unfoldOffset(text.slice(start), found[0].length)
-  const before = start <= LENGTH_BEFORE ? text.slice(0, start) : `…${text.slice(start - LENGTH_BEFORE, start).replace(/^\S*\s/, '')}`
-  return { before, match: text.slice(start, end), after: text.slice(end, end + LENGTH_AFTER), spokenAtSec }
+  const [from, to] = [edgeAt(text, start - LENGTH_BEFORE, 1), edgeAt(text, end + LENGTH_AFTER, -1)]
+  const before = from <= 0 ? text.slice(0, start) : `…${text.slice(from, start).replace(/^\S*\s/, '')}`
+  return { before, match: text.slice(start, end), after: text.slice(end, to), spokenAtSec }
 }
 
 /** The passage that shows why an item was found. What was said comes first, since it can be played. */

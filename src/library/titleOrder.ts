@@ -2,7 +2,16 @@ import { Mutex } from 'async-mutex'
 
 import type { Db } from '@/src/db/database'
 import { readNote, writeNote } from '@/src/db/notes'
-import { clearRanks, RANK_LIMIT, saveRanks, spreadRanks, type Titled, titlesBetween, unrankedTitles } from '@/src/db/titleRanks'
+import {
+  clearRanks,
+  RANK_LIMIT,
+  type Ranked,
+  saveRanks,
+  spreadRanks,
+  type Titled,
+  titlesBetween,
+  unrankedTitles
+} from '@/src/db/titleRanks'
 import { alphabetical, type Compare } from '@/src/locales/collator'
 import { i18n } from '@/src/locales/i18n'
 import type { Clock } from '@/src/types/device'
@@ -11,6 +20,7 @@ import { chunks } from '@/src/utils/chunks'
 import { sortInSteps } from '@/src/utils/sortInSteps'
 
 const RANKS_PER_WRITE = 2000
+const SPANS_PER_QUERY = 1000
 
 /** Sorted titles that belong somewhere between two ranks. */
 interface Span {
@@ -30,11 +40,12 @@ function countWhile(titles: Titled[], test: (title: string) => boolean): number 
   return low
 }
 
-/** Finds ranks for sorted titles by halving, with one query for each round. Equal titles share a rank. Null when a gap is too narrow. */
-async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compare): Promise<[string, number][] | null> {
-  const ranks: [string, number][] = []
-  let spans: Span[] = [{ titles: sorted, low: 0, high: RANK_LIMIT }]
-  while (spans.length > 0) {
+/** Finds ranks for sorted titles by halving, many spans to a query. Equal titles share a rank. Null when a gap is too narrow. */
+async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compare): Promise<Ranked[] | null> {
+  const ranks: Ranked[] = []
+  const waiting: Span[] = [{ titles: sorted, low: 0, high: RANK_LIMIT }]
+  while (waiting.length > 0) {
+    const spans = waiting.splice(-SPANS_PER_QUERY)
     const ranges = spans.map(({ low, high }): [number, number] => [low, high])
     const pivots = await titlesBetween(db, ranges)
     const halves: Span[] = []
@@ -43,7 +54,7 @@ async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compar
       if (pivot !== null && titleRank !== null) {
         const start = countWhile(titles, (title) => compare(title, pivot) < 0)
         const end = countWhile(titles, (title) => compare(title, pivot) <= 0)
-        for (const { id } of titles.slice(start, end)) ranks.push([id, titleRank])
+        for (const { id, title } of titles.slice(start, end)) ranks.push({ id, title, rank: titleRank })
         halves.push({ titles: titles.slice(0, start), low, high: titleRank }, { titles: titles.slice(end), low: titleRank, high })
         continue
       }
@@ -52,10 +63,10 @@ async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compar
       let rank = low
       for (const [place, { id, title }] of titles.entries()) {
         if (place === 0 || compare(titles[place - 1].title, title) !== 0) rank += step
-        if (ranks.push([id, rank]) % RANKS_PER_WRITE === 0) await clock.breathe()
+        if (ranks.push({ id, title, rank }) % RANKS_PER_WRITE === 0) await clock.breathe()
       }
     }
-    spans = halves.filter(({ titles }) => titles.length > 0)
+    waiting.push(...halves.filter(({ titles }) => titles.length > 0))
   }
   return ranks
 }
