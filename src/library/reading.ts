@@ -48,7 +48,9 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
       if (bytes === null || bytes > budget) continue
       budget -= bytes
       const subtype = path.slice(path.lastIndexOf('.') + 1).replace('svg', 'svg+xml')
-      inlined.set(url, `data:image/${subtype};base64,${await files.readBase64(path)}`)
+      // Here and below, a download can be deleted or evicted while it is being read.
+      const data = await files.readBase64(path).catch(() => null)
+      if (data) inlined.set(url, `data:image/${subtype};base64,${data}`)
     }
     return inlined
   }
@@ -59,7 +61,7 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
       const [item, body] = await Promise.all([getItem(db, itemId), getBody(db, itemId)])
       if (!item || !body) return null
       const feedText = sanitizeArticle(body.contentHtml ?? escapeHtml(body.summary), body.baseUrl)
-      const saved = path?.endsWith('.html') ? await files.readText(path) : feedText.html
+      const saved = path?.endsWith('.html') ? await files.readText(path).catch(() => feedText.html) : feedText.html
       const isFuller = saved !== feedText.html && (!!(await getExtras(db, itemId))?.fullText || isRicher(saved, body.contentHtml))
       const fullText = isFuller ? sanitizeArticle(saved, body.baseUrl) : null
       return {

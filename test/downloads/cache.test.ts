@@ -105,6 +105,16 @@ test('a read episode that was let past the limit stays until it has been played'
   expect(await app.inState('cached')).toEqual(['old'])
 })
 
+test('a read article that was let past the limit stays until it has been opened and closed', async () => {
+  await fillCache()
+  await app.markRead('post')
+  await app.downloads.request(await app.ids('new', 'post'), { overLimit: true }).then(settle)
+  await app.reader.open(await app.id('post')).then(settle)
+  expect(await app.inState('cached')).toEqual(['new', 'old', 'post'])
+  await app.reader.close().then(settle)
+  expect(await app.inState('cached')).toEqual(['new', 'old'])
+})
+
 test('nothing is evicted for a job that would still not fit', async () => {
   app = await launchWith([...sized(2_000_000, 'huge'), ...sized(400_000, 'old')])
   await limitTo(1)

@@ -60,6 +60,16 @@ test.each([
   expect(await app.inState('cached')).toEqual(['short'])
 })
 
+test('an article that is deleted while it loads still opens, with the text of the feed', async () => {
+  await app.download('short')
+  const { files } = app.device
+  const { size } = files
+  files.size = (path) => size(path).finally(() => files.remove(path))
+  expect(await app.content('short')).toMatchObject({ fullText: null, isTeaser: true })
+  expect((await app.content('whole')).localImages.size).toBe(0)
+  await app.downloads.remove(await app.ids('short'))
+})
+
 test('opening an item marks it read', async () => {
   await app.reader.open(await app.id('whole'))
   expect(await app.titles({ hideRead: true })).toEqual(['Story short', 'Story show'])
