@@ -43,12 +43,18 @@ function captionSegments(text: string): Segment[] {
     text.replace(/\r\n?/g, '\n').matchAll(CAPTION),
     ([, time, ms, lines]) => `${time}.${ms} --> ${time}.${ms}${lines}`
   )
-  return parse(['WEBVTT', ...cues].join('\n\n')).entries.map((cue) => {
-    const spoken = htmlToText(cue.text.replace(CAPTION_MARKUP, ''))
-    const voice = VOICE.exec(cue.text)?.[1]
-    const [label = '', name = ''] = (!voice && NAME_AND_COLON.exec(spoken)) || []
-    return { startSec: cue.from / SECOND, text: spoken.slice(label.length), speaker: htmlToText(voice ?? name) }
-  })
+  const segments = parse(['WEBVTT', ...cues].join('\n\n')).entries.map((cue) => ({
+    startSec: cue.from / SECOND,
+    text: htmlToText(cue.text.replace(CAPTION_MARKUP, '')),
+    speaker: htmlToText(VOICE.exec(cue.text)?.[1] ?? '')
+  }))
+  // A file that names its speakers in the text does so from the start. In any other, a word before a colon is just a word.
+  return NAME_AND_COLON.test(segments.at(0)?.text ?? '') ? segments.map(withNamedSpeaker) : segments
+}
+
+function withNamedSpeaker(segment: Segment): Segment {
+  const label = NAME_AND_COLON.exec(segment.text)
+  return label && !segment.speaker ? { ...segment, text: segment.text.slice(label[0].length), speaker: label[1] } : segment
 }
 
 /** Joins words and half sentences into whole sentences. A speaker goes on until another is named. */

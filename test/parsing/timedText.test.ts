@@ -49,6 +49,11 @@ test('reads SRT as Windows saves it, in order of time', () => {
   ])
 })
 
+test('does not take a word before a colon for a speaker in a file that names none', () => {
+  const srt = '00:00:01,000 --> 00:00:02,000\nHello.\n\n00:00:03,000 --> 00:00:04,000\nRemember: tides turn.'
+  expect(parseTranscript(documentOf(srt))[1]).toEqual({ startSec: 3, text: 'Remember: tides turn.' })
+})
+
 test('joins the single words of a JSON transcript into sentences', () => {
   const words = ['Ask', 'Dr.', 'Tide', '.', 'Now', 'Yes']
   const segments = words.map((body, startTime) => ({ startTime, body, speaker: body === 'Yes' ? 'Guest' : 'Host' }))
