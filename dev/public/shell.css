@@ -61,6 +61,7 @@ body {
   justify-content: center;
   gap: 32px;
   padding: 0 24px;
+  background: var(--ground);
 }
 .wide .frame {
   flex: 0 0 390px;

@@ -11,6 +11,8 @@ const operations = {
     const { default: initialize } = await import(SQLITE_MODULE)
     const pool = await (await initialize()).installOpfsSAHPoolVfs({})
     database = new pool.OpfsSAHPoolDb('/haversack.db')
+    // Only with this can a browser use the write-ahead log, as the phone does.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE')
   },
   exec: (sql) => void database.exec(sql),
   all: (sql, params) => database.selectObjects(sql, params.length > 0 ? params : undefined)
