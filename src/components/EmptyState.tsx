@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Avatar, useTheme } from 'react-native-paper'
+
+import { type IconName, useFormat } from '@/src/context/Interface'
+import { layout } from '@/src/theme/layout'
+import type { Problem } from '@/src/types/records'
+
+import { Button } from './controls/buttons'
+import { Text } from './Text'
+
+interface Props {
+  icon: IconName
+  title: string
+  hint?: string
+  /** What to do next. */
+  children?: ReactNode
+}
+
+export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
+  const { colors } = useTheme()
+  return (
+    <ScrollView contentContainerStyle={styles.state} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <Avatar.Icon icon={icon} size={88} color={colors.onSecondaryContainer} style={{ backgroundColor: colors.secondaryContainer }} />
+      <Text role="heading" variant="titleLarge" style={[layout.centredText, styles.title]}>
+        {title}
+      </Text>
+      {hint && (
+        <Text variant="bodyLarge" tone="onSurfaceVariant" style={[layout.centredText, styles.hint]}>
+          {hint}
+        </Text>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  )
+}
+
+export function ErrorState({ problem, onRetry, children }: { problem: Problem; onRetry(): void; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation()
+  const { title, detail } = useFormat().problem(problem)
+  return (
+    <EmptyState icon="alert-circle-outline" title={title} hint={detail}>
+      <Button mode="contained" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      {children}
+    </EmptyState>
+  )
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', paddingHorizontal: 24, paddingTop: 72, paddingBottom: 24, gap: 8 },
+  title: { marginTop: 16 },
+  hint: { maxWidth: 340 },
+  actions: { marginTop: 16, gap: 12, minWidth: 220, maxWidth: '100%' }
+})

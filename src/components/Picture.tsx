@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query'
+import { Image } from 'expo-image'
+import { type ReactNode, useState } from 'react'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { useTheme } from 'react-native-paper'
+
+import { useServices } from '@/src/context/Services'
+import { useIsOffline } from '@/src/hooks/observed'
+import { palettesOf } from '@/src/theme/palettes'
+import { ACCENTS } from '@/src/types/settings'
+
+import { Text } from './Text'
+
+interface Pictured {
+  imageUrl?: string | null
+  imagePath?: string | null
+}
+
+interface PictureSource {
+  /** Undefined for a moment, while a stored file is looked up. */
+  uri: string | undefined
+  onError(): void
+}
+
+/** The stored copy of a picture, else its address while online. Null when there is nothing that could be shown. */
+export function usePicture({ imageUrl, imagePath }: Pictured): PictureSource | null {
+  const { files } = useServices()
+  const isOffline = useIsOffline()
+  const [broken, setBroken] = useState<string[]>([])
+  const stored = useQuery({ queryKey: ['fileUri', imagePath], queryFn: () => files.uri(imagePath ?? ''), enabled: !!imagePath })
+
+  const chosen = [!stored.isError && imagePath, !isOffline && imageUrl].find((candidate) => candidate && !broken.includes(candidate))
+  if (!chosen) return null
+  return { uri: chosen === imagePath ? stored.data : chosen, onError: () => setBroken([...broken.slice(-1), chosen]) }
+}
+
+export function Picture({ source, style }: { source: PictureSource; style: StyleProp<ViewStyle> }): ReactNode {
+  const { colors } = useTheme()
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
+      <Image alt="" source={source.uri} recyclingKey={source.uri} onError={source.onError} style={StyleSheet.absoluteFill} />
+    </View>
+  )
+}
+
+/** A square picture, or the name's initial on a colour of its own. */
+export function Artwork({ of, name, size }: { of: Pictured; name: string; size: number }): ReactNode {
+  const { dark } = useTheme()
+  const source = usePicture(of)
+  const shape = { width: size, height: size, borderRadius: Math.min(size / 4, 24) }
+  if (source) return <Picture source={source} style={shape} />
+
+  const initial = /[\p{L}\p{N}]/u.exec(name)?.[0] ?? '#'
+  const colors = palettesOf(ACCENTS[(initial.charCodeAt(0) + name.length) % ACCENTS.length])[dark ? 'dark' : 'light']
+  return (
+    <View aria-hidden style={[styles.initial, shape, { backgroundColor: colors.primaryContainer }]}>
+      <Text
+        variant="titleMedium"
+        allowFontScaling={false}
+        style={{ color: colors.onPrimaryContainer, fontSize: size * 0.44, lineHeight: size }}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  initial: { alignItems: 'center', justifyContent: 'center' }
+})

@@ -1,0 +1,99 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { Appbar, Icon, useTheme } from 'react-native-paper'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { useIsOffline } from '@/src/hooks/observed'
+import { layout } from '@/src/theme/layout'
+
+import { type Actions, presentActions } from './controls/action'
+import { IconAction } from './controls/buttons'
+import { Floating } from './overlays/Floating'
+import { Text } from './Text'
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back()
+  else router.replace('/')
+}
+
+interface ToolbarProps {
+  title: ReactNode
+  /** A tab's own screen has nothing to go back to. */
+  isTab?: boolean
+  actions?: Actions
+}
+
+export function Toolbar({ title, isTab, actions = [] }: ToolbarProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Appbar.Header style={styles.bar}>
+      <View style={[layout.row, layout.column]}>
+        {!isTab && <IconAction icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        <View style={[layout.fill, isTab ? styles.tabTitle : styles.title]}>
+          {typeof title === 'string' ? (
+            <Text role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        {presentActions(actions).map((action, index) => (
+          <IconAction key={index} {...action} />
+        ))}
+      </View>
+    </Appbar.Header>
+  )
+}
+
+function OfflineBanner(): ReactNode {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  if (!useIsOffline()) return null
+  return (
+    <View aria-live="polite" style={[layout.row, styles.offline, { backgroundColor: colors.elevation.level2 }]}>
+      <Icon source="cloud-off-outline" size={16} color={colors.onSurfaceVariant} />
+      <Text variant="labelMedium" tone="onSurfaceVariant" style={layout.shrink}>
+        {t('common.offline')}
+      </Text>
+    </View>
+  )
+}
+
+interface ScreenProps extends ToolbarProps {
+  /** Floats over the bottom corner. */
+  floating?: ReactNode
+  children: ReactNode
+}
+
+/** A screen above the tab bar. */
+export function Screen({ floating, children, ...toolbar }: ScreenProps): ReactNode {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Toolbar {...toolbar} />
+      <OfflineBanner />
+      <View style={[layout.fill, layout.column]}>
+        {children}
+        <Floating>{floating}</Floating>
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+/** A screen that covers the tab bar, and so has to keep clear of the home bar itself. */
+export function CoveringScreen(props: ScreenProps): ReactNode {
+  return (
+    <SafeAreaView edges={['bottom']} style={layout.fill}>
+      <Screen {...props} />
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'center' },
+  title: { paddingHorizontal: 4 },
+  tabTitle: { paddingHorizontal: 12 },
+  offline: { justifyContent: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 6 }
+})

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { type ButtonProps, IconButton, type IconButtonProps, Button as PaperButton } from 'react-native-paper'
+
+import { useDirection } from '@/src/context/Interface'
+import { TARGET_SIZE } from '@/src/theme/layout'
+
+import type { Action } from './action'
+
+export function Button({
+  label,
+  onPress,
+  style,
+  ...props
+}: Omit<ButtonProps, 'children' | 'onPress'> & Pick<Action, 'label' | 'onPress'>): ReactNode {
+  return (
+    <PaperButton
+      {...props}
+      onPress={() => props.loading || onPress()}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, { writingDirection: useDirection() }]}>
+      {label}
+    </PaperButton>
+  )
+}
+
+type IconActionProps = Action & Pick<IconButtonProps, 'disabled' | 'iconColor' | 'mode' | 'containerColor' | 'size' | 'style'>
+
+export function IconAction({ label, onPress, style, ...props }: IconActionProps): ReactNode {
+  return <IconButton {...props} accessibilityLabel={label} onPress={() => onPress()} hitSlop={0} style={[styles.icon, style]} />
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: TARGET_SIZE / 2, maxWidth: '100%' },
+  content: { minHeight: TARGET_SIZE },
+  label: { flexShrink: 1 },
+  icon: { width: TARGET_SIZE, height: TARGET_SIZE, borderRadius: TARGET_SIZE / 2, margin: 0 }
+})

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Searchbar, type SearchbarProps, TextInput, type TextInputProps, useTheme } from 'react-native-paper'
+
+import { useDirection } from '@/src/context/Interface'
+
+import { ProblemText } from '../Problem'
+import { Text } from '../Text'
+
+/** Unlike text, an input does not swap left and right in a mirrored layout. */
+function useInputAlignment(): { textAlign: 'left' | 'right' } {
+  return { textAlign: useDirection() === 'rtl' ? 'right' : 'left' }
+}
+
+export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const
+export const ADDRESS_INPUT = { ...VERBATIM, inputMode: 'url' } as const
+
+export function Field({ label, error, ...props }: Omit<TextInputProps, 'label' | 'error'> & { label: string; error?: unknown }): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Text variant="labelLarge" tone="onSurfaceVariant">
+        {label}
+      </Text>
+      <TextInput {...props} mode="outlined" aria-label={label} error={!!error} style={useInputAlignment()} outlineStyle={styles.outline} />
+      {!!error && <ProblemText error={error} />}
+    </View>
+  )
+}
+
+type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmitEditing'> & { label: string }
+
+export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Searchbar
+      {...props}
+      {...VERBATIM}
+      placeholder={label}
+      placeholderTextColor={useTheme().colors.onSurfaceVariant}
+      role="searchbox"
+      aria-label={label}
+      searchAccessibilityLabel={t('search.title')}
+      clearAccessibilityLabel={t('common.clear')}
+      style={styles.search}
+      inputStyle={useInputAlignment()}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  outline: { borderRadius: 12 },
+  search: { marginHorizontal: 16, marginBottom: 8 }
+})

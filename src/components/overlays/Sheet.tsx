@@ -1,0 +1,97 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+  useBottomSheet
+} from '@gorhom/bottom-sheet'
+import { type ReactNode, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { closeOverlay } from '@/src/context/overlays'
+import { useBackPress } from '@/src/hooks/useBackPress'
+import { layout } from '@/src/theme/layout'
+
+import { type Actions, presentActions } from '../controls/action'
+import { Row } from '../controls/Row'
+import { OutsideText } from '../Text'
+
+const GAP_ABOVE = 56
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation()
+  const label = t('common.close')
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={label} accessibilityHint={label} />
+}
+
+function Handle(): ReactNode {
+  const { colors } = useTheme()
+  return (
+    <View style={[layout.column, styles.top, { backgroundColor: colors.elevation.level1 }]}>
+      <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+    </View>
+  )
+}
+
+/** Show it with `showOverlay`. */
+export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const sheet = useRef<BottomSheet>(null)
+  useBackPress(() => sheet.current?.close())
+  useEffect(() => Keyboard.dismiss(), [])
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={closeOverlay} style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        ref={sheet}
+        // Left as they are, these make the whole sheet one slider with an English name.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableOverDrag={false}
+        topInset={insets.top + GAP_ABOVE}
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        onClose={closeOverlay}>
+        <BottomSheetScrollView style={[layout.column, { backgroundColor: colors.elevation.level1 }]}>
+          <View style={{ paddingBottom: insets.bottom + 12 }}>
+            <OutsideText role="heading" variant="titleLarge" numberOfLines={2} style={styles.title}>
+              {title}
+            </OutsideText>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  )
+}
+
+/** Slides away the sheet that the calling component is in. */
+export function useCloseSheet(): () => void {
+  const { forceClose } = useBottomSheet()
+  return () => forceClose()
+}
+
+export function SheetActions({ actions }: { actions: Actions }): ReactNode {
+  const close = useCloseSheet()
+  return presentActions(actions).map((action, index) => <Row key={index} {...action} onPress={() => (close(), action.onPress())} />)
+}
+
+export function ActionSheet({ title, actions }: { title: string; actions: Actions }): ReactNode {
+  return (
+    <Sheet title={title}>
+      <SheetActions actions={actions} />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'center', paddingVertical: 14, marginBottom: -1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  grip: { width: 32, height: 4, borderRadius: 2 },
+  title: { marginHorizontal: 16, marginBottom: 8 }
+})

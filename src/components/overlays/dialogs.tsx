@@ -1,0 +1,129 @@
+import { useMutation } from '@tanstack/react-query'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { Icon, Modal, useTheme } from 'react-native-paper'
+
+import { closeOverlay } from '@/src/context/overlays'
+
+import { Button } from '../controls/buttons'
+import type { Choice } from '../controls/Chips'
+import { Field } from '../controls/fields'
+import { Row } from '../controls/Row'
+import { Text } from '../Text'
+
+interface DialogProps {
+  title: string
+  message?: string
+  confirm?: { label: string; onPress(): void; loading?: boolean }
+  /** A stray tap beside a form must not throw away what was typed. */
+  isForm?: boolean
+  children?: ReactNode
+}
+
+/** Show these with `showOverlay`. Paper's own Dialog gives its backdrop a name that cannot be translated. */
+export function Dialog({ title, message, confirm, isForm, children }: DialogProps): ReactNode {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  return (
+    <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
+      <Modal
+        visible
+        dismissable={!isForm}
+        dismissableBackButton
+        onDismiss={closeOverlay}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+          <Text role="heading" variant="headlineSmall" numberOfLines={4} style={styles.inset}>
+            {title}
+          </Text>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.inset, styles.body]}>
+            {message && <Text tone="onSurfaceVariant">{message}</Text>}
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <Button label={t('common.cancel')} onPress={closeOverlay} />
+            {confirm && <Button {...confirm} />}
+          </View>
+        </View>
+      </Modal>
+    </KeyboardAvoidingView>
+  )
+}
+
+export function ConfirmDialog({
+  label,
+  onConfirm,
+  ...texts
+}: {
+  title: string
+  message: string
+  label: string
+  onConfirm(): void
+}): ReactNode {
+  return <Dialog {...texts} confirm={{ label, onPress: () => (closeOverlay(), onConfirm()) }} />
+}
+
+interface ChoiceDialogProps<Value> extends DialogProps {
+  choices: Choice<Value>[]
+  value: Value
+  onChange(value: Value): void
+}
+
+export function ChoiceDialog<Value>({ choices, value: chosen, onChange, ...dialog }: ChoiceDialogProps<Value>): ReactNode {
+  const { colors } = useTheme()
+  return (
+    <Dialog {...dialog}>
+      <View role="radiogroup" aria-label={dialog.title} style={styles.choices}>
+        {choices.map(({ value, label }) => (
+          <Row
+            key={String(value)}
+            role="radio"
+            aria-checked={value === chosen}
+            label={label}
+            icon={value === chosen ? undefined : 'radiobox-blank'}
+            leading={<Icon source="radiobox-marked" size={24} color={colors.primary} />}
+            onPress={() => (closeOverlay(), onChange(value))}
+          />
+        ))}
+      </View>
+    </Dialog>
+  )
+}
+
+interface NameDialogProps {
+  title: string
+  name?: string
+  placeholder?: string
+  /** If this fails, the dialog stays open and says why. */
+  onSave(name: string): Promise<unknown>
+}
+
+export function NameDialog({ title, name: initial = '', placeholder, onSave }: NameDialogProps): ReactNode {
+  const { t } = useTranslation()
+  const [name, setName] = useState(initial)
+  const { mutate, error, isPending } = useMutation({ mutationFn: () => onSave(name.trim()), onSuccess: closeOverlay })
+  return (
+    <Dialog isForm title={title} confirm={{ label: t('common.save'), onPress: mutate, loading: isPending }}>
+      <Field
+        autoFocus
+        label={t('common.name')}
+        placeholder={placeholder}
+        value={name}
+        error={error}
+        onChangeText={setName}
+        onSubmitEditing={() => mutate()}
+      />
+    </Dialog>
+  )
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '86%', maxWidth: 480, maxHeight: '88%', borderRadius: 28 },
+  content: { flexShrink: 1, paddingTop: 24, gap: 16 },
+  inset: { paddingHorizontal: 24 },
+  body: { gap: 12 },
+  choices: { marginHorizontal: -16 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8, paddingHorizontal: 16, paddingBottom: 16 }
+})

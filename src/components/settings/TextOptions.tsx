@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useFormat } from '@/src/context/Interface'
+import { useSettings } from '@/src/hooks/observed'
+import { READER_FONTS, READER_TEXT_SIZES } from '@/src/types/settings'
+
+import { IconAction } from '../controls/buttons'
+import { ChipGroup } from '../controls/Chips'
+import { Row } from '../controls/Row'
+
+export function TextOptions(): ReactNode {
+  const { t } = useTranslation()
+  const [{ readerTextSize, readerFont }, update] = useSettings()
+  const smaller = READER_TEXT_SIZES.findLast((size) => size < readerTextSize)
+  const larger = READER_TEXT_SIZES.find((size) => size > readerTextSize)
+  return (
+    <>
+      <Row
+        label={t('reader.textSize')}
+        description={useFormat().number(readerTextSize)}
+        buttons={
+          <>
+            <IconAction icon="minus" label={t('reader.smaller')} disabled={!smaller} onPress={() => update({ readerTextSize: smaller })} />
+            <IconAction icon="plus" label={t('reader.larger')} disabled={!larger} onPress={() => update({ readerTextSize: larger })} />
+          </>
+        }
+      />
+      <ChipGroup
+        title={t('reader.font')}
+        choices={READER_FONTS.map((value) => ({ value, label: t(`reader.${value}`) }))}
+        isSelected={(value) => value === readerFont}
+        onSelect={(value) => update({ readerFont: value })}
+      />
+    </>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+
+import { createStore } from '@/src/utils/observable'
+
+// The app has one snackbar and one sheet or dialog at a time. They outlive the screen that asks for them, so they are kept here.
+
+export interface Notice {
+  text: string
+  action?: { label: string; onPress(): void }
+}
+
+let shownCount = 0
+
+export const currentNotice = createStore<(Notice & { key: number }) | null>(null)
+export const currentOverlay = createStore<{ key: number; content: ReactNode } | null>(null)
+
+export function showNotice(text: string, action?: Notice['action']): void {
+  currentNotice.set({ key: ++shownCount, text, action })
+}
+
+/** Shows a sheet or dialog, in place of any other. */
+export function showOverlay(content: ReactNode): void {
+  currentOverlay.set({ key: ++shownCount, content })
+}
+
+export function closeOverlay(): void {
+  currentOverlay.set(null)
+}

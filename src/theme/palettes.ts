@@ -1,0 +1,20 @@
+import { createMaterial3Theme, type Material3Theme } from '@pchmn/expo-material3-theme'
+
+import type { Accent } from '@/src/types/settings'
+
+const SEEDS: Record<Accent, string> = {
+  teal: '#00696e',
+  blue: '#1b62c4',
+  violet: '#7047c2',
+  rose: '#b8296f',
+  red: '#c0261f',
+  orange: '#e06a00',
+  amber: '#d9a800',
+  green: '#2e7d32'
+}
+
+const made: Partial<Record<Accent, Material3Theme>> = {}
+
+export function palettesOf(accent: Accent): Material3Theme {
+  return (made[accent] ??= createMaterial3Theme(SEEDS[accent]))
+}
