@@ -1,0 +1,1 @@
+export { ArticleListScreen as default } from '@/src/screens/ArticleList'

@@ -1,0 +1,1 @@
+export { FeedSettingsScreen as default } from '@/src/screens/FeedSettings'

@@ -1,0 +1,72 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { BottomNavigation, useTheme } from 'react-native-paper'
+
+import { MiniPlayer } from '@/src/components/items/MiniPlayer'
+import { Text } from '@/src/components/Text'
+import { layout } from '@/src/theme/layout'
+
+const TABS = [
+  { name: '(feeds)', label: 'feeds.title', focusedIcon: 'rss-box', unfocusedIcon: 'rss' },
+  { name: 'starred', label: 'starred.title', focusedIcon: 'star', unfocusedIcon: 'star-outline' },
+  { name: 'search', label: 'search.title', focusedIcon: 'magnify', unfocusedIcon: 'magnify' },
+  { name: 'downloads', label: 'downloads.title', focusedIcon: 'arrow-down-circle', unfocusedIcon: 'arrow-down-circle-outline' },
+  { name: 'settings', label: 'settings.title', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' }
+] as const
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const routes = TABS.map((tab, index) => ({ ...tab, key: state.routes[index].key, title: t(tab.label) }))
+
+  return (
+    <View style={{ backgroundColor: colors.elevation.level2 }}>
+      <MiniPlayer />
+      <BottomNavigation.Bar
+        navigationState={{ index: state.index, routes }}
+        safeAreaInsets={insets}
+        keyboardHidesNavigationBar={false}
+        style={layout.column}
+        onTabPress={({ route }) => {
+          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
+          if (!event.defaultPrevented) navigation.navigate(route.name)
+        }}
+        renderTouchable={({ key, route, onPress, children }) => (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-label={route.title}
+            aria-selected={route === routes[state.index]}
+            onPress={onPress}
+            style={styles.tab}>
+            {children}
+          </Pressable>
+        )}
+        renderLabel={({ route, color }) => (
+          <Text
+            variant="labelMedium"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
+            style={[layout.centredText, { color, letterSpacing: 0 }]}>
+            {route.title}
+          </Text>
+        )}
+      />
+    </View>
+  )
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  )
+}
+
+const styles = StyleSheet.create({ tab: { flex: 1 } })

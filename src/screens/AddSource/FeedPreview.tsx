@@ -1,0 +1,85 @@
+import { useMutation } from '@tanstack/react-query'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider, useTheme } from 'react-native-paper'
+
+import { Button } from '@/src/components/controls/buttons'
+import { ChipGroup } from '@/src/components/controls/Chips'
+import { Artwork } from '@/src/components/Picture'
+import { ProblemText } from '@/src/components/Problem'
+import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
+import { OutsideText, Text } from '@/src/components/Text'
+import { showNotice } from '@/src/context/overlays'
+import { useServices } from '@/src/context/Services'
+import type { Preview } from '@/src/feeds/preview'
+import type { FeedOptions } from '@/src/feeds/subscriptions'
+import { useFolders } from '@/src/hooks/feeds'
+import { useNotificationPermission } from '@/src/hooks/useNotificationPermission'
+import { factLine } from '@/src/locales/format'
+import { layout } from '@/src/theme/layout'
+import { siteName } from '@/src/utils/address'
+
+export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSubscribed(): void }): ReactNode {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const { subscriptions } = useServices()
+  const { askAtFirstUse } = useNotificationPermission()
+  const folders = useFolders() ?? []
+  const [options, setOptions] = useState<FeedOptions>({ notify: false, autoDownload: 'off', folderId: null })
+  const change = (changed: FeedOptions): void => setOptions({ ...options, ...changed })
+  const { mutate, error, isPending } = useMutation({
+    async mutationFn() {
+      if (options.notify) await askAtFirstUse()
+      await subscriptions.subscribe(preview, options)
+      showNotice(t('add.wasAdded', { name: preview.title }))
+    }
+  })
+
+  return (
+    <>
+      <View style={[styles.card, { backgroundColor: colors.elevation.level3 }]}>
+        <View style={[layout.row, styles.cover]}>
+          <Artwork of={preview} name={preview.title} size={64} />
+          <View style={layout.fill}>
+            <OutsideText role="heading" variant="titleLarge" numberOfLines={3}>
+              {preview.title}
+            </OutsideText>
+            <Text tone="onSurfaceVariant">{factLine(t('units.items', { count: preview.itemCount }), siteName(preview.url))}</Text>
+          </View>
+        </View>
+        {!!preview.description && <OutsideText numberOfLines={3}>{preview.description}</OutsideText>}
+        {preview.firstTitles.map((title, index) => (
+          <View key={index} style={styles.sample}>
+            <Divider />
+            <OutsideText tone="onSurfaceVariant" numberOfLines={1}>
+              {title}
+            </OutsideText>
+          </View>
+        ))}
+      </View>
+      <NewItemOptions options={options} onChange={change} />
+      <ChipGroup
+        title={t('folders.folder')}
+        choices={folders.map(({ id, name }) => ({ value: id, label: name }))}
+        isSelected={(id) => id === options.folderId}
+        onSelect={(id) => change({ folderId: id === options.folderId ? null : id })}
+      />
+      <View style={layout.padded}>
+        {error && <ProblemText error={error} />}
+        <Button
+          mode="contained"
+          label={t('add.subscribe')}
+          loading={isPending}
+          onPress={() => mutate(undefined, { onSuccess: onSubscribed })}
+        />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: 16, marginVertical: 8, padding: 16, borderRadius: 20, gap: 10 },
+  cover: { gap: 16 },
+  sample: { gap: 10 }
+})

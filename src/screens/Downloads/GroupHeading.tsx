@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/src/components/controls/buttons'
+import { ConfirmDialog } from '@/src/components/overlays/dialogs'
+import { Text } from '@/src/components/Text'
+import { useFormat } from '@/src/context/Interface'
+import { type Notice, showNotice, showOverlay } from '@/src/context/overlays'
+import { useServices } from '@/src/context/Services'
+import { itemsInGroup, type JobGroup } from '@/src/db/queue'
+import { useAttempt } from '@/src/hooks/useAttempt'
+import { factLine } from '@/src/locales/format'
+import { layout, TARGET_SIZE } from '@/src/theme/layout'
+
+export function GroupHeading({ group, count }: { group: JobGroup; count: number }): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { db, downloads } = useServices()
+  const attempt = useAttempt()
+  const forAll = (work: (itemIds: string[]) => Promise<void>) => (): void => attempt(itemsInGroup(db, group).then(work))
+
+  async function cancel(itemIds: string[]): Promise<void> {
+    await downloads.remove(itemIds)
+    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(downloads.request(itemIds)) })
+  }
+
+  const confirmDelete = (
+    <ConfirmDialog
+      title={t('downloads.deleteAllTitle')}
+      message={t('downloads.deleteHint')}
+      label={t('common.delete')}
+      onConfirm={forAll(downloads.remove)}
+    />
+  )
+  const actions: Record<JobGroup, Notice['action']> = {
+    active: undefined,
+    failed: { label: t('downloads.retryAll'), onPress: forAll(downloads.request) },
+    queued: { label: t('downloads.cancelAll'), onPress: forAll(cancel) },
+    done: { label: t('downloads.deleteAll'), onPress: () => showOverlay(confirmDelete) }
+  }
+
+  return (
+    <View style={[layout.row, styles.heading]}>
+      <Text role="heading" variant="titleSmall" tone="primary" style={layout.fill}>
+        {factLine(t(`downloads.state.${group}`), format.number(count))}
+      </Text>
+      {actions[group] && <Button {...actions[group]} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ heading: { minHeight: TARGET_SIZE, paddingStart: 16, paddingEnd: 4 } })

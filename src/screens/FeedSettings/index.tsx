@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+
+import { Row } from '@/src/components/controls/Row'
+import { NameDialog } from '@/src/components/overlays/dialogs'
+import { Artwork } from '@/src/components/Picture'
+import { CoveringScreen } from '@/src/components/Screen'
+import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
+import { NotificationPrompt } from '@/src/components/settings/NotificationPrompt'
+import { ChoiceRow, Section, SwitchRow } from '@/src/components/settings/rows'
+import { showOverlay } from '@/src/context/overlays'
+import { useServices } from '@/src/context/Services'
+import { nameFolder } from '@/src/feeds/folders'
+import { useConfigureFeeds, useFeed, useFolders } from '@/src/hooks/feeds'
+import { RenameFeedDialog } from '@/src/navigation/FeedSheet'
+import { GoHome } from '@/src/navigation/stacks'
+import type { Feed } from '@/src/types/records'
+
+import { Health } from './Health'
+
+const EPISODE_LIMITS = [0, 1, 2, 3, 5, 10]
+
+function Options({ feed }: { feed: Feed }): ReactNode {
+  const { t } = useTranslation()
+  const { db } = useServices()
+  const folders = useFolders() ?? []
+  const configure = useConfigureFeeds([feed.id])
+  const newFolder = (
+    <NameDialog title={t('folders.create')} onSave={async (name) => configure({ folderId: await nameFolder(db, null, name) })} />
+  )
+
+  return (
+    <ScrollView>
+      <Section title={t('settings.general')}>
+        <Row
+          label={t('common.name')}
+          description={feed.title}
+          trailing={<Artwork of={feed} name={feed.title} size={48} />}
+          onPress={() => showOverlay(<RenameFeedDialog feed={feed} />)}
+        />
+        <ChoiceRow
+          title={t('folders.folder')}
+          choices={[{ value: null, label: t('folders.none') }, ...folders.map(({ id, name }) => ({ value: id, label: name }))]}
+          confirm={{ label: t('folders.create'), onPress: () => showOverlay(newFolder) }}
+          value={feed.folderId}
+          onChange={(folderId) => configure({ folderId })}
+        />
+        <SwitchRow
+          label={t('feeds.hidden')}
+          description={t('feedSettings.hiddenHint')}
+          value={feed.hidden}
+          onChange={(hidden) => configure({ hidden })}
+        />
+      </Section>
+      <Section title={t('feedSettings.newItems')}>
+        <NewItemOptions options={feed} onChange={configure} />
+        {feed.notify && <NotificationPrompt />}
+      </Section>
+      {feed.kind === 'podcast' && (
+        <Section title={t('downloads.episodes')}>
+          <ChoiceRow
+            title={t('feedSettings.keepEpisodes')}
+            message={t('feedSettings.keepEpisodesHint')}
+            choices={EPISODE_LIMITS.map((value) => ({
+              value,
+              label: t(value ? 'feedSettings.keepNewest' : 'feedSettings.keepAll', { value })
+            }))}
+            value={feed.keepEpisodes}
+            onChange={(keepEpisodes) => configure({ keepEpisodes })}
+          />
+          <SwitchRow
+            label={t('feedSettings.deleteWhenPlayed')}
+            description={t('feedSettings.deleteWhenPlayedHint')}
+            value={feed.deleteWhenPlayed}
+            onChange={(deleteWhenPlayed) => configure({ deleteWhenPlayed })}
+          />
+        </Section>
+      )}
+      <Health feed={feed} />
+    </ScrollView>
+  )
+}
+
+export function FeedSettingsScreen(): ReactNode {
+  const { t } = useTranslation()
+  const feed = useFeed(useLocalSearchParams<{ id: string }>().id)
+  if (feed === null || feed?.deleted) return <GoHome />
+  return <CoveringScreen title={t('feedSettings.title')}>{feed && <Options feed={feed} />}</CoveringScreen>
+}

@@ -1,0 +1,76 @@
+import { type Href, router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Callout } from '@/src/components/Callout'
+import { RefreshProgress } from '@/src/components/Progress'
+import { Heading } from '@/src/components/settings/rows'
+import { Text } from '@/src/components/Text'
+import { type IconName, useFormat } from '@/src/context/Interface'
+import { showOverlay } from '@/src/context/overlays'
+import { useServices } from '@/src/context/Services'
+import { countStarred, countUnfinished } from '@/src/db/lists'
+import { useUpNext } from '@/src/hooks/items'
+import { useObservedPart } from '@/src/hooks/observed'
+import { useNow } from '@/src/hooks/useNow'
+import { useStored } from '@/src/hooks/useStored'
+import { PackSheet, packStatus } from '@/src/navigation/PackSheet'
+import type { Feed } from '@/src/types/records'
+
+import { unreadIn } from './outline'
+import { CountedRow, RoundIcon } from './rows'
+
+function PackCallout(): ReactNode {
+  const { t } = useTranslation()
+  const status = useObservedPart(useServices().packer, (run) => run && packStatus(run))
+  if (!status) return null
+  const details = { label: t('pack.details'), onPress: () => showOverlay(<PackSheet scope={{ kind: 'all' }} />) }
+  return (
+    <View style={styles.callout}>
+      <Callout icon="bag-personal-outline" text={t(status)} action={details} />
+    </View>
+  )
+}
+
+/** The top of the home screen: how fresh the library is, and the lists that span feeds. */
+export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const now = useNow()
+  const starred = useStored(['starredCount'], ['items', 'removals'], countStarred) ?? 0
+  const unfinished = useStored(['unfinishedCount'], ['items', 'positions', 'removals'], countUnfinished) ?? 0
+  const upNext = useUpNext()?.length ?? 0
+  const updatedAt = feeds.reduce((latest, { lastFetchedAt }) => Math.max(latest, lastFetchedAt ?? 0), 0)
+
+  const shortcut = (icon: IconName, label: string, count: number, href: Href): ReactNode => (
+    <CountedRow
+      label={label}
+      leading={<RoundIcon icon={icon} />}
+      count={count}
+      counts={href === '/list' ? 'feeds.unread' : 'units.items'}
+      onPress={() => router.navigate(href)}
+    />
+  )
+
+  return (
+    <>
+      <View style={styles.status}>
+        <RefreshProgress>
+          {updatedAt > 0 && <Text tone="onSurfaceVariant">{t('feeds.updated', { time: format.ago(updatedAt, now) })}</Text>}
+        </RefreshProgress>
+      </View>
+      <PackCallout />
+      {shortcut('inbox-full-outline', t('feeds.allItems'), unreadIn(feeds), '/list')}
+      {shortcut('star-outline', t('starred.title'), starred, '/starred')}
+      {unfinished > 0 && shortcut('history', t('continue.title'), unfinished, '/continue')}
+      {upNext > 0 && shortcut('playlist-play', t('upNext.title'), upNext, '/up-next')}
+      <Heading>{t('feeds.title')}</Heading>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 32, paddingHorizontal: 16 },
+  callout: { paddingHorizontal: 16, paddingVertical: 4 }
+})

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react'
+import { Text as Span, StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+
+import type { NoteBlock } from '@/src/articles/notes'
+import { Row } from '@/src/components/controls/Row'
+import { OutsideText, Text } from '@/src/components/Text'
+import { useFormat } from '@/src/context/Interface'
+import { useServices } from '@/src/context/Services'
+import { useAttempt } from '@/src/hooks/useAttempt'
+import { useOpenLink } from '@/src/hooks/useOpenLink'
+import { indexAt } from '@/src/playback/extras'
+import type { Chapter, Cue, Item } from '@/src/types/records'
+
+import { usePosition } from './usePosition'
+
+/** A chapter or a line of the transcript, which plays from its start when tapped. */
+export function TimedRow({
+  itemId,
+  cue: { startSec, text, speaker },
+  isCurrent
+}: {
+  itemId: string
+  cue: Cue
+  isCurrent: boolean
+}): ReactNode {
+  const { colors } = useTheme()
+  const format = useFormat()
+  const { playback } = useServices()
+  const attempt = useAttempt()
+  return (
+    <View style={isCurrent && { backgroundColor: colors.secondaryContainer }}>
+      <Row
+        aria-current={isCurrent}
+        accessibilityState={{ selected: isCurrent }}
+        label={text}
+        description={speaker}
+        leading={
+          <Text variant="labelLarge" tone="primary" style={styles.time}>
+            {format.timer(startSec)}
+          </Text>
+        }
+        onPress={() => attempt(playback.play(itemId, startSec))}
+      />
+    </View>
+  )
+}
+
+export function ChapterRow({ item, chapters, index }: { item: Item; chapters: Chapter[]; index: number }): ReactNode {
+  const isCurrent = usePosition(item, (positionSec) => indexAt(chapters, positionSec) === index)
+  const { startSec, title } = chapters[index]
+  return <TimedRow itemId={item.id} cue={{ startSec, text: title }} isCurrent={isCurrent} />
+}
+
+export function Note({ itemId, block: { kind, spans } }: { itemId: string; block: NoteBlock }): ReactNode {
+  const { colors } = useTheme()
+  const openLink = useOpenLink(itemId)
+  return (
+    <OutsideText
+      text={spans.map(({ text }) => text).join('')}
+      variant={kind === 'heading' ? 'titleMedium' : 'bodyLarge'}
+      tone={kind === 'quote' ? 'onSurfaceVariant' : 'onSurface'}
+      style={[styles.note, kind === 'quote' && styles.quote]}>
+      {kind === 'bullet' && '•  '}
+      {spans.map(({ text, bold, italic, href }, index) => (
+        <Span
+          key={index}
+          role={href ? 'link' : undefined}
+          onPress={href ? () => openLink(href) : undefined}
+          style={[bold && styles.bold, italic && styles.italic, !!href && [styles.link, { color: colors.primary }]]}>
+          {text}
+        </Span>
+      ))}
+    </OutsideText>
+  )
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 36, fontVariant: ['tabular-nums'] },
+  note: { paddingHorizontal: 20, paddingVertical: 6 },
+  quote: { paddingHorizontal: 36, fontStyle: 'italic' },
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  link: { textDecorationLine: 'underline' }
+})

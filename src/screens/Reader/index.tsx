@@ -1,0 +1,114 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { IconAction } from '@/src/components/controls/buttons'
+import { MiniPlayer } from '@/src/components/items/MiniPlayer'
+import { Floating } from '@/src/components/overlays/Floating'
+import { Toolbar } from '@/src/components/Screen'
+import { useServices } from '@/src/context/Services'
+import { getItem } from '@/src/db/items'
+import { useItem } from '@/src/hooks/items'
+import { useSettings } from '@/src/hooks/observed'
+import { useBackPress } from '@/src/hooks/useBackPress'
+import { useReaderOrder } from '@/src/hooks/useReaderOrder'
+import { layout } from '@/src/theme/layout'
+import { SECOND } from '@/src/utils/time'
+
+import { KeepAwake } from './KeepAwake'
+import { Pager, type PagerHandle } from './Pager'
+import { ReadAloudBar } from './ReadAloudBar'
+import { ReaderPage } from './ReaderPage'
+import { BottomBar, TopBar } from './toolbars'
+
+const KEEP_AFTER = 5 * SECOND
+const HEADLINE_GONE_AT = 280
+
+/** Marks the page that has settled as read, and queues it for download if it stays open. */
+function useVisit(itemId: string): void {
+  const { db, reader, readAloud, clock, errors } = useServices()
+  useEffect(() => {
+    reader.open(itemId).catch(errors.emit)
+    const cancelTimer = clock.after(KEEP_AFTER, () =>
+      getItem(db, itemId)
+        .then((item) => item && reader.keep(item))
+        .catch(errors.emit)
+    )
+    return () => {
+      cancelTimer()
+      readAloud.stop()
+    }
+  }, [itemId, db, reader, readAloud, clock, errors])
+  useEffect(() => () => void reader.close().catch(errors.emit), [reader, errors])
+}
+
+export function ReaderScreen(): ReactNode {
+  const { t } = useTranslation()
+  const { gestures } = useServices()
+  const [{ keepScreenOn }] = useSettings()
+  const isFocused = useIsFocused()
+  const { id: openedId } = useLocalSearchParams<{ id: string }>()
+  const [currentId, setCurrentId] = useState(openedId)
+  const [scrolledId, setScrolledId] = useState<string | null>(null)
+  const [isFullScreen, setFullScreen] = useState(false)
+  const pager = useRef<PagerHandle>(null)
+  const ids = useReaderOrder(openedId, currentId)
+  const item = useItem(currentId)
+  const leaveFullScreen = (): void => setFullScreen(false)
+  useVisit(currentId)
+  useBackPress(isFullScreen && isFocused ? leaveFullScreen : null)
+
+  function followScroll(id: string, offset: number): void {
+    gestures.notice()
+    if (id === currentId) setScrolledId(offset > HEADLINE_GONE_AT ? id : null)
+  }
+
+  return (
+    <SafeAreaView edges={isFullScreen ? ['top', 'bottom'] : []} style={layout.fill}>
+      {keepScreenOn && isFocused && <KeepAwake />}
+      {isFullScreen ? (
+        <StatusBar hidden={isFocused} />
+      ) : item ? (
+        <TopBar item={item} showsTitle={scrolledId === currentId} />
+      ) : (
+        <Toolbar title={null} />
+      )}
+      <View style={layout.fill}>
+        <Pager
+          ref={pager}
+          ids={ids}
+          currentId={currentId}
+          onSettle={setCurrentId}
+          renderPage={(id) => <ReaderPage itemId={id} onScroll={(offset) => followScroll(id, offset)} />}
+        />
+        <Floating>
+          {isFullScreen && (
+            <IconAction
+              mode="contained-tonal"
+              icon="fullscreen-exit"
+              label={t('reader.exitFullScreen')}
+              onPress={leaveFullScreen}
+              style={styles.exit}
+            />
+          )}
+        </Floating>
+      </View>
+      <ReadAloudBar />
+      {!isFullScreen && <MiniPlayer />}
+      {!isFullScreen && item && (
+        <BottomBar
+          item={item}
+          isFirst={currentId === ids[0]}
+          isLast={currentId === ids.at(-1)}
+          onTurn={(pages) => pager.current?.turn(pages)}
+          onFullScreen={() => setFullScreen(true)}
+        />
+      )}
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({ exit: { margin: 12 } })
