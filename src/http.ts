@@ -31,6 +31,8 @@ interface RequestOptions {
   validators?: Validators
   login?: SiteLogin | null
   signal?: AbortSignal
+  /** Called when the request has to wait for its host's turn. */
+  onWait?(): void
 }
 
 export interface Http {
@@ -110,10 +112,13 @@ export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'cl
     if (network.get() === 'offline') throw new Failure('offline')
     let address = first
     let permanentUrl = requestFor(first).url
+    const login = splitLogin(first).login ?? options.login
     for (let hops = 0; hops <= LIMITS.redirects; hops++) {
       const { url } = requestFor(address)
-      const [response, bytes] = await takeTurn(url, () =>
-        watchTransfer(clock, options.signal, (watch) => exchange(address, options, watch))
+      const [response, bytes] = await takeTurn(
+        url,
+        () => watchTransfer(clock, options.signal, (watch) => exchange(address, { ...options, login }, watch)),
+        options.onWait
       )
       const { status, headers } = response
       if (response.ok || (status === 304 && options.validators)) {
@@ -127,9 +132,11 @@ export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'cl
           lastModified: asciiOnly(headers.get('last-modified'))
         }
       }
-      if (!REDIRECTS.includes(status)) throw new Refusal(url, response)
-      address = webAddress(headers.get('location'), url) ?? ''
-      if (PERMANENT_REDIRECTS.includes(status) && permanentUrl === url) permanentUrl = requestFor(address).url
+      const next = REDIRECTS.includes(status) && webAddress(headers.get('location'), url)
+      if (!next) throw new Refusal(url, response)
+      // An address is stored without its login, so one that comes with a login is no use later.
+      if (PERMANENT_REDIRECTS.includes(status) && permanentUrl === url && !splitLogin(next).login) permanentUrl = next
+      address = next
     }
     throw new Failure('tooManyRedirects', LIMITS.redirects)
   }

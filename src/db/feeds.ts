@@ -76,6 +76,11 @@ export function findFeed(db: Db, url: string): Promise<StoredFeed | null> {
   return queryOne(db, `${SELECT_FEEDS} WHERE urlKey = ?`, [addressKey(url)])
 }
 
+export async function isSubscribed(db: Db, url: string, exceptFeedId?: string): Promise<boolean> {
+  const feed = await findFeed(db, url)
+  return !!feed && !feed.deleted && feed.id !== exceptFeedId
+}
+
 /** Gives the feed's id, or null when it is subscribed already. */
 export function insertFeed(db: Db, url: string, fields: FeedFields & { title: string }, now: number): Promise<string | null> {
   return db.transaction(async (tx) => {

@@ -1,22 +1,23 @@
 import type { Db } from '@/src/db/database'
 import { insertFolder, listFolders, orderFolders, updateFolder } from '@/src/db/folders'
+import { oneLine } from '@/src/parsing/text'
 import type { Folder } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
 
 export function isFolderName(name: string): boolean {
-  const { length } = [...name.trim()]
+  const { length } = [...oneLine(name)]
   return length >= 1 && length <= LIMITS.folderNameLength
 }
 
 async function findFolder(db: Db, name: string): Promise<Folder | undefined> {
   if (!isFolderName(name)) throw new Failure('badFolderName', LIMITS.folderNameLength)
-  return (await listFolders(db)).find((folder) => folder.name.toLowerCase() === name.trim().toLowerCase())
+  return (await listFolders(db)).find((folder) => folder.name.toLowerCase() === oneLine(name).toLowerCase())
 }
 
 /** The folder of that name, made if there is none. Names are unique, since OPML files and backups know folders by nothing else. */
 export function ensureFolder(db: Db, name: string): Promise<Folder> {
-  return db.transaction(async (tx) => (await findFolder(tx, name)) ?? insertFolder(tx, name.trim()))
+  return db.transaction(async (tx) => (await findFolder(tx, name)) ?? insertFolder(tx, oneLine(name)))
 }
 
 /** Renames a folder, or without an id makes one. Gives its id. */
@@ -24,8 +25,8 @@ export function nameFolder(db: Db, id: string | null, name: string): Promise<str
   return db.transaction(async (tx) => {
     const namesake = await findFolder(tx, name)
     if (namesake && namesake.id !== id) throw new Failure('folderExists')
-    if (id === null) return (await insertFolder(tx, name.trim())).id
-    await updateFolder(tx, id, { name: name.trim() })
+    if (id === null) return (await insertFolder(tx, oneLine(name))).id
+    await updateFolder(tx, id, { name: oneLine(name) })
     return id
   })
 }

@@ -87,7 +87,8 @@ export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
     // Validators go last: saved any earlier, a 304 would hide the items that an interrupted run never stored.
     await whileSubscribed(feedId, async (tx, feed) => {
       const gone = [...listedBefore].filter((guid) => !listed.has(guid))
-      await markLeftFeed(tx, feedId, gone, now)
+      // An empty document is most often a slip, and entries that share a link or guid keep their keys only while they count as listed.
+      if (listed.size > 0) await markLeftFeed(tx, feedId, gone, now)
       const { etag, lastModified } = reply
       await updateFeeds(tx, [feedId], { ...parsed.details, ...successAt(now), etag, lastModified, lastReceivedAt: now })
       if (feed.lastFetchedAt === null) await queueLatest(tx, feedId, feed.autoDownload)

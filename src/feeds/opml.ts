@@ -7,7 +7,8 @@ import { writeOpml } from '@/src/parsing/writeOpml'
 import type { Logins } from '@/src/settings/logins'
 import type { Clock, Sharing } from '@/src/types/device'
 import type { OpmlFeed, ParsedOpml } from '@/src/types/parsed'
-import { addressKey, originOf, siteName, splitLogin, typedAddress } from '@/src/utils/address'
+import type { Feed, SiteLogin } from '@/src/types/records'
+import { addressKey, siteName, splitLogin, typedAddress } from '@/src/utils/address'
 import { chunks } from '@/src/utils/chunks'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
@@ -52,6 +53,12 @@ interface Parts {
   clock: Clock
 }
 
+/** The file's name for a feed may be the user's own, so it stays, unless it is only an address. */
+function detailsOf({ url, title, siteUrl }: OpmlFeed): Pick<Feed, 'title' | 'customTitle' | 'siteUrl'> {
+  const customTitle = title === siteName(url) || /^\S+:\/\/\S+$/.test(title) ? null : title
+  return { title: customTitle ?? siteName(url), customTitle, siteUrl }
+}
+
 export function createOpml({ db, http, logins, sharing, clock }: Parts): Opml {
   async function previewOf({ feeds, invalid }: ParsedOpml): Promise<ImportPreview> {
     const subscribed = new Set((await listFeeds(db)).map(({ url }) => addressKey(url)))
@@ -64,34 +71,28 @@ export function createOpml({ db, http, logins, sharing, clock }: Parts): Opml {
     return { entries, invalid, duplicates: feeds.length - entries.filter(({ isSubscribed }) => !isSubscribed).length }
   }
 
-  async function add({ duplicates, invalid }: ImportPreview, chosen: OpmlFeed[]): Promise<ImportSummary> {
+  async function add({ entries, duplicates, invalid }: ImportPreview, chosen: OpmlFeed[]): Promise<ImportSummary> {
+    const counted = new Set(entries.filter(({ isSubscribed }) => isSubscribed).map(({ url }) => url))
+    const wanted = chosen.filter(({ url }) => !counted.has(url))
     const folderIds = new Map<string | null, string>()
-    for (const { folder } of chosen) if (folder && !folderIds.has(folder)) folderIds.set(folder, (await ensureFolder(db, folder)).id)
+    for (const { folder } of wanted) if (folder && !folderIds.has(folder)) folderIds.set(folder, (await ensureFolder(db, folder)).id)
 
-    const added = new Map<string, OpmlFeed>()
-    for (const part of chunks(chosen, FEEDS_PER_TRANSACTION)) {
+    let added = 0
+    for (const part of chunks(wanted, FEEDS_PER_TRANSACTION)) {
+      const newLogins = new Map<string, SiteLogin>()
       await db.transaction(async (tx) => {
         for (const feed of part) {
-          const { url } = splitLogin(feed.url)
-          // The file's name for a feed may be the user's own, so it stays, unless it only repeats the address.
-          const customTitle = feed.title === siteName(url) || feed.title.includes('://') ? null : feed.title
-          const fields = {
-            title: customTitle ?? siteName(url),
-            customTitle,
-            siteUrl: feed.siteUrl,
-            folderId: folderIds.get(feed.folder) ?? null
-          }
-          const id = await insertFeed(tx, url, fields, clock.now())
-          if (id) added.set(id, feed)
+          const { url, login } = splitLogin(feed.url)
+          const id = await insertFeed(tx, url, { ...detailsOf(feed), folderId: folderIds.get(feed.folder) ?? null }, clock.now())
+          if (id) added++
+          if (id && login) newLogins.set(id, login)
         }
       })
+      // Before anything else gets a turn, since these feeds are due already.
+      for (const [id, login] of newLogins) await logins.save(id, login)
       await clock.breathe()
     }
-    for (const [id, feed] of added) {
-      const { url, login } = splitLogin(feed.url)
-      if (login) await logins.save(id, { ...login, origin: originOf(url) })
-    }
-    return { added: added.size, duplicates: duplicates + chosen.length - added.size, invalid }
+    return { added, duplicates: duplicates + wanted.length - added, invalid }
   }
 
   return {

@@ -4,7 +4,7 @@ import { parseFeed } from '@/src/parsing/feed'
 import type { Clock } from '@/src/types/device'
 import type { FeedDetails } from '@/src/types/parsed'
 import type { FeedKind, SiteLogin } from '@/src/types/records'
-import { originOf, splitLogin, typedAddress } from '@/src/utils/address'
+import { splitLogin, typedAddress } from '@/src/utils/address'
 import { Failure, problemOf } from '@/src/utils/failure'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
@@ -48,7 +48,7 @@ export function targetOf(typed: string, givenLogin: SiteLogin | null): Target {
   const address = typedAddress(typed)
   if (!address) throw new Failure('badAddress')
   const { url, login: written } = splitLogin(address)
-  const login = givenLogin ?? (written && { ...written, origin: originOf(url) })
+  const login = givenLogin ?? written
   // A login or a query can be a secret, which is never sent in the clear unasked.
   return { url, login, mayBePlain: !/https?:\/\//i.test(typed) && !login && !url.includes('?') }
 }

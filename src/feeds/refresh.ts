@@ -1,13 +1,13 @@
 import { Semaphore } from 'async-mutex'
 
 import type { Db } from '@/src/db/database'
-import { getFeed, listFeeds, moveFeed, updateFeeds } from '@/src/db/feeds'
+import { getFeed, isSubscribed, listFeeds, moveFeed, updateFeeds } from '@/src/db/feeds'
 import { type Http, Refusal } from '@/src/http'
 import { parseFeed } from '@/src/parsing/feed'
 import type { Logins } from '@/src/settings/logins'
 import type { Clock, Network, Observable } from '@/src/types/device'
 import type { Feed } from '@/src/types/records'
-import { addressKey } from '@/src/utils/address'
+import { addressKey, hostOf } from '@/src/utils/address'
 import { problemOf } from '@/src/utils/failure'
 import { createHostGate } from '@/src/utils/hostGate'
 import { LIMITS } from '@/src/utils/limits'
@@ -26,7 +26,7 @@ export interface RefreshProgress {
 export interface Refresher {
   /** Null when no refresh is running. */
   progress: Observable<RefreshProgress | null>
-  /** Fetches feeds in the order given, and starts none after the deadline. A call during a refresh joins it. */
+  /** Fetches feeds in the order given, and starts none after the deadline. A call during a refresh joins it, and the later deadline holds. */
   refresh(feeds: Feed[], deadline?: number): Promise<void>
 }
 
@@ -43,22 +43,28 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
   const progress = createStore<RefreshProgress | null>(null)
   const running = new Map<string, Promise<void>>()
   const hostRests = new Map<string, number>()
-  // A feed waits for its host before it takes a slot, so that one slow host cannot hold them all.
+  // A feed waits for its host before it takes a slot, and gives the slot up if a redirect makes it wait again,
+  // so that one slow host cannot hold them all.
   const hostTurn = createHostGate()
   const slots = new Semaphore(FEEDS_AT_ONCE)
-  const hostOf = (feed: Feed): string => new URL(feed.url).host
+  let deadline = Infinity
 
-  async function fetchFeed(feed: Feed): Promise<void> {
-    const options = { limitMb: LIMITS.feedMb, login: feed.hasLogin ? await logins.of(feed.id) : null }
+  /** The user can give a feed another address while the old one is still being asked. */
+  const wasReaddressed = async (feed: Feed): Promise<boolean> => (await getFeed(db, feed.id))?.url !== feed.url
+
+  async function fetchFeed(feed: Feed, onWait: () => void): Promise<void> {
+    const options = { limitMb: LIMITS.feedMb, login: feed.hasLogin ? await logins.of(feed.id) : null, onWait }
     let reply = await http.get(feed.url, { ...options, validators: validatorsOf(feed, clock.now()) })
     // A new address has to prove that it is a feed, which a 304 does not.
-    if (reply.notModified && reply.permanentUrl !== feed.url) reply = await http.get(feed.url, options)
+    const mayMove = reply.permanentUrl !== feed.url && !(await isSubscribed(db, reply.permanentUrl, feed.id))
+    if (reply.notModified && mayMove) reply = await http.get(feed.url, options)
+    if (await wasReaddressed(feed)) return
     if (reply.notModified) return updateFeeds(db, [feed.id], successAt(clock.now()))
 
     const movedTo = await ingest.store(feed.id, reply)
     if (reply.permanentUrl !== feed.url) await moveFeed(db, feed.id, reply.permanentUrl)
     const here = [reply.permanentUrl, reply.url].map(addressKey)
-    if (!movedTo || here.includes(addressKey(movedTo))) return
+    if (!movedTo || here.includes(addressKey(movedTo)) || (await isSubscribed(db, movedTo, feed.id))) return
 
     try {
       const moved = await http.get(movedTo, options)
@@ -73,22 +79,28 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
   async function recordFailure(feed: Feed, error: unknown): Promise<void> {
     // Losing the signal is not the feed's fault.
     await network.check()
-    if (network.get() === 'offline') return
+    if (network.get() === 'offline' || (await wasReaddressed(feed))) return
     const now = clock.now()
     const restUntil = error instanceof Refusal ? restEnd(error.retryAfter, now) : null
-    if (restUntil) hostRests.set(hostOf(feed), restUntil)
+    if (restUntil) hostRests.set(hostOf(feed.url), restUntil)
     await updateFeeds(db, [feed.id], { lastAttemptAt: now, lastError: problemOf(error), failures: feed.failures + 1, restUntil })
   }
 
-  async function refreshOne(id: string, deadline: number): Promise<void> {
+  async function refreshOne(id: string, freeSlot: () => void): Promise<void> {
     if (network.get() === 'offline' || clock.now() >= deadline) return
     const feed = await getFeed(db, id)
-    if (!feed || feed.deleted || isResting(hostRests.get(hostOf(feed)), clock.now())) return
-    await fetchFeed(feed).catch((error) => recordFailure(feed, error))
+    if (!feed || feed.deleted) return
+    const restUntil = hostRests.get(hostOf(feed.url))
+    // Noted on the feed, which would otherwise stay due and show a next try that has passed.
+    if (isResting(restUntil, clock.now())) return updateFeeds(db, [id], { restUntil })
+    await fetchFeed(feed, freeSlot).catch((error) => recordFailure(feed, error))
   }
 
-  function start(feed: Feed, place: number, deadline: number): void {
-    const work = hostTurn(feed.url, () => slots.runExclusive(() => refreshOne(feed.id, deadline), 1, -place)).finally(() => {
+  function start(feed: Feed, place: number): void {
+    const work = hostTurn(feed.url, async () => {
+      const [, freeSlot] = await slots.acquire(1, -place)
+      await refreshOne(feed.id, freeSlot).finally(freeSlot)
+    }).finally(() => {
       running.delete(feed.id)
       const total = progress.get()?.total ?? 0
       progress.set(running.size > 0 ? { done: total - running.size, total } : null)
@@ -96,12 +108,13 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
     running.set(feed.id, work)
   }
 
-  async function refresh(feeds: Feed[], deadline = Infinity): Promise<void> {
+  async function refresh(feeds: Feed[], until = Infinity): Promise<void> {
     if (feeds.length === 0 || network.get() === 'offline') return
     for (const feed of await listFeeds(db)) {
-      if (feed.restUntil && isResting(feed.restUntil, clock.now())) hostRests.set(hostOf(feed), feed.restUntil)
+      if (feed.restUntil && isResting(feed.restUntil, clock.now())) hostRests.set(hostOf(feed.url), feed.restUntil)
     }
-    feeds.filter(({ id }) => !running.has(id)).forEach((feed, place) => start(feed, place, deadline))
+    deadline = running.size > 0 ? Math.max(deadline, until) : until
+    feeds.filter(({ id }) => !running.has(id)).forEach(start)
     const done = progress.get()?.done ?? 0
     progress.set({ done, total: done + running.size })
     const outcomes = await Promise.allSettled(feeds.map(({ id }) => running.get(id)))

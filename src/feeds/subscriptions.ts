@@ -1,11 +1,13 @@
 import type { Db } from '@/src/db/database'
 import { forgetPrunedEntries } from '@/src/db/entries'
-import { findFeed, getFeed, insertFeed, moveFeed, updateFeeds } from '@/src/db/feeds'
+import { getFeed, insertFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/db/feeds'
 import { queueLatest, trimEpisodes } from '@/src/downloads/automatic'
 import type { Http } from '@/src/http'
+import { oneLine } from '@/src/parsing/text'
 import type { Logins } from '@/src/settings/logins'
 import type { Clock } from '@/src/types/device'
 import type { Feed, SiteLogin } from '@/src/types/records'
+import { addressKey } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
 
 import type { Ingest } from './ingest'
@@ -20,6 +22,7 @@ export interface Subscriptions {
   preview(address: string, login?: SiteLogin): Promise<Preview>
   /** Gives the new feed's id. */
   subscribe(preview: Preview, options?: FeedOptions): Promise<string>
+  /** A blank name gives a feed its own name back. */
   configure(feedIds: string[], options: FeedOptions): Promise<void>
   /** Gives a feed another address or login, once these have proved to work. */
   reconnect(feedId: string, address: string, login?: SiteLogin): Promise<void>
@@ -40,8 +43,7 @@ export function createSubscriptions(parts: Parts): Subscriptions {
 
   async function previewUnlessSubscribed(target: Target, exceptFeedId?: string): Promise<Preview> {
     async function refuseIfSubscribed(url: string): Promise<void> {
-      const feed = await findFeed(db, url)
-      if (feed && !feed.deleted && feed.id !== exceptFeedId) throw new Failure('alreadySubscribed')
+      if (await isSubscribed(db, url, exceptFeedId)) throw new Failure('alreadySubscribed')
     }
     await refuseIfSubscribed(target.url)
     const preview = await previewFeed(parts, target)
@@ -63,7 +65,8 @@ export function createSubscriptions(parts: Parts): Subscriptions {
 
     configure: (feedIds, options) =>
       db.transaction(async (tx) => {
-        await updateFeeds(tx, feedIds, options)
+        const customTitle = typeof options.customTitle === 'string' ? oneLine(options.customTitle) || null : options.customTitle
+        await updateFeeds(tx, feedIds, { ...options, customTitle })
         if (options.autoDownload) for (const id of feedIds) await queueLatest(tx, id, options.autoDownload)
         if (options.keepEpisodes) await trimEpisodes(tx)
       }),
@@ -71,15 +74,19 @@ export function createSubscriptions(parts: Parts): Subscriptions {
     async reconnect(feedId, address, login) {
       const target = targetOf(address, login ?? null)
       const preview = await previewUnlessSubscribed({ ...target, login: target.login ?? (await logins.of(feedId)) }, feedId)
-      if ((await getFeed(db, feedId))?.deleted !== false) return
+      const feed = await getFeed(db, feedId)
+      if (!feed || feed.deleted) return
       if (!(await moveFeed(db, feedId, preview.url))) throw new Failure('alreadySubscribed')
       if (target.login) await logins.save(feedId, target.login)
+      // Another address can list a whole archive under new keys, so it counts as a first fetch.
+      if (addressKey(preview.url) !== addressKey(feed.url)) await updateFeeds(db, [feedId], { lastReceivedAt: null, lastFetchedAt: null })
       await ingest.store(feedId, preview.reply)
     },
 
     async restoreOlderItems({ id, url }) {
-      // Fetched first, so that nothing is forgotten when the site cannot be reached.
+      // Fetched and stored first, so that nothing is forgotten when the site cannot be reached, and what is new still counts as new.
       const { reply } = await previewFeed(parts, targetOf(url, await logins.of(id)))
+      await ingest.store(id, reply)
       await ingest.inTurn(() =>
         db.transaction(async (tx) => {
           await forgetPrunedEntries(tx, id)

@@ -14,7 +14,8 @@ export function createLogins(db: Db, secrets: KeyValueStore): Logins {
   const keyOf = (feedId: string): string => `login.${feedId}`
   return {
     async of(feedId) {
-      const stored = (await getFeed(db, feedId))?.hasLogin ? await secrets.get(keyOf(feedId)) : null
+      // A login that cannot be read counts as none, so that the site's refusal leads to asking for it again.
+      const stored = (await getFeed(db, feedId))?.hasLogin ? await secrets.get(keyOf(feedId)).catch(() => null) : null
       return stored ? JSON.parse(stored) : null
     },
     async save(feedId, login) {

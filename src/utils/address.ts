@@ -1,13 +1,20 @@
 import { toASCII } from 'punycode/'
 
-import type { Login } from '@/src/types/records'
+import type { SiteLogin } from '@/src/types/records'
+
+function parse(address: string, base?: string): URL {
+  const url = new URL(address, base)
+  // The phone's URL leaves international hosts in Unicode, which would make two sites of one.
+  if (/[^ -~]/.test(url.hostname)) url.hostname = toASCII(url.hostname)
+  return url
+}
 
 /** The absolute form of an http(s) address, or null for anything else. */
 export function webAddress(text: string | null | undefined, base?: string): string | null {
   const reference = text?.trim()
   if (!reference) return null
   try {
-    const url = new URL(reference, base)
+    const url = parse(reference, base)
     return /^https?:$/.test(url.protocol) && url.hostname ? url.href : null
   } catch {
     return null
@@ -24,24 +31,27 @@ export function typedAddress(text: string): string | null {
 
 /** The same for any two spellings of one feed's address. */
 export function addressKey(address: string): string {
-  const { hostname, port, pathname, search } = new URL(address)
-  // The phone's URL leaves international hosts in Unicode.
-  return `${toASCII(hostname.toLowerCase())}${port ? `:${port}` : ''}${pathname.replace(/\/$/, '')}${search}`
+  const { host, pathname, search } = parse(address)
+  return host + pathname.replace(/\/$/, '') + search
 }
 
 export function originOf(address: string): string {
-  return new URL(address).origin
+  return parse(address).origin
+}
+
+export function hostOf(address: string): string {
+  return parse(address).host
 }
 
 export function siteName(address: string): string {
-  return new URL(address).hostname.replace(/^www\./, '')
+  return parse(address).hostname.replace(/^www\./, '')
 }
 
 /** Takes `user:password@` out of an address. */
-export function splitLogin(address: string): { url: string; login: Login | null } {
-  const url = new URL(address)
+export function splitLogin(address: string): { url: string; login: SiteLogin | null } {
+  const url = parse(address)
   if (!url.username && !url.password) return { url: address, login: null }
-  const login = { username: percentDecode(url.username), password: percentDecode(url.password) }
+  const login = { username: percentDecode(url.username), password: percentDecode(url.password), origin: url.origin }
   url.username = ''
   url.password = ''
   return { url: url.href, login }

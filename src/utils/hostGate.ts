@@ -1,16 +1,19 @@
 import { Semaphore } from 'async-mutex'
 
+import { hostOf } from './address'
+
 const AT_ONCE = 2
 
-export type HostGate = <Result>(url: string, work: () => Promise<Result>) => Promise<Result>
+export type HostGate = <Result>(url: string, work: () => Promise<Result>, onWait?: () => void) => Promise<Result>
 
 /** Runs work so that no host is called more than twice at once. */
 export function createHostGate(): HostGate {
   const hosts = new Map<string, Semaphore>()
-  return (url, work) => {
-    const { host } = new URL(url)
+  return (url, work, onWait) => {
+    const host = hostOf(url)
     const turns = hosts.get(host) ?? new Semaphore(AT_ONCE)
     hosts.set(host, turns)
+    if (turns.isLocked()) onWait?.()
     return turns.runExclusive(work)
   }
 }

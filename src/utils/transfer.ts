@@ -29,8 +29,8 @@ export async function watchTransfer<Result>(
   let heardAt = clock.now()
   let stopTimer = clock.after(SILENCE, checkSilence)
   function checkSilence(): void {
-    // A very late timer means that the app was suspended, which says nothing about the server.
-    if (clock.now() - heardAt > SILENCE + OVERSLEPT) heardAt = clock.now()
+    // A very late timer means that the app was suspended. Like a clock that was set back, that says nothing about the server.
+    if (clock.now() - heardAt > SILENCE + OVERSLEPT || clock.now() < heardAt) heardAt = clock.now()
     const left = heardAt + SILENCE - clock.now()
     if (left > 0) stopTimer = clock.after(left, checkSilence)
     else giveUp(new Failure('timeout', LIMITS.silenceSec))

@@ -1,0 +1,124 @@
+import { setItemState } from '@/src/db/items'
+import { DAY, HOUR } from '@/src/utils/time'
+
+import { startApp } from '../support/app'
+import { longText, mp3 } from '../support/samples'
+import { column, download, episode, markRead, stories } from './helpers'
+
+const LINK = 'https://site.example/today'
+const day = (number) => Date.UTC(2027, 0, number)
+const bulletin = (title, number) => ({ title, link: LINK, date: day(number) })
+
+let app
+beforeEach(async () => void (app = await startApp()))
+
+const readStates = async () => (await app.items()).map(({ title, read }) => [title, read])
+
+test('an item without a guid is known by its link, and without that by its title and date', async () => {
+  await app.subscribe([{ title: 'Linked', link: LINK }, { title: 'Bare' }])
+  app.device.clock.jump(DAY)
+  await app.publish([
+    { title: 'Linked again', link: LINK },
+    { title: 'Bare', html: 'Now with text' }
+  ])
+  expect(await app.titles()).toEqual(['Linked again', 'Bare'])
+})
+
+test('every story is kept when entries without guids share a link, also once only one is listed', async () => {
+  await app.subscribe([bulletin('Monday', 4)])
+  await markRead(app, LINK)
+  await app.publish([bulletin('Tuesday', 5), bulletin('Monday', 4)])
+  await app.publish([bulletin('Wednesday', 6)])
+  await app.publish([bulletin('Monday', 11)])
+  expect(await readStates()).toEqual([
+    ['Monday', false],
+    ['Wednesday', false],
+    ['Tuesday', false],
+    ['Monday', true]
+  ])
+})
+
+test('stories that share a link survive the feed coming back empty in between', async () => {
+  await app.subscribe([bulletin('Monday', 4)])
+  await app.publish([bulletin('Tuesday', 5), bulletin('Monday', 4)])
+  await app.publish([])
+  await app.publish([bulletin('Wednesday', 6)])
+  expect(await app.titles()).toEqual(['Wednesday', 'Tuesday', 'Monday'])
+})
+
+test('entries that share a guid are one item, unless link, title and date all differ', async () => {
+  const post = (number) => ({ guid: 'same', title: `Post ${number}`, link: `${LINK}/${number}`, date: day(number) })
+  const id = await app.subscribe([post(2), { ...post(2), title: 'Repeat' }, post(1)])
+  await app.publish([post(3), { ...post(2), title: 'Post 2, corrected' }])
+  expect(await app.titles()).toEqual(['Post 3', 'Post 2, corrected', 'Post 1'])
+  expect((await app.feed(id)).unread).toBe(3)
+})
+
+test('an episode under a regenerated guid keeps its flags, position and file, and is not announced', async () => {
+  const tides = episode('old', { title: 'Tides' })
+  app.device.downloader.complete(tides.audio, mp3())
+  await app.subscribe([tides], { notify: true })
+  await download(app, 'old')
+  const { id } = await app.item('old')
+  const state = { read: true, starred: true, playPositionSec: 90 }
+  await setItemState(app.db, [id], state)
+  await app.publish([{ ...tides, guid: 'new' }])
+  expect(await app.items()).toMatchObject([{ id, guid: 'new', cachedState: 'cached', ...state }])
+  expect(app.device.notifier.counts).toEqual([])
+})
+
+test.each([
+  ['the old guid is still listed', [{ guid: 'new' }, { guid: 'old' }]],
+  ['the title differs', [{ guid: 'new', title: 'Pier' }]],
+  ['the link differs', [{ guid: 'new', link: `${LINK}/2` }]]
+])('a new guid is a new item when %s', async (_, changes) => {
+  const old = { guid: 'old', title: 'Tides', link: LINK }
+  await app.subscribe([old])
+  await app.publish(changes.map((change) => ({ ...old, ...change })))
+  expect((await app.items()).map(({ guid }) => guid)).toEqual(['new', 'old'])
+})
+
+test('an edit changes title, text and search, and leaves what the user did', async () => {
+  await app.subscribe([{ guid: 'a', title: 'Draft', html: longText('harbour'), date: day(4) }], { customTitle: 'Mine' })
+  await download(app, 'a')
+  const { id } = await app.item('a')
+  const state = { read: true, starred: true, readProgress: 0.5 }
+  await setItemState(app.db, [id], state)
+  await app.publish([{ guid: 'a', title: 'Final', html: longText('estuary'), date: day(9) }], { channel: { title: 'Renamed' } })
+  expect(await app.search('estuary')).toMatchObject([{ id, title: 'Final', sourceName: 'Mine', publishedAt: day(4), ...state }])
+  expect(await app.search('draft')).toEqual([])
+  expect([...app.device.files.contents.values()].map(String)).toEqual([expect.stringContaining('harbour')])
+})
+
+test('an undated item keeps the time at which it was first seen', async () => {
+  const firstSeen = app.device.clock.now()
+  await app.subscribe(stories('a'))
+  app.device.clock.jump(HOUR)
+  await app.publish([{ guid: 'b' }, { guid: 'a', html: 'Edited' }])
+  expect((await app.items()).map(({ publishedAt }) => publishedAt)).toEqual([firstSeen + HOUR, firstSeen])
+})
+
+test('items that leave the feed stay, and are not new when they return', async () => {
+  await app.subscribe(stories('a', 'b'), { notify: true })
+  await markRead(app, 'b')
+  for (const entries of [stories('a'), [], stories('a', 'b')]) {
+    await app.publish(entries)
+    expect(await readStates()).toEqual([
+      ['Story a', false],
+      ['Story b', true]
+    ])
+  }
+  expect(app.device.notifier.counts).toEqual([])
+})
+
+test('only the items that changed are written', async () => {
+  await app.subscribe(stories('a', 'b', 'c'))
+  app.device.sql.raw.exec(`
+    CREATE TABLE written (guid TEXT);
+    CREATE TRIGGER entry_written AFTER INSERT ON entries BEGIN INSERT INTO written VALUES (new.guid); END;
+    CREATE TRIGGER item_written AFTER UPDATE ON items BEGIN INSERT INTO written VALUES (new.guid); END`)
+  await app.publish(stories('a', 'b', 'c'))
+  expect(column(app, 'SELECT guid FROM written')).toEqual([])
+  await app.publish([...stories('new', 'a'), { guid: 'b', html: 'Edited' }, { guid: 'c' }])
+  expect(column(app, 'SELECT DISTINCT guid FROM written ORDER BY guid')).toEqual(['b', 'new'])
+})
