@@ -48,6 +48,8 @@ export async function releaseItemsOf(db: Db, feedId: string): Promise<void> {
   const doomed = 'EXISTS (SELECT 1 FROM items WHERE id = itemId AND feedId = ? AND starred = 0)'
   await db.query(`DELETE FROM up_next WHERE ${doomed}`, [feedId])
   await db.query(`DELETE FROM open_items WHERE ${doomed}`, [feedId])
-  await db.query('UPDATE items SET playPositionSec = 0 WHERE playPositionSec > 0 AND +feedId = ? AND starred = 0', [feedId])
+  await db.query('UPDATE items SET playPositionSec = 0 WHERE playPositionSec > 0 AND +feedId = CAST(? AS INTEGER) AND starred = 0', [
+    feedId
+  ])
   db.announce('upNext')
 }

@@ -47,13 +47,14 @@ export function createJobs(parts: Parts): Jobs {
 
   /** Tidies up after the last run of the app, which may have been killed. */
   const recover = (): Promise<void> => (recovery ??= cache.reconcile().then(cleanUp.finishDeletions).catch(report))
+  const announce = (): Promise<void> => announceArrivals(parts).catch(report)
 
   async function refreshFeeds(feeds: Feed[], deadline?: number): Promise<void> {
     const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get().refreshMinutes)
     feeds.sort((one, other) => dueAt(one) - dueAt(other))
     await refresher.refresh(feeds, deadline)
     // A call that joined a longer refresh leaves the one notification to that.
-    if (!refresher.progress.get()) await announceArrivals(parts)
+    if (!refresher.progress.get()) await announce()
     if (feeds.length > 0) await trimEpisodes(db)
   }
 
@@ -71,7 +72,8 @@ export function createJobs(parts: Parts): Jobs {
       cancelTimer?.()
       if (!hasInterface || !onScreen.get()) return
       cancelTimer = clock.after(CHECK_EVERY, catchUp)
-      refreshDue().then(cleanUp.pruneIfDue).catch(report)
+      refreshDue().catch(report)
+      cleanUp.pruneIfDue().catch(report)
     }
 
     function welcomeBack(): void {
@@ -100,19 +102,24 @@ export function createJobs(parts: Parts): Jobs {
     }
   }
 
+  /** Waits for work, but not past a time. */
+  function waitUntil(time: number, work: Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => void work.then(resolve, reject).finally(clock.after(time - clock.now(), resolve)))
+  }
+
   async function runInBackground(): Promise<void> {
     const startedAt = clock.now()
-    let cancelTimer: Unsubscribe | undefined
-    const timeIsUp = new Promise<void>((resolve) => (cancelTimer = clock.after(BACKGROUND_TIME, resolve)))
     try {
       await network.check()
-      await refreshDue(startedAt + BACKGROUND_REFRESH_TIME)
+      const refreshed = refreshDue(startedAt + BACKGROUND_REFRESH_TIME).catch(report)
+      // A feed that is still coming in by then holds up neither the others' news nor their downloads.
+      await waitUntil(startedAt + BACKGROUND_REFRESH_TIME, refreshed)
+      await announce()
       await recover()
       await cleanUp.pruneIfDue()
       queue.open()
-      await Promise.race([queue.whenIdle(), timeIsUp])
+      await waitUntil(startedAt + BACKGROUND_TIME, refreshed.then(queue.whenIdle))
     } finally {
-      cancelTimer?.()
       // The system is about to end the process, which must not find a transaction open.
       if (!hasInterface) queue.close()
       await db.drain()
