@@ -28,8 +28,9 @@ interface Slot {
 
 const KEYS_PER_TURN = 500
 
-/** Parsed entries are kept until they come to this many characters. Any further ones are parsed again when their items are asked for. */
-const MOST_KEPT_TEXT = 3 * MEGABYTE
+// A larger feed keeps only its first changed entries in memory. The others are parsed again when their items are asked for.
+const LARGEST_KEPT_FEED = 4 * MEGABYTE
+const MOST_KEPT_CHARACTERS = 250_000
 
 /** Goes through the whole document before it hands out any item, because keys depend on one another and the end may be missing. */
 export async function parseFeed(document: RawDocument, options: Options): Promise<ParsedFeed> {
@@ -63,7 +64,8 @@ async function survey(document: RawDocument, keys: KeyChooser, options: Options)
       const entry = read()
       const identity = identify(entry, textHash, copy)
       changedText += text.length
-      return identity ? [{ index, identity, entry: changedText <= MOST_KEPT_TEXT ? entry : undefined }] : []
+      const isKept = document.bytes.length <= LARGEST_KEPT_FEED || changedText <= MOST_KEPT_CHARACTERS
+      return identity ? [{ index, identity, entry: isKept ? entry : undefined }] : []
     })
     steps.push(slots)
     await options.breathe()

@@ -47,7 +47,7 @@ type JsonFeed = v.InferOutput<typeof feedSchema>
 /** JSON Feed 1 and 1.1. */
 export function* scanJsonFeed(text: string, url: string): FeedScan {
   const feed = parseJson(text, feedSchema)
-  if (!feed) throw new Failure(/"version"\s*:\s*"[^"]*jsonfeed\.org/.test(text) ? 'cutShort' : 'notFeed')
+  if (!feed) throw new Failure(isUnfinishedFeed(text) ? 'cutShort' : 'notFeed')
   yield feed.items.map((item) => ({ text: JSON.stringify(item), read: () => readItem(item, feed, url) }))
   return {
     details: {
@@ -59,6 +59,10 @@ export function* scanJsonFeed(text: string, url: string): FeedScan {
     },
     movedTo: null
   }
+}
+
+function isUnfinishedFeed(text: string): boolean {
+  return /"version"\s*:\s*"[^"]*jsonfeed\.org/.test(text) && !text.trimEnd().endsWith('}')
 }
 
 function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {

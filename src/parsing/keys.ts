@@ -58,23 +58,30 @@ export interface KeyChooser {
 
 export function createKeyChooser(): KeyChooser {
   const previousByHash = new Map<string, Required<Identity>>()
-  const previousKeysByStory = new Map<string, string>()
-  const stories = new Set<string>()
-  const bases = new Set<string>()
+  const previousKeysByMark = new Map<string, string>()
+  const firstByBase = new Map<string, Identity>()
   const sharedBases = new Set<string>()
+  const takenMarks = new Set<string>()
   const takenKeys = new Set<string>()
 
-  function claim(identity: Identity): void {
-    if (bases.has(identity.base)) sharedBases.add(identity.base)
-    bases.add(identity.base)
-    marksOf(identity).forEach((mark) => stories.add(mark))
+  function admit(identity: Identity): boolean {
+    const first = firstByBase.get(identity.base)
+    if (!first) {
+      firstByBase.set(identity.base, identity)
+      return true
+    }
+    marksOf(first).forEach((mark) => takenMarks.add(mark))
+    if (marksOf(identity).some((mark) => takenMarks.has(mark))) return false
+    marksOf(identity).forEach((mark) => takenMarks.add(mark))
+    sharedBases.add(identity.base)
+    return true
   }
 
   return {
     remember(fingerprint, knownKey) {
       const identity = { base: knownKey.split(KEY_SEPARATOR, 1)[0], fingerprint, knownKey }
       previousByHash.set(fingerprint.split(MARK_SEPARATOR, 1)[0], identity)
-      marksOf(identity).forEach((mark) => previousKeysByStory.set(mark, knownKey))
+      marksOf(identity).forEach((mark) => previousKeysByMark.set(mark, knownKey))
       // A base that was shared stays so, or the last story to use it would pass for each one that follows.
       if (identity.base !== knownKey) sharedBases.add(identity.base)
     },
@@ -82,20 +89,16 @@ export function createKeyChooser(): KeyChooser {
       const identity = previousByHash.get(textHash)
       if (identity) {
         takenKeys.add(identity.knownKey)
-        claim(identity)
+        admit(identity)
       }
       return identity
     },
-    admit(identity) {
-      const isRepeat = marksOf(identity).some((mark) => stories.has(mark))
-      if (!isRepeat) claim(identity)
-      return !isRepeat
-    },
+    admit,
     choose(identity) {
       const { base, fingerprint } = identity
       if (!sharedBases.has(base)) return { guid: base, fingerprint, sharesLink: false }
       const marks = marksOf(identity)
-      const candidates = [...marks.map((mark) => previousKeysByStory.get(mark)), base + KEY_SEPARATOR + marks[0]]
+      const candidates = [...marks.map((mark) => previousKeysByMark.get(mark)), base + KEY_SEPARATOR + marks[0]]
       const guid = candidates.find((key) => key && !takenKeys.has(key)) ?? base + KEY_SEPARATOR + fingerprint
       takenKeys.add(guid)
       return { guid, fingerprint, sharesLink: marks.length === 1 }

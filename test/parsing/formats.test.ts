@@ -122,6 +122,7 @@ describe('refusals', () => {
     '',
     'Not found',
     '{"items":[]}',
+    jsonFeed().replace('}', ',}'),
     `<!doctype html><html><body>${rss()}</body></html>`,
     '<response><feed>none</feed></response>',
     '<rdf:RDF><Person/></rdf:RDF>'
