@@ -6,7 +6,7 @@ import { useTheme } from 'react-native-paper'
 
 import { useServices } from '@/src/context/Services'
 import { useIsOffline } from '@/src/hooks/observed'
-import { palettesOf } from '@/src/theme/palettes'
+import { paletteOf } from '@/src/theme/palettes'
 import { ACCENTS } from '@/src/types/settings'
 
 import { Text } from './Text'
@@ -51,7 +51,7 @@ export function Artwork({ of, name, size }: { of: Pictured; name: string; size: 
   if (source) return <Picture source={source} style={shape} />
 
   const initial = /[\p{L}\p{N}]/u.exec(name)?.[0] ?? '#'
-  const colors = palettesOf(ACCENTS[(initial.charCodeAt(0) + name.length) % ACCENTS.length])[dark ? 'dark' : 'light']
+  const colors = paletteOf(ACCENTS[(initial.charCodeAt(0) + name.length) % ACCENTS.length], dark)
   return (
     <View aria-hidden style={[styles.initial, shape, { backgroundColor: colors.primaryContainer }]}>
       <Text

@@ -10,6 +10,7 @@ import { layout } from '@/src/theme/layout'
 
 import { type Actions, presentActions } from './controls/action'
 import { IconAction } from './controls/buttons'
+import { MiniPlayer } from './items/MiniPlayer'
 import { Floating } from './overlays/Floating'
 import { Text } from './Text'
 
@@ -87,6 +88,7 @@ export function CoveringScreen(props: ScreenProps): ReactNode {
   return (
     <SafeAreaView edges={['bottom']} style={layout.fill}>
       <Screen {...props} />
+      <MiniPlayer />
     </SafeAreaView>
   )
 }

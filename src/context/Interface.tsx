@@ -11,7 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { createFormat, type Format } from '@/src/locales/format'
 import type { SettingsService } from '@/src/settings/settings'
 import { layout } from '@/src/theme/layout'
-import { palettesOf } from '@/src/theme/palettes'
+import { BACKDROP, paletteOf } from '@/src/theme/palettes'
 
 import { useProvided } from './useProvided'
 
@@ -43,11 +43,11 @@ export function InterfaceProvider({ settings, children }: { settings: SettingsSe
   const { t, i18n } = useTranslation()
   const systemScheme = useColorScheme()
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark'
-  const colors = palettesOf(accent)[isDark ? 'dark' : 'light']
+  const colors = { ...paletteOf(accent, isDark), backdrop: BACKDROP }
   const animation = { scale: useReducedMotion() ? 0 : 1 }
   const direction = i18n.dir(i18n.language)
 
-  useEffect(() => void setBackgroundColorAsync(colors.background), [colors])
+  useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background])
 
   return (
     <LocaleContext value={{ direction, format: createFormat(t, i18n.language) }}>

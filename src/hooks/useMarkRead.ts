@@ -4,10 +4,9 @@ import { showNotice } from '@/src/context/overlays'
 import type { Marked } from '@/src/library/library'
 
 import { useAttempt } from './useAttempt'
-import type { ItemListState } from './useItemList'
 
-/** Gives a function that sees a bulk marking through: the list starts afresh, and a snackbar offers Undo. */
-export function useMarkRead({ restart }: ItemListState): (marking: Promise<Marked>) => void {
+/** Gives a function that sees a bulk marking through: any open list starts afresh, and a snackbar offers Undo. */
+export function useMarkRead(restart: () => void = () => {}): (marking: Promise<Marked>) => void {
   const { t } = useTranslation()
   const attempt = useAttempt()
 

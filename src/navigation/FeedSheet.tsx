@@ -3,12 +3,18 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Action } from '@/src/components/controls/action'
-import { ConfirmDialog, NameDialog } from '@/src/components/overlays/dialogs'
+import { ChoiceDialog, ConfirmDialog, NameDialog } from '@/src/components/overlays/dialogs'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { showNotice, showOverlay } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { feedContents } from '@/src/db/feeds'
+import { lastArrival } from '@/src/db/lists'
+import { nameFolder } from '@/src/feeds/folders'
+import { useConfigureFeeds, useFolders } from '@/src/hooks/feeds'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { useMarkRead } from '@/src/hooks/useMarkRead'
+import type { Marked } from '@/src/library/library'
+import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 
 import { usePackAction } from './PackSheet'
@@ -20,6 +26,34 @@ export function useFeedSettingsAction(feedId: string): Action {
     label: t('feedSettings.title'),
     onPress: () => router.navigate({ pathname: '/feed/[id]', params: { id: feedId } })
   }
+}
+
+export function useMarkAllAction(scope: FeedScope): Action {
+  const { t } = useTranslation()
+  const { db, library } = useServices()
+  const markRead = useMarkRead()
+  const mark = async (): Promise<Marked> =>
+    library.markListRead({ scope, sort: 'dateDesc', hideRead: true, downloadedOnly: false }, await lastArrival(db))
+  return { icon: 'check-all', label: t('list.markAll'), onPress: () => markRead(mark()) }
+}
+
+export function MoveFeedDialog({ feed }: { feed: Feed }): ReactNode {
+  const { t } = useTranslation()
+  const { db } = useServices()
+  const folders = useFolders() ?? []
+  const configure = useConfigureFeeds([feed.id])
+  const newFolder = (
+    <NameDialog title={t('folders.create')} onSave={async (name) => configure({ folderId: await nameFolder(db, null, name) })} />
+  )
+  return (
+    <ChoiceDialog
+      title={t('folders.moveTo')}
+      choices={[{ value: null, label: t('folders.none') }, ...folders.map(({ id, name }) => ({ value: id, label: name }))]}
+      confirm={{ label: t('folders.create'), onPress: () => showOverlay(newFolder) }}
+      value={feed.folderId}
+      onChange={(folderId) => configure({ folderId })}
+    />
+  )
 }
 
 /** An empty name gives the feed its own back. */
@@ -67,8 +101,10 @@ export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
     <ActionSheet
       title={feed.title}
       actions={[
+        useMarkAllAction({ kind: 'feed', id: feed.id }),
         usePackAction({ kind: 'feed', id: feed.id }),
         { icon: 'pencil-outline', label: t('common.rename'), onPress: () => showOverlay(<RenameFeedDialog feed={feed} />) },
+        { icon: 'folder-move-outline', label: t('folders.moveTo'), onPress: () => showOverlay(<MoveFeedDialog feed={feed} />) },
         useFeedSettingsAction(feed.id),
         feed.hidden
           ? { icon: 'eye-outline', label: t('feeds.unhide'), onPress: () => attempt(setHidden(false)) }

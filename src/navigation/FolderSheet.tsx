@@ -14,6 +14,7 @@ import { useConfigureFeeds, useFeeds, useFolders } from '@/src/hooks/feeds'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import type { Folder } from '@/src/types/records'
 
+import { useMarkAllAction } from './FeedSheet'
 import { usePackAction } from './PackSheet'
 
 export function FolderSheet({ folder: { id, name } }: { folder: Folder }): ReactNode {
@@ -42,6 +43,7 @@ export function FolderSheet({ folder: { id, name } }: { folder: Folder }): React
     <Sheet title={name}>
       <SheetActions
         actions={[
+          useMarkAllAction({ kind: 'folder', id }),
           usePackAction({ kind: 'folder', id }),
           { icon: 'pencil-outline', label: t('common.rename'), onPress: () => showOverlay(rename) },
           folders[0]?.id !== id && { icon: 'arrow-up', label: t('folders.moveUp'), onPress: () => attempt(moveFolder(db, id, -1)) },

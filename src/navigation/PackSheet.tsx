@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { Action } from '@/src/components/controls/action'
 import { Button } from '@/src/components/controls/buttons'
@@ -71,11 +71,11 @@ function Plan({ scope }: { scope: FeedScope }): ReactNode {
 
   return (
     <>
-      <Text tone="onSurfaceVariant" style={layout.padded}>
+      <Text tone="onSurfaceVariant" style={styles.hint}>
         {t('pack.hint')}
       </Text>
       {plan && <Contents {...plan} />}
-      {hasWork && <Row icon="harddisk" label={t('pack.size', { size: format.bytes(plan.bytes) })} />}
+      {hasWork && <Row icon="database-outline" label={t('pack.size', { size: format.bytes(plan.bytes) })} />}
       {!hasWork && plan?.leftOut === 0 && <Row icon="check" label={t('pack.nothing')} />}
       <View style={layout.padded}>
         {isFetching && (
@@ -140,3 +140,5 @@ function Report({ run }: { run: PackRun }): ReactNode {
     </>
   )
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: 16, paddingBottom: 8 } })

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 
 export function ScreenStack(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }} />
+  const animation = useReducedMotion() ? 'none' : 'default'
+  // iOS goes back only from the edge, since rows and pages have sideways swipes of their own.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }} />
 }
 
 export function GoHome(): ReactNode {

@@ -1,4 +1,4 @@
-import { createMaterial3Theme, type Material3Theme } from '@pchmn/expo-material3-theme'
+import { createMaterial3Theme, type Material3Scheme, type Material3Theme } from '@pchmn/expo-material3-theme'
 
 import type { Accent } from '@/src/types/settings'
 
@@ -13,8 +13,11 @@ const SEEDS: Record<Accent, string> = {
   green: '#2e7d32'
 }
 
+/** Behind dialogs, to match the sheets. */
+export const BACKDROP = 'rgba(0, 0, 0, 0.5)'
+
 const made: Partial<Record<Accent, Material3Theme>> = {}
 
-export function palettesOf(accent: Accent): Material3Theme {
-  return (made[accent] ??= createMaterial3Theme(SEEDS[accent]))
+export function paletteOf(accent: Accent, isDark: boolean): Material3Scheme {
+  return (made[accent] ??= createMaterial3Theme(SEEDS[accent]))[isDark ? 'dark' : 'light']
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list'
-import { router } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type RefreshControlProps, StyleSheet, View } from 'react-native'
@@ -17,11 +16,8 @@ import { ErrorState } from '../EmptyState'
 import { Progress } from '../Progress'
 import { ItemRow } from './ItemRow'
 import { ItemSheet } from './ItemSheet'
+import { openPlayer } from './openPlayer'
 import { SkeletonRows } from './SkeletonRows'
-
-export function openPlayer(itemId: string): void {
-  router.navigate({ pathname: '/player/[id]', params: { id: itemId } })
-}
 
 interface Props {
   list: ItemListState

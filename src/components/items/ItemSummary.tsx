@@ -29,6 +29,17 @@ export function useRowLabel(item: Item): string {
     .join(', ')
 }
 
+function Highlighted({ before, match, after }: Excerpt): ReactNode {
+  const { colors } = useTheme()
+  return (
+    <>
+      {before}
+      <Span style={[styles.match, { color: colors.onSecondaryContainer, backgroundColor: colors.secondaryContainer }]}>{match}</Span>
+      {after}
+    </>
+  )
+}
+
 interface Props {
   item: Item
   excerpt?: Excerpt
@@ -42,24 +53,23 @@ export function ItemSummary({ item, excerpt, isOwnFeed }: Props): ReactNode {
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item.publishedAt, useNow())
   const download = item.cachedState === 'none' || item.enclosureUrl ? null : DOWNLOAD_BADGES[item.cachedState]
+  const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after
+  const isMatchInTitle = excerptText === title
   const badge = (icon: IconName, color: string): ReactNode => <Icon source={icon} size={18} color={color} />
 
   return (
     <>
       <OutsideText
+        text={title}
         variant={item.read ? 'bodyLarge' : 'titleMedium'}
         tone={item.read ? 'onSurfaceVariant' : 'onSurface'}
         numberOfLines={item.enclosureUrl || excerpt ? 2 : 3}
         style={styles.title}>
-        {title}
+        {excerpt && isMatchInTitle ? <Highlighted {...excerpt} /> : title}
       </OutsideText>
-      {excerpt && (
-        <OutsideText text={excerpt.before + excerpt.match} tone="onSurfaceVariant" numberOfLines={3}>
-          {excerpt.before}
-          <Span style={[styles.match, { color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer }]}>
-            {excerpt.match}
-          </Span>
-          {excerpt.after}
+      {excerpt && !isMatchInTitle && (
+        <OutsideText text={excerptText} tone="onSurfaceVariant" numberOfLines={3}>
+          <Highlighted {...excerpt} />
         </OutsideText>
       )}
       <View style={[layout.row, styles.facts, !item.enclosureUrl && styles.besideButton]}>

@@ -10,10 +10,10 @@ import { useAttempt } from '@/src/hooks/useAttempt'
 import { layout } from '@/src/theme/layout'
 
 import { IconAction } from '../controls/buttons'
-import { openPlayer } from './ItemList'
-import { usePlayAction } from './useItemActions'
 import { Artwork } from '../Picture'
 import { OutsideText } from '../Text'
+import { openPlayer } from './openPlayer'
+import { usePlayAction } from './useItemActions'
 
 export function MiniPlayer(): ReactNode {
   const itemId = useObservedPart(useServices().playback, (now) => now?.itemId)

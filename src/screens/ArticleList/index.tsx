@@ -59,7 +59,7 @@ export function ArticleListScreen(): ReactNode {
   const list = useItemList({ list: options.query })
   const [isAtTop, setAtTop] = useState(true)
   const refresh = useRefresh(scope, () => isAtTop && list.restart())
-  const markRead = useMarkRead(list)
+  const markRead = useMarkRead(list.restart)
   const feedSettings = useFeedSettingsAction(params.feed ?? '')
   const title = scope.kind === 'all' ? t('feeds.allItems') : (feed?.title ?? folder?.name ?? '')
 

@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
 import { Row } from '@/src/components/controls/Row'
-import { NameDialog } from '@/src/components/overlays/dialogs'
 import { Artwork } from '@/src/components/Picture'
 import { CoveringScreen } from '@/src/components/Screen'
 import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
 import { NotificationPrompt } from '@/src/components/settings/NotificationPrompt'
 import { ChoiceRow, Section, SwitchRow } from '@/src/components/settings/rows'
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { nameFolder } from '@/src/feeds/folders'
 import { useConfigureFeeds, useFeed, useFolders } from '@/src/hooks/feeds'
-import { RenameFeedDialog } from '@/src/navigation/FeedSheet'
+import { MoveFeedDialog, RenameFeedDialog } from '@/src/navigation/FeedSheet'
 import { GoHome } from '@/src/navigation/stacks'
 import type { Feed } from '@/src/types/records'
 
@@ -24,12 +21,8 @@ const EPISODE_LIMITS = [0, 1, 2, 3, 5, 10]
 
 function Options({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
-  const { db } = useServices()
-  const folders = useFolders() ?? []
+  const folder = useFolders()?.find(({ id }) => id === feed.folderId)
   const configure = useConfigureFeeds([feed.id])
-  const newFolder = (
-    <NameDialog title={t('folders.create')} onSave={async (name) => configure({ folderId: await nameFolder(db, null, name) })} />
-  )
 
   return (
     <ScrollView>
@@ -40,12 +33,10 @@ function Options({ feed }: { feed: Feed }): ReactNode {
           trailing={<Artwork of={feed} name={feed.title} size={48} />}
           onPress={() => showOverlay(<RenameFeedDialog feed={feed} />)}
         />
-        <ChoiceRow
-          title={t('folders.folder')}
-          choices={[{ value: null, label: t('folders.none') }, ...folders.map(({ id, name }) => ({ value: id, label: name }))]}
-          confirm={{ label: t('folders.create'), onPress: () => showOverlay(newFolder) }}
-          value={feed.folderId}
-          onChange={(folderId) => configure({ folderId })}
+        <Row
+          label={t('folders.folder')}
+          description={folder?.name ?? t('folders.none')}
+          onPress={() => showOverlay(<MoveFeedDialog feed={feed} />)}
         />
         <SwitchRow
           label={t('feeds.hidden')}

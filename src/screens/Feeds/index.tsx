@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { FAB } from 'react-native-paper'
+import { FAB, useTheme } from 'react-native-paper'
 
 import config from '@/app.json'
 import type { Action } from '@/src/components/controls/action'
@@ -29,6 +29,7 @@ const ALL = { kind: 'all' } as const
 
 export function FeedsScreen(): ReactNode {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   const { db } = useServices()
   const [feeds, folders] = [useFeeds(), useFolders()]
   const [{ hideRead }] = useSettings()
@@ -69,7 +70,15 @@ export function FeedsScreen(): ReactNode {
       isTab
       title={config.expo.name}
       actions={[refresh.action, pack, more]}
-      floating={<FAB icon={add.icon} accessibilityLabel={add.label} onPress={add.onPress} style={styles.add} />}>
+      floating={
+        <FAB
+          icon={add.icon}
+          accessibilityLabel={add.label}
+          onPress={add.onPress}
+          color={colors.onPrimary}
+          style={[styles.add, { backgroundColor: colors.primary }]}
+        />
+      }>
       <FlashList
         data={outlineOf(feeds, folders, isHiding)}
         keyExtractor={({ key }) => key}

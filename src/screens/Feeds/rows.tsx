@@ -38,21 +38,12 @@ interface CountedRowProps extends RowProps {
   sheet?: ReactNode
 }
 
-export function CountedRow({ count, counts, isFailing, sheet, buttons, ...row }: CountedRowProps): ReactNode {
+export function CountedRow({ count, counts, isFailing, sheet, ...row }: CountedRowProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const format = useFormat()
   const more: Action = { icon: 'dots-vertical', label: t('common.moreFor', { name: row.label }), onPress: () => showOverlay(sheet) }
-  const withSheet = {
-    ...screenReaderActions([more]),
-    onLongPress: more.onPress,
-    buttons: (
-      <>
-        {buttons}
-        <IconAction {...more} size={20} />
-      </>
-    )
-  }
+  const withSheet = { ...screenReaderActions([more]), onLongPress: more.onPress, buttons: <IconAction {...more} size={20} /> }
 
   return (
     <Row
@@ -61,7 +52,7 @@ export function CountedRow({ count, counts, isFailing, sheet, buttons, ...row }:
       labelLines={2}
       aria-label={[row.label, t(counts, { count }), row.description].filter(Boolean).join(', ')}
       trailing={
-        <View style={[layout.row, styles.marks, !sheet && styles.atEdge]}>
+        <View style={[layout.row, styles.marks, !sheet && styles.inLineWithOthers]}>
           {isFailing && <Icon source="alert" size={20} color={colors.error} />}
           {count > 0 && (
             <Text variant="labelLarge" tone="primary">
@@ -101,34 +92,31 @@ export function OutlineLine({ row }: { row: OutlineRow }): ReactNode {
 
   const { id, name, collapsed } = row.folder
   return (
-    <View style={[styles.folder, { backgroundColor: colors.elevation.level1 }]}>
-      <CountedRow
-        label={name}
-        leading={
-          <View style={styles.folderIcon}>
-            <Icon source={collapsed ? 'folder' : 'folder-open'} size={26} color={colors.primary} />
-          </View>
-        }
-        count={row.unread}
-        counts="feeds.unread"
-        isFailing={row.isFailing}
-        sheet={<FolderSheet folder={row.folder} />}
-        onPress={() => router.navigate({ pathname: '/list', params: { folder: id } })}
-        buttons={
-          <IconAction
-            icon={collapsed ? 'chevron-down' : 'chevron-up'}
-            label={t(collapsed ? 'folders.expand' : 'folders.collapse', { name })}
-            onPress={() => attempt(updateFolder(db, id, { collapsed: !collapsed }))}
-          />
-        }
+    <View style={[layout.row, styles.folder, { backgroundColor: colors.elevation.level1 }]}>
+      <IconAction
+        icon={collapsed ? 'chevron-right' : 'chevron-down'}
+        iconColor={colors.primary}
+        label={t(collapsed ? 'folders.expand' : 'folders.collapse', { name })}
+        onPress={() => attempt(updateFolder(db, id, { collapsed: !collapsed }))}
+        style={styles.toggle}
       />
+      <View style={layout.fill}>
+        <CountedRow
+          label={name}
+          count={row.unread}
+          counts="feeds.unread"
+          isFailing={row.isFailing}
+          sheet={<FolderSheet folder={row.folder} />}
+          onPress={() => router.navigate({ pathname: '/list', params: { folder: id } })}
+        />
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   marks: { gap: 8 },
-  atEdge: { minWidth: 24, justifyContent: 'center' },
+  inLineWithOthers: { marginEnd: 40 },
   folder: { marginTop: 4 },
-  folderIcon: { width: MARK_SIZE, alignItems: 'center' }
+  toggle: { marginStart: 12, marginEnd: -4 }
 })

@@ -1,8 +1,10 @@
 import { FadingView, ScalingView, type ScrollHeaderProps } from '@codeherence/react-native-header'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import type { Actions } from '@/src/components/controls/action'
 import { ItemSheet } from '@/src/components/items/ItemSheet'
 import { useMarkActions } from '@/src/components/items/useItemActions'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
@@ -13,6 +15,7 @@ import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
 import { useServices, useViews } from '@/src/context/Services'
 import { useObservedPart } from '@/src/hooks/observed'
+import { useOpenLink } from '@/src/hooks/useOpenLink'
 import { factLine } from '@/src/locales/format'
 import { isVideo } from '@/src/playback/playback'
 import { layout } from '@/src/theme/layout'
@@ -22,6 +25,16 @@ type Props = ScrollHeaderProps & { item: Item }
 
 export function PlayerToolbar({ item, showNavBar }: Props): ReactNode {
   const { t } = useTranslation()
+  const { id, link } = item
+  const openLink = useOpenLink(id)
+  const elsewhere: Actions = [
+    {
+      icon: 'text-box-outline',
+      label: t('player.openInReader'),
+      onPress: () => router.replace({ pathname: '/reader/[id]', params: { id } })
+    },
+    !!link && { icon: 'open-in-new', label: t('reader.openOriginal'), onPress: () => openLink(link) }
+  ]
   return (
     <Toolbar
       title={
@@ -33,7 +46,7 @@ export function PlayerToolbar({ item, showNavBar }: Props): ReactNode {
       }
       actions={[
         useMarkActions(item).star,
-        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<ItemSheet item={item} />) }
+        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<ItemSheet item={item} extra={elsewhere} />) }
       ]}
     />
   )

@@ -6,7 +6,7 @@ import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 import { Row } from '@/src/components/controls/Row'
 import { useSettings } from '@/src/hooks/observed'
 import { TARGET_SIZE } from '@/src/theme/layout'
-import { palettesOf } from '@/src/theme/palettes'
+import { paletteOf } from '@/src/theme/palettes'
 import { ACCENTS } from '@/src/types/settings'
 
 export function AccentPicker(): ReactNode {
@@ -18,7 +18,7 @@ export function AccentPicker(): ReactNode {
       <Row label={t('settings.accent')} description={t(`settings.accents.${chosen}`)} />
       <View role="radiogroup" aria-label={t('settings.accent')} style={styles.swatches}>
         {ACCENTS.map((accent) => {
-          const { primary, onPrimary } = palettesOf(accent)[dark ? 'dark' : 'light']
+          const { primary, onPrimary } = paletteOf(accent, dark)
           return (
             <TouchableRipple
               key={accent}
