@@ -4,6 +4,7 @@ import { test as base, expect } from '@playwright/test'
 import { SWITCHES_KEY } from '@/dev/protocol'
 import type { Switches } from '@/dev/switches'
 
+import { type App, driveApp } from './app'
 import { driveControls, type Dev } from './dev'
 import { createTouch, type Touch } from './touch'
 
@@ -14,6 +15,7 @@ interface Fixtures {
   expectedErrors: RegExp[]
   /** Opens the empty app, with a copy of the sample site to itself. */
   dev: Dev
+  app: App
   touch: Touch
 }
 
@@ -44,6 +46,10 @@ export const test = base.extend<Fixtures>({
   dev: async ({ page }, provide) => {
     await page.goto('/')
     await provide(driveControls(page))
+  },
+
+  app: async ({ page, dev: _opened }, provide) => {
+    await provide(driveApp(page))
   },
 
   touch: async ({ page, context }, provide) => {
