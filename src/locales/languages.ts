@@ -6,5 +6,7 @@ interface Language {
 }
 
 export const LANGUAGES: Record<string, Language> = {
-  en: { name: 'English', load: () => require('./en.json') }
+  en: { name: 'English', load: () => require('./en.json') },
+  ar: { name: 'العربية', load: () => require('./ar.json') },
+  de: { name: 'Deutsch', load: () => require('./de.json') }
 }
