@@ -14,6 +14,7 @@ import { type TransferWatch, watchTransfer } from '@/src/utils/transfer'
 const USER_AGENT = 'Haversack/1.0'
 const PERMANENT_REDIRECTS = [301, 308]
 const REDIRECTS = [...PERMANENT_REDIRECTS, 302, 303, 307]
+const BUSY = [429, 503]
 
 export interface Validators {
   etag: string | null
@@ -26,6 +27,8 @@ export interface Reply extends RawDocument, Validators {
   permanentUrl: string
 }
 
+export type RequestGuard = <Result>(url: string, send: () => Promise<Result>) => Promise<Result>
+
 interface RequestOptions {
   limitMb: number
   validators?: Validators
@@ -33,6 +36,8 @@ interface RequestOptions {
   signal?: AbortSignal
   /** Called when the request has to wait for its host's turn. */
   onWait?(): void
+  /** Wraps every request, those that redirects lead to as well, once it has its host's turn. */
+  guard?: RequestGuard
 }
 
 export interface Http {
@@ -47,7 +52,7 @@ export class Refusal extends Failure {
   readonly retryAfter: string | null
 
   constructor(url: string, { status, headers }: Response) {
-    const busy = status === 429 || status === 503
+    const busy = BUSY.includes(status)
     super(status === 401 ? 'needsLogin' : busy ? 'busy' : 'status', status)
     this.url = url
     this.retryAfter = busy ? headers.get('retry-after') : null
@@ -105,6 +110,8 @@ export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'cl
       fetch: () => fetch(url, { headers, signal: watch.signal })
     }).catch(() => Promise.reject(new Failure('unreachable')))
     watch.heard()
+    // Thrown during the host's turn, so that a guard hears of it before the next request is sent.
+    if (BUSY.includes(response.status)) throw new Refusal(url, response)
     return [response, response.ok ? await readBody(response, options.limitMb, watch) : new Uint8Array()]
   }
 
@@ -115,11 +122,9 @@ export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'cl
     const login = splitLogin(first).login ?? options.login
     for (let hops = 0; hops <= LIMITS.redirects; hops++) {
       const { url } = requestFor(address)
-      const [response, bytes] = await takeTurn(
-        url,
-        () => watchTransfer(clock, options.signal, (watch) => exchange(address, { ...options, login }, watch)),
-        options.onWait
-      )
+      const send = (): Promise<[Response, Uint8Array]> =>
+        watchTransfer(clock, options.signal, (watch) => exchange(address, { ...options, login }, watch))
+      const [response, bytes] = await takeTurn(url, () => options.guard?.(url, send) ?? send(), options.onWait)
       const { status, headers } = response
       if (response.ok || (status === 304 && options.validators)) {
         return {

@@ -7,6 +7,8 @@ const DEFAULTS = {
   titleOrderLanguage: '',
   prunedAt: 0,
   downloadsPaused: false,
+  /** Each host that asked not to be called, and until when. */
+  hostRests: [] as [string, number][],
   /** New items that no notification has counted yet. */
   unannounced: 0,
   /** The count in the notification that is showing. */

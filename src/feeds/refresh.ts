@@ -1,20 +1,21 @@
 import { Semaphore } from 'async-mutex'
 
 import type { Db } from '@/src/db/database'
-import { getFeed, isSubscribed, listFeeds, moveFeed, updateFeeds } from '@/src/db/feeds'
+import { getFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/db/feeds'
 import { type Http, Refusal } from '@/src/http'
 import { parseFeed } from '@/src/parsing/feed'
 import type { Logins } from '@/src/settings/logins'
 import type { Clock, Network, Observable } from '@/src/types/device'
 import type { Feed } from '@/src/types/records'
-import { addressKey, hostOf } from '@/src/utils/address'
+import { addressKey } from '@/src/utils/address'
 import { problemOf } from '@/src/utils/failure'
 import { createHostGate } from '@/src/utils/hostGate'
 import { LIMITS } from '@/src/utils/limits'
 import { createStore } from '@/src/utils/observable'
 
 import { type Ingest, successAt } from './ingest'
-import { isResting, restEnd, validatorsOf } from './schedule'
+import { createHostRests, HostResting } from './rests'
+import { restEnd, validatorsOf } from './schedule'
 
 const FEEDS_AT_ONCE = 20
 
@@ -42,7 +43,7 @@ interface Parts {
 export function createRefresher({ db, http, ingest, logins, clock, network }: Parts): Refresher {
   const progress = createStore<RefreshProgress | null>(null)
   const running = new Map<string, Promise<void>>()
-  const hostRests = new Map<string, number>()
+  const rests = createHostRests(db, clock)
   // A feed waits for its host before it takes a slot, and gives the slot up if a redirect makes it wait again,
   // so that one slow host cannot hold them all.
   const hostTurn = createHostGate()
@@ -53,7 +54,7 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
   const wasReaddressed = async (feed: Feed): Promise<boolean> => (await getFeed(db, feed.id))?.url !== feed.url
 
   async function fetchFeed(feed: Feed, onWait: () => void): Promise<void> {
-    const options = { limitMb: LIMITS.feedMb, login: feed.hasLogin ? await logins.of(feed.id) : null, onWait }
+    const options = { limitMb: LIMITS.feedMb, login: feed.hasLogin ? await logins.of(feed.id) : null, onWait, guard: rests.guard }
     let reply = await http.get(feed.url, { ...options, validators: validatorsOf(feed, clock.now()) })
     // A new address has to prove that it is a feed, which a 304 does not.
     const mayMove = reply.permanentUrl !== feed.url && !(await isSubscribed(db, reply.permanentUrl, feed.id))
@@ -77,12 +78,13 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
   }
 
   async function recordFailure(feed: Feed, error: unknown): Promise<void> {
+    // Noted on the feed, which would otherwise stay due and show a next try that has passed.
+    if (error instanceof HostResting) return updateFeeds(db, [feed.id], { restUntil: error.until })
     // Losing the signal is not the feed's fault.
     await network.check()
     if (network.get() === 'offline' || (await wasReaddressed(feed))) return
     const now = clock.now()
     const restUntil = error instanceof Refusal ? restEnd(error.retryAfter, now) : null
-    if (restUntil) hostRests.set(hostOf(feed.url), restUntil)
     await updateFeeds(db, [feed.id], { lastAttemptAt: now, lastError: problemOf(error), failures: feed.failures + 1, restUntil })
   }
 
@@ -90,9 +92,6 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
     if (network.get() === 'offline' || clock.now() >= deadline) return
     const feed = await getFeed(db, id)
     if (!feed || feed.deleted) return
-    const restUntil = hostRests.get(hostOf(feed.url))
-    // Noted on the feed, which would otherwise stay due and show a next try that has passed.
-    if (isResting(restUntil, clock.now())) return updateFeeds(db, [id], { restUntil })
     await fetchFeed(feed, freeSlot).catch((error) => recordFailure(feed, error))
   }
 
@@ -110,9 +109,7 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
 
   async function refresh(feeds: Feed[], until = Infinity): Promise<void> {
     if (feeds.length === 0 || network.get() === 'offline') return
-    for (const feed of await listFeeds(db)) {
-      if (feed.restUntil && isResting(feed.restUntil, clock.now())) hostRests.set(hostOf(feed.url), feed.restUntil)
-    }
+    await rests.load()
     deadline = running.size > 0 ? Math.max(deadline, until) : until
     feeds.filter(({ id }) => !running.has(id)).forEach(start)
     const done = progress.get()?.done ?? 0

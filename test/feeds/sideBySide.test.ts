@@ -99,6 +99,36 @@ test.each([
   expect(takeRequests(app).sort()).toEqual([OTHER_URL, ...urls])
 })
 
+test.each([429, 503])('a %i from behind a redirect rests the host that sent it and no other, across a restart too', async (status) => {
+  const [forwarded, neighbour] = onOneHost(2)
+  const [hosted, alsoForwarded] = ['https://other.example/hosted.xml', 'https://third.example/feed.xml']
+  const [id, , , passedOver] = await subscribeTo([forwarded, neighbour, hosted, alsoForwarded])
+  for (const url of [forwarded, alsoForwarded]) web.serve(url, { status: 302, headers: { location: OTHER_URL } })
+  web.serve(OTHER_URL, { status, headers: { 'retry-after': '3600' } })
+  await app.jobs.refresh({ kind: 'feed', id })
+
+  for (const run of [app, await startApp(app.device)]) {
+    takeRequests(app)
+    await run.jobs.refresh(ALL)
+    expect(takeRequests(app).sort()).toEqual([forwarded, neighbour, alsoForwarded])
+  }
+  expect(await app.feed(passedOver)).toMatchObject({ lastError: null, restUntil: clock.now() + HOUR })
+  clock.jump(HOUR)
+  await app.jobs.refresh(ALL)
+  expect(takeRequests(app)).toEqual(expect.arrayContaining([hosted, OTHER_URL]))
+})
+
+test('requests that were waiting for a host are not sent once it has asked for a rest', async () => {
+  const urls = numbered(10, (index) => `https://blog${index}.example/`)
+  await subscribeTo(urls)
+  urls.forEach((url) => web.serve(url, { status: 302, headers: { location: FEED_URL } }))
+  const answer = holdAnswer(app, FEED_URL)
+  const refresh = app.jobs.refresh(ALL)
+  await settle()
+  await Promise.all([answer({ status: 429, headers: { 'retry-after': '600' } }), refresh])
+  expect(takeRequests(app).filter((url) => url === FEED_URL)).toHaveLength(2)
+})
+
 test('a feed that is passed over for its resting host has its next try when the rest ends, and no error', async () => {
   const urls = onOneHost(2)
   const [busy, neighbour] = await subscribeTo(urls)
