@@ -18,7 +18,7 @@ interface Parts {
 }
 
 async function extractedHtml(parts: Parts, itemId: string): Promise<string | null> {
-  const path = (await getExtras(parts.db, itemId))?.fullText ? await presentFile(parts, itemId) : null
+  const path = (await getExtras(parts.db, itemId))?.fullText ? await presentFile(parts, itemId, 'article') : null
   return path && parts.files.readText(path)
 }
 

@@ -1,4 +1,4 @@
-import { type Download, PRIORITY, type Priority, type Problem } from '@/src/types/records'
+import { type Download, type DownloadType, PRIORITY, type Priority, type Problem } from '@/src/types/records'
 
 import type { Db } from './database'
 import { IDS, queryIds, queryNumber, queryOne, TEXTS, updateRows } from './statements'
@@ -6,9 +6,10 @@ import { deleteExtras } from './texts'
 
 /** An item has one job of its own, for its text or its episode, and one for each of its pictures. */
 export const OWN_JOB = "downloads.url = ''"
+/** An episode's own job is its audio, so any text that was downloaded for it is kept in a job with this in place of an address. */
+const TEXT_ASIDE = "'text'"
 const PENDING = "state IN ('queued', 'active')"
 const AFRESH = "state = 'queued', attempts = 0, error = NULL, retryAt = 0, localPath = NULL, bytesDone = 0"
-const GAINED_EPISODE = "type = 'article' AND (SELECT enclosureUrl FROM items WHERE id = itemId) IS NOT NULL"
 
 /** Runs a change to some items' jobs, and brings their `cachedState` in line. A picture that has failed once holds nothing up. */
 function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
@@ -31,7 +32,7 @@ function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unkno
 export function queueDownloads(db: Db, itemIds: string[], priority: Priority): Promise<void> {
   return changeJobs(db, itemIds, async (tx) => {
     const isAsked = priority !== PRIORITY.automatic
-    const outdated = `${OWN_JOB} AND (+state IN ('failed', 'cancelled') OR ${GAINED_EPISODE})`
+    const outdated = `${OWN_JOB} AND +state IN ('failed', 'cancelled')`
     if (isAsked) await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${outdated}`, [itemIds])
     await tx.query(
       `INSERT OR IGNORE INTO downloads (itemId, type, bytesTotal, priority)
@@ -63,6 +64,30 @@ export function stopDownloads(db: Db, itemIds: string[]): Promise<void> {
     await cancelDownloads(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE ${unfinished} AND ${OWN_JOB}`, [itemIds]))
     await tx.query(`UPDATE downloads SET state = 'failed' WHERE ${unfinished}`, [itemIds])
   })
+}
+
+/** For articles that have become episodes: they keep their text, and count as not downloaded. */
+export function setTextsAside(db: Db, itemIds: string[]): Promise<void> {
+  return changeJobs(db, itemIds, (tx) =>
+    tx.query(`UPDATE downloads SET url = ${TEXT_ASIDE} WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [itemIds])
+  )
+}
+
+/** For episodes that have become articles: the job for their audio goes, and any text that was set aside takes its place. */
+export function takeTextsBack(db: Db, itemIds: string[]): Promise<void> {
+  return changeJobs(db, itemIds, async (tx) => {
+    await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [itemIds])
+    await tx.query(`UPDATE downloads SET url = '' WHERE itemId IN ${IDS} AND url = ${TEXT_ASIDE}`, [itemIds])
+  })
+}
+
+/** The job for an item's text, queued by hand. Call inside a transaction. */
+export async function requestText(db: Db, itemId: string): Promise<Download | null> {
+  if (await queryNumber(db, 'SELECT enclosureUrl IS NOT NULL FROM items WHERE id = ?', [itemId])) {
+    const job = `?, 'article', ${TEXT_ASIDE}, ${PRIORITY.manual}`
+    await db.query(`INSERT OR IGNORE INTO downloads (itemId, type, url, priority) VALUES (${job})`, [itemId])
+  } else await queueDownloads(db, [itemId], PRIORITY.manual)
+  return jobFor(db, itemId, 'article')
 }
 
 export interface Outcome {
@@ -133,13 +158,14 @@ export function forgetFiles(db: Db, paths: string[]): Promise<void> {
   })
 }
 
-/** An item's own job first, then its pictures. */
-export function downloadsOf(db: Db, itemId: string): Promise<Download[]> {
-  return db.query(`SELECT * FROM downloads WHERE itemId = ? ORDER BY NOT ${OWN_JOB}, id`, [itemId])
-}
+export type ContentType = Exclude<DownloadType, 'image'>
 
-export async function downloadedFile(db: Db, itemId: string): Promise<string | null> {
-  return (await queryOne<Download>(db, `SELECT localPath FROM downloads WHERE itemId = ? AND ${OWN_JOB}`, [itemId]))?.localPath ?? null
+/** A text that was set aside goes before an own job that was cancelled while the item was still an article. */
+export function jobFor(db: Db, itemId: string, type: ContentType): Promise<Download | null> {
+  return queryOne(db, `SELECT * FROM downloads WHERE itemId = ? AND url IN ('', ${TEXT_ASIDE}) AND type = ? ORDER BY url DESC`, [
+    itemId,
+    type
+  ])
 }
 
 export interface StoredImage {

@@ -58,7 +58,7 @@ export interface JobSummary extends Item {
   imagesMissing: number
 }
 
-const ofImages = (sum: string): string => `(SELECT total(${sum}) FROM downloads AS image WHERE itemId = items.id AND url > '')`
+const ofImages = (sum: string): string => `(SELECT total(${sum}) FROM downloads AS image WHERE itemId = items.id AND type = 'image')`
 
 const SELECT_SUMMARIES = `
   SELECT ${ITEM_FIELDS}, state, priority, error, bytesTotal, bytesDone + ${ofImages('bytesDone')} AS bytesDone, ${ofImages('1')} AS imageCount,

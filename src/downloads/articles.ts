@@ -4,14 +4,14 @@ import { extractArticle } from '@/src/articles/extract'
 import { type Article, sanitizeArticle } from '@/src/articles/sanitize'
 import { isRicher, isTeaser } from '@/src/articles/teaser'
 import type { Db } from '@/src/db/database'
-import { downloadsOf, finishDownload, type Outcome, queueDownloads } from '@/src/db/downloads'
+import { finishDownload, type Outcome, requestText } from '@/src/db/downloads'
 import { getFeed } from '@/src/db/feeds'
 import { getBody, saveExtras } from '@/src/db/texts'
 import type { Http } from '@/src/http'
 import { htmlToText } from '@/src/parsing/text'
 import type { Logins } from '@/src/settings/logins'
 import type { Files } from '@/src/types/device'
-import { type Download, type Item, PRIORITY } from '@/src/types/records'
+import type { Download, Item } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
 import type { Gestures } from '@/src/utils/gestures'
 import { hashText } from '@/src/utils/hash'
@@ -57,7 +57,7 @@ export function createArticleDownloads({ db, http, logins, files, cache, gesture
     return article && isRicher(article.html, feedHtml) ? article : null
   }
 
-  function save(item: Item, article: Article, isExtracted: boolean, findJob: (tx: Db) => Promise<Download | undefined>): Promise<void> {
+  function save(item: Item, article: Article, isExtracted: boolean, findJob: (tx: Db) => Promise<Download | null>): Promise<void> {
     return cache.add(
       'article',
       (partialPath) => files.writeText(partialPath, article.html).then(() => `${item.id}-${hashText(article.html)}.html`),
@@ -71,10 +71,7 @@ export function createArticleDownloads({ db, http, logins, files, cache, gesture
   }
 
   function saveFullText(item: Item, article: Article): Promise<void> {
-    return save(item, article, true, async (tx) => {
-      await queueDownloads(tx, [item.id], PRIORITY.manual)
-      return (await downloadsOf(tx, item.id))[0]
-    })
+    return save(item, article, true, (tx) => requestText(tx, item.id))
   }
 
   return {

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex'
 
 import type { Db } from '@/src/db/database'
 import { queueDownloads } from '@/src/db/downloads'
+import { followEnclosures, hasArticles, withHeldEnclosures } from '@/src/db/enclosures'
 import { deleteEntries, insertEntries, listedEntries, markLeftFeed } from '@/src/db/entries'
 import { type FeedFields, getFeed, updateFeeds } from '@/src/db/feeds'
 import { createIdSupply, type IdSupply } from '@/src/db/itemIds'
@@ -28,6 +29,17 @@ export function successAt(now: number): FeedFields {
   return { lastAttemptAt: now, lastFetchedAt: now, lastError: null, failures: 0, restUntil: null }
 }
 
+async function storeEdits(tx: Db, feed: Feed, matches: Match[]): Promise<void> {
+  const edited = matches.flatMap(({ item, entry }) => (entry?.itemId ? { ...item, id: entry.itemId } : []))
+  const ids = edited.map(({ id }) => id)
+  const wantedEpisodeIds = edited.flatMap((item) => (item.enclosureUrl && isWanted(feed.autoDownload, item) ? item.id : []))
+  const gainsEpisode = await hasArticles(tx, wantedEpisodeIds)
+  await updateContents(tx, await withHeldEnclosures(tx, edited))
+  await followEnclosures(tx, ids)
+  // Only the newest, since a publisher can give a whole archive audio at once.
+  if (gainsEpisode) await queueLatest(tx, feed.id, 'episodes')
+}
+
 export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
   // Parsing holds the only thread, so documents take turns however many were fetched side by side.
   const turns = new Mutex()
@@ -37,9 +49,8 @@ export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
     const entries = matches.map(({ item, story }) => ({ ...item, story, leftFeedAt: null, restoredAs: null }))
     await deleteEntries(tx, feed.id, replacedGuids)
     await insertEntries(tx, feed.id, entries)
-
-    const edited = matches.flatMap(({ item, entry }) => (entry?.itemId ? { ...item, id: entry.itemId } : []))
-    await updateContents(tx, edited)
+    if (feed.kind === 'article' && matches.some(({ item }) => item.enclosureUrl)) await updateFeeds(tx, [feed.id], { kind: 'podcast' })
+    await storeEdits(tx, feed, matches)
 
     // An entry with no item was pruned, and stays away.
     const added = matches
@@ -51,7 +62,6 @@ export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
         played: entry?.restoredAs === 'played'
       }))
     const ids = await insertItems(tx, feed.id, added, supplyIds, clock.now())
-    if (feed.kind === 'article' && matches.some(({ item }) => item.enclosureUrl)) await updateFeeds(tx, [feed.id], { kind: 'podcast' })
 
     // What a first fetch brings is an archive, not news.
     if (feed.lastReceivedAt === null) return

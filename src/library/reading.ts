@@ -57,11 +57,12 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
 
   return {
     async contentOf(itemId) {
-      const path = await presentFile({ db, files }, itemId)
+      const path = await presentFile({ db, files }, itemId, 'article')
+      const isDownloaded = !!(path ?? (await presentFile({ db, files }, itemId, 'episode')))
       const [item, body] = await Promise.all([getItem(db, itemId), getBody(db, itemId)])
       if (!item || !body) return null
       const feedText = sanitizeArticle(body.contentHtml ?? escapeHtml(body.summary), body.baseUrl)
-      const saved = path?.endsWith('.html') ? await files.readText(path).catch(() => feedText.html) : feedText.html
+      const saved = path ? await files.readText(path).catch(() => feedText.html) : feedText.html
       const isFuller = saved !== feedText.html && (!!(await getExtras(db, itemId))?.fullText || isRicher(saved, body.contentHtml))
       const fullText = isFuller ? sanitizeArticle(saved, body.baseUrl) : null
       return {
@@ -70,7 +71,7 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
         fullText,
         language: (await getFeed(db, item.feedId))?.language ?? null,
         isTeaser: isTeaser(body.contentHtml),
-        isDownloaded: path !== null,
+        isDownloaded,
         localImages: await inlineImages([item.imageUrl ?? [], fullText?.imageUrls ?? [], feedText.imageUrls].flat())
       }
     },

@@ -1,5 +1,5 @@
 import type { Db } from '@/src/db/database'
-import { downloadedFile, forgetFiles } from '@/src/db/downloads'
+import { type ContentType, forgetFiles, jobFor } from '@/src/db/downloads'
 import { requestFor } from '@/src/http'
 import type { Logins } from '@/src/settings/logins'
 import type { Device, MediaSource } from '@/src/types/device'
@@ -14,9 +14,13 @@ export interface SourceParts extends Pick<Device, 'files' | 'network'> {
   logins: Logins
 }
 
-/** The path of an item's download, if the file is really there. One that has vanished is recorded as not downloaded. */
-export async function presentFile({ db, files }: Pick<SourceParts, 'db' | 'files'>, itemId: string): Promise<string | null> {
-  const path = await downloadedFile(db, itemId)
+/** The path of an item's downloaded text or episode, if the file is really there. One that has vanished is recorded as not downloaded. */
+export async function presentFile(
+  { db, files }: Pick<SourceParts, 'db' | 'files'>,
+  itemId: string,
+  type: ContentType
+): Promise<string | null> {
+  const path = (await jobFor(db, itemId, type))?.localPath ?? null
   if (!path || (await files.size(path)) !== null) return path
   await forgetFiles(db, [path])
   return null
@@ -30,9 +34,8 @@ export async function sourceOf(parts: SourceParts, item: Item): Promise<Source |
   const artworkUri = item.imagePath ? await files.uri(item.imagePath).catch(() => remoteArtwork) : remoteArtwork
   const labels = { title: item.title, artist: item.sourceName, artworkUri }
 
-  const path = await presentFile(parts, item.id)
-  // A post can be downloaded as an article before its episode is attached.
-  if (path && !path.endsWith('.html')) return { ...labels, uri: await files.uri(path), headers: {}, isLocal: true }
+  const path = await presentFile(parts, item.id, 'episode')
+  if (path) return { ...labels, uri: await files.uri(path), headers: {}, isLocal: true }
   if (!isOnline || !item.enclosureUrl) return null
   const { url, headers } = requestFor(item.enclosureUrl, await logins.of(item.feedId))
   return { ...labels, uri: url, headers, isLocal: false }

@@ -1,4 +1,4 @@
-import { downloadsOf } from '@/src/db/downloads'
+import { OWN_JOB } from '@/src/db/downloads'
 import { storageUsed } from '@/src/db/files'
 import { jobsOfItems } from '@/src/db/queue'
 import { addToUpNext, listUpNext } from '@/src/db/upNext'
@@ -56,7 +56,7 @@ export async function launch(device = createFakeDevice()) {
     id,
     ids,
     restart: () => (kill(), launch(device)),
-    job: async (guid) => (await downloadsOf(base.db, await id(guid)))[0],
+    job: async (guid) => (await base.db.query(`SELECT * FROM downloads WHERE itemId = ? AND ${OWN_JOB}`, await ids(guid)))[0],
     summary: async (guid) => (await jobsOfItems(base.db, await ids(guid)))[0],
     inState: async (state) => (await base.items()).filter(({ cachedState }) => cachedState === state).map(({ guid }) => guid),
     transfers: () => seenByTest.downloader.transfers.map(({ url }) => url.replace(at(''), '')),
