@@ -41,7 +41,7 @@ export function createBackups(parts: Parts): Backups {
 
   async function restoreFullText({ id, fullHtml, baseUrl }: RestoredItem): Promise<void> {
     const item = fullHtml && !(await getExtras(db, id))?.fullText ? await getItem(db, id) : null
-    if (item && fullHtml && !item.enclosureUrl) await articles.saveFullText(item, sanitizeArticle(fullHtml, baseUrl))
+    if (item && fullHtml) await articles.saveFullText(item, sanitizeArticle(fullHtml, baseUrl))
   }
 
   return {

@@ -21,6 +21,9 @@ const FolderName = v.pipe(v.string(), v.check(isFolderName))
 
 const ItemSchema = v.object({
   guid: v.string(),
+  /** A hash of its title and address, and the date that its feed last gave. They find the item under another guid. */
+  story: v.string(),
+  listedDate: v.nullable(Time),
   title: v.string(),
   link: v.nullable(Address),
   author: v.nullable(v.string()),
@@ -38,7 +41,7 @@ const ItemSchema = v.object({
   chapters: v.array(v.object({ startSec: v.number(), title: v.string() })),
   chaptersUrl: v.nullable(Address),
   transcriptUrl: v.nullable(Address),
-  /** The text that was extracted from the item's page. */
+  /** The downloaded text, where it came from the page or holds more than the feed now gives. */
   fullHtml: v.nullable(v.string()),
   read: v.boolean(),
   starred: v.boolean(),
@@ -52,6 +55,7 @@ const ItemSchema = v.object({
 /** Also applied when writing, where it drops every field that is not listed here and any login in an address. */
 export const FeedSchema = v.object({
   url: Address,
+  formerUrls: v.array(Address),
   title: v.string(),
   customTitle: v.nullable(v.string()),
   siteUrl: v.nullable(Address),
@@ -66,12 +70,17 @@ export const FeedSchema = v.object({
   keepEpisodes: Count,
   deleteWhenPlayed: v.boolean(),
   speed: between(0.5, 2),
-  /** For each read item: its guid, a hash of its title and link, and whether it was played. */
-  read: v.array(v.tuple([v.string(), v.string(), v.boolean()])),
+  /** For each read item: its guid, story and listed date, and whether it was played. */
+  read: v.array(v.tuple([v.string(), v.string(), v.nullable(Time), v.boolean()])),
   items: v.array(ItemSchema)
 })
 
-const BackupSchema = v.object({ settings: SettingsSchema, folders: v.array(FolderName), feeds: v.array(FeedSchema) })
+const BackupSchema = v.object({
+  version: v.literal(BACKUP_HEADER.version),
+  settings: SettingsSchema,
+  folders: v.array(FolderName),
+  feeds: v.array(FeedSchema)
+})
 const Envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ format: v.literal(BACKUP_HEADER.format), version: Count }))
 
 export type BackupItem = v.InferOutput<typeof ItemSchema>

@@ -1,71 +1,59 @@
+import { mergeMarks } from '@/src/db/backups'
 import type { Db } from '@/src/db/database'
-import { type Entry, findEntries, insertEntries, type StoredEntry } from '@/src/db/entries'
-import { findFeed, insertFeed, updateFeeds } from '@/src/db/feeds'
+import { forgetPrunedEntries, insertEntries } from '@/src/db/entries'
+import { findFeed, getFeed, insertFeed, type StoredFeed, updateFeeds } from '@/src/db/feeds'
+import { formerOwner, rememberAddresses } from '@/src/db/formerAddresses'
 import { createIdSupply } from '@/src/db/itemIds'
 import { getItem, insertItems, setItemState } from '@/src/db/items'
 import { ensureFolder } from '@/src/feeds/folders'
-import { storyOf } from '@/src/feeds/identity'
 
 import type { BackupFeed, BackupItem } from './format'
+import { entriesFor, unlistedEntry } from './keys'
 
-type Key = Pick<Entry, 'guid' | 'story'>
 export type RestoredItem = BackupItem & { id: string }
 
-/** The entry for each key: under its guid, or else the only one with its story, since guids can change after a backup is made. */
-async function entriesFor(db: Db, feedId: string, keys: Key[]): Promise<(StoredEntry | undefined)[]> {
-  const guids = keys.map(({ guid }) => guid)
-  const byGuid = new Map((await findEntries(db, feedId, 'guid', guids)).map((entry) => [entry.guid, entry]))
-  const stories = keys.filter(({ guid }) => !byGuid.has(guid)).map(({ story }) => story)
-  const byStory = new Map<string, StoredEntry | undefined>()
-  for (const entry of await findEntries(db, feedId, 'story', stories)) {
-    byStory.set(entry.story, byStory.has(entry.story) || byGuid.has(entry.guid) ? undefined : entry)
-  }
-  return keys.map(({ guid, story }) => {
-    const entry = byGuid.get(guid) ?? byStory.get(story)
-    byStory.delete(story)
-    return entry
-  })
-}
-
-/** An entry for what the feed has yet to be seen listing. */
-function unlistedEntry({ guid, story }: Key, restoredAs: Entry['restoredAs'], now: number): Entry {
-  return { guid, story, restoredAs, fingerprint: '', publishedAt: null, leftFeedAt: now }
+/** The feed may have moved since the backup was made, or only on the phone that made it. */
+async function findSameFeed(db: Db, { url, formerUrls }: BackupFeed): Promise<StoredFeed | null> {
+  let found = await findFeed(db, url)
+  const movedId = found ? null : await formerOwner(db, url)
+  if (movedId) found = await getFeed(db, movedId)
+  for (const former of formerUrls) found ??= await findFeed(db, former)
+  return found
 }
 
 /** A feed that is subscribed keeps its own options, and only gains a name or folder where it has none. */
-async function mergeSubscription(db: Db, { url, folder, ...fields }: BackupFeed, now: number): Promise<string | null> {
-  const folderId = folder === null ? null : (await ensureFolder(db, folder)).id
-  const present = await findFeed(db, url)
-  if (!present || (present.deleted && !fields.deleted)) return insertFeed(db, url, { ...fields, folderId }, now)
-  await updateFeeds(db, [present.id], { customTitle: present.customTitle ?? fields.customTitle, folderId: present.folderId ?? folderId })
+async function mergeSubscription(db: Db, feed: BackupFeed, now: number): Promise<string | null> {
+  const folderId = feed.folder === null ? null : (await ensureFolder(db, feed.folder)).id
+  const present = await findSameFeed(db, feed)
+  if (!present || (present.deleted && !feed.deleted)) return insertFeed(db, present?.url ?? feed.url, { ...feed, folderId }, now)
+  // What went with a deleted feed was not pruned, and must not pass for read.
+  if (present.deleted) await forgetPrunedEntries(db, present.id)
+  await updateFeeds(db, [present.id], { customTitle: present.customTitle ?? feed.customTitle, folderId: present.folderId ?? folderId })
   return present.id
 }
 
 async function mergeItems(db: Db, feedId: string, listed: BackupItem[], now: number): Promise<RestoredItem[]> {
-  const items = [...new Map(listed.map((item) => [item.guid, { ...item, story: storyOf(item) }])).values()]
-  const entries = await entriesFor(db, feedId, items)
+  const items = [...new Map(listed.map((item) => [item.guid, item])).values()]
+  const keys = items.map(({ guid, story, listedDate }) => ({ guid, story, publishedAt: listedDate }))
+  const entries = await entriesFor(db, feedId, keys)
   const supplyIds = createIdSupply(items.length)
   const restored: RestoredItem[] = []
   for (const [index, saved] of items.entries()) {
-    const item = { ...saved, guid: entries[index]?.guid ?? saved.guid }
-    await insertEntries(db, feedId, [unlistedEntry(item, null, now)])
-    const id = entries[index]?.itemId ?? (await insertItems(db, feedId, [item], supplyIds, now))[0]
-    const present = await getItem(db, id)
-    const hasOwnPlace = !!present && (present.playPositionSec > 0 || present.readProgress > 0 || (present.played && !item.played))
-    const { playPositionSec, readProgress, leftOffAt } = item
-    await setItemState(db, [id], {
-      read: item.read || !!present?.read,
-      starred: item.starred || !!present?.starred,
-      played: item.played || !!present?.played,
-      ...(hasOwnPlace ? {} : { playPositionSec, readProgress, leftOffAt })
-    })
-    restored.push({ ...item, id })
+    const entry = entries[index]
+    if (!entry) await insertEntries(db, feedId, [unlistedEntry(keys[index], null, now)])
+    // An entry with no item stands for one that has been read.
+    const read = saved.read || (!!entry && !entry.itemId)
+    const item = { ...saved, guid: entry?.guid ?? saved.guid, read, played: saved.played || entry?.restoredAs === 'played' }
+    const id = entry?.itemId ?? (await insertItems(db, feedId, [item], supplyIds, now))[0]
+    const isFinishedSince = saved.upNextPosition !== null && !saved.played && (await getItem(db, id))?.played
+    await mergeMarks(db, id, saved)
+    restored.push({ ...item, id, upNextPosition: isFinishedSince ? null : saved.upNextPosition })
   }
   return restored
 }
 
 async function mergeReadMarks(db: Db, feedId: string, read: BackupFeed['read'], now: number): Promise<void> {
-  const keys = read.map(([guid, story, played]) => ({ guid, story, played }))
+  const keys = read.map(([guid, story, publishedAt, played]) => ({ guid, story, publishedAt, played }))
   const entries = await entriesFor(db, feedId, keys)
   const idsOf = (test: (played: boolean) => boolean): string[] =>
     keys.flatMap(({ played }, index) => (test(played) ? (entries[index]?.itemId ?? []) : []))
@@ -76,11 +64,12 @@ async function mergeReadMarks(db: Db, feedId: string, read: BackupFeed['read'], 
   await insertEntries(db, feedId, awaited)
 }
 
-/** Adds what a backup holds of one feed, and takes nothing away: a mark set on either side stays set. */
+/** Adds what a backup holds of one feed, and takes nothing away. */
 export function mergeFeed(db: Db, feed: BackupFeed, now: number): Promise<RestoredItem[]> {
   return db.transaction(async (tx) => {
     const feedId = await mergeSubscription(tx, feed, now)
     if (!feedId) return []
+    await rememberAddresses(tx, feedId, feed.formerUrls)
     const restored = await mergeItems(tx, feedId, feed.items, now)
     await mergeReadMarks(tx, feedId, feed.read, now)
     return restored

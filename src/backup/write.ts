@@ -1,12 +1,15 @@
 import { parse } from 'valibot'
 
+import { isRicher } from '@/src/articles/teaser'
 import type { Db } from '@/src/db/database'
-import { readEntries } from '@/src/db/entries'
+import { jobFor } from '@/src/db/downloads'
+import { findEntries, readEntries } from '@/src/db/entries'
 import { listStoredFeeds, type StoredFeed } from '@/src/db/feeds'
 import { listFolders } from '@/src/db/folders'
-import { keptItems } from '@/src/db/items'
+import { formerAddresses } from '@/src/db/formerAddresses'
+import { type KeptItem, keptItems } from '@/src/db/items'
 import { getExtras } from '@/src/db/texts'
-import { presentFile } from '@/src/playback/sources'
+import { storyOf } from '@/src/feeds/identity'
 import type { Files } from '@/src/types/device'
 import type { Settings } from '@/src/types/settings'
 
@@ -17,16 +20,28 @@ interface Parts {
   files: Files
 }
 
-async function extractedHtml(parts: Parts, itemId: string): Promise<string | null> {
-  const path = (await getExtras(parts.db, itemId))?.fullText ? await presentFile(parts, itemId, 'article') : null
-  return path && parts.files.readText(path)
+async function fullHtmlOf(parts: Parts, { id, contentHtml }: KeptItem): Promise<string | null> {
+  const path = (await jobFor(parts.db, id, 'article'))?.localPath
+  // A file can have vanished, or be evicted while the backup is written.
+  const saved = path ? await parts.files.readText(path).catch(() => null) : null
+  return saved && ((await getExtras(parts.db, id))?.fullText || isRicher(saved, contentHtml)) ? saved : null
 }
 
 async function backupOf(parts: Parts, feed: StoredFeed, folder: string | null): Promise<BackupFeed> {
-  const read = feed.deleted ? [] : (await readEntries(parts.db, feed.id)).map(({ guid, story, played }) => [guid, story, played])
+  // Read in one go, since a refresh in between could change the guids.
+  const { marks, kept, entries } = await parts.db.transaction(async (tx) => {
+    const kept = await keptItems(tx, feed.id)
+    const guids = kept.map(({ guid }) => guid)
+    const entries = new Map((await findEntries(tx, feed.id, 'guid', guids)).map((entry) => [entry.guid, entry]))
+    return { kept, entries, marks: feed.deleted ? [] : await readEntries(tx, feed.id) }
+  })
+  const read = marks.map(({ guid, story, publishedAt, played }) => [guid, story, publishedAt, played])
   const items = []
-  for (const item of await keptItems(parts.db, feed.id)) items.push({ ...item, fullHtml: await extractedHtml(parts, item.id) })
-  return parse(FeedSchema, { ...feed, title: feed.ownTitle, folder, read, items })
+  for (const item of kept) {
+    const { story = storyOf(item), publishedAt: listedDate = null } = entries.get(item.guid) ?? {}
+    items.push({ ...item, story, listedDate, fullHtml: await fullHtmlOf(parts, item) })
+  }
+  return parse(FeedSchema, { ...feed, title: feed.ownTitle, formerUrls: await formerAddresses(parts.db, feed.id), folder, read, items })
 }
 
 /** One JSON document, a feed at a time, so that a large library is never in memory whole. */

@@ -62,9 +62,9 @@ export async function forgetEntriesGoneSince(db: Db, time: number): Promise<void
 }
 
 /** Read items, and pruned ones, which were read too. */
-export function readEntries(db: Db, feedId: string): Promise<(Pick<Entry, 'guid' | 'story'> & { played: boolean })[]> {
+export function readEntries(db: Db, feedId: string): Promise<(Pick<Entry, 'guid' | 'story' | 'publishedAt'> & { played: boolean })[]> {
   return db.query(
-    `SELECT guid, story, coalesce(played, restoredAs = 'played', 0) AS played
+    `SELECT guid, story, entries.publishedAt, coalesce(played, restoredAs = 'played', 0) AS played
      FROM entries LEFT JOIN items USING (feedId, guid) WHERE feedId = ? AND read IS NOT 0`,
     [feedId]
   )

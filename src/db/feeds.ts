@@ -4,6 +4,7 @@ import { addressKey } from '@/src/utils/address'
 
 import type { Db } from './database'
 import { forgetPrunedEntries } from './entries'
+import { rememberAddresses } from './formerAddresses'
 import { queryOne, storedPicture, updateRows } from './statements'
 import type { Param } from './values'
 
@@ -107,8 +108,10 @@ export async function updateFeeds(db: Db, ids: string[], fields: FeedFields): Pr
 /** False when another subscription has that address. */
 export function moveFeed(db: Db, id: string, url: string): Promise<boolean> {
   return db.transaction(async (tx) => {
+    const before = await getFeed(tx, id)
     await tx.query('UPDATE feeds SET urlKey = NULL WHERE urlKey = ? AND deleted = 1', [addressKey(url)])
     const moved = await tx.query('UPDATE OR IGNORE feeds SET url = ?, urlKey = ? WHERE id = ? RETURNING id', [url, addressKey(url), id])
+    if (before && moved.length > 0 && addressKey(before.url) !== addressKey(url)) await rememberAddresses(tx, id, [before.url])
     tx.announce('feeds')
     return moved.length > 0
   })

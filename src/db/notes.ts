@@ -7,6 +7,8 @@ const DEFAULTS = {
   titleOrderLanguage: '',
   prunedAt: 0,
   downloadsPaused: false,
+  /** Addresses that feeds have left, by their keys. A backup may know a feed by no other. */
+  formerAddresses: {} as Record<string, { url: string; feedId: string }>,
   /** Each host that asked not to be called, and until when. */
   hostRests: [] as [string, number][],
   /** New items that no notification has counted yet. */

@@ -6,9 +6,8 @@ import { HOUR } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { createFakeDevice } from '../fakes/device'
-import { createFakeDownloader } from '../fakes/downloader'
-import { createFakePlayer } from '../fakes/player'
 import { startApp } from './app'
+import { createProcess } from './process'
 import { longText, mp3 } from './samples'
 
 export const at = (name) => `https://site.example/${name}`
@@ -17,27 +16,6 @@ export const article = (guid, ...images) => ({ guid, html: longText(guid) + pict
 export const teaser = (guid) => ({ guid, link: at(guid), html: '<p>On day 0 we walked along the…</p>' })
 export const webPage = (html) => `<html><head><title>Notes</title></head><body><article>${html}</article></body></html>`
 export const episode = (guid, more) => ({ guid, audio: at(`${guid}.mp3`), ...more })
-
-/** One run of the app on a device. Once it is killed, none of its calls arrives or returns, and it hears of nothing. */
-function createProcess(device) {
-  let isAlive = true
-  const mortal = (call) => (typeof call === 'function' ? (...args) => (isAlive ? call(...args.map(mortal)) : new Promise(() => {})) : call)
-  const parts = ['sql', 'files', 'clock', 'network', 'onScreen', 'settingsStore', 'secrets']
-  const own = Object.fromEntries(parts.map((name) => [name, new Proxy(device[name], { get: (part, key) => mortal(part[key]) })]))
-  const fresh = {
-    downloader: createFakeDownloader(own.files, own.network),
-    audio: createFakePlayer(device.clock),
-    video: createFakePlayer(device.clock)
-  }
-  return {
-    seenByApp: { ...device, ...own, ...fresh, openSql: async () => own.sql, fetch: mortal(device.fetch) },
-    seenByTest: { ...device, ...fresh },
-    kill() {
-      isAlive = false
-      if (device.sql.raw.inTransaction) device.sql.raw.exec('ROLLBACK')
-    }
-  }
-}
 
 /** The app with no interface yet, with shorthands that name items by their guids. */
 export async function launch(device = createFakeDevice()) {
