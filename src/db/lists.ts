@@ -22,11 +22,11 @@ function readStatesOf({ scope, hideRead, downloadedOnly }: ListQuery): number[] 
 }
 
 /** Left to itself the planner sorts whole scopes; each of these has the page at one end. */
-export function indexFor({ scope, sort, downloadedOnly }: ListQuery, byFeed = scope.kind !== 'all'): string {
+function indexFor({ scope, sort, downloadedOnly }: ListQuery): string {
   if (scope.kind === 'starred') return 'items_starred'
   if (downloadedOnly) return 'items_downloaded'
-  if (sort === 'title') return byFeed ? 'items_by_feed_title' : 'items_by_title'
-  return byFeed ? 'items_by_feed' : 'items_by_read'
+  if (scope.kind !== 'all') return sort === 'title' ? 'items_by_feed_title' : 'items_by_feed'
+  return sort === 'title' ? 'items_by_title' : 'items_by_read'
 }
 
 /** The FROM and WHERE clauses for a list's items. */

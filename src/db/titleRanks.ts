@@ -1,7 +1,7 @@
 import type { ListQuery } from '@/src/types/lists'
 
 import type { Db } from './database'
-import { indexFor, itemsOf } from './lists'
+import { itemsOf } from './lists'
 
 /** Ranks lie between 0 and this, with gaps for the titles to come. */
 export const RANK_LIMIT = 2 ** 52
@@ -16,8 +16,7 @@ export interface Ranked extends Titled {
 }
 
 export function unrankedTitles(db: Db, list: ListQuery): Promise<Titled[]> {
-  // Only the title index that goes by feed holds unranked items.
-  const { from, params } = itemsOf(list, undefined, indexFor(list, true))
+  const { from, params } = itemsOf(list)
   return db.query(`SELECT id, title ${from} AND titleRank IS NULL`, params)
 }
 

@@ -165,7 +165,7 @@ REPLACE INTO up_next VALUES (1799884800000004, 0);
 CREATE INDEX items_by_read ON items (read, id, feedId);
 CREATE INDEX items_by_feed ON items (feedId, read);
 CREATE INDEX items_by_feed_title ON items (feedId, read, titleRank, id DESC);
-CREATE INDEX items_by_title ON items (read, titleRank, id DESC, feedId) WHERE titleRank IS NOT NULL;
+CREATE INDEX items_by_title ON items (read, titleRank, id DESC, feedId);
 CREATE INDEX items_by_arrival ON items (fetchedAt);
 CREATE INDEX items_starred ON items (read, id, titleRank) WHERE starred = 1;
 CREATE INDEX items_downloaded ON items (read, id, feedId, titleRank) WHERE cachedState = 'cached';
