@@ -15,6 +15,8 @@ const TITLES_SHOWN = 3
 /** A feed that has been fetched and read, but not stored. */
 export interface Preview extends FeedDetails {
   url: string
+  /** The address before any redirect. */
+  askedUrl: string
   kind: FeedKind
   itemCount: number
   firstTitles: string[]
@@ -71,6 +73,15 @@ export async function previewFeed({ http, ingest, clock }: { http: Http; ingest:
       if (items.some(({ enclosureUrl }) => enclosureUrl)) kind = 'podcast'
       if (kind === 'podcast' && firstTitles.length === TITLES_SHOWN) break
     }
-    return { ...parsed.details, url: reply.permanentUrl, kind, itemCount: parsed.guids.length, firstTitles, login: target.login, reply }
+    return {
+      ...parsed.details,
+      url: reply.permanentUrl,
+      askedUrl: target.url,
+      kind,
+      itemCount: parsed.guids.length,
+      firstTitles,
+      login: target.login,
+      reply
+    }
   })
 }

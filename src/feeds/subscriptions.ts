@@ -1,6 +1,6 @@
 import type { Db } from '@/src/db/database'
 import { forgetPrunedEntries } from '@/src/db/entries'
-import { getFeed, insertFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/db/feeds'
+import { findFeed, getFeed, insertFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/db/feeds'
 import { queueLatest, trimEpisodes } from '@/src/downloads/automatic'
 import type { Http } from '@/src/http'
 import { oneLine } from '@/src/parsing/text'
@@ -55,8 +55,13 @@ export function createSubscriptions(parts: Parts): Subscriptions {
   return {
     preview: async (address, login) => previewUnlessSubscribed(targetOf(address, login ?? null)),
 
-    async subscribe({ url, title, login, reply }, options) {
-      const id = await insertFeed(db, url, { title, ...options }, clock.now())
+    async subscribe({ url, askedUrl, title, login, reply }, options) {
+      const id = await db.transaction(async (tx) => {
+        // A feed that moved while it was deleted has its starred items waiting under the old address.
+        const waiting = await findFeed(tx, askedUrl)
+        if (waiting?.deleted && !(await findFeed(tx, url))) await moveFeed(tx, waiting.id, url)
+        return insertFeed(tx, url, { title, ...options }, clock.now())
+      })
       if (!id) throw new Failure('alreadySubscribed')
       if (login) await logins.save(id, login)
       await ingest.store(id, reply)

@@ -44,6 +44,15 @@ test('starred items rejoin a feed that is added again, and it starts with fresh 
   expect(storedGuids()).toEqual(['plain', 'saved', 'starred'])
 })
 
+test('starred items rejoin a feed that moved while it was deleted', async () => {
+  await app.cleanUp.deleteFeed(id)
+  app.device.web.serve(FEED_URL, { status: 301, headers: { location: OTHER_URL } })
+  app.device.web.serve(OTHER_URL, rss(ENTRIES))
+  await app.subscriptions.subscribe(await app.subscriptions.preview(FEED_URL))
+  expect([await feedUrls(app), storedGuids()]).toEqual([[OTHER_URL], ['plain', 'saved', 'starred']])
+  expect((await app.item('starred')).starred).toBe(true)
+})
+
 test('nothing is left of a deleted feed once its last star is gone', async () => {
   await app.cleanUp.deleteFeed(id)
   await app.library.setStarred((await starredItems())[0], false)
