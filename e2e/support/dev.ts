@@ -7,6 +7,8 @@ type Remote<Action extends (...args: never[]) => unknown> = (...args: Parameters
 type Actions = { [Name in 'set' | 'address' | 'subscribe' | 'publish' | 'runBackgroundTask' | 'moveClock']: Remote<Controls[Name]> }
 
 export interface Dev extends Actions {
+  /** Subscribes to a feed that is not one of the samples. */
+  subscribeAt(address: string): Promise<void>
   /** What the app has handed to the system since the page loaded, oldest first. */
   log(kind: LogEntry['kind']): Promise<string[]>
   /** Cuts the browser itself off. The list fills with the addresses that the page tries from then on. */
@@ -24,6 +26,11 @@ export function driveControls(page: Page): Dev {
     set: (changes) => page.evaluate((value) => window.haversack.set(value), changes),
     address: (name) => page.evaluate((value) => window.haversack.address(value), name),
     subscribe: (...feeds) => page.evaluate((value) => window.haversack.subscribe(...value), feeds),
+    subscribeAt: (address) =>
+      page.evaluate(async (value) => {
+        const { subscriptions } = await window.haversack.runtime.services()
+        await subscriptions.subscribe(await subscriptions.preview(value))
+      }, address),
     publish: (feed) => page.evaluate((value) => window.haversack.publish(value), feed),
     runBackgroundTask: () => page.evaluate(() => window.haversack.runBackgroundTask()),
     moveClock: (ms) => page.evaluate((value) => window.haversack.moveClock(value), ms),

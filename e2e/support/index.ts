@@ -6,6 +6,7 @@ import type { Switches } from '@/dev/switches'
 
 import { type App, driveApp } from './app'
 import { driveControls, type Dev } from './dev'
+import { type Site, startSite } from './site'
 import { createTouch, type Touch } from './touch'
 
 interface Fixtures {
@@ -17,6 +18,7 @@ interface Fixtures {
   dev: Dev
   app: App
   touch: Touch
+  site: Site
 }
 
 export { expect }
@@ -50,6 +52,12 @@ export const test = base.extend<Fixtures>({
 
   app: async ({ page, dev: _opened }, provide) => {
     await provide(driveApp(page))
+  },
+
+  site: async ({}, provide) => {
+    const site = await startSite()
+    await provide(site)
+    site.close()
   },
 
   touch: async ({ page, context }, provide) => {

@@ -23,7 +23,11 @@ export interface Touch {
 export function createTouch(page: Page, cdp: CDPSession): Touch {
   let timestamp = 0
 
-  async function send(type: 'touchStart' | 'touchMove' | 'touchEnd', secondsLater: number, ...touchPoints: Point[]): Promise<void> {
+  async function send(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    secondsLater: number,
+    ...touchPoints: Point[]
+  ): Promise<void> {
     timestamp = (type === 'touchStart' ? Math.max(timestamp, Date.now() / 1000) : timestamp) + secondsLater
     await cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp })
   }
@@ -46,6 +50,10 @@ export function createTouch(page: Page, cdp: CDPSession): Touch {
       const middle = await middleOf(target)
       await slide({ x: middle.x - x / 2, y: middle.y - y / 2 }, { x, y })
       await send('touchEnd', FRAME_SECONDS)
+      // Chromium lets even a sideways swipe glide on unseen, and would spend the next tap on stopping it.
+      if (y !== 0) return
+      await send('touchStart', FRAME_SECONDS, { x: 0, y: 0 })
+      await send('touchCancel', FRAME_SECONDS)
     },
     async drag(target, { x = 0, y = 0 }) {
       await slide(await middleOf(target), { x, y })
