@@ -7,12 +7,13 @@ import { deleteExtras } from './texts'
 /** An item has one job of its own, for its text or its episode, and one for each of its pictures. */
 export const OWN_JOB = "downloads.url = ''"
 /** An episode's own job is its audio, so any text that was downloaded for it is kept in a job with this in place of an address. */
-const TEXT_ASIDE = "'text'"
+export const TEXT_ASIDE = "'text'"
 const PENDING = "state IN ('queued', 'active')"
+const CANCELLED = "state = 'cancelled', localPath = NULL, bytesDone = 0, error = NULL"
 const AFRESH = "state = 'queued', attempts = 0, error = NULL, retryAt = 0, localPath = NULL, bytesDone = 0"
 
 /** Runs a change to some items' jobs, and brings their `cachedState` in line. A picture that has failed once holds nothing up. */
-function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
+export function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
   if (itemIds.length === 0) return Promise.resolve()
   return db.transaction(async (tx) => {
     await change(tx)
@@ -50,10 +51,18 @@ export function queueDownloads(db: Db, itemIds: string[], priority: Priority): P
 export function cancelDownloads(db: Db, itemIds: string[]): Promise<void> {
   return changeJobs(db, itemIds, async (tx) => {
     await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND NOT ${OWN_JOB}`, [itemIds])
-    await tx.query(`UPDATE downloads SET state = 'cancelled', localPath = NULL, bytesDone = 0, error = NULL WHERE itemId IN ${IDS}`, [
-      itemIds
-    ])
+    await tx.query(`UPDATE downloads SET ${CANCELLED} WHERE itemId IN ${IDS}`, [itemIds])
     await deleteExtras(tx, itemIds)
+  })
+}
+
+/** The same, except that a text which was set aside stays, with its pictures. */
+export function cancelOwnJobs(db: Db, itemIds: string[]): Promise<void> {
+  return changeJobs(db, itemIds, async (tx) => {
+    const withText = await queryIds(tx, `SELECT itemId FROM downloads WHERE itemId IN ${IDS} AND url = ${TEXT_ASIDE}`, [itemIds])
+    const others = itemIds.filter((id) => !withText.includes(id))
+    await tx.query(`UPDATE downloads SET ${CANCELLED} WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [withText])
+    await cancelDownloads(tx, others)
   })
 }
 
@@ -61,23 +70,8 @@ export function cancelDownloads(db: Db, itemIds: string[]): Promise<void> {
 export function stopDownloads(db: Db, itemIds: string[]): Promise<void> {
   const unfinished = `itemId IN ${IDS} AND +${PENDING} AND priority < ${PRIORITY.manual}`
   return changeJobs(db, itemIds, async (tx) => {
-    await cancelDownloads(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE ${unfinished} AND ${OWN_JOB}`, [itemIds]))
+    await cancelOwnJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE ${unfinished} AND ${OWN_JOB}`, [itemIds]))
     await tx.query(`UPDATE downloads SET state = 'failed' WHERE ${unfinished}`, [itemIds])
-  })
-}
-
-/** For articles that have become episodes: they keep their text, and count as not downloaded. */
-export function setTextsAside(db: Db, itemIds: string[]): Promise<void> {
-  return changeJobs(db, itemIds, (tx) =>
-    tx.query(`UPDATE downloads SET url = ${TEXT_ASIDE} WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [itemIds])
-  )
-}
-
-/** For episodes that have become articles: the job for their audio goes, and any text that was set aside takes its place. */
-export function takeTextsBack(db: Db, itemIds: string[]): Promise<void> {
-  return changeJobs(db, itemIds, async (tx) => {
-    await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [itemIds])
-    await tx.query(`UPDATE downloads SET url = '' WHERE itemId IN ${IDS} AND url = ${TEXT_ASIDE}`, [itemIds])
   })
 }
 
@@ -151,7 +145,7 @@ export async function allowEviction(db: Db, itemId: string): Promise<void> {
 /** An item whose own file is gone is no longer downloaded; a picture that is gone counts as missing, and can be retried. */
 export function forgetFiles(db: Db, paths: string[]): Promise<void> {
   return db.transaction(async (tx) => {
-    await cancelDownloads(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS} AND +${OWN_JOB}`, [paths]))
+    await cancelOwnJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS} AND +${OWN_JOB}`, [paths]))
     await changeJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS}`, [paths]), () =>
       tx.query(`UPDATE downloads SET state = 'failed', localPath = NULL, bytesDone = 0 WHERE localPath IN ${TEXTS}`, [paths])
     )

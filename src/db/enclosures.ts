@@ -1,7 +1,7 @@
 import type { Item } from '@/src/types/records'
 
 import type { Db } from './database'
-import { OWN_JOB, setTextsAside, takeTextsBack } from './downloads'
+import { changeJobs, OWN_JOB, TEXT_ASIDE } from './downloads'
 import { IDS, queryIds } from './statements'
 
 const OWN_TEXT = `(${OWN_JOB} AND type = 'article')`
@@ -20,6 +20,21 @@ export async function withHeldEnclosures<Edited extends Enclosure>(db: Db, edite
   )
   const byId = new Map(held.map((enclosure) => [enclosure.id, enclosure]))
   return edited.map((item) => ({ ...item, ...byId.get(item.id) }))
+}
+
+/** For articles that have become episodes: they keep their text, and count as not downloaded. */
+function setTextsAside(db: Db, itemIds: string[]): Promise<void> {
+  return changeJobs(db, itemIds, (tx) =>
+    tx.query(`UPDATE downloads SET url = ${TEXT_ASIDE} WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [itemIds])
+  )
+}
+
+/** For episodes that have become articles: the job for their audio goes, and any text that was set aside takes its place. */
+function takeTextsBack(db: Db, itemIds: string[]): Promise<void> {
+  return changeJobs(db, itemIds, async (tx) => {
+    await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [itemIds])
+    await tx.query(`UPDATE downloads SET url = '' WHERE itemId IN ${IDS} AND url = ${TEXT_ASIDE}`, [itemIds])
+  })
 }
 
 /** Brings edited items' jobs in line with the enclosures that they have now. */

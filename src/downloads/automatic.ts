@@ -1,6 +1,6 @@
 import type { Db } from '@/src/db/database'
 import { newestUnplayedEpisodes, newestUnreadArticles, surplusEpisodes } from '@/src/db/downloadChoices'
-import { cancelDownloads, queueDownloads } from '@/src/db/downloads'
+import { cancelOwnJobs, queueDownloads } from '@/src/db/downloads'
 import { type AutoDownload, type Item, PRIORITY } from '@/src/types/records'
 
 const ARTICLES_TO_START_WITH = 20
@@ -19,5 +19,5 @@ export async function queueLatest(db: Db, feedId: string, choice: AutoDownload):
 }
 
 export function trimEpisodes(db: Db): Promise<void> {
-  return db.transaction(async (tx) => cancelDownloads(tx, await surplusEpisodes(tx)))
+  return db.transaction(async (tx) => cancelOwnJobs(tx, await surplusEpisodes(tx)))
 }

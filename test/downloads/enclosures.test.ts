@@ -33,6 +33,16 @@ describe('a downloaded article that gains an enclosure', () => {
     expect([app.device.files.contents.size, await app.search('estuary')]).toEqual([0, []])
   })
 
+  test('keeps its text when a pack that wanted its audio is stopped', async () => {
+    await app.connect('cellular')
+    await app.packer.start(await app.packer.plan(ALL))
+    await app.packer.stop().then(settle)
+    expect(await app.content('post')).toMatchObject({
+      fullText: { html: expect.stringContaining('estuary') },
+      item: { cachedState: 'none' }
+    })
+  })
+
   test('is a downloaded article again if the enclosure goes', async () => {
     await publish(teaser('post'))
     expect(await app.item('post')).toMatchObject({ enclosureUrl: null, cachedState: 'cached' })
