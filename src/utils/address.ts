@@ -2,6 +2,12 @@ import { toASCII } from 'punycode/'
 
 import type { SiteLogin } from '@/src/types/records'
 
+// What URL would leave as it is: a plain lower-case host, no port or login, no dot segments and nothing to escape.
+const NORMAL_ADDRESS =
+  /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+(?:\/(?!\.|%2[eE])[\w.~%!$&()*+,;=:@-]*)+(?:[?#][\w.~%!$&()*+,;=:@/?-]+){0,2}$/
+// An enormous one could overflow the pattern's stack.
+const LONGEST_USUAL_ADDRESS = 2000
+
 function parse(address: string, base?: string): URL {
   const url = new URL(address, base)
   // The phone's URL leaves international hosts in Unicode, which would make two sites of one.
@@ -13,6 +19,8 @@ function parse(address: string, base?: string): URL {
 export function webAddress(text: string | null | undefined, base?: string): string | null {
   const reference = text?.trim()
   if (!reference) return null
+  // The phone's URL is written in JavaScript, and reads a character at a time.
+  if (reference.length <= LONGEST_USUAL_ADDRESS && NORMAL_ADDRESS.test(reference)) return reference
   try {
     const url = parse(reference, base)
     return /^https?:$/.test(url.protocol) && url.hostname ? url.href : null

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check'
+
 import { addressKey, originOf, splitLogin, typedAddress, webAddress } from '@/src/utils/address'
 
 import { describeOnNodeAndPhone } from './phoneGlobals'
@@ -27,6 +29,25 @@ describeOnNodeAndPhone(() => {
   test('resolves only to http and https', () => {
     expect(webAddress('../b.png', 'https://a.example/x/y/')).toBe('https://a.example/x/b.png')
     expect(webAddress('file:///etc/hosts', 'https://a.example/')).toBeNull()
+  })
+
+  test('an address that looks normal already comes out as URL would write it', () => {
+    const ascii = Array.from({ length: 95 }, (_, code) => String.fromCharCode(32 + code))
+    const mostly = (usual, odd) => fc.oneof({ arbitrary: fc.constantFrom(...usual), weight: 5 }, fc.constantFrom(...odd))
+    const scheme = mostly(['https://', 'http://'], ['HTTP://', 'https:/', 'https:///', 'https://me@'])
+    const host = fc.array(mostly(['a', 'example', 'b-2'], ['', 'A', '1', '0x1f', '-', 'xn--', 'xn--a', 'a_b', 'a:443', '%61']), {
+      minLength: 1,
+      maxLength: 3
+    })
+    const rest = fc.array(mostly(['/', '/a', '.', '..', '%2e', '%2E', '%', '?', '#', 'b=1'], [...ascii, 'é', '\t']))
+    const property = fc.property(scheme, host, rest, (start, labels, parts) => {
+      const address = start + labels.join('.') + parts.join('')
+      // A capital in the scheme changes no address, and always sends it through URL.
+      expect(webAddress(address)).toBe(webAddress(`H${address.slice(1)}`))
+    })
+    fc.assert(property, { seed: 20250115, numRuns: 10_000 })
+    for (const address of ascii.flatMap((mark) => ['/', '/?', '/#'].map((part) => `https://a.example${part}a${mark}b`)))
+      expect(webAddress(address)).toBe(new URL(address).href)
   })
 
   test('one key serves every spelling of an address, but not another query', () => {
