@@ -21,6 +21,7 @@ const BEFORE_TAG = /(?=<\/?(?:outline|body|opml)[\s/>])/i
 const ATTRIBUTE = /(?<![\w:-])([\w:-]+)\s*=\s*(["'])([^]*?)(?:\2(?=\s*(?:[\w:-]+\s*=\s*["']|\/?>)|\s+[\w:-]+=)|$)/g
 const USED_ATTRIBUTE = /^(?:text|title|type|xmlurl|htmlurl|url)$/i
 const FEED_TYPE = /^(?:rss|atom)$/i
+const FOLDER_NAME = new RegExp(`^[^]{1,${LIMITS.folderNameLength}}`, 'u')
 
 export function parseOpml(document: EncodedText): ParsedOpml {
   if (document.bytes.length > LIMITS.opmlMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.opmlMb)
@@ -42,11 +43,15 @@ export function parseOpml(document: EncodedText): ParsedOpml {
     if (url) list.feeds.push({ url, title: name || siteName(resolveLink(htmlurl) ?? url), siteUrl: resolveLink(htmlurl), folder })
     else if (isEntry && node.outline.length === 0) list.invalid++
 
-    const innerFolder = url ? folder : wellFormed(name.slice(0, LIMITS.folderNameLength)).trim() || folder
+    const innerFolder = url ? folder : folderName(name) || folder
     for (const child of node.outline.toReversed())
       waiting.push({ node: child, folder: innerFolder, isBelowFeed: isBelowFeed || url !== null })
   }
   return list
+}
+
+function folderName(name: string): string {
+  return wellFormed(FOLDER_NAME.exec(name)?.[0] ?? '').trim()
 }
 
 /** The outline tags alone, made well-formed. One that closes itself is marked `leaf`, which tells an entry from an empty folder. */

@@ -6,6 +6,10 @@ import { documentOf, rss } from './documents'
 const read = (outlines) => parseOpml(documentOf(`<opml version="1.0">${outlines}</opml>`))
 const feed = (name) => `<outline text="${name}" xmlUrl="https://${name}.example/rss"/>`
 
+test('counts an emoji as one character of a folder name', () => {
+  expect(read(`<outline text="${'🌊'.repeat(41)}">${feed('a')}</outline>`).feeds[0].folder).toBe('🌊'.repeat(40))
+})
+
 test('files each feed under its nearest folder, cut to 40 characters', () => {
   const { feeds } = read(`<outline text="News"><outline title="${'x'.repeat(50)}">${feed('a')}</outline>${feed('b')}</outline>${feed('c')}`)
   expect(feeds.map(({ title, folder }) => [title, folder])).toEqual([
