@@ -47,6 +47,9 @@ const ZONES = wordTable({
   13: 'nzdt'
 })
 
+const USUAL_RFC_822 =
+  /^(?:[a-z]{3}, )?(\d\d?) ([a-z]{3}) (\d{4}) ([01]\d|2[0-3]):([0-5]\d):([0-5]\d) (?:(gmt|utc|[ecmp][sd]t)|([+-])(\d\d)(\d\d))$/
+const USUAL_ISO_8601 = /^(\d{4})-(\d\d)-(\d\d)t([01]\d|2[0-3]):([0-5]\d):([0-5]\d)(?:\.0+)?(?:(z)|([+-])(\d\d):(\d\d))$/
 const TIME = /(\d\d?):(\d\d?)(?::(\d\d?(?:\.\d+)?))? *(?:([ap])\.? ?m\b\.?)? *([a-z]{1,4}\b)? *(?:([+-])(\d\d?):?(\d\d)?\b)?/
 const TIME_WITHOUT_COLON = /( \d+ \d\d)(\d\d)(?= [a-z+-])/
 const YEAR_FIRST = /(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)/
@@ -57,13 +60,26 @@ type Day = [year: number, month: number, day: number]
 /** The instant of a date as feeds and servers write it. With no zone, or an unknown one, it is UTC. */
 export function parseDate(text: string): number | null {
   const written = text.trim().toLowerCase()
-  if (written.length > LONGEST_DATE) return null
+  return written.length > LONGEST_DATE ? null : (usualDate(written) ?? anyDate(written))
+}
+
+/** A shortcut for the two forms that nearly every feed uses. */
+function usualDate(written: string): number | null {
+  const rfc = USUAL_RFC_822.exec(written)
+  const parts = rfc ?? USUAL_ISO_8601.exec(written)
+  if (!parts) return null
+  const midnight = rfc ? startOfDay(+rfc[3], MONTHS.get(rfc[2]) ?? 0, +rfc[1]) : startOfDay(+parts[1], +parts[2], +parts[3])
+  const sinceMidnight = +parts[4] * HOUR + +parts[5] * MINUTE + +parts[6] * SECOND
+  return midnight === null ? null : midnight + sinceMidnight - zoneOffset(parts[7], parts[8], parts[9], parts[10])
+}
+
+function anyDate(written: string): number | null {
   const date = written.includes(':') ? written : written.replace(TIME_WITHOUT_COLON, '$1:$2')
   const time = TIME.exec(date)
   // The word after the time stays, since it may be the month and not a zone.
   const withoutTime = time ? date.replace(time[0], ` ${time[5] ?? ''} `) : date
   const day = numericDay(withoutTime) ?? namedDay(withoutTime)
-  const midnight = day && startOfDay(day)
+  const midnight = day && startOfDay(...day)
   const sinceMidnight = time ? timeOfDay(time) : 0
   return midnight === null || sinceMidnight === null ? null : midnight + sinceMidnight
 }
@@ -93,17 +109,21 @@ function namedDay(text: string): Day | null {
   return [century + Number(second), month, Number(first)]
 }
 
-function startOfDay([year, month, day]: Day): number | null {
+function startOfDay(year: number, month: number, day: number): number | null {
   const date = new Date(Date.UTC(year, month - 1, day))
   // Year 1 is how several generators write "no date".
   return year >= 1000 && year <= 9999 && date.getUTCMonth() === month - 1 && day <= 31 ? date.getTime() : null
 }
 
-function timeOfDay([, hour, minute, second = '0', half, zone, sign, zoneHours, zoneMinutes = '0']: RegExpExecArray): number | null {
+function timeOfDay([, hour, minute, second = '0', half, zone, sign, zoneHours, zoneMinutes]: RegExpExecArray): number | null {
   if (Number(hour) > 24 || Number(minute) > 59 || Number(second) >= 61) return null
   const hours = half && Number(hour) <= 12 ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour)
-  const offset = sign ? Number(sign + zoneHours) * HOUR + Number(sign + zoneMinutes) * MINUTE : (ZONES.get(zone) ?? 0) * HOUR
+  const offset = zoneOffset(zone, sign, zoneHours, zoneMinutes)
   return hours * HOUR + Number(minute) * MINUTE + Math.round(Number(second.slice(0, 6)) * SECOND) - offset
+}
+
+function zoneOffset(name: string, sign: string | undefined, hours: string, minutes = '0'): number {
+  return sign ? Number(sign + hours) * HOUR + Number(sign + minutes) * MINUTE : (ZONES.get(name) ?? 0) * HOUR
 }
 
 function wordTable(wordsByNumber: Record<string, string>): Map<string, number> {

@@ -3,9 +3,9 @@ const UNITS = /^(?:pt)?(?:(\d+) ?h[a-z]*,? ?)?(?:(\d+) ?m[a-z]*[.,]? ?)?(?:(\d+)
 
 /** Seconds, with their fraction, from `90`, `1:30`, `0:01:30.5` or `1 min 30 s`. */
 export function parseSeconds(text: string): number | null {
-  const parts = (CLOCK.exec(text.trim()) ?? UNITS.exec(text.trim()))?.slice(1)
-  if (!parts?.some(Boolean)) return null
-  const seconds = parts.reduce((sum, part = '0') => sum * 60 + Number(part), 0)
+  const parts = CLOCK.exec(text.trim()) ?? UNITS.exec(text.trim())
+  if (!parts || !(parts[1] || parts[2] || parts[3])) return null
+  const seconds = (Number(parts[1] ?? 0) * 60 + Number(parts[2] ?? 0)) * 60 + Number(parts[3] ?? 0)
   return seconds <= Number.MAX_SAFE_INTEGER ? seconds : null
 }
 

@@ -1,9 +1,9 @@
 import type { ParsedFeed, ParsedItem, RawDocument } from '@/src/types/parsed'
 import { siteName } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
-import { hashText } from '@/src/utils/hash'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
+import { checksum } from './checksum'
 import type { Entry, FeedHead } from './entry'
 import { toItem } from './item'
 import { createKeyChooser, identify, type Identity, type ItemKey, type KeyChooser } from './keys'
@@ -54,20 +54,20 @@ async function survey(document: RawDocument, keys: KeyChooser, options: Options)
   let changedText = 0
   for (let step = scan.next(); ; step = scan.next()) {
     if (step.done) return { steps, head: step.value }
-    const slots = step.value.flatMap(({ text, read }, index): Slot[] => {
-      const hash = hashText(text)
+    const slots = step.value.map(({ text, read }, index): Slot | null => {
+      const hash = checksum(text)
       const copy = copies.get(hash) ?? 0
       copies.set(hash, copy + 1)
-      const textHash = hash + (copy || '')
+      const textHash = copy ? `${hash}+${copy}` : hash
       const unchanged = keys.recognize(textHash)
-      if (unchanged) return [{ index, identity: unchanged }]
+      if (unchanged) return { index, identity: unchanged }
       const entry = read()
       const identity = identify(entry, textHash, copy)
       changedText += text.length
       const isKept = document.bytes.length <= LARGEST_KEPT_FEED || changedText <= MOST_KEPT_CHARACTERS
-      return identity ? [{ index, identity, entry: isKept ? entry : undefined }] : []
+      return identity && { index, identity, entry: isKept ? entry : undefined }
     })
-    steps.push(slots)
+    steps.push(slots.filter((slot) => slot !== null))
     await options.breathe()
   }
 }
@@ -91,7 +91,8 @@ async function* changedItems(document: RawDocument, steps: Slot[][], options: Op
   for (const slots of steps) {
     const step = rescan?.next()
     const unread = step?.done === false ? step.value : []
-    const items = slots.flatMap(({ index, key, entry }) => (key ? [toItem(entry ?? unread[index].read(), key, options.now)] : []))
+    const items: ParsedItem[] = []
+    for (const { index, key, entry } of slots) if (key) items.push(toItem(entry ?? unread[index].read(), key, options.now))
     if (items.length > 0) yield items
     if (items.length > 0 || rescan) await options.breathe()
   }

@@ -25,18 +25,19 @@ const MARK_SEPARATOR = '.'
 
 /** Null for an entry that holds nothing. `copy` counts the entries above it that are written exactly alike. */
 export function identify(entry: Entry, textHash: string, copy: number): Identity | null {
+  const { id, title } = entry
   const address = entry.link ?? entry.attachments.at(0)?.url ?? ''
   const date = entry.published || entry.updated
-  if (entry.id) {
-    const marks = [`link ${address}`, `title ${entry.title}`, `date ${date}`].map((fact) => hashText(`${entry.id}\n${fact}`))
-    return { base: detached(entry.id), fingerprint: [textHash, ...marks].join(MARK_SEPARATOR) }
+  if (id) {
+    const hashes = [textHash, hashText(`${id}\nlink ${address}`), hashText(`${id}\ntitle ${title}`), hashText(`${id}\ndate ${date}`)]
+    return { base: detached(id), fingerprint: hashes.join(MARK_SEPARATOR) }
   }
-  const name = entry.title || standInForTitle(entry)
+  const name = title || standInForTitle(entry)
   if (!name && !date && !address) return null
   // With no link, title or date, nothing shows that a second copy of a short note is the same post, so each is kept.
-  const place = entry.link ?? (entry.title || date ? '' : copy)
+  const place = entry.link ?? (title || date ? '' : copy)
   const mark = hashText(`${place}\n${name}\n${date}`)
-  return { base: entry.link ?? mark, fingerprint: textHash + MARK_SEPARATOR + mark }
+  return { base: detached(entry.link ?? mark), fingerprint: textHash + MARK_SEPARATOR + mark }
 }
 
 function standInForTitle(entry: Entry): string {
@@ -110,7 +111,7 @@ function marksOf({ fingerprint }: Identity): string[] {
   return fingerprint.split(MARK_SEPARATOR).slice(1)
 }
 
-/** A copy. In V8 a slice keeps the whole string that it came from alive, so the guids would hold the entire document in memory. */
+/** A copy. In V8 a slice keeps the whole string that it came from alive, so the keys would hold the entire document in memory. */
 function detached(text: string): string {
   return JSON.parse(JSON.stringify(text))
 }

@@ -34,12 +34,16 @@ export function textToHtml(text: string): string {
 
 /** For text whose type the feed does not state. `Vec<T>` and `the <dialog> element` are not HTML. */
 export function guessHtml(text: string): string {
-  return SURE_TAG.test(text) ? text : textToHtml(decodeEntities(text))
+  return isHtml(text) ? text : textToHtml(decodeEntities(text))
 }
 
 /** The same guess as `guessHtml`, giving one line of plain text. */
 export function guessText(text: string): string {
-  return SURE_TAG.test(text) ? htmlToText(text) : oneLine(decodeEntities(text))
+  return isHtml(text) ? htmlToText(text) : oneLine(decodeEntities(text))
+}
+
+function isHtml(text: string): boolean {
+  return text.includes('<') && SURE_TAG.test(text)
 }
 
 /** Decodes only references that end in a semicolon, so `?a=1&copy=2` stays as it is. */
@@ -56,7 +60,8 @@ export function wellFormed(text: string): string {
 
 /** Collapses white space and drops control characters. An interpreter runs these simple patterns far faster than `\s+`. */
 export function oneLine(text: string): string {
-  const plain = /[\0-\x1f]/.test(text) ? text.replace(/[\t-\r]+/g, ' ').replace(/[\0-\x1f]/g, '') : text
+  const line = text.replaceAll('\n', ' ')
+  const plain = /[\0-\x1f]/.test(line) ? line.replace(/[\t-\r]+/g, ' ').replace(/[\0-\x1f]/g, '') : line
   const spaced = plain.replaceAll('\xa0', ' ').trim()
   return spaced.includes('  ') ? spaced.replace(/ {2,}/g, ' ') : spaced
 }

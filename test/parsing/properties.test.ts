@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 import { XMLValidator } from 'fast-xml-parser'
 
 import { parseChapters } from '@/src/parsing/chapters'
+import { parseDate } from '@/src/parsing/dates'
 import { advertisedFeeds } from '@/src/parsing/discover'
 import { parseOpml } from '@/src/parsing/opml'
 import { parseTranscript } from '@/src/parsing/transcript'
@@ -88,6 +89,18 @@ test('keys are distinct, and a document that comes again changes nothing', async
     }
   })
   await fc.assert(property, RUNS)
+})
+
+test('a date in a usual form reads the same with a comment after it, which makes it unusual', () => {
+  const upTo = (max) => fc.nat(max).map((number) => String(number).padStart(2, '0'))
+  const oneOf = (words) => fc.constantFrom(...words.split('|'))
+  const joined = (...parts) => fc.tuple(...parts.map((part) => (typeof part === 'string' ? oneOf(part) : part))).map((all) => all.join(''))
+  const year = '0001|0099|1969|2023|2024'
+  const time = joined(upTo(25), ':', upTo(60), ':', upTo(61))
+  const rfc822 = joined('|Tue, |mar, ', upTo(32), ' Jan | Feb | Dez | xyz ', year, ' ', time, ' GMT| UTC| PDT| EST| CET| +0530| -0030')
+  const iso8601 = joined(year, '-', upTo(13), '-', upTo(32), 'T', time, '|.000|.25', 'Z|+05:30|-00:30|')
+  const property = fc.property(fc.oneof(rfc822, iso8601), (date) => expect(parseDate(date)).toBe(parseDate(`${date} (local)`)))
+  fc.assert(property, { ...RUNS, numRuns: 3000 })
 })
 
 test('an export is well-formed, and imports back to the same feeds, names and folders', () => {

@@ -1,11 +1,11 @@
 import { resolveLink } from '../links'
-import { declarePrefixes, usualName, type Prefixes } from './namespaces'
+import { declarePrefixes, usualName, type Names } from './namespaces'
 import { closingTag, gapAt, nextTag } from './tags'
 import { parseTree, type Attributes, type XmlNode } from './tree'
 
 /** What an element hands down to the ones inside it. */
 interface Scope {
-  prefixes: Prefixes
+  names: Names
   documentUrl: string
   /** The `xml:base` in force, as an absolute address. */
   base: string | null
@@ -21,7 +21,7 @@ export interface Element {
   scope: Scope
 }
 
-/** Well-formed XML without any text, and the element that each of its tags stands for, in document order. */
+/** Well-formed XML of nothing but `<e>` tags with attributes, and the element that each stands for, in document order. */
 interface Skeleton {
   xml: string
   elements: Element[]
@@ -74,11 +74,11 @@ function lift(element: Element, attributes: string, skeleton: Skeleton, level: n
   const isParent = level === 0 || (level < MOST_LEVELS && PARENTS.has(element.name) && element.content.includes('<'))
   if (attributes) {
     skeleton.elements.push(element)
-    skeleton.xml += `<${element.name}${attributes}${isParent ? '' : '/'}>`
+    skeleton.xml += isParent ? `<e${attributes}>` : `<e${attributes}/>`
   }
   if (!isParent) return
   liftChildren(element, skeleton, level + 1)
-  if (attributes) skeleton.xml += `</${element.name}>`
+  if (attributes) skeleton.xml += '</e>'
 }
 
 function liftChildren(parent: Element, skeleton: Skeleton, level: number): void {
@@ -89,7 +89,7 @@ function liftChildren(parent: Element, skeleton: Skeleton, level: number): void 
     position = tag.end
     if (tag.kind === 'close') continue
     const scope = innerScope(parent.scope, tag.attributes)
-    const name = usualName(tag.name.toLowerCase(), scope.prefixes)
+    const name = usualName(tag.name, scope.names)
     // A channel is read before its end has arrived, and RSS 1.0 puts its image after that end.
     const closing = name === 'channel' ? gapAt(xml.length) : closingTag(xml, tag, unclosed)
     position = closing.end
@@ -111,7 +111,7 @@ function fillIn(nodes: XmlNode[], waiting: Element[], outerBase: string | null):
     element.attributes = node[':@'] ?? NO_ATTRIBUTES
     const ownBase = element.attributes['xml:base']
     scope.base = (ownBase && resolveLink(ownBase, outerBase ?? scope.documentUrl)) || outerBase
-    fillIn(node[element.name], waiting, scope.base)
+    if (node.e.length > 0) fillIn(node.e, waiting, scope.base)
   }
 }
 
@@ -121,7 +121,7 @@ function createElement(name: string, content: string, scope: Scope): Element {
 
 /** An element without attributes shares its parent's scope, and so gets the base that is later filled in there. */
 function innerScope(outer: Scope, attributes: string): Scope {
-  return attributes ? { prefixes: declarePrefixes(attributes, outer.prefixes), documentUrl: outer.documentUrl, base: outer.base } : outer
+  return attributes ? { names: declarePrefixes(attributes, outer.names), documentUrl: outer.documentUrl, base: outer.base } : outer
 }
 
 function adopt(parent: Element, child: Element): void {

@@ -1,5 +1,9 @@
-/** From a prefix as a document writes it to the usual one, both with their colon. The feed formats themselves get none. */
-export type Prefixes = ReadonlyMap<string, string>
+export interface Names {
+  /** From a prefix as a document writes it to the usual one, both with their colon. The feed formats themselves get none. */
+  prefixes: ReadonlyMap<string, string>
+  /** The names worked out so far, since every entry uses the same few. */
+  seen: Map<string, string>
+}
 
 const USUAL_PREFIXES: [address: string, prefix: string][] = [
   ['w3.org/2005/atom', ''],
@@ -16,20 +20,30 @@ const USUAL_PREFIXES: [address: string, prefix: string][] = [
 ]
 
 const DECLARATION = /\sxmlns(?::([\w.-]+))?\s*=\s*["']([^"']*)/g
+const MOST_SEEN_NAMES = 200
+
+export function createNames(prefixes: Names['prefixes'] = new Map()): Names {
+  return { prefixes, seen: new Map() }
+}
 
 /** The prefixes in force inside a tag. One bound to an unknown address keeps its spelling, since feeds often misspell addresses. */
-export function declarePrefixes(attributes: string, outer: Prefixes): Prefixes {
+export function declarePrefixes(attributes: string, outer: Names): Names {
   if (!attributes.includes('xmlns')) return outer
-  const prefixes = new Map(outer)
+  const prefixes = new Map(outer.prefixes)
   for (const [, name, address] of attributes.toLowerCase().matchAll(DECLARATION)) {
     const written = name ? `${name}:` : ''
     prefixes.set(written, USUAL_PREFIXES.find((known) => address.includes(known[0]))?.[1] ?? written)
   }
-  return prefixes
+  return createNames(prefixes)
 }
 
-export function usualName(name: string, prefixes: Prefixes): string {
+/** In lower case, under its usual prefix. */
+export function usualName(written: string, { prefixes, seen }: Names): string {
+  const known = seen.get(written)
+  if (known) return known
+  const name = written.toLowerCase()
   const prefix = name.slice(0, name.indexOf(':') + 1)
-  const usual = prefixes.get(prefix) ?? prefix
-  return usual === prefix ? name : usual + name.slice(prefix.length)
+  const usual = (prefixes.get(prefix) ?? prefix) + name.slice(prefix.length)
+  if (seen.size < MOST_SEEN_NAMES) seen.set(written, usual)
+  return usual
 }

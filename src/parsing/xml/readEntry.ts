@@ -12,7 +12,7 @@ const UPDATED = ['updated', 'modified', 'dc:modified']
 const CONTENTS = ['content:encoded', 'content']
 const DESCRIPTIONS = ['description', 'summary', 'dc:description', 'itunes:summary', 'media:description', 'itunes:subtitle']
 
-export function readEntry(entry: Element, channel: Element): Entry {
+export function readEntry(entry: Element, feedAuthor: string | null): Entry {
   const attachments = attachmentsOf(entry)
   const link = linkOf(entry) ?? idAsLink(firstValue(entry, IDS, permalinkOf) ?? entry.attributes['rdf:about'], attachments)
   return {
@@ -21,7 +21,7 @@ export function readEntry(entry: Element, channel: Element): Entry {
     title: firstValue(entry, TITLES, textOf) ?? '',
     published: firstValue(entry, PUBLISHED, stringOf) ?? '',
     updated: firstValue(entry, UPDATED, stringOf) ?? '',
-    author: authorOf(entry) ?? authorOf(channel),
+    author: authorOf(entry) ?? feedAuthor,
     imageUrl: pictureOf(entry),
     attachments,
     durationSec: firstValue(entry, ['itunes:duration'], durationOf),
@@ -46,10 +46,10 @@ export function linkOf({ children }: Element): string | null {
   return best ? addressOf(best) : null
 }
 
-function authorOf(parent: Element): string | null {
+export function authorOf(parent: Element): string | null {
   for (const name of AUTHORS) {
     const people = parent.children[name]?.map(personOf).filter(Boolean)
-    if (people?.length) return [...new Set(people)].join(', ')
+    if (people?.length) return people.length > 1 ? [...new Set(people)].join(', ') : people[0]
   }
   return null
 }

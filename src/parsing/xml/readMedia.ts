@@ -25,10 +25,13 @@ export function imageOf(image: Element): string | null {
 }
 
 export function attachmentsOf({ children: { enclosure = [], link = [] } }: Element): Attachment[] {
-  return enclosure.concat(link.filter(({ attributes }) => attributes.rel === 'enclosure')).flatMap((file) => {
-    const url = addressOf(file)
-    return url ? { url, type: file.attributes.type ?? '', bytes: positiveInteger(file.attributes.length) } : []
-  })
+  const files = [...enclosure, ...link.filter(({ attributes }) => attributes.rel === 'enclosure')]
+  return files.map(attachmentOf).filter((attachment) => attachment !== null)
+}
+
+function attachmentOf(file: Element): Attachment | null {
+  const url = addressOf(file)
+  return url ? { url, type: file.attributes.type ?? '', bytes: positiveInteger(file.attributes.length) } : null
 }
 
 export function durationOf(duration: Element): number | null {

@@ -31,9 +31,9 @@ export function nextTag(xml: string, from: number): Tag | null {
 /** An element that is never closed ends at the next tag. Its name goes into `unclosed`, so that the search is not repeated. */
 export function closingTag(xml: string, opening: Tag, unclosed: string[]): Span {
   if (opening.kind !== 'open') return gapAt(opening.end)
-  const expected = `</${opening.name}>`
   const start = nextBracket(xml, opening.end)
-  if (start >= 0 && xml.startsWith(expected, start)) return { start, end: start + expected.length }
+  const end = start + opening.name.length + '</>'.length
+  if (start >= 0 && xml[start + 1] === '/' && xml[end - 1] === '>' && xml.startsWith(opening.name, start + 2)) return { start, end }
 
   const name = opening.name.toLowerCase()
   const first = nextTag(xml, opening.end)

@@ -4,7 +4,8 @@ import type { FeedHead, FeedScan, UnreadEntry } from '../entry'
 import { oneLine } from '../text'
 import { cutFeed } from './cut'
 import { firstValue, parseElement, type Element } from './element'
-import { linkOf, readEntry } from './readEntry'
+import { createNames } from './namespaces'
+import { authorOf, linkOf, readEntry } from './readEntry'
 import { imageOf } from './readMedia'
 import { addressOf, textOf } from './values'
 
@@ -12,14 +13,19 @@ import { addressOf, textOf } from './values'
 export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
   let head = ''
   let channel: Element | undefined
+  let author: string | null = null
   let hasLateDetails = false
 
   for (const pieces of cutFeed(chunks)) {
     const entries: UnreadEntry[] = []
     for (const { text, isEntry } of pieces) {
       if (isEntry) {
-        const parent = (channel ??= parseChannel(head, url))
-        entries.push({ text, read: () => readEntry(parseElement(text, parent.scope), parent) })
+        if (!channel) {
+          channel = parseChannel(head, url)
+          author = authorOf(channel)
+        }
+        const { scope } = channel
+        entries.push({ text, read: () => readEntry(parseElement(text, scope), author) })
       } else if (text.includes('<')) {
         head += text
         hasLateDetails ||= channel !== undefined && /<\w/.test(text)
@@ -31,7 +37,7 @@ export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
 }
 
 function parseChannel(head: string, documentUrl: string): Element {
-  const root = parseElement(head, { prefixes: new Map(), documentUrl, base: null })
+  const root = parseElement(head, { names: createNames(), documentUrl, base: null })
   return root.children.channel?.[0] ?? root
 }
 
