@@ -111,3 +111,18 @@ test("a starred item whose file has vanished is backed up with the feed's text",
   app.device.files.contents.clear()
   expect(JSON.parse(await backupOf(app)).feeds[0].items).toMatchObject([{ contentHtml: longText('post'), fullHtml: null }])
 })
+
+test('starred items with odd values are written and come back the same', async () => {
+  const odd = [
+    { guid: '"\\\u2028', title: '𝄞 </script> \u202e', link: 'https://bücher.example/a b?q=%#%zz', html: '\u0001 &#0; &#xd800;' },
+    { guid: 'ancient', date: Date.UTC(1001, 0, 1), link: 'mailto:desk@site.example' },
+    episode('huge', { bytes: '9'.repeat(400), duration: '9'.repeat(400), more: '<itunes:season>1e999</itunes:season>' }),
+    { title: '', html: 'No guid, title, link or date' }
+  ]
+  const [old, app] = [await launch(), await launch()]
+  await old.subscribe(odd)
+  for (const item of await old.items()) await old.library.setStarred(item, true)
+  const file = await backupOf(old)
+  await restore(app, file)
+  expect([(await app.items()).length, await backupOf(app)]).toEqual([odd.length, file])
+})
