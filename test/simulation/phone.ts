@@ -1,0 +1,115 @@
+import { Failure } from '@/src/utils/failure'
+
+import { settle } from '../fakes/clock'
+import { startApp } from '../support/app'
+import { createProcess } from '../support/process'
+import { createTripwire } from './kills'
+
+export const PHONE_EVENTS = [
+  'databaseFull',
+  'fileFull',
+  'killInTransaction',
+  'killInDownload',
+  'episodeFetched',
+  'pageFetched',
+  'announced'
+]
+
+/** The device, wired to the world. It records what the checks cannot see afterwards. */
+export function createPhone({ device, world, chance, note, tamper }) {
+  const { sql, files, web, network, notifier } = device
+  const tripwire = createTripwire()
+  let process
+
+  // With a write-ahead log, a full disk can refuse any write or commit, and still take the next.
+  for (const name of ['all', 'exec']) {
+    const run = sql[name]
+    sql[name] = async (statement, params) => {
+      if (!files.isFull || !/^\s*(INSERT|UPDATE|DELETE|COMMIT)/.test(statement) || chance.percent(85)) return run(statement, params)
+      note('databaseFull')
+      throw new Error('database or disk is full')
+    }
+  }
+
+  /** Bytes take a moment to arrive, in which the app can call them off. */
+  async function carry(url, signal) {
+    await settle()
+    tripwire.passes++
+    if (signal.aborted || network.get() === 'offline') throw new Failure('unreachable')
+    if (url.endsWith('feed.xml')) return
+    phone.downloads.push({ url, connection: network.get(), wifiOnly: phone.wifiOnly })
+    if (!url.endsWith('.png')) note(url.endsWith('.mp3') ? 'episodeFetched' : 'pageFetched')
+  }
+
+  notifier.notifyNewItems = async (count) => void (note('announced'), phone.notifications.push({ count, onScreen: device.onScreen.get() }))
+  tripwire.watch('database', sql, ['all', 'exec'])
+  tripwire.watch('files', files, ['size', 'writeText', 'move', 'remove'])
+  tripwire.watch('notifier', notifier, ['notifyNewItems'])
+
+  function createConnections() {
+    const ended = new AbortController()
+    // A dead process receives nothing.
+    const carryOwn = (url, signal) => carry(url, AbortSignal.any([signal, ended.signal]))
+    const connections = {
+      close: () => ended.abort(),
+      receive: carryOwn,
+      async fetch(url, init) {
+        await carryOwn(url, init.signal)
+        web.serve(url, world.answer)
+        return web.fetch(url, init)
+      },
+      async download({ url, path, signal, onProgress }) {
+        const bytes = world.mediaAt(url)
+        for (const size of [bytes.length >> 1, bytes.length]) {
+          await connections.receive(url, signal)
+          if (chance.percent(3)) throw new Failure('unreachable')
+          if (files.isFull) note('fileFull')
+          await files.writeText(path, bytes.subarray(0, size))
+          onProgress(size, bytes.length)
+        }
+      }
+    }
+    tripwire.watch('network', connections, ['fetch', 'download'])
+    tripwire.watch('transfer', connections, ['receive'])
+    return connections
+  }
+
+  const phone = {
+    device,
+    tripwire,
+    /** Null while the process is dead. */
+    app: null,
+    wifiOnly: true,
+    downloads: [],
+    notifications: [],
+    errors: [],
+
+    async start() {
+      const [{ seenByApp, kill }, { close, fetch, download }] = [createProcess(device), createConnections()]
+      process = { kill, close }
+      phone.app = await startApp({ ...seenByApp, fetch, downloader: { download }, ...tamper?.(seenByApp) })
+      phone.app.errors.subscribe((error) => phone.errors.push(error))
+    },
+
+    kill() {
+      if (sql.raw.inTransaction) note('killInTransaction')
+      if ([...files.contents.keys()].some((path) => path.startsWith('partial/'))) note('killInDownload')
+      process?.kill()
+      process?.close()
+      process = phone.app = null
+    },
+
+    /** Waits until work has ended or died with the process, and the app has stopped calling the device. */
+    async rest(work) {
+      let hasEnded = false
+      void work.catch((error) => phone.errors.push(error)).then(() => (hasEnded = true))
+      for (let turns = 0, quiet = 0; quiet < 3; turns++) {
+        if (turns > 5000) throw new Error('The app never comes to rest')
+        const { passes } = tripwire
+        await settle()
+        quiet = passes === tripwire.passes && (hasEnded || !process) ? quiet + 1 : 0
+      }
+    }
+  }
+  return phone
+}

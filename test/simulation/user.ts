@@ -1,0 +1,129 @@
+import { getItem } from '@/src/db/items'
+import { lastArrival } from '@/src/db/lists'
+import { addToUpNext } from '@/src/db/upNext'
+import { MINUTE } from '@/src/utils/time'
+
+import { settle } from '../fakes/clock'
+import { ALL, listOf } from '../support/app'
+import { addressOf } from './world'
+
+export const HABITS = {
+  ...{ read: 10, markUnread: 2, markAllRead: 3, star: 5, unstar: 2, play: 7, finish: 4, enqueue: 3, download: 5, deleteDownload: 3 },
+  ...{ pack: 2, refresh: 8, wait: 2, deleteFeed: 1, addFeed: 6, switchWifiOnly: 2, backUpAndRestore: 1 }
+}
+
+const secondsFrom = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index)
+
+/** Each habit tells the model what it means to change, and gives false when there is nothing to do it to. */
+export function createUser({ phone, world, model, chance }) {
+  const bookmarks = new Map()
+  const onAny = (test, act) => (app, seen) => {
+    const item = chance.pick(seen.items.filter((item) => (item.starred || model.subscribed.has(item.site)) && test(item)))
+    return !!item && act(app, item, seen)
+  }
+  const isEpisode = ({ enclosureUrl }) => enclosureUrl
+  const setStarred = (starred) => (app, item) =>
+    model.attempt([item], { starred }, async () => app.library.setStarred(await getItem(app.db, item.id), !!starred))
+  const start = (app, item) => model.attempt([item], { queued: 0 }, () => app.playback.play(item.id)).then(settle)
+  // On a full disk the player can be ahead of what is stored, so the user gives up on it.
+  const pause = ({ playback }) => playback.pause().finally(() => phone.device.files.isFull && playback.close())
+
+  return {
+    read: onAny(
+      ({ read }) => !read,
+      async (app, item) => {
+        await model.attempt([item], { read: 1 }, () => app.reader.open(item.id))
+        if (chance.percent(30)) await app.reader.keep((await app.reader.contentOf(item.id)).item)
+        await app.reader.close()
+      }
+    ),
+    markUnread: onAny(
+      ({ read }) => read,
+      (app, item) => model.attempt([item], { read: 0 }, () => app.library.setRead([item.id], false))
+    ),
+    async markAllRead(app, { items }) {
+      const shown = items.filter(({ read, site }) => !read && model.subscribed.has(site))
+      const arrivedBy = await lastArrival(app.db)
+      // What arrives while the list is open has not been seen, and stays unread.
+      await app.jobs.refresh(ALL)
+      const { undo } = await model.attempt(shown, { read: 1 }, () => app.library.markListRead(listOf(), arrivedBy))
+      if (chance.percent(25)) await model.attempt(shown, { read: 0 }, undo)
+    },
+    star: onAny(({ starred }) => !starred, setStarred(1)),
+    unstar: onAny(({ starred }) => starred, setStarred(0)),
+
+    play: onAny(isEpisode, async (app, item) => {
+      await start(app, item)
+      const end = item.position + 1 + chance.below(12)
+      for (let position = item.position + 1; position <= end && phone.app === app; position++) {
+        model.allow([item], { position })
+        await app.device.audio.playFor(1)
+        const isSaving = phone.app === app && !phone.device.files.isFull
+        if (isSaving) model.require([item], { position: secondsFrom(Math.max(item.position, position - 5), position) })
+      }
+      if (phone.app !== app) return
+      if (chance.percent(20)) return phone.kill()
+      await model.attempt([item], { position: end }, () => pause(app))
+    }),
+    finish: onAny(
+      (item) => isEpisode(item) && (item.position || item.queued || item.paths.length),
+      async (app, item, { items }) => {
+        await start(app, item)
+        const finished = { read: 1, position: 0 }
+        model.allow([item], finished)
+        model.allow(items, { queued: 0 })
+        await app.device.audio.finish()
+        await pause(app)
+        if (phone.app === app && !phone.device.files.isFull) model.require([item], finished)
+      }
+    ),
+    enqueue: onAny(isEpisode, (app, item) => model.attempt([item], { queued: 1 }, () => addToUpNext(app.db, item.id, 'last'))),
+
+    download: onAny(
+      ({ cachedState }) => cachedState !== 'cached',
+      (app, { id }) => app.downloads.request([id])
+    ),
+    deleteDownload: onAny(
+      ({ cachedState }) => cachedState !== 'none',
+      (app, { id, word }) => (model.deletedDownloads.add(word), app.downloads.remove([id]))
+    ),
+    async pack({ packer }) {
+      await packer.start(await packer.plan(ALL))
+      if (chance.percent(25)) await packer.stop()
+    },
+
+    refresh: (app) => app.jobs.refresh(ALL),
+    wait: () => phone.device.clock.advance(MINUTE),
+
+    async deleteFeed(app, { feeds, items }) {
+      const feed = chance.pick(feeds.filter(({ deleted }) => !deleted))
+      if (!feed) return false
+      bookmarks.set(feed.site, feed.url)
+      const leaving = items.filter(({ site, starred }) => site === feed.site && !starred)
+      model.subscribed.set(feed.site, [true, false])
+      await model.attempt(leaving, { position: 0, queued: 0 }, () => app.cleanUp.deleteFeed(feed.id))
+      model.subscribed.set(feed.site, [false])
+    },
+    async addFeed({ subscriptions }) {
+      const site = world.sites.find(({ name }) => !model.subscribed.has(name))
+      if (!site) return false
+      const preview = await subscriptions.preview(bookmarks.get(site.name) ?? addressOf(site))
+      model.subscribed.set(site.name, [false, true])
+      await subscriptions.subscribe(preview, {
+        notify: chance.percent(75),
+        autoDownload: chance.pick(['off', 'articles', 'episodes', 'both'])
+      })
+      model.subscribed.set(site.name, [true])
+    },
+
+    switchWifiOnly({ settings }) {
+      phone.wifiOnly = !phone.wifiOnly || chance.percent(50)
+      return settings.update({ wifiOnly: phone.wifiOnly })
+    },
+    async backUpAndRestore({ backups, device: { sharing } }) {
+      await backups.exportAll()
+      sharing.picked = sharing.exported.pop().text
+      await backups.restore(await backups.pick())
+    }
+  }
+}
