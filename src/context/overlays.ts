@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
 import { createStore } from '@/src/utils/observable'
 
@@ -25,4 +25,10 @@ export function showOverlay(content: ReactNode): void {
 
 export function closeOverlay(): void {
   currentOverlay.set(null)
+}
+
+/** For closing once work or an animation ends, by when another sheet or dialog may have taken the place of the caller's. */
+export function useCloseOwnOverlay(): () => void {
+  const [own] = useState(currentOverlay.get)
+  return () => void (currentOverlay.get() === own && closeOverlay())
 }

@@ -10,7 +10,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { closeOverlay } from '@/src/context/overlays'
+import { useCloseOwnOverlay } from '@/src/context/overlays'
 import { useBackPress } from '@/src/hooks/useBackPress'
 import { layout } from '@/src/theme/layout'
 
@@ -40,11 +40,12 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const sheet = useRef<BottomSheet>(null)
+  const close = useCloseOwnOverlay()
   useBackPress(() => sheet.current?.close())
   useEffect(() => Keyboard.dismiss(), [])
 
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={closeOverlay} style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={close} style={StyleSheet.absoluteFill}>
       <BottomSheet
         ref={sheet}
         // Left as they are, these make the whole sheet one slider with an English name.
@@ -57,8 +58,8 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
         backdropComponent={Backdrop}
         backgroundComponent={null}
         handleComponent={Handle}
-        onClose={closeOverlay}>
-        <BottomSheetScrollView style={[layout.column, { backgroundColor: colors.elevation.level1 }]}>
+        onClose={close}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={[layout.column, { backgroundColor: colors.elevation.level1 }]}>
           <View style={{ paddingBottom: insets.bottom + 12 }}>
             <OutsideText role="heading" variant="titleLarge" numberOfLines={2} style={styles.title}>
               {title}

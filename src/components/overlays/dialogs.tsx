@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, type Ref, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native'
 import { Icon, Modal, useTheme } from 'react-native-paper'
 
-import { closeOverlay } from '@/src/context/overlays'
+import { closeOverlay, useCloseOwnOverlay } from '@/src/context/overlays'
 
 import { Button } from '../controls/buttons'
 import type { Choice } from '../controls/Chips'
@@ -12,17 +12,20 @@ import { Field } from '../controls/fields'
 import { Row } from '../controls/Row'
 import { Text } from '../Text'
 
+const ROOM_ABOVE_CHOSEN = 140
+
 interface DialogProps {
   title: string
   message?: string
   confirm?: { label: string; onPress(): void; loading?: boolean }
   /** A stray tap beside a form must not throw away what was typed. */
   isForm?: boolean
+  scrollRef?: Ref<ScrollView>
   children?: ReactNode
 }
 
 /** Show these with `showOverlay`. Paper's own Dialog gives its backdrop a name that cannot be translated. */
-export function Dialog({ title, message, confirm, isForm, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, confirm, isForm, scrollRef, children }: DialogProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   return (
@@ -38,7 +41,11 @@ export function Dialog({ title, message, confirm, isForm, children }: DialogProp
           <Text role="heading" variant="headlineSmall" numberOfLines={4} style={styles.inset}>
             {title}
           </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.inset, styles.body]}>
+          <ScrollView
+            ref={scrollRef}
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.inset, styles.body]}>
             {message && <Text tone="onSurfaceVariant">{message}</Text>}
             {children}
           </ScrollView>
@@ -73,19 +80,24 @@ interface ChoiceDialogProps<Value> extends DialogProps {
 
 export function ChoiceDialog<Value>({ choices, value: chosen, onChange, ...dialog }: ChoiceDialogProps<Value>): ReactNode {
   const { colors } = useTheme()
+  const scrollRef = useRef<ScrollView>(null)
+  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scrollRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ROOM_ABOVE_CHOSEN), animated: false })
+
   return (
-    <Dialog {...dialog}>
+    <Dialog {...dialog} scrollRef={scrollRef}>
       <View role="radiogroup" aria-label={dialog.title} style={styles.choices}>
         {choices.map(({ value, label }) => (
-          <Row
-            key={String(value)}
-            role="radio"
-            aria-checked={value === chosen}
-            label={label}
-            icon={value === chosen ? undefined : 'radiobox-blank'}
-            leading={<Icon source="radiobox-marked" size={24} color={colors.primary} />}
-            onPress={() => (closeOverlay(), onChange(value))}
-          />
+          <View key={String(value)} onLayout={value === chosen ? bringIntoView : undefined}>
+            <Row
+              role="radio"
+              aria-checked={value === chosen}
+              label={label}
+              icon={value === chosen ? undefined : 'radiobox-blank'}
+              leading={<Icon source="radiobox-marked" size={24} color={colors.primary} />}
+              onPress={() => (closeOverlay(), onChange(value))}
+            />
+          </View>
         ))}
       </View>
     </Dialog>
@@ -95,24 +107,23 @@ export function ChoiceDialog<Value>({ choices, value: chosen, onChange, ...dialo
 interface NameDialogProps {
   title: string
   name?: string
-  placeholder?: string
   /** If this fails, the dialog stays open and says why. */
   onSave(name: string): Promise<unknown>
 }
 
-export function NameDialog({ title, name: initial = '', placeholder, onSave }: NameDialogProps): ReactNode {
+export function NameDialog({ title, name: initial = '', onSave }: NameDialogProps): ReactNode {
   const { t } = useTranslation()
   const [name, setName] = useState(initial)
-  const { mutate, error, isPending } = useMutation({ mutationFn: () => onSave(name.trim()), onSuccess: closeOverlay })
+  const { mutate, reset, error, isPending } = useMutation({ mutationFn: () => onSave(name.trim()), onSuccess: useCloseOwnOverlay() })
   return (
     <Dialog isForm title={title} confirm={{ label: t('common.save'), onPress: mutate, loading: isPending }}>
       <Field
         autoFocus
+        selectTextOnFocus
         label={t('common.name')}
-        placeholder={placeholder}
         value={name}
         error={error}
-        onChangeText={setName}
+        onChangeText={(text) => (setName(text), reset())}
         onSubmitEditing={() => mutate()}
       />
     </Dialog>

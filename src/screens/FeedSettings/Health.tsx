@@ -11,7 +11,7 @@ import { loginAskedBy, LoginForm } from '@/src/components/settings/LoginForm'
 import { Section, TaskRow } from '@/src/components/settings/rows'
 import { useRefresh } from '@/src/components/useRefresh'
 import { useFormat } from '@/src/context/Interface'
-import { closeOverlay, showNotice, showOverlay } from '@/src/context/overlays'
+import { showNotice, showOverlay, useCloseOwnOverlay } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { countRestorable } from '@/src/db/entries'
 import { nextFetchAt } from '@/src/feeds/schedule'
@@ -25,9 +25,9 @@ function AddressDialog({ feed }: { feed: Feed }): ReactNode {
   const { subscriptions } = useServices()
   const [address, setAddress] = useState(feed.url)
   const [loginUrl, setLoginUrl] = useState(feed.lastError?.code === 'needsLogin' ? feed.url : null)
-  const { mutate, error, variables, isPending } = useMutation({
+  const { mutate, reset, error, variables, isPending } = useMutation({
     mutationFn: (login: SiteLogin | undefined) => subscriptions.reconnect(feed.id, address, login),
-    onSuccess: closeOverlay,
+    onSuccess: useCloseOwnOverlay(),
     onError: (failure) => setLoginUrl((asked) => loginAskedBy(failure) ?? asked)
   })
   const save = { label: t('common.save'), onPress: () => mutate(undefined), loading: isPending }
@@ -39,7 +39,7 @@ function AddressDialog({ feed }: { feed: Feed }): ReactNode {
         label={t('feedSettings.address')}
         value={address}
         error={!loginUrl && error}
-        onChangeText={(text) => (setAddress(text), setLoginUrl(null))}
+        onChangeText={(text) => (setAddress(text), setLoginUrl(null), reset())}
         onSubmitEditing={save.onPress}
       />
       {loginUrl && <LoginForm url={loginUrl} error={variables && error} isPending={isPending} onSubmit={mutate} />}
