@@ -1,4 +1,6 @@
-export { RootLayout as default } from '@/src/navigation/RootLayout'
-export { CrashedScreen as ErrorBoundary } from '@/src/screens/Failed'
+import { CrashedScreen } from '@/src/screens/Failed'
 
-export const unstable_settings = { anchor: '(tabs)' }
+export { RootLayout as default } from '@/src/navigation/RootLayout'
+export { AppCrashedScreen as ErrorBoundary } from '@/src/screens/Failed'
+
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashedScreen }

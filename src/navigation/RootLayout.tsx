@@ -1,5 +1,5 @@
 import { DefaultTheme, LocaleProvider, router, ThemeProvider, usePathname } from 'expo-router'
-import { Fragment, type ReactNode, useEffect } from 'react'
+import { Fragment, type ReactNode, useEffect, useEffectEvent } from 'react'
 import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
@@ -7,15 +7,11 @@ import { useDirection, useFormat } from '@/src/context/Interface'
 import { closeOverlay, currentOverlay, showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { useObserved } from '@/src/hooks/observed'
+import { useGoHome } from '@/src/hooks/useGoHome'
 import { layout } from '@/src/theme/layout'
 import { problemOf } from '@/src/utils/failure'
 
 import { ScreenStack } from './stacks'
-
-function openAllItems(): void {
-  router.dismissTo('/')
-  router.push('/list')
-}
 
 export function RootLayout(): ReactNode {
   const { colors, dark } = useTheme()
@@ -23,9 +19,16 @@ export function RootLayout(): ReactNode {
   const { errors, notifier, gestures } = useServices()
   const overlay = useObserved(currentOverlay)
   const pathname = usePathname()
+  const goHome = useGoHome()
+  const openAllItems = useEffectEvent(() => {
+    closeOverlay()
+    // A tap that starts the app finds it at home, with the navigators not yet ready to be unwound.
+    if (pathname !== '/') goHome()
+    router.push('/list')
+  })
 
   useEffect(() => errors.subscribe((error) => showNotice(format.reason(problemOf(error)))), [errors, format])
-  useEffect(() => notifier.onOpen(openAllItems), [notifier])
+  useEffect(() => notifier.onOpen(() => openAllItems()), [notifier])
   // A link or a notification can change the screen under an open sheet.
   useEffect(() => closeOverlay, [pathname])
 
@@ -35,6 +38,7 @@ export function RootLayout(): ReactNode {
         <View
           style={layout.fill}
           importantForAccessibility={overlay ? 'no-hide-descendants' : 'auto'}
+          accessibilityElementsHidden={!!overlay}
           onTouchStart={gestures.notice}
           onTouchMove={gestures.notice}>
           <ScreenStack />

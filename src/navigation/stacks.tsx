@@ -1,6 +1,8 @@
-import { Redirect, Stack } from 'expo-router'
+import { Stack, useFocusEffect } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
+
+import { useGoHome } from '@/src/hooks/useGoHome'
 
 export function ScreenStack(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default'
@@ -9,5 +11,6 @@ export function ScreenStack(): ReactNode {
 }
 
 export function GoHome(): ReactNode {
-  return <Redirect href="/" />
+  useFocusEffect(useGoHome())
+  return null
 }
