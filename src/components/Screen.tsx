@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
@@ -6,6 +6,7 @@ import { Appbar, Icon, useTheme } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useIsOffline } from '@/src/hooks/observed'
+import { useBackPress } from '@/src/hooks/useBackPress'
 import { layout } from '@/src/theme/layout'
 
 import { type Actions, presentActions } from './controls/action'
@@ -23,15 +24,18 @@ interface ToolbarProps {
   title: ReactNode
   /** A tab's own screen has nothing to go back to. */
   isTab?: boolean
+  /** Goes back a step within the screen, in place of leaving it. */
+  onBack?: () => void
   actions?: Actions
 }
 
-export function Toolbar({ title, isTab, actions = [] }: ToolbarProps): ReactNode {
+export function Toolbar({ title, isTab, onBack, actions = [] }: ToolbarProps): ReactNode {
   const { t } = useTranslation()
+  useBackPress(useIsFocused() && onBack ? onBack : null)
   return (
     <Appbar.Header style={styles.bar}>
       <View style={[layout.row, layout.column]}>
-        {!isTab && <IconAction icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        {!isTab && <IconAction icon="arrow-left" label={t('common.back')} onPress={onBack ?? goBack} />}
         <View style={[layout.fill, isTab ? styles.tabTitle : styles.title]}>
           {typeof title === 'string' ? (
             <Text role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.5}>

@@ -17,12 +17,21 @@ export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const
 export const ADDRESS_INPUT = { ...VERBATIM, inputMode: 'url' } as const
 
 export function Field({ label, error, ...props }: Omit<TextInputProps, 'label' | 'error'> & { label: string; error?: unknown }): ReactNode {
+  const { dark } = useTheme()
   return (
     <View style={styles.field}>
       <Text variant="labelLarge" tone="onSurfaceVariant">
         {label}
       </Text>
-      <TextInput {...props} mode="outlined" aria-label={label} error={!!error} style={useInputAlignment()} outlineStyle={styles.outline} />
+      <TextInput
+        {...props}
+        mode="outlined"
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        aria-label={label}
+        error={!!error}
+        style={useInputAlignment()}
+        outlineStyle={styles.outline}
+      />
       {!!error && <ProblemText error={error} />}
     </View>
   )

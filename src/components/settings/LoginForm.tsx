@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 
 import { Refusal } from '@/src/http'
 import type { SiteLogin } from '@/src/types/records'
@@ -26,13 +27,24 @@ export function LoginForm({ url, error, isPending, onSubmit }: Props): ReactNode
   const { t } = useTranslation()
   const [username, setUsername] = useState('')
   const [password, setPassword] = useState('')
+  const passwordField = useRef<TextInput>(null)
   const submit = (): void => onSubmit({ origin: originOf(url), username: username.trim(), password })
   return (
     <>
       <Text variant="titleMedium">{t('add.loginFor', { site: siteName(url) })}</Text>
-      <Field {...VERBATIM} label={t('add.username')} autoComplete="username" value={username} onChangeText={setUsername} />
       <Field
         {...VERBATIM}
+        label={t('add.username')}
+        autoComplete="username"
+        value={username}
+        onChangeText={setUsername}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordField.current?.focus()}
+      />
+      <Field
+        {...VERBATIM}
+        ref={passwordField}
         secureTextEntry
         label={t('add.password')}
         autoComplete="current-password"

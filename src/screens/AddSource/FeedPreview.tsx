@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Divider, useTheme } from 'react-native-paper'
+import { Divider, Icon, useTheme } from 'react-native-paper'
 
 import { Button } from '@/src/components/controls/buttons'
 import { ChipGroup } from '@/src/components/controls/Chips'
+import { Row } from '@/src/components/controls/Row'
 import { Artwork } from '@/src/components/Picture'
 import { ProblemText } from '@/src/components/Problem'
 import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
@@ -27,6 +28,8 @@ export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSub
   const { askAtFirstUse } = useNotificationPermission()
   const folders = useFolders() ?? []
   const [options, setOptions] = useState<FeedOptions>({ notify: false, autoDownload: 'off', folderId: null })
+  // Unfolded, the options would push Subscribe off a small screen.
+  const [showsOptions, setShowsOptions] = useState(false)
   const change = (changed: FeedOptions): void => setOptions({ ...options, ...changed })
   const { mutate, error, isPending } = useMutation({
     async mutationFn() {
@@ -58,13 +61,24 @@ export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSub
           </View>
         ))}
       </View>
-      <NewItemOptions options={options} onChange={change} />
-      <ChipGroup
-        title={t('folders.folder')}
-        choices={folders.map(({ id, name }) => ({ value: id, label: name }))}
-        isSelected={(id) => id === options.folderId}
-        onSelect={(id) => change({ folderId: id === options.folderId ? null : id })}
+      <Row
+        label={t('common.more')}
+        description={factLine(t('feedSettings.notify'), t('feedSettings.autoDownload'), folders.length > 0 && t('folders.folder'))}
+        aria-expanded={showsOptions}
+        trailing={<Icon source={showsOptions ? 'chevron-up' : 'chevron-down'} size={24} />}
+        onPress={() => setShowsOptions(!showsOptions)}
       />
+      {showsOptions && (
+        <>
+          <NewItemOptions options={options} onChange={change} />
+          <ChipGroup
+            title={t('folders.folder')}
+            choices={folders.map(({ id, name }) => ({ value: id, label: name }))}
+            isSelected={(id) => id === options.folderId}
+            onSelect={(id) => change({ folderId: id === options.folderId ? null : id })}
+          />
+        </>
+      )}
       <View style={layout.padded}>
         {error && <ProblemText error={error} />}
         <Button

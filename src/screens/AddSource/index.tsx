@@ -6,10 +6,10 @@ import { Keyboard, ScrollView, View } from 'react-native'
 import { Button } from '@/src/components/controls/buttons'
 import type { Choice } from '@/src/components/controls/Chips'
 import { SearchField } from '@/src/components/controls/fields'
-import { Row } from '@/src/components/controls/Row'
 import { CoveringScreen } from '@/src/components/Screen'
+import { Heading } from '@/src/components/settings/rows'
 import type { Shelf } from '@/src/db/catalog'
-import { useBackPress } from '@/src/hooks/useBackPress'
+import { useGoHome } from '@/src/hooks/useGoHome'
 import { useSettledText } from '@/src/hooks/useSettledText'
 import { layout } from '@/src/theme/layout'
 import { typedAddress } from '@/src/utils/address'
@@ -19,13 +19,13 @@ import { Lookup } from './Lookup'
 
 function Finder({ initialText }: { initialText: string }): ReactNode {
   const { t } = useTranslation()
+  const goHome = useGoHome()
   const [typed, setTyped] = useState(initialText)
   const [lookups, setLookups] = useState(0)
   const [shelf, setShelf] = useState<Choice<Shelf> | null>(null)
   const words = useSettledText(typed).trim()
   const isAddress = typedAddress(typed) !== null
-  const leaveShelf = (): void => setShelf(null)
-  useBackPress(shelf && !words ? leaveShelf : null)
+  const openShelf = words ? null : shelf
 
   function lookUp(): void {
     Keyboard.dismiss()
@@ -34,11 +34,14 @@ function Finder({ initialText }: { initialText: string }): ReactNode {
 
   const wanted = words || shelf?.value
   return (
-    <>
+    <CoveringScreen
+      title={t('add.title')}
+      onBack={openShelf ? () => setShelf(null) : undefined}
+      actions={[{ icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }]}>
       <SearchField label={t('add.field')} value={typed} onChangeText={(text) => (setTyped(text), setLookups(0))} onSubmitEditing={lookUp} />
       {lookups > 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled">
-          <Lookup key={lookups} address={typed} onSubscribed={() => router.dismissTo('/')} />
+          <Lookup key={lookups} address={typed} onSubscribed={goHome} />
         </ScrollView>
       ) : (
         <>
@@ -47,24 +50,15 @@ function Finder({ initialText }: { initialText: string }): ReactNode {
               <Button mode="contained" label={t('add.find')} onPress={lookUp} />
             </View>
           )}
-          {shelf && !words && (
-            <Row icon="chevron-left" label={shelf.label} aria-label={`${shelf.label}, ${t('common.close')}`} onPress={leaveShelf} />
-          )}
+          {openShelf && <Heading>{openShelf.label}</Heading>}
           {wanted ? <Sources wanted={wanted} saysWhenEmpty={!isAddress} /> : <Shelves onSelect={setShelf} />}
         </>
       )}
-    </>
+    </CoveringScreen>
   )
 }
 
 export function AddSourceScreen(): ReactNode {
-  const { t } = useTranslation()
   const { url = '' } = useLocalSearchParams<{ url?: string }>()
-  return (
-    <CoveringScreen
-      title={t('add.title')}
-      actions={[{ icon: 'import', label: t('import.title'), onPress: () => router.replace('/import') }]}>
-      <Finder key={url} initialText={url} />
-    </CoveringScreen>
-  )
+  return <Finder key={url} initialText={url} />
 }

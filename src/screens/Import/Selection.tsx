@@ -63,7 +63,7 @@ export function Selection({ entries, isImporting, onImport }: Props): ReactNode 
   return (
     <>
       <FlashList
-        data={fresh(entries).length > 0 ? [{ label: t('import.selectAll'), entries: fresh(entries) }, ...lines] : lines}
+        data={[{ label: t('import.selectAll'), entries: fresh(entries) }, ...lines]}
         renderItem={({ item }) => (
           <View style={item.site ? styles.feed : { backgroundColor: colors.elevation.level1 }}>{renderLine(item)}</View>
         )}

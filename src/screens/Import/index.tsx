@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query'
-import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
@@ -14,6 +13,7 @@ import { CoveringScreen } from '@/src/components/Screen'
 import { Text } from '@/src/components/Text'
 import { useServices } from '@/src/context/Services'
 import type { ImportEntry, ImportPreview, ImportSummary } from '@/src/feeds/opml'
+import { useGoHome } from '@/src/hooks/useGoHome'
 import { layout } from '@/src/theme/layout'
 
 import { Selection } from './Selection'
@@ -38,7 +38,7 @@ function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): void })
         label={t('import.address')}
         value={address}
         error={download.error}
-        onChangeText={setAddress}
+        onChangeText={(text) => (setAddress(text), download.reset())}
         onSubmitEditing={() => download.mutate()}
       />
       <Button mode="contained-tonal" label={t('import.load')} loading={download.isPending} onPress={download.mutate} />
@@ -48,11 +48,12 @@ function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): void })
 
 function Summary({ summary }: { summary: ImportSummary }): ReactNode {
   const { t } = useTranslation()
+  const goHome = useGoHome()
   const parts = (['added', 'duplicates', 'invalid'] as const).filter((part) => part === 'added' || summary[part] > 0)
   const hint = parts.map((part) => t(`import.${part}`, { value: summary[part] })).join(t('import.separator'))
   return (
     <EmptyState icon="check" title={t('import.finished')} hint={hint}>
-      <Button mode="contained" label={t('common.done')} onPress={() => router.dismissTo('/')} />
+      <Button mode="contained" label={t('common.done')} onPress={goHome} />
       <RefreshProgress />
     </EmptyState>
   )
@@ -71,17 +72,24 @@ export function ImportScreen(): ReactNode {
     onSuccess: () => void jobs.refreshDue().catch(errors.emit),
     onError: errors.emit
   })
+  const startOver = (): void => setPreview(null)
 
   function step(): ReactNode {
     if (summary) return <Summary summary={summary} />
     if (!preview) return <Origin onLoaded={setPreview} />
-    if (preview.entries.length > 0) return <Selection entries={preview.entries} isImporting={isPending} onImport={mutate} />
+    const { entries, duplicates, invalid } = preview
+    if (entries.some(({ isSubscribed }) => !isSubscribed)) return <Selection entries={entries} isImporting={isPending} onImport={mutate} />
+    if (duplicates + invalid > 0) return <Summary summary={{ added: 0, duplicates, invalid }} />
     return (
       <EmptyState icon="file-hidden" title={t('import.empty')}>
-        <Button mode="outlined" label={t('import.pick')} onPress={() => setPreview(null)} />
+        <Button mode="outlined" label={t('common.back')} onPress={startOver} />
       </EmptyState>
     )
   }
 
-  return <CoveringScreen title={t('import.title')}>{step()}</CoveringScreen>
+  return (
+    <CoveringScreen title={t('import.title')} onBack={preview && !summary ? startOver : undefined}>
+      {step()}
+    </CoveringScreen>
+  )
 }
