@@ -22,8 +22,9 @@ export function NewItemsChip({ list, isAtTop }: { list: ItemListState; isAtTop: 
   }))
   const count = arrived?.key === key && !list.isOutdated ? arrived.count : 0
 
-  const isReady = count > 0 && (!isRefreshing || items?.length === 0)
-  const takeIn = useEffectEvent(() => isAtTop && isFocused && list.restart())
+  const isEmpty = items?.length === 0
+  const isReady = count > 0 && (!isRefreshing || isEmpty)
+  const takeIn = useEffectEvent(() => (isEmpty || (isAtTop && isFocused)) && list.restart())
   useEffect(() => void (isReady && takeIn()), [isReady])
 
   if (count === 0) return null

@@ -16,6 +16,7 @@ import { useItemList } from '@/src/hooks/useItemList'
 import { useMarkRead } from '@/src/hooks/useMarkRead'
 import { useFeedSettingsAction } from '@/src/navigation/FeedSheet'
 import { usePackAction } from '@/src/navigation/PackSheet'
+import { GoHome } from '@/src/navigation/stacks'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed, Item } from '@/src/types/records'
 
@@ -51,15 +52,17 @@ export function ArticleListScreen(): ReactNode {
     : params.folder
       ? { kind: 'folder', id: params.folder }
       : { kind: 'all' }
-  const feed = useFeeds()?.find(({ id }) => id === params.feed)
-  const folder = useFolders()?.find(({ id }) => id === params.folder)
+  const [feeds, folders] = [useFeeds(), useFolders()]
+  const feed = feeds?.find(({ id }) => id === params.feed)
+  const folder = folders?.find(({ id }) => id === params.folder)
   useOpening(feed)
 
   const options = useListOptions(scope)
   const list = useItemList({ list: options.query })
   const [isAtTop, setAtTop] = useState(true)
   const refresh = useRefresh(scope, () => isAtTop && list.restart())
-  const markRead = useMarkRead(list.restart)
+  // Where read rows stay in the list, so does the reader's place.
+  const markRead = useMarkRead(options.query.hideRead ? list.restart : undefined)
   const feedSettings = useFeedSettingsAction(params.feed ?? '')
   const title = scope.kind === 'all' ? t('feeds.allItems') : (feed?.title ?? folder?.name ?? '')
 
@@ -81,6 +84,7 @@ export function ArticleListScreen(): ReactNode {
     return [above.length > 0 && { icon: 'arrow-collapse-up', label: t('list.markAbove'), onPress: () => markRead(library.markRead(above)) }]
   }
 
+  if (feeds && folders && scope.kind !== 'all' && !feed && !folder) return <GoHome />
   return (
     <Screen title={<ScopeTitle scope={scope} title={title} />} actions={[options.hideRead, options.sort, more]}>
       {options.filterChip}

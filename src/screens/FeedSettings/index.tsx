@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
@@ -23,9 +23,12 @@ function Options({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
   const folder = useFolders()?.find(({ id }) => id === feed.folderId)
   const configure = useConfigureFeeds([feed.id])
+  // A fault comes first, and stays there once it is mended, so that nothing moves under the finger.
+  const [isHealthFirst] = useState(!!feed.lastError)
 
   return (
     <ScrollView>
+      {isHealthFirst && <Health feed={feed} />}
       <Section title={t('settings.general')}>
         <Row
           label={t('common.name')}
@@ -69,7 +72,7 @@ function Options({ feed }: { feed: Feed }): ReactNode {
           />
         </Section>
       )}
-      <Health feed={feed} />
+      {!isHealthFirst && <Health feed={feed} />}
     </ScrollView>
   )
 }

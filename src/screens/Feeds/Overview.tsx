@@ -17,6 +17,7 @@ import { useNow } from '@/src/hooks/useNow'
 import { useStored } from '@/src/hooks/useStored'
 import { PackSheet, packStatus } from '@/src/navigation/PackSheet'
 import type { Feed } from '@/src/types/records'
+import { MINUTE } from '@/src/utils/time'
 
 import { unreadIn } from './outline'
 import { CountedRow, RoundIcon } from './rows'
@@ -42,6 +43,7 @@ export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
   const unfinished = useStored(['unfinishedCount'], ['items', 'positions', 'removals'], countUnfinished) ?? 0
   const upNext = useUpNext()?.length ?? 0
   const updatedAt = feeds.reduce((latest, { lastFetchedAt }) => Math.max(latest, lastFetchedAt ?? 0), 0)
+  const freshness = now - updatedAt < MINUTE ? t('feeds.updatedJustNow') : t('feeds.updated', { time: format.ago(updatedAt, now) })
 
   const shortcut = (icon: IconName, label: string, count: number, href: Href): ReactNode => (
     <CountedRow
@@ -56,9 +58,7 @@ export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
   return (
     <>
       <View style={styles.status}>
-        <RefreshProgress>
-          {updatedAt > 0 && <Text tone="onSurfaceVariant">{t('feeds.updated', { time: format.ago(updatedAt, now) })}</Text>}
-        </RefreshProgress>
+        <RefreshProgress>{updatedAt > 0 && <Text tone="onSurfaceVariant">{freshness}</Text>}</RefreshProgress>
       </View>
       <PackCallout />
       {shortcut('inbox-full-outline', t('feeds.allItems'), unreadIn(feeds), '/list')}
@@ -71,6 +71,6 @@ export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: 32, paddingHorizontal: 16 },
+  status: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 16 },
   callout: { paddingHorizontal: 16, paddingVertical: 4 }
 })
