@@ -54,6 +54,7 @@ export const test = base.extend<Fixtures>({
     await provide(driveApp(page))
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   site: async ({}, provide) => {
     const site = await startSite()
     await provide(site)

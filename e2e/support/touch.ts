@@ -39,10 +39,10 @@ export function createTouch(page: Page, cdp: CDPSession): Touch {
     }
   }
 
-  async function holdAndLift(ms: number): Promise<void> {
+  async function holdAndLift(ms: number, ending: 'touchEnd' | 'touchCancel' = 'touchEnd'): Promise<void> {
     // Timed in the page, so that the page's own timers have fired by the end.
     await page.evaluate((wait) => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, wait))), ms)
-    await send('touchEnd', ms / 1000)
+    await send(ending, ms / 1000)
   }
 
   return {
@@ -61,7 +61,8 @@ export function createTouch(page: Page, cdp: CDPSession): Touch {
     },
     async longPress(target) {
       await send('touchStart', 0, await middleOf(target))
-      await holdAndLift(LONG_PRESS_MS)
+      // Unlike a phone, desktop Chromium would take the lift for a tap on the sheet that has risen under the finger.
+      await holdAndLift(LONG_PRESS_MS, 'touchCancel')
     },
     async tap(target) {
       await send('touchStart', 0, await middleOf(target))

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test'
+
+import { expect, test } from './support'
+import { NEWS } from './support/samples'
+
+/** While a table goes by another name, every screen that reads it throws. */
+function renameTable(page: Page, from: string, to: string) {
+  return page.evaluate(async (sql) => {
+    const { db } = await window.haversack.runtime.services()
+    await db.query(sql)
+  }, `ALTER TABLE ${from} RENAME TO ${to}`)
+}
+
+test('a screen that throws offers the way home, and Retry', async ({ app, dev, expectedErrors, page }) => {
+  expectedErrors.push(/no such table/)
+  await dev.subscribe('news')
+  await renameTable(page, 'entries', 'mislaid')
+  await app.chooseFor(NEWS, 'Feed Settings')
+  await expect(app.text('Nothing has been deleted.')).toBeVisible()
+  await app.button('Feeds').tap()
+
+  await app.chooseFor(NEWS, 'Feed Settings')
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible()
+  await renameTable(page, 'mislaid', 'entries')
+  await app.button('Retry').tap()
+  await expect(app.text('Feed health')).toBeVisible()
+})
+
+test('when the home screen throws, the other tabs still work', async ({ app, dev, expectedErrors, page }) => {
+  expectedErrors.push(/no such table/)
+  await dev.subscribe('news')
+  await renameTable(page, 'folders', 'mislaid')
+  await page.reload()
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible()
+  await app.tab('Search').tap()
+  await app.field('Search your items').fill('footbridge')
+  await expect(app.rows).toHaveCount(1)
+
+  await app.tab('Feeds').tap()
+  await renameTable(page, 'mislaid', 'folders')
+  await app.button('Retry').tap()
+  await expect(app.button(`${NEWS}, 5 unread`)).toBeVisible()
+})
+
+test('a database that will not open offers Retry, and has lost nothing', async ({ app, context, dev, expectedErrors, page }) => {
+  expectedErrors.push(/sqlite/)
+  await dev.subscribe('news')
+  await context.route('**/sqlite-worker.js', (route) => route.abort())
+  await page.reload()
+  await expect(app.text('Your library could not be opened')).toBeVisible()
+
+  await context.unrouteAll()
+  await app.button('Retry').tap()
+  await expect(app.button(`${NEWS}, 5 unread`)).toBeVisible()
+})
+
+test('a link to nothing leads home', async ({ app, page }) => {
+  for (const path of ['/nowhere', '/feed/404', '/list?folder=404']) {
+    await page.goto(path)
+    await expect(app.text('No feeds yet')).toBeVisible()
+  }
+})
