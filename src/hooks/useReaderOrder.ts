@@ -7,7 +7,7 @@ import type { Cursor, ItemSource } from '@/src/types/lists'
 
 import type { ItemListState } from './useItemList'
 
-const LOOK_AHEAD = 10
+const LOOK_AHEAD = 25
 
 interface Order {
   ids: string[]

@@ -1,12 +1,10 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react'
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel'
 
 import { useDirection } from '@/src/context/Interface'
 import { layout } from '@/src/theme/layout'
 
-// The carousel maps all its data on every render, so it gets a window of ids, which moves in steps of this size.
-const WINDOW_STEP = 10
 const TURN = { type: 'timing', duration: 250 } as const
 
 export interface PagerHandle {
@@ -15,6 +13,7 @@ export interface PagerHandle {
 
 interface Props {
   ref: Ref<PagerHandle>
+  /** These may grow at the end. */
   ids: string[]
   currentId: string
   onSettle(id: string): void
@@ -25,18 +24,53 @@ function leaveVerticalDragsAlone(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-16, 16]).failOffsetY([-12, 12])
 }
 
+/** Given a bare view, the carousel would hold it to its first height, whatever bars come and go around it. */
+function Slide({ isCurrent, children }: { isCurrent: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, { direction: useDirection() }]}>
+      {children}
+    </View>
+  )
+}
+
 export function Pager({ ref, ids, currentId, onSettle, renderPage }: Props): ReactNode {
   const direction = useDirection()
   const carousel = useRef<CarouselRef>(null)
-  const centre = Math.round(ids.indexOf(currentId) / WINDOW_STEP) * WINDOW_STEP
-  const nearby = ids.slice(Math.max(centre - WINDOW_STEP, 0), centre + WINDOW_STEP + 1)
+  const [shownIds, setShownIds] = useState(ids)
   // The carousel follows the system's direction and not the app's, so it is kept left-to-right and its pages are reversed.
-  const pages = direction === 'rtl' ? nearby.toReversed() : nearby
+  const pages = direction === 'rtl' ? shownIds.toReversed() : shownIds
   const [firstIndex] = useState(pages.indexOf(currentId))
+  const place = useRef({ from: firstIndex, now: firstIndex })
+  const [isTurning, setTurning] = useState(false)
+  const [isPastHalfway, setPastHalfway] = useState(false)
+
+  // The carousel loses its place if its pages change during a turn, so more are added only at rest, with swipes held off for a frame.
+  const isGrowing = !isTurning && ids.length > shownIds.length
+  useEffect(() => {
+    if (!isGrowing) return
+    const frame = requestAnimationFrame(() => setShownIds(ids))
+    return () => cancelAnimationFrame(frame)
+  }, [isGrowing, ids])
 
   useImperativeHandle(ref, () => ({
     turn: (by) => (by > 0 === (direction === 'ltr') ? carousel.current?.next() : carousel.current?.prev())
   }))
+
+  function begin(): void {
+    place.current.from = Math.round(place.current.now)
+    setTurning(true)
+  }
+
+  function follow(progress: number): void {
+    place.current.now = progress
+    const distance = Math.abs(progress - place.current.from)
+    setPastHalfway(distance > 0.5 && distance < 1)
+  }
+
+  function settle(index: number): void {
+    setTurning(false)
+    onSettle(pages[index])
+  }
 
   return (
     <View style={[layout.fill, { direction: 'ltr' }]}>
@@ -44,20 +78,19 @@ export function Pager({ ref, ids, currentId, onSettle, renderPage }: Props): Rea
         ref={carousel}
         data={pages}
         keyExtractor={(id) => id}
-        defaultIndex={Math.min(firstIndex, pages.length - 1)}
-        loop={false}
+        defaultIndex={firstIndex}
         renderWindowSize={2}
-        snapMode="nearest"
-        snapMomentum={0.1}
+        scrollEnabled={!isGrowing}
+        // `page` turns exactly one page for a flick of any speed, but goes back if the finger has stopped, however far it came.
+        snapMode={isPastHalfway ? 'nearest' : 'page'}
+        snapMomentum={0}
         animation={TURN}
         onConfigurePanGesture={leaveVerticalDragsAlone}
-        onSnapToItem={(index) => onSettle(pages[index])}
+        onScrollStart={begin}
+        onProgressChange={follow}
+        onSnapToItem={settle}
         style={layout.fill}
-        renderItem={({ item: id }) => (
-          <View aria-hidden={id !== currentId} style={[StyleSheet.absoluteFill, { direction }]}>
-            {renderPage(id)}
-          </View>
-        )}
+        renderItem={({ item: id }) => <Slide isCurrent={id === currentId}>{renderPage(id)}</Slide>}
       />
     </View>
   )

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -7,11 +7,12 @@ import { Callout } from '@/src/components/Callout'
 import { Button } from '@/src/components/controls/buttons'
 import { EmptyState } from '@/src/components/EmptyState'
 import { usePlayAction } from '@/src/components/items/useItemActions'
+import { useItemFacts } from '@/src/components/items/useItemFacts'
 import { useViews } from '@/src/context/Services'
 import { useItem } from '@/src/hooks/items'
 import { useIsOffline } from '@/src/hooks/observed'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
-import { layout } from '@/src/theme/layout'
+import { layout, TARGET_SIZE } from '@/src/theme/layout'
 
 import { usePageHtml } from './usePageHtml'
 import { useReadingPlace } from './useReadingPlace'
@@ -19,17 +20,21 @@ import { type ShownText, useShownText } from './useShownText'
 
 interface Props {
   itemId: string
+  isFullScreen: boolean
   onScroll(offset: number): void
 }
 
 function Document({ shown: { content, article, wasOnline }, itemId, onScroll }: Props & { shown: ShownText }): ReactNode {
   const { Page } = useViews()
   const place = useReadingPlace(content.item)
+  // A page that starts at its top reports no scrolling.
+  const reportTop = useEffectEvent(() => onScroll(0))
+  useEffect(() => reportTop(), [])
   return (
     <View style={layout.fill}>
       <Page
         html={usePageHtml(content, article, wasOnline)}
-        label={content.item.title}
+        label={useItemFacts(content.item).title}
         backgroundColor={useTheme().colors.background}
         startAt={place.startAt}
         onScroll={(offset, progress) => (place.onScroll(offset, progress), onScroll(offset))}
@@ -40,16 +45,16 @@ function Document({ shown: { content, article, wasOnline }, itemId, onScroll }: 
 }
 
 /** What can be had beyond the text that is showing. */
-function Offer({ shown: { content, article }, itemId }: { shown: ShownText; itemId: string }): ReactNode {
+function Offer({ shown: { content, article }, itemId, isFullScreen }: Props & { shown: ShownText }): ReactNode {
   const { t } = useTranslation()
-  const { showFull, showFeedText, isLoadingFull } = useShownText(itemId)
+  const { showFull, isLoadingFull } = useShownText(itemId)
   const play = usePlayAction(itemId)
   const isOffline = useIsOffline()
   const arrivedSince = useItem(itemId)?.cachedState === 'cached' && !content.isDownloaded
 
   function offer(): ReactNode {
     if (content.item.enclosureUrl) return <Button mode="contained" {...play} />
-    if (article === content.fullText) return <Button icon="text-short" label={t('reader.showFeedText')} onPress={showFeedText} />
+    if (article === content.fullText) return null
     if (content.fullText) return <Button mode="contained-tonal" icon="text-long" label={t('reader.showFull')} onPress={showFull} />
     if (isOffline && !arrivedSince) return !content.isDownloaded && <Callout icon="cloud-off-outline" text={t('reader.notDownloaded')} />
     if (!content.isTeaser || !content.item.link) return null
@@ -57,7 +62,7 @@ function Offer({ shown: { content, article }, itemId }: { shown: ShownText; item
   }
 
   const offered = offer()
-  return offered && <View style={[layout.column, article !== content.fullText && styles.offer]}>{offered}</View>
+  return offered && <View style={[layout.column, styles.offer, isFullScreen && styles.besideExit]}>{offered}</View>
 }
 
 export function ReaderPage(props: Props): ReactNode {
@@ -67,11 +72,12 @@ export function ReaderPage(props: Props): ReactNode {
   return (
     shown && (
       <>
-        <Document {...props} shown={shown} />
-        <Offer itemId={props.itemId} shown={shown} />
+        {/* A place in one text means nothing in the other. */}
+        <Document key={shown.article === shown.content.fullText ? 'full' : 'feed'} {...props} shown={shown} />
+        <Offer {...props} shown={shown} />
       </>
     )
   )
 }
 
-const styles = StyleSheet.create({ offer: { paddingHorizontal: 16, paddingVertical: 8 } })
+const styles = StyleSheet.create({ offer: { paddingHorizontal: 16, paddingVertical: 8 }, besideExit: { paddingEnd: TARGET_SIZE + 24 } })

@@ -11,10 +11,10 @@ import { Floating } from '@/src/components/overlays/Floating'
 import { Toolbar } from '@/src/components/Screen'
 import { useServices } from '@/src/context/Services'
 import { getItem } from '@/src/db/items'
-import { useItem } from '@/src/hooks/items'
 import { useSettings } from '@/src/hooks/observed'
 import { useBackPress } from '@/src/hooks/useBackPress'
 import { useReaderOrder } from '@/src/hooks/useReaderOrder'
+import { useSteadyItem } from '@/src/hooks/useSteadyItem'
 import { layout } from '@/src/theme/layout'
 import { SECOND } from '@/src/utils/time'
 
@@ -52,18 +52,19 @@ export function ReaderScreen(): ReactNode {
   const isFocused = useIsFocused()
   const { id: openedId } = useLocalSearchParams<{ id: string }>()
   const [currentId, setCurrentId] = useState(openedId)
-  const [scrolledId, setScrolledId] = useState<string | null>(null)
+  const [scrolledIds, setScrolledIds] = useState<string[]>([])
   const [isFullScreen, setFullScreen] = useState(false)
   const pager = useRef<PagerHandle>(null)
   const ids = useReaderOrder(openedId, currentId)
-  const item = useItem(currentId)
+  const item = useSteadyItem(currentId)
   const leaveFullScreen = (): void => setFullScreen(false)
   useVisit(currentId)
   useBackPress(isFullScreen && isFocused ? leaveFullScreen : null)
 
   function followScroll(id: string, offset: number): void {
     gestures.notice()
-    if (id === currentId) setScrolledId(offset > HEADLINE_GONE_AT ? id : null)
+    const isScrolled = offset > HEADLINE_GONE_AT
+    setScrolledIds((all) => (all.includes(id) === isScrolled ? all : isScrolled ? [...all, id] : all.filter((other) => other !== id)))
   }
 
   return (
@@ -72,7 +73,7 @@ export function ReaderScreen(): ReactNode {
       {isFullScreen ? (
         <StatusBar hidden={isFocused} />
       ) : item ? (
-        <TopBar item={item} showsTitle={scrolledId === currentId} />
+        <TopBar item={item} showsTitle={scrolledIds.includes(currentId)} />
       ) : (
         <Toolbar title={null} />
       )}
@@ -82,7 +83,7 @@ export function ReaderScreen(): ReactNode {
           ids={ids}
           currentId={currentId}
           onSettle={setCurrentId}
-          renderPage={(id) => <ReaderPage itemId={id} onScroll={(offset) => followScroll(id, offset)} />}
+          renderPage={(id) => <ReaderPage itemId={id} isFullScreen={isFullScreen} onScroll={(offset) => followScroll(id, offset)} />}
         />
         <Floating>
           {isFullScreen && (
@@ -98,7 +99,7 @@ export function ReaderScreen(): ReactNode {
       </View>
       <ReadAloudBar />
       {!isFullScreen && <MiniPlayer />}
-      {!isFullScreen && item && (
+      {!isFullScreen && (
         <BottomBar
           item={item}
           isFirst={currentId === ids[0]}
@@ -111,4 +112,4 @@ export function ReaderScreen(): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ exit: { margin: 12 } })
+const styles = StyleSheet.create({ exit: { marginHorizontal: 12, marginVertical: 8 } })

@@ -22,6 +22,13 @@ import type { Item } from '@/src/types/records'
 
 import { useShownText } from './useShownText'
 
+function MoreSheet({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation()
+  const { shown, showFeedText } = useShownText(item.id)
+  const isFull = !!shown && shown.article === shown.content.fullText
+  return <ItemSheet item={item} extra={[isFull && { icon: 'text-short', label: t('reader.showFeedText'), onPress: showFeedText }]} />
+}
+
 /** The title fades in once the page's own headline has scrolled away. */
 export function TopBar({ item, showsTitle }: { item: Item; showsTitle: boolean }): ReactNode {
   const { t } = useTranslation()
@@ -38,14 +45,35 @@ export function TopBar({ item, showsTitle }: { item: Item; showsTitle: boolean }
       actions={[
         useMarkActions(item).star,
         useShareActions(item).share,
-        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<ItemSheet item={item} />) }
+        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<MoreSheet item={item} />) }
       ]}
     />
   )
 }
 
+function ItemButtons({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation()
+  const { readAloud } = useServices()
+  const attempt = useAttempt()
+  const openLink = useOpenLink(item.id)
+  const { shown } = useShownText(item.id)
+
+  function startReading(): void {
+    if (readAloud.get()?.itemId === item.id) return attempt(readAloud.resume())
+    if (shown) attempt(readAloud.start({ itemId: item.id, title: item.title, html: shown.article.html, language: shown.content.language }))
+  }
+
+  return (
+    <>
+      <IconAction icon="account-voice" label={t('reader.readAloud')} onPress={startReading} />
+      <IconAction {...useShareActions(item).email} />
+      <IconAction icon="open-in-new" label={t('reader.openOriginal')} disabled={!item.link} onPress={() => openLink(item.link ?? '')} />
+    </>
+  )
+}
+
 interface BottomBarProps {
-  item: Item
+  item: Item | null
   isFirst: boolean
   isLast: boolean
   onTurn(pages: 1 | -1): void
@@ -55,15 +83,6 @@ interface BottomBarProps {
 export function BottomBar({ item, isFirst, isLast, onTurn, onFullScreen }: BottomBarProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { readAloud } = useServices()
-  const attempt = useAttempt()
-  const openLink = useOpenLink(item.id)
-  const { shown } = useShownText(item.id)
-
-  function startReading(): void {
-    if (shown) attempt(readAloud.start({ itemId: item.id, title: item.title, html: shown.article.html, language: shown.content.language }))
-  }
-
   const textOptions = (
     <Sheet title={t('reader.textOptions')}>
       <TextOptions />
@@ -75,9 +94,7 @@ export function BottomBar({ item, isFirst, isLast, onTurn, onFullScreen }: Botto
       <View role="toolbar" style={[layout.row, layout.column, styles.bar]}>
         <IconAction icon="chevron-left" label={t('reader.previous')} disabled={isFirst} onPress={() => onTurn(-1)} />
         <IconAction icon="format-size" label={t('reader.textOptions')} onPress={() => showOverlay(textOptions)} />
-        <IconAction icon="account-voice" label={t('reader.readAloud')} onPress={startReading} />
-        <IconAction {...useShareActions(item).email} />
-        <IconAction icon="open-in-new" label={t('reader.openOriginal')} disabled={!item.link} onPress={() => openLink(item.link ?? '')} />
+        {item && <ItemButtons item={item} />}
         <IconAction icon="fullscreen" label={t('reader.fullScreen')} onPress={onFullScreen} />
         <IconAction icon="chevron-right" label={t('reader.next')} disabled={isLast} onPress={() => onTurn(1)} />
       </View>
