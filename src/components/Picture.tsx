@@ -5,8 +5,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { useServices } from '@/src/context/Services'
+import { useFeed } from '@/src/hooks/feeds'
 import { useIsOffline } from '@/src/hooks/observed'
 import { paletteOf } from '@/src/theme/palettes'
+import type { Item } from '@/src/types/records'
 import { ACCENTS } from '@/src/types/settings'
 
 import { Text } from './Text'
@@ -43,17 +45,18 @@ export function Picture({ source, style }: { source: PictureSource; style: Style
   )
 }
 
+const square = (size: number): ViewStyle => ({ width: size, height: size, borderRadius: Math.min(size / 4, 24) })
+
 /** A square picture, or the name's initial on a colour of its own. */
 export function Artwork({ of, name, size }: { of: Pictured; name: string; size: number }): ReactNode {
   const { dark } = useTheme()
   const source = usePicture(of)
-  const shape = { width: size, height: size, borderRadius: Math.min(size / 4, 24) }
-  if (source) return <Picture source={source} style={shape} />
+  if (source) return <Picture source={source} style={square(size)} />
 
   const initial = /[\p{L}\p{N}]/u.exec(name)?.[0] ?? '#'
   const colors = paletteOf(ACCENTS[(initial.charCodeAt(0) + name.length) % ACCENTS.length], dark)
   return (
-    <View aria-hidden style={[styles.initial, shape, { backgroundColor: colors.primaryContainer }]}>
+    <View aria-hidden style={[styles.initial, square(size), { backgroundColor: colors.primaryContainer }]}>
       <Text
         variant="titleMedium"
         allowFontScaling={false}
@@ -62,6 +65,17 @@ export function Artwork({ of, name, size }: { of: Pictured; name: string; size: 
       </Text>
     </View>
   )
+}
+
+/** An item's own picture, or where that cannot be shown, its feed's. */
+export function ItemArtwork({ item, size }: { item: Item; size: number }): ReactNode {
+  const source = usePicture(item)
+  return source ? <Picture source={source} style={square(size)} /> : <FeedArtwork item={item} size={size} />
+}
+
+function FeedArtwork({ item, size }: { item: Item; size: number }): ReactNode {
+  const feed = useFeed(item.feedId)
+  return <Artwork of={feed?.id === item.feedId ? feed : {}} name={item.sourceName} size={size} />
 }
 
 const styles = StyleSheet.create({

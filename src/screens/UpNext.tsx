@@ -10,7 +10,8 @@ import { EmptyState } from '@/src/components/EmptyState'
 import { DownloadButton } from '@/src/components/items/DownloadButton'
 import { openPlayer } from '@/src/components/items/openPlayer'
 import { PlayChip } from '@/src/components/items/PlayChip'
-import { Artwork } from '@/src/components/Picture'
+import { useItemFacts } from '@/src/components/items/useItemFacts'
+import { ItemArtwork } from '@/src/components/Picture'
 import { Screen } from '@/src/components/Screen'
 import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
@@ -34,10 +35,10 @@ function QueuedEpisode({ item, place, isLast }: { item: Item; place: number; isL
   return (
     <View role="article">
       <Row
-        label={item.title}
+        label={useItemFacts(item).title}
         labelLines={2}
         description={item.sourceName}
-        leading={<Artwork of={item} name={item.sourceName} size={56} />}
+        leading={<ItemArtwork item={item} size={56} />}
         onPress={() => openPlayer(item.id)}
       />
       <View style={[layout.row, styles.buttons]}>

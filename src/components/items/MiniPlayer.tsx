@@ -4,45 +4,42 @@ import { StyleSheet, View } from 'react-native'
 import { TouchableRipple, useTheme } from 'react-native-paper'
 
 import { useServices } from '@/src/context/Services'
-import { useItem } from '@/src/hooks/items'
 import { useObservedPart } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { useSteadyItem } from '@/src/hooks/useSteadyItem'
 import { layout } from '@/src/theme/layout'
 
 import { IconAction } from '../controls/buttons'
-import { Artwork } from '../Picture'
+import { ItemArtwork } from '../Picture'
 import { OutsideText } from '../Text'
 import { openPlayer } from './openPlayer'
 import { usePlayAction } from './useItemActions'
 
-export function MiniPlayer(): ReactNode {
+export function MiniPlayer({ onOpen = openPlayer }: { onOpen?(itemId: string): void }): ReactNode {
   const itemId = useObservedPart(useServices().playback, (now) => now?.itemId)
-  return itemId && <LoadedEpisode itemId={itemId} />
+  return itemId && <LoadedEpisode itemId={itemId} onOpen={() => onOpen(itemId)} />
 }
 
-function LoadedEpisode({ itemId }: { itemId: string }): ReactNode {
+function LoadedEpisode({ itemId, onOpen }: { itemId: string; onOpen(): void }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { playback } = useServices()
   const attempt = useAttempt()
-  const item = useItem(itemId)
+  const item = useSteadyItem(itemId)
   const play = usePlayAction(itemId)
   const hasFailed = useObservedPart(playback, (now) => now?.state === 'failed')
   if (!item) return null
+  const title = item.title || t('item.untitled')
 
   return (
-    <View role="region" aria-label={item.title} style={{ backgroundColor: colors.elevation.level4 }}>
+    <View role="region" aria-label={title} style={{ backgroundColor: colors.elevation.level4 }}>
       <View style={[layout.row, layout.column, styles.bar]}>
-        <TouchableRipple
-          role="button"
-          aria-label={`${t('player.open')}: ${item.title}`}
-          onPress={() => openPlayer(itemId)}
-          style={layout.fill}>
+        <TouchableRipple role="button" aria-label={`${t('player.open')}: ${title}`} onPress={onOpen} style={layout.fill}>
           <View style={[layout.row, styles.episode]}>
-            <Artwork of={item} name={item.sourceName} size={44} />
+            <ItemArtwork item={item} size={44} />
             <View style={layout.fill}>
               <OutsideText variant="titleSmall" numberOfLines={1}>
-                {item.title}
+                {title}
               </OutsideText>
               <OutsideText variant="bodySmall" tone={hasFailed ? 'error' : 'onSurfaceVariant'} numberOfLines={1}>
                 {hasFailed ? t('player.failed') : item.sourceName}

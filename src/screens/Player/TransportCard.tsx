@@ -31,7 +31,7 @@ export function TransportCard({ item, chapters }: { item: Item; chapters: Chapte
   return (
     <View style={styles.margin}>
       {needsDownload && <Callout icon="cloud-off-outline" text={t('problems.needsDownload')} />}
-      {state === 'failed' && (
+      {state === 'failed' && !needsDownload && (
         <Callout isError icon="alert" text={t('player.failed')} action={{ label: t('common.retry'), onPress: play.onPress }} />
       )}
       <View style={[styles.card, { backgroundColor: colors.elevation.level2 }]}>

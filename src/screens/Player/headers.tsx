@@ -1,14 +1,15 @@
 import { FadingView, ScalingView, type ScrollHeaderProps } from '@codeherence/react-native-header'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
 
 import type { Actions } from '@/src/components/controls/action'
 import { ItemSheet } from '@/src/components/items/ItemSheet'
 import { useMarkActions } from '@/src/components/items/useItemActions'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
-import { Artwork } from '@/src/components/Picture'
+import { ItemArtwork, Picture, usePicture } from '@/src/components/Picture'
 import { Toolbar } from '@/src/components/Screen'
 import { OutsideText, Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
@@ -52,22 +53,35 @@ export function PlayerToolbar({ item, showNavBar }: Props): ReactNode {
   )
 }
 
+/** Holds a still picture until the video starts, so that the controls do not move when it does. */
+function VideoFrame({ item, label }: { item: Item; label: string }): ReactNode {
+  const { colors } = useTheme()
+  const { Video } = useViews()
+  const still = usePicture(item)
+  const state = useObservedPart(useServices().playback, (now) => (now?.itemId === item.id ? now.state : null))
+  const [hasStarted, setStarted] = useState(false)
+  if (state !== 'paused' && hasStarted !== !!state) setStarted(!!state)
+  return (
+    <View style={[styles.video, { backgroundColor: colors.scrim }]}>
+      {hasStarted ? <Video label={label} /> : still && <Picture source={still} style={layout.fill} />}
+    </View>
+  )
+}
+
 /** The artwork or the video's picture, and the large title, which give way to the toolbar on scrolling. */
 export function Cover({ item, scrollY }: Props): ReactNode {
   const format = useFormat()
-  const { Video } = useViews()
   const { title, numbering } = useItemFacts(item)
-  const showsVideo = useObservedPart(useServices().playback, (now) => now?.itemId === item.id) && isVideo(item)
+  // This leaves room for the controls on a short screen.
+  const artworkSize = Math.round(Math.min(useWindowDimensions().height * 0.27, 320))
 
   return (
     <View style={styles.cover}>
-      {showsVideo ? (
-        <View style={styles.video}>
-          <Video label={title} />
-        </View>
+      {isVideo(item) ? (
+        <VideoFrame item={item} label={title} />
       ) : (
         <ScalingView scrollY={scrollY} translationDirection="none">
-          <Artwork of={item} name={item.sourceName} size={232} />
+          <ItemArtwork item={item} size={artworkSize} />
         </ScalingView>
       )}
       <OutsideText variant="titleSmall" tone="primary" style={[layout.centredText, styles.source]}>

@@ -1,7 +1,7 @@
 import { FlashListWithHeaders } from '@codeherence/react-native-header'
 import type { FlashListRef } from '@shopify/flash-list'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams, useNavigation } from 'expo-router'
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -14,13 +14,14 @@ import { sanitizeArticle } from '@/src/articles/sanitize'
 import { ChipGroup } from '@/src/components/controls/Chips'
 import { EmptyState } from '@/src/components/EmptyState'
 import { MiniPlayer } from '@/src/components/items/MiniPlayer'
+import { openPlayer } from '@/src/components/items/openPlayer'
 import { Floating } from '@/src/components/overlays/Floating'
 import { CoveringScreen } from '@/src/components/Screen'
 import { Text } from '@/src/components/Text'
 import { useServices } from '@/src/context/Services'
 import { getBody } from '@/src/db/texts'
 import { useItem } from '@/src/hooks/items'
-import { useIsOffline } from '@/src/hooks/observed'
+import { useIsOffline, useObservedPart } from '@/src/hooks/observed'
 import { useStored } from '@/src/hooks/useStored'
 import { type EpisodeGuide, indexAt } from '@/src/playback/extras'
 import { layout } from '@/src/theme/layout'
@@ -33,16 +34,16 @@ import { useFollowing } from './useFollowing'
 import { usePosition } from './usePosition'
 
 const PARTS = ['notes', 'chapters', 'transcript'] as const
-const CONTROLS_GONE_AT = 480
+const COVER_TO_PLAY_BUTTON = 64
 
-function useGuide({ id, feedId }: Item): EpisodeGuide & { notes: NoteBlock[] | undefined } {
+function useGuide({ id, feedId, cachedState }: Item): EpisodeGuide & { notes: NoteBlock[] | undefined } {
   const { extras } = useServices()
   const notes = useStored(['notes', id], [], async (db) => {
     const body = await getBody(db, id)
     return body?.contentHtml ? notesOf(sanitizeArticle(body.contentHtml, body.baseUrl)) : []
   })
   const { data } = useQuery({
-    queryKey: ['guide', id, useIsOffline()],
+    queryKey: ['guide', id, useIsOffline(), cachedState === 'cached'],
     queryFn: () => extras.load({ id, feedId }),
     placeholderData: keepPreviousData
   })
@@ -59,12 +60,19 @@ function Episode({ item }: { item: Item }): ReactNode {
   useFollowing(list, currentCue)
   const [areControlsGone, setControlsGone] = useState(false)
   const wereGone = useSharedValue(false)
+  const coverHeight = useSharedValue(0)
+  const isAnotherLoaded = useObservedPart(useServices().playback, (now) => !!now && now.itemId !== item.id)
 
   function followScroll({ contentOffset }: { contentOffset: { y: number } }): void {
     'worklet'
-    if (contentOffset.y > CONTROLS_GONE_AT === wereGone.get()) return
+    if (contentOffset.y > coverHeight.get() + COVER_TO_PLAY_BUTTON === wereGone.get()) return
     wereGone.set(!wereGone.get())
     scheduleOnRN(setControlsGone, wereGone.get())
+  }
+
+  function showControlsOf(itemId: string): void {
+    if (itemId === item.id) list.current?.scrollToOffset({ offset: 0 })
+    else openPlayer(itemId)
   }
 
   function renderRow({ index }: { index: number }): ReactElement {
@@ -90,6 +98,7 @@ function Episode({ item }: { item: Item }): ReactNode {
           disableAutoFixScroll
           disableLargeHeaderFadeAnim
           headerFadeInThreshold={0.85}
+          onLargeHeaderLayout={({ height }) => coverHeight.set(height)}
           onScrollWorklet={followScroll}
           HeaderComponent={(props) => <PlayerToolbar {...props} item={item} />}
           LargeHeaderComponent={(props) => <Cover {...props} item={item} />}
@@ -107,7 +116,7 @@ function Episode({ item }: { item: Item }): ReactNode {
         />
         <Floating />
       </View>
-      {areControlsGone && <MiniPlayer />}
+      {(areControlsGone || isAnotherLoaded) && <MiniPlayer onOpen={showControlsOf} />}
     </SafeAreaView>
   )
 }
@@ -115,13 +124,14 @@ function Episode({ item }: { item: Item }): ReactNode {
 /** Turns the screen to the next episode when the one that it shows gives way to it. */
 function useAdvance(id: string): void {
   const { playback } = useServices()
+  const navigation = useNavigation<{ setParams(params: { id: string }): void }>()
   useEffect(() => {
     let lastId = playback.get()?.itemId
     return playback.subscribe((now) => {
-      if (lastId === id && now && now.itemId !== id) router.setParams({ id: now.itemId })
+      if (lastId === id && now && now.itemId !== id) navigation.setParams({ id: now.itemId })
       lastId = now?.itemId
     })
-  }, [id, playback])
+  }, [id, playback, navigation])
 }
 
 export function PlayerScreen(): ReactNode {

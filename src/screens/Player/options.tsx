@@ -11,6 +11,7 @@ import { useServices } from '@/src/context/Services'
 import { useFeed } from '@/src/hooks/feeds'
 import { useObserved, useObservedPart } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { useNow } from '@/src/hooks/useNow'
 import { SPEEDS } from '@/src/playback/playback'
 import { SLEEP_MINUTES } from '@/src/playback/sleepTimer'
 import type { Chapter, Item } from '@/src/types/records'
@@ -49,6 +50,8 @@ export function SleepButton(): ReactNode {
   const { t } = useTranslation()
   const { playback, clock } = useServices()
   const bedtime = useObserved(playback.sleepTimer)
+  // The player's events keep the count fresh, and while it is paused the clock does.
+  useNow()
   const minutesLeft = useObservedPart(playback, () => (typeof bedtime === 'number' ? Math.ceil((bedtime - clock.now()) / MINUTE) : 0))
   const label = t('player.sleepTimer')
   const open = (): void =>
@@ -71,13 +74,16 @@ export function SleepButton(): ReactNode {
   return <Chip mode="flat" icon="power-sleep" label={state} accessibilityLabel={`${label}, ${state}`} onPress={open} style={styles.chip} />
 }
 
-export function ChaptersButton({ item, chapters }: { item: Item; chapters: Chapter[] }): ReactNode {
+function SheetChapters({ item, chapters }: { item: Item; chapters: Chapter[] }): ReactNode {
+  const close = useCloseSheet()
+  return chapters.map((_, index) => <ChapterRow key={index} item={item} chapters={chapters} index={index} onChosen={close} />)
+}
+
+export function ChaptersButton(props: ComponentProps<typeof SheetChapters>): ReactNode {
   const { t } = useTranslation()
   const sheet = (
     <Sheet title={t('player.chapters')}>
-      {chapters.map((_, index) => (
-        <ChapterRow key={index} item={item} chapters={chapters} index={index} />
-      ))}
+      <SheetChapters {...props} />
     </Sheet>
   )
   return <IconAction icon="format-list-numbered" label={t('player.chapters')} onPress={() => showOverlay(sheet)} />

@@ -14,16 +14,15 @@ import type { Chapter, Cue, Item } from '@/src/types/records'
 
 import { usePosition } from './usePosition'
 
-/** A chapter or a line of the transcript, which plays from its start when tapped. */
-export function TimedRow({
-  itemId,
-  cue: { startSec, text, speaker },
-  isCurrent
-}: {
+interface TimedRowProps {
   itemId: string
   cue: Cue
   isCurrent: boolean
-}): ReactNode {
+  onChosen?(): void
+}
+
+/** A chapter or a line of the transcript, which plays from its start when tapped. */
+export function TimedRow({ itemId, cue: { startSec, text, speaker }, isCurrent, onChosen }: TimedRowProps): ReactNode {
   const { colors } = useTheme()
   const format = useFormat()
   const { playback } = useServices()
@@ -40,16 +39,18 @@ export function TimedRow({
             {format.timer(startSec)}
           </Text>
         }
-        onPress={() => attempt(playback.play(itemId, startSec))}
+        onPress={() => (onChosen?.(), attempt(playback.play(itemId, startSec)))}
       />
     </View>
   )
 }
 
-export function ChapterRow({ item, chapters, index }: { item: Item; chapters: Chapter[]; index: number }): ReactNode {
+type ChapterRowProps = { item: Item; chapters: Chapter[]; index: number } & Pick<TimedRowProps, 'onChosen'>
+
+export function ChapterRow({ item, chapters, index, onChosen }: ChapterRowProps): ReactNode {
   const isCurrent = usePosition(item, (positionSec) => indexAt(chapters, positionSec) === index)
   const { startSec, title } = chapters[index]
-  return <TimedRow itemId={item.id} cue={{ startSec, text: title }} isCurrent={isCurrent} />
+  return <TimedRow itemId={item.id} cue={{ startSec, text: title }} isCurrent={isCurrent} onChosen={onChosen} />
 }
 
 export function Note({ itemId, block: { kind, spans } }: { itemId: string; block: NoteBlock }): ReactNode {
