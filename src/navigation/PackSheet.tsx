@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -19,7 +19,7 @@ import { jobsOfItems } from '@/src/db/queue'
 import { useObserved } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useStored } from '@/src/hooks/useStored'
-import type { PackRun } from '@/src/jobs/pack'
+import type { PackPlan, PackRun } from '@/src/jobs/pack'
 import { layout } from '@/src/theme/layout'
 import type { FeedScope } from '@/src/types/lists'
 
@@ -61,11 +61,16 @@ function Contents({ articles, episodes, leftOut }: { articles: number; episodes:
   )
 }
 
+function StartButton({ plan, ...look }: { plan: PackPlan; mode: 'contained' | 'outlined'; label: string }): ReactNode {
+  const { packer, errors } = useServices()
+  const { mutate, isPending } = useMutation({ mutationFn: () => packer.start(plan), onError: errors.emit })
+  return <Button {...look} loading={isPending} onPress={mutate} />
+}
+
 function Plan({ scope }: { scope: FeedScope }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const { packer } = useServices()
-  const attempt = useAttempt()
   const { data: plan, error, isFetching, refetch } = useQuery({ queryKey: ['packPlan', scope], queryFn: () => packer.plan(scope) })
   const hasWork = !!plan && plan.articles + plan.episodes > 0
 
@@ -85,7 +90,7 @@ function Plan({ scope }: { scope: FeedScope }): ReactNode {
         )}
         {error && <ProblemText error={error} />}
         {error && <Button mode="contained" label={t('common.retry')} onPress={refetch} />}
-        {hasWork && <Button mode="contained" label={t('pack.start')} onPress={() => attempt(packer.start(plan))} />}
+        {hasWork && <StartButton mode="contained" label={t('pack.start')} plan={plan} />}
         {plan && !hasWork && <Button mode="contained-tonal" label={t('common.done')} onPress={closeOverlay} />}
       </View>
     </>
@@ -124,14 +129,14 @@ function Report({ run }: { run: PackRun }): ReactNode {
         <Row
           key={id}
           icon="alert-circle-outline"
-          label={title}
+          label={title || t('item.untitled')}
           labelLines={2}
           description={error ? format.reason(error) : ''}
           descriptionTone="error"
         />
       ))}
       <View style={layout.padded}>
-        {named.length > 0 && <Button mode="outlined" label={t('common.retry')} onPress={() => attempt(packer.start(run.plan))} />}
+        {named.length > 0 && <StartButton mode="outlined" label={t('common.retry')} plan={run.plan} />}
         {run.pending > 0 && (
           <Button mode="outlined" label={t('downloads.anyway')} onPress={() => attempt(downloads.allowOverLimit(run.plan.itemIds))} />
         )}

@@ -8,7 +8,7 @@ import { Row } from '@/src/components/controls/Row'
 import { useEpisodeProgress } from '@/src/components/items/DownloadButton'
 import { useDownloadAction } from '@/src/components/items/useItemActions'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
-import { Artwork } from '@/src/components/Picture'
+import { ItemArtwork } from '@/src/components/Picture'
 import { Progress } from '@/src/components/Progress'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
@@ -42,7 +42,7 @@ export function JobRow({ job }: { job: JobSummary }): ReactNode {
         label={useItemFacts(job).title}
         labelLines={2}
         description={amount}
-        leading={<Artwork of={job} name={job.sourceName} size={48} />}
+        leading={<ItemArtwork item={job} size={48} />}
         onPress={() => router.navigate({ pathname: job.enclosureUrl ? '/player/[id]' : '/reader/[id]', params: { id } })}
         buttons={
           <>

@@ -12,7 +12,7 @@ import { Screen } from '@/src/components/Screen'
 import { useServices } from '@/src/context/Services'
 import type { Db } from '@/src/db/database'
 import { readNote } from '@/src/db/notes'
-import { countJobs, JOB_GROUPS, type JobGroup, type JobSummary, listJobs } from '@/src/db/queue'
+import { activeJobs, countJobs, JOB_GROUPS, type JobGroup, jobsOfItems, type JobSummary, listJobs } from '@/src/db/queue'
 import { useFeeds } from '@/src/hooks/feeds'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useStored } from '@/src/hooks/useStored'
@@ -29,10 +29,15 @@ type Line = { kind: 'job'; job: JobSummary } | { kind: 'heading' | 'more'; group
 async function linesOf(db: Db, limits: Record<JobGroup, number>): Promise<Line[]> {
   // A job can change group between two queries, and must not show twice.
   const lines = new Map<string, Line>()
+  // An item is still downloading while its pictures are, although its own job is done.
+  const busyIds = (await activeJobs(db)).map(({ itemId }) => itemId)
+  const busy = await jobsOfItems(db, busyIds)
   for (const group of JOB_GROUPS) {
-    const count = await countJobs(db, group)
-    if (count === 0) continue
-    const jobs = (await listJobs(db, group, limits[group])).map((job): Line => ({ kind: 'job', job }))
+    const listedAbove = busy.filter(({ state }) => state === group).length
+    const count = group === 'active' ? busy.length : (await countJobs(db, group)) - listedAbove
+    if (count <= 0) continue
+    const listed = group === 'active' ? busy : await listJobs(db, group, limits[group] + listedAbove)
+    const jobs = listed.map((job): Line => ({ kind: 'job', job }))
     const more: Line[] = count > limits[group] ? [{ kind: 'more', group, count }] : []
     for (const line of [{ kind: 'heading', group, count } as const, ...jobs, ...more]) lines.set(keyOf(line), line)
   }
@@ -90,4 +95,4 @@ export function DownloadsScreen(): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ summary: { paddingHorizontal: 16, paddingBottom: 8, gap: 12 } })
+const styles = StyleSheet.create({ summary: { paddingHorizontal: 16, paddingVertical: 8, gap: 12 } })
