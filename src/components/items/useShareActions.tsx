@@ -21,6 +21,13 @@ export function useShareActions(item: Item): { share: Action; email: Action } {
     label: t('share.copyLink'),
     onPress: send((shared) => sharer.copy(shared).then(() => showNotice(t('share.copied'))))
   }
+  const email: Action = {
+    icon: 'email-outline',
+    label: t('share.email'),
+    onPress: send(
+      async (shared) => (await sharer.mail(shared)) || showNotice(t('share.noMail'), { label: copy.label, onPress: copy.onPress })
+    )
+  }
 
   const postTo = (network: SocialNetwork): (() => void) =>
     send(
@@ -31,6 +38,7 @@ export function useShareActions(item: Item): { share: Action; email: Action } {
   const targets: Action[] = [
     { icon: 'butterfly-outline', label: 'Bluesky', onPress: postTo('bluesky') },
     { icon: 'send-variant-outline', label: 'Telegram', onPress: postTo('telegram') },
+    email,
     otherApps,
     copy
   ]
@@ -41,12 +49,6 @@ export function useShareActions(item: Item): { share: Action; email: Action } {
       label: t('share.title'),
       onPress: () => showOverlay(<ActionSheet title={t('share.title')} actions={targets} />)
     },
-    email: {
-      icon: 'email-outline',
-      label: t('share.email'),
-      onPress: send(
-        async (shared) => (await sharer.mail(shared)) || showNotice(t('share.noMail'), { label: copy.label, onPress: copy.onPress })
-      )
-    }
+    email
   }
 }
