@@ -96,6 +96,7 @@ export function createPhone({ device, world, chance, note, tamper }) {
       if ([...files.contents.keys()].some((path) => path.startsWith('partial/'))) note('killInDownload')
       process?.kill()
       process?.close()
+      device.clock.dropTimers()
       process = phone.app = null
     },
 

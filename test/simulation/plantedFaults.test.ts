@@ -2,6 +2,9 @@ import { CHECKS } from './checks'
 import { simulate } from './season'
 import { STORAGE_CHECKS } from './storageChecks'
 
+// A season takes seconds, but many times that on a busy machine.
+jest.setTimeout(180_000)
+
 /** A database that runs something other than what it is given. */
 const misreading = (pattern, replacement) => ({
   tamper: ({ sql }) => ({

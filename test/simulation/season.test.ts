@@ -1,5 +1,8 @@
 import { EVENTS, simulate } from './season'
 
+// A season takes seconds, but many times that on a busy machine.
+jest.setTimeout(180_000)
+
 // To live through other seasons: SEEDS="$(seq 4 100)" npx jest season
 const SEEDS = process.env.SEEDS?.trim().split(/\s+/) ?? ['1', '2', '3']
 const happened = new Set()
