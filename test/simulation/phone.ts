@@ -83,12 +83,14 @@ export function createPhone({ device, world, chance, note, tamper }) {
     downloads: [],
     notifications: [],
     errors: [],
+    /** What a dead process stumbles over reaches nobody. */
+    report: (error) => void (process && phone.errors.push(error)),
 
     async start() {
       const [{ seenByApp, kill }, { close, fetch, download }] = [createProcess(device), createConnections()]
       process = { kill, close }
       phone.app = await startApp({ ...seenByApp, fetch, downloader: { download }, ...tamper?.(seenByApp) })
-      phone.app.errors.subscribe((error) => phone.errors.push(error))
+      phone.app.errors.subscribe(phone.report)
     },
 
     kill() {
@@ -103,7 +105,7 @@ export function createPhone({ device, world, chance, note, tamper }) {
     /** Waits until work has ended or died with the process, and the app has stopped calling the device. */
     async rest(work) {
       let hasEnded = false
-      void work.catch((error) => phone.errors.push(error)).then(() => (hasEnded = true))
+      void work.catch(phone.report).then(() => (hasEnded = true))
       for (let turns = 0, quiet = 0; quiet < 3; turns++) {
         if (turns > 5000) throw new Error('The app never comes to rest')
         const { passes } = tripwire

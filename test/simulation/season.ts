@@ -105,7 +105,7 @@ export async function simulate(seed, fault = {}) {
       if (chance.percent(20)) world.change()
       await step(habit, async () => {
         const outcome = user[habit](phone.app, seen)
-        if (chance.percent(15)) phone.app?.jobs.refresh(ALL).catch((error) => phone.errors.push(error))
+        if (chance.percent(15)) phone.app?.jobs.refresh(ALL).catch(phone.report)
         return outcome
       })
     }
