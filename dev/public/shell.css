@@ -32,8 +32,9 @@ body {
   background: var(--ground);
 }
 
-/* What `textAlign` means on a phone. textAlign.ts does the same for styles that are not inline. */
+/* What `textAlign` means on a phone, where inputs do not swap it. textAlign.ts does the same for styles that are not inline. */
 :root,
+input,
 [dir='ltr'] {
   --left: left;
   --right: right;

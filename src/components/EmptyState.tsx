@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { Avatar, useTheme } from 'react-native-paper'
 
 import { type IconName, useFormat } from '@/src/context/Interface'
 import { layout } from '@/src/theme/layout'
 import type { Problem } from '@/src/types/records'
 
 import { Button } from './controls/buttons'
+import { RoundIcon } from './RoundIcon'
 import { Text } from './Text'
 
 interface Props {
@@ -19,10 +19,9 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
-  const { colors } = useTheme()
   return (
     <ScrollView contentContainerStyle={styles.state} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-      <Avatar.Icon icon={icon} size={88} color={colors.onSecondaryContainer} style={{ backgroundColor: colors.secondaryContainer }} />
+      <RoundIcon icon={icon} size={88} />
       <Text role="heading" variant="titleLarge" style={[layout.centredText, styles.title]}>
         {title}
       </Text>

@@ -16,7 +16,17 @@ export function Text({ tone = 'onSurface', variant = 'bodyMedium', style, ...pro
   return <PaperText {...props} variant={variant} style={[{ color: colors[tone], writingDirection: useDirection() }, style]} />
 }
 
-/** Text from a feed or a user, which runs in its own direction. Give `text` where the children are not a string. */
-export function OutsideText({ text, style, ...props }: Props & { text?: string }): ReactNode {
-  return <Text {...props} style={[{ writingDirection: directionOf(text ?? String(props.children)) ?? 'ltr' }, style]} />
+interface OutsideProps extends Props {
+  /** The words, where the children are not a string. */
+  text?: string
+  /** Running text starts on its own side. A title lines up with the rest of its row. */
+  isParagraph?: boolean
+}
+
+/** Text from a feed or a user, which runs in its own direction. */
+export function OutsideText({ text, isParagraph, style, ...props }: OutsideProps): ReactNode {
+  const writingDirection = directionOf(text ?? String(props.children)) ?? 'ltr'
+  const isAgainstLayout = writingDirection !== useDirection()
+  // In a mirrored layout too, `right` is the far side.
+  return <Text {...props} style={[{ writingDirection }, isParagraph && isAgainstLayout && { textAlign: 'right' }, style]} />
 }

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { type ComponentProps, createContext, type ReactNode, useEffect, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useColorScheme } from 'react-native'
+import { Appearance, StyleSheet, useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -48,6 +48,8 @@ export function InterfaceProvider({ settings, children }: { settings: SettingsSe
   const direction = i18n.dir(i18n.language)
 
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background])
+  // So that the keyboard and the system's sheets follow a chosen theme, where the platform can be told.
+  useEffect(() => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme), [theme])
 
   return (
     <LocaleContext value={{ direction, format: createFormat(t, i18n.language) }}>

@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { BottomNavigation, useTheme } from 'react-native-paper'
 
 import { MiniPlayer } from '@/src/components/items/MiniPlayer'
@@ -15,6 +15,9 @@ const TABS = [
   { name: 'downloads', label: 'downloads.title', focusedIcon: 'arrow-down-circle', unfocusedIcon: 'arrow-down-circle-outline' },
   { name: 'settings', label: 'settings.title', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' }
 ] as const
+
+// A tab with a longer name takes room from the others.
+const LETTERS_UNDER_PILL = 10
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
@@ -40,7 +43,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             aria-label={route.title}
             aria-selected={route === routes[state.index]}
             onPress={onPress}
-            style={styles.tab}>
+            style={{ flex: Math.max(route.title.length, LETTERS_UNDER_PILL) }}>
             {children}
           </Pressable>
         )}
@@ -68,5 +71,3 @@ export function TabsLayout(): ReactNode {
     </Tabs>
   )
 }
-
-const styles = StyleSheet.create({ tab: { flex: 1 } })

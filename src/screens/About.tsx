@@ -25,7 +25,7 @@ export function AboutScreen(): ReactNode {
   const { name, version } = config.expo
   const licences = (
     <Sheet title={t('about.licences')}>
-      <OutsideText variant="bodySmall" style={layout.padded}>
+      <OutsideText isParagraph variant="bodySmall" style={layout.padded}>
         {notices.join('\n\n')}
       </OutsideText>
     </Sheet>
@@ -35,7 +35,12 @@ export function AboutScreen(): ReactNode {
     <CoveringScreen title={t('about.title')}>
       <ScrollView>
         <View style={styles.identity}>
-          <Image alt="" source={require('@/assets/mark.png')} tintColor={useTheme().colors.primary} style={styles.mark} />
+          <Image
+            accessibilityLabel={name}
+            source={require('@/assets/mark.png')}
+            tintColor={useTheme().colors.primary}
+            style={styles.mark}
+          />
           <Text variant="headlineMedium">{name}</Text>
           <Text tone="onSurfaceVariant">{t('about.version', { version })}</Text>
           <Text variant="bodyLarge" style={layout.centredText}>

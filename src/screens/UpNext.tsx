@@ -9,7 +9,7 @@ import { Row } from '@/src/components/controls/Row'
 import { EmptyState } from '@/src/components/EmptyState'
 import { DownloadButton } from '@/src/components/items/DownloadButton'
 import { openPlayer } from '@/src/components/items/openPlayer'
-import { PlayChip } from '@/src/components/items/PlayChip'
+import { PlayButton } from '@/src/components/items/PlayButton'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
 import { ItemArtwork } from '@/src/components/Picture'
 import { Screen } from '@/src/components/Screen'
@@ -43,7 +43,7 @@ function QueuedEpisode({ item, place, isLast }: { item: Item; place: number; isL
       />
       <View style={[layout.row, styles.buttons]}>
         <View style={styles.play}>
-          <PlayChip item={item} fromSec={null} />
+          <PlayButton item={item} fromSec={null} />
         </View>
         <DownloadButton item={item} />
         <IconAction icon="arrow-up" label={t('folders.moveUp')} disabled={place === 0} onPress={() => moveTo(place - 1)} />

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { type ChipProps, Chip as PaperChip } from 'react-native-paper'
+import { type ChipProps, Icon, Chip as PaperChip } from 'react-native-paper'
 
-import { useDirection } from '@/src/context/Interface'
+import { type IconName, useDirection } from '@/src/context/Interface'
 
 import { OutsideText } from '../Text'
 
@@ -11,14 +12,27 @@ export interface Choice<Value> {
   label: string
 }
 
-export function Chip({ label, ...props }: Omit<ChipProps, 'children'> & { label: string }): ReactNode {
+export function Chip({ label, icon, ...props }: Omit<ChipProps, 'children'> & { label: string; icon?: IconName }): ReactNode {
+  const direction = useDirection()
+  const source = icon ?? (props.selected ? 'check' : undefined)
+  // Paper spaces the icon by left and right, which the app's own mirroring does not swap.
+  const isMirrored = !!source && direction === 'rtl'
   return (
     <PaperChip
+      compact
       mode={props.selected ? 'flat' : 'outlined'}
       hitSlop={6}
+      icon={
+        source &&
+        ((look) => (
+          <View style={isMirrored && styles.mirroredIcon}>
+            <Icon {...look} source={source} />
+          </View>
+        ))
+      }
       {...props}
       style={[styles.chip, props.style]}
-      textStyle={[styles.label, { writingDirection: useDirection() }]}>
+      textStyle={[styles.label, isMirrored && styles.mirroredLabel, { writingDirection: direction }]}>
       {label}
     </PaperChip>
   )
@@ -27,19 +41,27 @@ export function Chip({ label, ...props }: Omit<ChipProps, 'children'> & { label:
 interface ChipGroupProps<Value> {
   title?: string
   choices: Choice<Value>[]
+  /** Shows this many, and a chip that brings the rest. */
+  foldAfter?: number
   isSelected?(value: Value): boolean
   onSelect(value: Value): void
 }
 
-export function ChipGroup<Value>({ title, choices, isSelected, onSelect }: ChipGroupProps<Value>): ReactNode {
+export function ChipGroup<Value>({ title, choices, foldAfter, isSelected, onSelect }: ChipGroupProps<Value>): ReactNode {
+  const { t } = useTranslation()
+  const [isUnfolded, setUnfolded] = useState(false)
+  const shown = isUnfolded ? choices : choices.slice(0, foldAfter)
   if (choices.length === 0) return null
   return (
     <View role="group" aria-label={title} style={styles.group}>
       {title && <OutsideText variant="titleMedium">{title}</OutsideText>}
       <View style={styles.chips}>
-        {choices.map(({ value, label }, index) => (
+        {shown.map(({ value, label }, index) => (
           <Chip key={index} label={label} selected={isSelected?.(value)} onPress={() => onSelect(value)} />
         ))}
+        {shown.length < choices.length && (
+          <Chip mode="flat" icon="chevron-down" label={t('common.showMore')} onPress={() => setUnfolded(true)} />
+        )}
       </View>
     </View>
   )
@@ -49,5 +71,7 @@ const styles = StyleSheet.create({
   group: { paddingHorizontal: 16, paddingVertical: 10, gap: 10 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 10 },
   chip: { maxWidth: '100%' },
-  label: { marginVertical: 8, flexShrink: 1 }
+  label: { marginVertical: 8, flexShrink: 1 },
+  mirroredIcon: { marginRight: 8 },
+  mirroredLabel: { marginLeft: 12, marginRight: 0 }
 })

@@ -13,13 +13,17 @@ export function Button({
   style,
   ...props
 }: Omit<ButtonProps, 'children' | 'onPress'> & Pick<Action, 'label' | 'onPress'>): ReactNode {
+  const direction = useDirection()
   return (
     <PaperButton
       {...props}
+      // The label has only one line.
+      maxFontSizeMultiplier={1.5}
       onPress={() => props.loading || onPress()}
       style={[styles.button, style]}
-      contentStyle={styles.content}
-      labelStyle={[styles.label, { writingDirection: useDirection() }]}>
+      // Paper spaces the icon by left and right, and swaps those only for a reversed row.
+      contentStyle={[styles.content, direction === 'rtl' && { direction: 'ltr', flexDirection: 'row-reverse' }]}
+      labelStyle={[styles.label, { writingDirection: direction }]}>
       {label}
     </PaperButton>
   )

@@ -49,6 +49,9 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
       placeholderTextColor={useTheme().colors.onSurfaceVariant}
       role="searchbox"
       aria-label={label}
+      maxFontSizeMultiplier={1.4}
+      icon="magnify"
+      clearIcon="close"
       searchAccessibilityLabel={t('search.title')}
       clearAccessibilityLabel={t('common.clear')}
       style={styles.search}

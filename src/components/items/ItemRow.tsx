@@ -13,7 +13,7 @@ import { IconAction } from '../controls/buttons'
 import { Picture, usePicture } from '../Picture'
 import { DownloadButton } from './DownloadButton'
 import { ItemSummary, useRowLabel } from './ItemSummary'
-import { PlayChip } from './PlayChip'
+import { PlayButton } from './PlayButton'
 import { SwipeRow } from './SwipeRow'
 import { useMarkActions } from './useItemActions'
 
@@ -54,14 +54,13 @@ function PresentRow({ item, excerpt, isOwnFeed, onOpen, onMore }: Props & { item
             onLongPress={() => isSwiping || onMore(item)}>
             <View style={!isStacked && styles.sideBySide}>
               {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item.read && styles.faded]} />}
-              <View
-                style={[styles.texts, !isStacked && layout.fill, isEpisode && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1.1) }]}>
+              <View style={[styles.texts, !isStacked && layout.fill, isEpisode && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1) }]}>
                 <ItemSummary item={item} excerpt={excerpt} isOwnFeed={isOwnFeed} />
               </View>
             </View>
           </TouchableRipple>
           <View style={[layout.row, styles.buttons, picture && !isStacked && { start: ROW_PICTURE.width }]}>
-            <View style={styles.play}>{isEpisode && <PlayChip item={item} fromSec={excerpt?.spokenAtSec ?? null} />}</View>
+            <View style={styles.play}>{isEpisode && <PlayButton item={item} fromSec={excerpt?.spokenAtSec ?? null} />}</View>
             {isEpisode && !excerpt && <DownloadButton item={item} />}
             <IconAction {...more} size={20} />
           </View>

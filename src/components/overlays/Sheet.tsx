@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
   useBottomSheet
 } from '@gorhom/bottom-sheet'
@@ -26,18 +27,20 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={label} accessibilityHint={label} />
 }
 
-function Handle(): ReactNode {
-  const { colors } = useTheme()
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return (
-    <View style={[layout.column, styles.top, { backgroundColor: colors.elevation.level1 }]}>
-      <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+    <View style={[style, styles.behind]}>
+      <View style={[layout.fill, layout.column, styles.surface, { backgroundColor: useTheme().colors.elevation.level1 }]} />
     </View>
   )
 }
 
+function Handle(): ReactNode {
+  return <View style={[styles.grip, { backgroundColor: useTheme().colors.outline }]} />
+}
+
 /** Show it with `showOverlay`. */
 export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const sheet = useRef<BottomSheet>(null)
   const close = useCloseOwnOverlay()
@@ -56,10 +59,10 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
         enableOverDrag={false}
         topInset={insets.top + GAP_ABOVE}
         backdropComponent={Backdrop}
-        backgroundComponent={null}
+        backgroundComponent={Background}
         handleComponent={Handle}
         onClose={close}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={[layout.column, { backgroundColor: colors.elevation.level1 }]}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={layout.column}>
           <View style={{ paddingBottom: insets.bottom + 12 }}>
             <OutsideText role="heading" variant="titleLarge" numberOfLines={2} style={styles.title}>
               {title}
@@ -92,7 +95,8 @@ export function ActionSheet({ title, actions }: { title: string; actions: Action
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'center', paddingVertical: 14, marginBottom: -1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
-  grip: { width: 32, height: 4, borderRadius: 2 },
+  behind: { pointerEvents: 'none' },
+  surface: { borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  grip: { alignSelf: 'center', marginVertical: 14, width: 32, height: 4, borderRadius: 2 },
   title: { marginHorizontal: 16, marginBottom: 8 }
 })

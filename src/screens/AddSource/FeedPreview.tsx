@@ -51,11 +51,15 @@ export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSub
             <Text tone="onSurfaceVariant">{factLine(t('units.items', { count: preview.itemCount }), siteName(preview.url))}</Text>
           </View>
         </View>
-        {!!preview.description && <OutsideText numberOfLines={3}>{preview.description}</OutsideText>}
+        {!!preview.description && (
+          <OutsideText isParagraph numberOfLines={3}>
+            {preview.description}
+          </OutsideText>
+        )}
         {preview.firstTitles.map((title, index) => (
           <View key={index} style={styles.sample}>
             <Divider />
-            <OutsideText tone="onSurfaceVariant" numberOfLines={1}>
+            <OutsideText isParagraph tone="onSurfaceVariant" numberOfLines={1}>
               {title}
             </OutsideText>
           </View>

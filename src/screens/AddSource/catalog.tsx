@@ -37,8 +37,13 @@ export function Shelves({ onSelect }: { onSelect(shelf: Choice<Shelf>): void }):
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
+      <ChipGroup
+        title={t('add.sites')}
+        choices={choicesOf(shelves.filter(({ podcasts }) => !podcasts))}
+        foldAfter={12}
+        onSelect={onSelect}
+      />
       <ChipGroup title={t('add.podcasts')} choices={choicesOf(podcastShelves)} onSelect={onSelect} />
-      <ChipGroup title={t('add.sites')} choices={choicesOf(shelves.filter(({ podcasts }) => !podcasts))} onSelect={onSelect} />
     </ScrollView>
   )
 }

@@ -28,7 +28,7 @@ function Show({ feed }: { feed: Feed }): ReactNode {
           </View>
         </View>
         {!!feed.description && (
-          <OutsideText tone="onSurfaceVariant" numberOfLines={isExpanded ? undefined : 3}>
+          <OutsideText isParagraph tone="onSurfaceVariant" numberOfLines={isExpanded ? undefined : 3}>
             {feed.description}
           </OutsideText>
         )}

@@ -10,6 +10,8 @@ import { ChangeFeedSheet } from '@/src/navigation/ChangeFeedSheet'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { FeedScope } from '@/src/types/lists'
 
+const LONG_TITLE = 11
+
 function changeTo(scope: FeedScope): void {
   router.setParams({ feed: undefined, folder: undefined, ...(scope.kind !== 'all' && { [scope.kind]: scope.id }) })
 }
@@ -24,7 +26,11 @@ export function ScopeTitle({ scope, title }: { scope: FeedScope; title: string }
       onPress={() => showOverlay(<ChangeFeedSheet current={scope} onChange={changeTo} />)}
       style={styles.target}>
       <View style={layout.row}>
-        <OutsideText variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.5} style={layout.shrink}>
+        <OutsideText
+          variant={title.length > LONG_TITLE ? 'titleMedium' : 'titleLarge'}
+          numberOfLines={title.length > LONG_TITLE ? 2 : 1}
+          maxFontSizeMultiplier={1.2}
+          style={layout.shrink}>
           {title}
         </OutsideText>
         <Icon source="menu-down" size={24} />

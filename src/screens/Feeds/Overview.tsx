@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Callout } from '@/src/components/Callout'
 import { RefreshProgress } from '@/src/components/Progress'
+import { RoundIcon } from '@/src/components/RoundIcon'
 import { Heading } from '@/src/components/settings/rows'
 import { Text } from '@/src/components/Text'
 import { type IconName, useFormat } from '@/src/context/Interface'
@@ -20,7 +21,7 @@ import type { Feed } from '@/src/types/records'
 import { MINUTE } from '@/src/utils/time'
 
 import { unreadIn } from './outline'
-import { CountedRow, RoundIcon } from './rows'
+import { CountedRow } from './rows'
 
 function PackCallout(): ReactNode {
   const { t } = useTranslation()

@@ -12,6 +12,7 @@ import { Row } from '@/src/components/controls/Row'
 import { EmptyState } from '@/src/components/EmptyState'
 import { NameDialog } from '@/src/components/overlays/dialogs'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
+import { RoundIcon } from '@/src/components/RoundIcon'
 import { Screen } from '@/src/components/Screen'
 import { useRefresh } from '@/src/components/useRefresh'
 import { showOverlay } from '@/src/context/overlays'
@@ -23,7 +24,7 @@ import { usePackAction } from '@/src/navigation/PackSheet'
 
 import { isCaughtUp, outlineOf } from './outline'
 import { Overview } from './Overview'
-import { OutlineLine, RoundIcon } from './rows'
+import { OutlineLine } from './rows'
 
 const ALL = { kind: 'all' } as const
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Avatar, Icon, useTheme } from 'react-native-paper'
+import { Icon, useTheme } from 'react-native-paper'
 
 import { type Action, screenReaderActions } from '@/src/components/controls/action'
 import { IconAction } from '@/src/components/controls/buttons'
@@ -20,15 +20,6 @@ import { FolderSheet } from '@/src/navigation/FolderSheet'
 import { layout } from '@/src/theme/layout'
 
 import type { OutlineRow } from './outline'
-
-const MARK_SIZE = 40
-
-export function RoundIcon({ icon }: { icon: IconName }): ReactNode {
-  const { colors } = useTheme()
-  return (
-    <Avatar.Icon icon={icon} size={MARK_SIZE} color={colors.onSecondaryContainer} style={{ backgroundColor: colors.secondaryContainer }} />
-  )
-}
 
 interface CountedRowProps extends RowProps {
   count: number
@@ -80,7 +71,7 @@ export function OutlineLine({ row }: { row: OutlineRow }): ReactNode {
         label={feed.title}
         description={feed.lastError ? format.reason(feed.lastError) : undefined}
         descriptionTone="error"
-        leading={<Artwork of={feed} name={feed.title} size={MARK_SIZE} />}
+        leading={<Artwork of={feed} name={feed.title} size={40} />}
         count={feed.unread}
         counts="feeds.unread"
         isFailing={!!feed.lastError}

@@ -58,6 +58,7 @@ export function Note({ itemId, block: { kind, spans } }: { itemId: string; block
   const openLink = useOpenLink(itemId)
   return (
     <OutsideText
+      isParagraph
       text={spans.map(({ text }) => text).join('')}
       variant={kind === 'heading' ? 'titleMedium' : 'bodyLarge'}
       tone={kind === 'quote' ? 'onSurfaceVariant' : 'onSurface'}
