@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { BottomNavigation, useTheme } from 'react-native-paper'
 
 import { MiniPlayer } from '@/src/components/items/MiniPlayer'
@@ -48,14 +48,16 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           </Pressable>
         )}
         renderLabel={({ route, color }) => (
-          <Text
-            variant="labelMedium"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1}
-            style={[layout.centredText, { color, letterSpacing: 0 }]}>
-            {route.title}
-          </Text>
+          <View style={styles.label}>
+            <Text
+              variant="labelMedium"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1}
+              style={[layout.centredText, { color, letterSpacing: 0 }]}>
+              {route.title}
+            </Text>
+          </View>
         )}
       />
     </View>
@@ -71,3 +73,5 @@ export function TabsLayout(): ReactNode {
     </Tabs>
   )
 }
+
+const styles = StyleSheet.create({ label: { marginHorizontal: -3 } })

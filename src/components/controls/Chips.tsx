@@ -12,7 +12,7 @@ export interface Choice<Value> {
   label: string
 }
 
-export function Chip({ label, icon, ...props }: Omit<ChipProps, 'children'> & { label: string; icon?: IconName }): ReactNode {
+export function Chip({ label, icon, ...props }: Omit<ChipProps, 'children' | 'icon'> & { label: string; icon?: IconName }): ReactNode {
   const direction = useDirection()
   const source = icon ?? (props.selected ? 'check' : undefined)
   // Paper spaces the icon by left and right, which the app's own mirroring does not swap.

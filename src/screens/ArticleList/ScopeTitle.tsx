@@ -10,8 +10,6 @@ import { ChangeFeedSheet } from '@/src/navigation/ChangeFeedSheet'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { FeedScope } from '@/src/types/lists'
 
-const LONG_TITLE = 11
-
 function changeTo(scope: FeedScope): void {
   router.setParams({ feed: undefined, folder: undefined, ...(scope.kind !== 'all' && { [scope.kind]: scope.id }) })
 }
@@ -26,11 +24,7 @@ export function ScopeTitle({ scope, title }: { scope: FeedScope; title: string }
       onPress={() => showOverlay(<ChangeFeedSheet current={scope} onChange={changeTo} />)}
       style={styles.target}>
       <View style={layout.row}>
-        <OutsideText
-          variant={title.length > LONG_TITLE ? 'titleMedium' : 'titleLarge'}
-          numberOfLines={title.length > LONG_TITLE ? 2 : 1}
-          maxFontSizeMultiplier={1.2}
-          style={layout.shrink}>
+        <OutsideText variant="titleLarge" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </OutsideText>
         <Icon source="menu-down" size={24} />
@@ -39,4 +33,7 @@ export function ScopeTitle({ scope, title }: { scope: FeedScope; title: string }
   )
 }
 
-const styles = StyleSheet.create({ target: { minHeight: TARGET_SIZE, justifyContent: 'center', borderRadius: 8 } })
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET_SIZE, justifyContent: 'center', borderRadius: 8 },
+  title: { flexShrink: 1, fontSize: 19, lineHeight: 23 }
+})
