@@ -29,6 +29,7 @@ export default defineConfig({
   },
   webServer: {
     command: `npm run -s expo -- export -p web --output-dir ${build} dev && npx tsx dev/server/serve.ts dev/${build} ${port}`,
+    cwd: __dirname,
     port,
     reuseExistingServer: process.env.E2E_PORT !== undefined,
     timeout: 600_000
