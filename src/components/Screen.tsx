@@ -15,7 +15,7 @@ import { MiniPlayer } from './items/MiniPlayer'
 import { Floating } from './overlays/Floating'
 import { Text } from './Text'
 
-export function goBack(): void {
+function goBack(): void {
   if (router.canGoBack()) router.back()
   else router.replace('/')
 }

@@ -7,7 +7,7 @@ import { createStore } from '@/src/utils/observable'
 
 const SENTENCES_TO_JUDGE_LANGUAGE = 20
 
-export interface Reading {
+interface Reading {
   itemId: string
   speaking: boolean
   sentences: string[]
