@@ -11,6 +11,7 @@ import { record } from '../log'
 import { createBrowserAudio } from './audio'
 import { catalog } from './catalog'
 import { movable } from './clock'
+import { keepCoveredScreensLaidOut } from './coveredScreens'
 import { createDownloader } from './downloader'
 import { createRelayedFetch } from './fetch'
 import { files } from './files'
@@ -34,6 +35,7 @@ export function createBrowserDevice(): BrowserDevice {
   const onScreen = switchable(createOnScreen())
   const fetch = createRelayedFetch(network)
   const video = createVideo()
+  keepCoveredScreensLaidOut()
   return {
     views: { Page, Video: video.View },
     device: {
