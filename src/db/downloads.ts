@@ -66,9 +66,9 @@ export function cancelOwnJobs(db: Db, itemIds: string[]): Promise<void> {
   })
 }
 
-/** Cancels what has yet to arrive and keeps the rest, whose pictures then count as missing. Jobs asked for by hand go on. */
-export function stopDownloads(db: Db, itemIds: string[]): Promise<void> {
-  const unfinished = `itemId IN ${IDS} AND +${PENDING} AND priority < ${PRIORITY.manual}`
+/** Cancels what has yet to arrive and keeps the rest, whose pictures then count as missing. Jobs of a higher priority go on. */
+export function stopDownloads(db: Db, itemIds: string[], priority: Priority): Promise<void> {
+  const unfinished = `itemId IN ${IDS} AND +${PENDING} AND priority <= ${priority}`
   return changeJobs(db, itemIds, async (tx) => {
     await cancelOwnJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE ${unfinished} AND ${OWN_JOB}`, [itemIds]))
     await tx.query(`UPDATE downloads SET state = 'failed' WHERE ${unfinished}`, [itemIds])

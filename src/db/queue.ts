@@ -65,10 +65,23 @@ const SELECT_SUMMARIES = `
     ${ofImages("state = 'done'")} AS imagesDone, ${ofImages("state = 'failed' OR (state <> 'done' AND attempts > 0)")} AS imagesMissing
   FROM downloads CROSS JOIN items ON items.id = itemId CROSS JOIN feeds ON feeds.id = feedId`
 
+// An item is not done while its pictures are still to come. One that has failed once holds nothing up.
+const RUNNING = "(SELECT itemId FROM downloads WHERE state = 'active')"
+const WAITING = `(SELECT itemId FROM downloads WHERE state = 'queued' AND (attempts = 0 OR ${OWN_JOB}))`
+const IN_GROUP: Record<JobGroup, string> = {
+  active: `+state <> 'cancelled' AND itemId IN ${RUNNING}`,
+  failed: `state = 'failed' AND itemId NOT IN ${RUNNING}`,
+  queued: `+state IN ('queued', 'done') AND itemId IN ${WAITING} AND itemId NOT IN ${RUNNING}`,
+  done: `state = 'done' AND itemId NOT IN ${WAITING} AND itemId NOT IN ${RUNNING}`
+}
+const jobsIn = (group: JobGroup): string => `FROM downloads WHERE ${OWN_JOB} AND ${IN_GROUP[group]}`
+
 /** Waiting jobs in the order that they will run, and others with the latest first. */
 export function listJobs(db: Db, group: JobGroup, limit: number): Promise<JobSummary[]> {
   const order = group === 'queued' ? 'turn, downloads.id' : 'downloads.id DESC'
-  return db.query(`${SELECT_SUMMARIES} WHERE state = ? AND ${OWN_JOB} ORDER BY ${order} LIMIT ${limit}`, [group])
+  return db.query(
+    `${SELECT_SUMMARIES} WHERE downloads.id IN (SELECT id ${jobsIn(group)} ORDER BY ${order} LIMIT ${limit}) ORDER BY ${order}`
+  )
 }
 
 export function jobsOfItems(db: Db, itemIds: string[]): Promise<JobSummary[]> {
@@ -76,11 +89,11 @@ export function jobsOfItems(db: Db, itemIds: string[]): Promise<JobSummary[]> {
 }
 
 export function countJobs(db: Db, group: JobGroup): Promise<number> {
-  return queryNumber(db, `SELECT count(*) FROM downloads WHERE state = ? AND ${OWN_JOB}`, [group])
+  return queryNumber(db, `SELECT count(*) ${jobsIn(group)}`)
 }
 
 export function itemsInGroup(db: Db, group: JobGroup): Promise<string[]> {
-  return queryIds(db, `SELECT itemId FROM downloads WHERE state = ? AND ${OWN_JOB}`, [group])
+  return queryIds(db, `SELECT itemId ${jobsIn(group)} ORDER BY id`)
 }
 
 export interface Tally {

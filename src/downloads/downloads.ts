@@ -1,5 +1,5 @@
 import type { Db } from '@/src/db/database'
-import { allowDownloads, cancelDownloads, queueDownloads } from '@/src/db/downloads'
+import { allowDownloads, cancelDownloads, queueDownloads, stopDownloads } from '@/src/db/downloads'
 import { readNote, writeNote } from '@/src/db/notes'
 import type { SettingsService } from '@/src/settings/settings'
 import type { Network } from '@/src/types/device'
@@ -19,6 +19,8 @@ export interface Downloads extends Pick<Queue, 'waitingFor' | 'progress' | 'when
   holdUp(): Promise<WaitReason | null>
   /** Cancels jobs, and deletes what they have downloaded. */
   remove(itemIds: string[]): Promise<void>
+  /** Cancels what has yet to arrive, and keeps the rest. */
+  stop(itemIds: string[]): Promise<void>
   /** Lets these jobs, or with null all that are waiting, use the present network. For an unidentified one the answer is remembered. */
   allowNetwork(itemIds: string[] | null): Promise<void>
   allowOverLimit(itemIds: string[] | null): Promise<void>
@@ -53,6 +55,8 @@ export function createDownloads({ db, queue, cache, settings, network }: Parts):
     holdUp: async () => ((await readNote(db, 'downloadsPaused')) ? 'paused' : networkWait(network.get(), settings.get())),
 
     remove: (itemIds) => cancelDownloads(db, itemIds),
+
+    stop: (itemIds) => stopDownloads(db, itemIds, PRIORITY.manual),
 
     allowNetwork: (itemIds) =>
       network.get() === 'unknown' ? settings.update({ trustUnknownNetwork: true }) : allowDownloads(db, itemIds, 'anyNetwork'),

@@ -33,7 +33,7 @@ export interface Queue {
   /** The queue starts no job before `open` or after `close`; those that are running go on. */
   open(): void
   close(): void
-  /** Resolves once the queue has acted on every change so far. */
+  /** Resolves once the queue has acted on every change so far, however busy later ones keep it. */
   advance(): Promise<void>
   /** Resolves when nothing is running or can start. */
   whenIdle(): Promise<void>
@@ -54,6 +54,7 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
   const progress = createStore<EpisodeProgress | null>(null)
   const running = new Map<string, { job: Download; controller: AbortController; ended: Promise<void> }>()
   const currentWait = (): NetworkWait | null => networkWait(network.get(), settings.get())
+  const awaitingStep: (() => void)[] = []
   let isOpen = false
   let isOverLimit = false
   let retryAt = 0
@@ -144,7 +145,8 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     cancelRetryTimer?.()
     cancelRetryTimer = isOpen && retryAt > 0 ? clock.after(retryAt - clock.now(), () => void advance()) : undefined
 
-    while (isOpen && !isPaused && network.get() !== 'offline' && running.size < JOBS_AT_ONCE) {
+    // A place that comes free meanwhile is left to the next step, so that quick jobs cannot keep this one from ending.
+    for (let places = JOBS_AT_ONCE - running.size; places > 0 && isOpen && !isPaused && network.get() !== 'offline'; places--) {
       const queued = await takeNext()
       if (!queued) break
       await start(queued)
@@ -152,7 +154,11 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     waitingFor.set(await whyWaiting(isPaused))
   }
 
-  const advance = coalesce(() => step().catch(report))
+  const advance = coalesce(async () => {
+    const answered = awaitingStep.splice(0)
+    await step().catch(report)
+    answered.forEach((resolve) => resolve())
+  })
 
   function stopHeldJobs(): void {
     for (const { job, controller } of running.values()) if (isHeldBy(currentWait(), job)) controller.abort()
@@ -173,7 +179,10 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
   return {
     waitingFor,
     progress,
-    advance,
+    advance() {
+      void advance()
+      return new Promise((resolve) => awaitingStep.push(resolve))
+    },
     open() {
       isOpen = true
       void advance()

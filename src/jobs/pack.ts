@@ -129,7 +129,7 @@ export function createPacker({ db, jobs, queue, cache, clock, network, report }:
         await recount()
       }),
 
-    stop: () => commands.runExclusive(() => stopDownloads(db, current?.itemIds ?? []).then(dismiss)),
+    stop: () => commands.runExclusive(() => stopDownloads(db, current?.itemIds ?? [], PRIORITY.pack).then(dismiss)),
     dismiss
   }
 }

@@ -1,8 +1,8 @@
-import { listJobs } from '@/src/db/queue'
+import { countJobs, itemsInGroup, JOB_GROUPS, listJobs } from '@/src/db/queue'
 
 import { settle } from '../fakes/clock'
 import { article, at, episode, expectStorageInOrder, launchWith, teaser } from '../support/offline'
-import { mp3 } from '../support/samples'
+import { mp3, png } from '../support/samples'
 
 let app
 afterEach(() => expectStorageInOrder(app))
@@ -36,6 +36,30 @@ test('one episode downloads at a time, with its progress, while articles pass it
   await app.downloads.whenIdle()
   expect(await app.inState('cached')).toEqual(['one', 'two', 'post'])
   expect(app.downloads.progress.get()).toBe(null)
+})
+
+test('an article is in one group at a time, and not among the done until its pictures are', async () => {
+  const counts = () => Promise.all(JOB_GROUPS.map(async (name) => [name, await countJobs(app.db, name)])).then(Object.fromEntries)
+  app = await launchWith([article('post', 'slow.png')])
+  const picture = app.device.downloader.stall(at('slow.png'), png())
+  await app.download('post')
+  expect(await counts()).toEqual({ active: 1, queued: 0, failed: 0, done: 0 })
+  await app.connect('offline')
+  expect(await counts()).toEqual({ active: 0, queued: 1, failed: 0, done: 0 })
+  picture.release()
+  await app.connect('wifi')
+  expect(await counts()).toEqual({ active: 0, queued: 0, failed: 0, done: 1 })
+})
+
+test('cancelling all that is queued keeps a text whose pictures were still to come', async () => {
+  app = await launchWith([article('post', 'slow.png'), episode('one')])
+  app.device.downloader.stall(at('slow.png'), png())
+  await app.download('post')
+  await app.connect('offline')
+  await app.download('one')
+  await app.downloads.stop(await itemsInGroup(app.db, 'queued'))
+  expect([await group('done'), await group('queued'), await app.inState('none')]).toEqual([['post'], [], ['one']])
+  expect((await app.summary('post')).imagesMissing).toBe(1)
 })
 
 test('pausing all stops the active job at no cost, and lasts through a restart', async () => {

@@ -77,6 +77,12 @@ test('the report comes after the retries, says what is ready and what failed, an
   expect(app.packer.get()).toBe(null)
 })
 
+test('a pack shows its progress from the start, however busy the queue is', async () => {
+  app = await launchWith(Array.from({ length: 25 }, (_, index) => article(`post${index}`)))
+  await app.packer.start(await app.packer.plan(ALL))
+  expect(app.packer.get().pending).toBeGreaterThan(15)
+})
+
 test('a picture that arrives late is no longer reported missing', async () => {
   app = await launchWith([article('post', 'late.png')])
   await pack()

@@ -21,7 +21,7 @@ export function GroupHeading({ group, count }: { group: JobGroup; count: number 
   const forAll = (work: (itemIds: string[]) => Promise<void>) => (): void => attempt(itemsInGroup(db, group).then(work))
 
   async function cancel(itemIds: string[]): Promise<void> {
-    await downloads.remove(itemIds)
+    await downloads.stop(itemIds)
     showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(downloads.request(itemIds)) })
   }
 

@@ -12,7 +12,7 @@ import { Screen } from '@/src/components/Screen'
 import { useServices } from '@/src/context/Services'
 import type { Db } from '@/src/db/database'
 import { readNote } from '@/src/db/notes'
-import { activeJobs, countJobs, JOB_GROUPS, type JobGroup, jobsOfItems, type JobSummary, listJobs } from '@/src/db/queue'
+import { countJobs, JOB_GROUPS, type JobGroup, type JobSummary, listJobs } from '@/src/db/queue'
 import { useFeeds } from '@/src/hooks/feeds'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useStored } from '@/src/hooks/useStored'
@@ -27,21 +27,15 @@ const FIRST_LIMITS: Record<JobGroup, number> = { active: 10, failed: 10, queued:
 type Line = { kind: 'job'; job: JobSummary } | { kind: 'heading' | 'more'; group: JobGroup; count: number }
 
 async function linesOf(db: Db, limits: Record<JobGroup, number>): Promise<Line[]> {
-  // A job can change group between two queries, and must not show twice.
-  const lines = new Map<string, Line>()
-  // An item is still downloading while its pictures are, although its own job is done.
-  const busyIds = (await activeJobs(db)).map(({ itemId }) => itemId)
-  const busy = await jobsOfItems(db, busyIds)
+  const lines: Line[] = []
   for (const group of JOB_GROUPS) {
-    const listedAbove = busy.filter(({ state }) => state === group).length
-    const count = group === 'active' ? busy.length : (await countJobs(db, group)) - listedAbove
-    if (count <= 0) continue
-    const listed = group === 'active' ? busy : await listJobs(db, group, limits[group] + listedAbove)
-    const jobs = listed.map((job): Line => ({ kind: 'job', job }))
-    const more: Line[] = count > limits[group] ? [{ kind: 'more', group, count }] : []
-    for (const line of [{ kind: 'heading', group, count } as const, ...jobs, ...more]) lines.set(keyOf(line), line)
+    const count = await countJobs(db, group)
+    if (count === 0) continue
+    lines.push({ kind: 'heading', group, count })
+    for (const job of await listJobs(db, group, limits[group])) lines.push({ kind: 'job', job })
+    if (count > limits[group]) lines.push({ kind: 'more', group, count })
   }
-  return [...lines.values()]
+  return lines
 }
 
 function keyOf(line: Line): string {
@@ -55,7 +49,10 @@ export function DownloadsScreen(): ReactNode {
   const [limits, setLimits] = useState(FIRST_LIMITS)
   // A tab stays mounted, and should not follow a busy queue from behind another.
   const isFocused = useIsFocused()
-  const lines = useStored(['jobs', limits, isFocused], isFocused ? ['downloads'] : [], (db) => linesOf(db, limits))
+  const lines = useStored(['jobs', limits, isFocused], isFocused ? ['downloads'] : [], (db) =>
+    // In one go, or a job that changed group meanwhile would show twice.
+    db.transaction((tx) => linesOf(tx, limits))
+  )
   const isPaused = useStored(['downloadsPaused'], ['downloads'], (db) => readNote(db, 'downloadsPaused'))
   const hasFeeds = !!useFeeds()?.length
   const pack = usePackAction({ kind: 'all' })
