@@ -3,7 +3,7 @@ import type { Chapter, Cue, ItemBody } from '@/src/types/records'
 
 import type { Db } from './database'
 import { indexedForm } from './searchTerms'
-import { IDS, insertRows, queryOne, updateRows } from './statements'
+import { IDS, insertRows, queryNumber, queryOne, updateRows } from './statements'
 
 export const BODY_COLUMNS = ['baseUrl', 'chaptersUrl', 'transcriptUrl', 'chapters', 'summary', 'contentHtml'] as const
 
@@ -22,6 +22,16 @@ export interface SearchableItem extends Pick<ItemBody, 'summary' | 'contentHtml'
 
 export function getBody(db: Db, itemId: string): Promise<ItemBody | null> {
   return queryOne(db, `SELECT ${BODY_COLUMNS.join()} FROM bodies WHERE itemId = ?`, [itemId])
+}
+
+/** The size of an item's markup: the feed's, and any that was downloaded. */
+export function textBytes(db: Db, itemId: string): Promise<number> {
+  return queryNumber(
+    db,
+    `SELECT total(octet_length(contentHtml)) + (SELECT total(bytesDone) FROM downloads WHERE itemId = ?1 AND type = 'article')
+     FROM bodies WHERE itemId = ?1`,
+    [itemId]
+  )
 }
 
 export function getExtras(db: Db, itemId: string): Promise<Extras | null> {
@@ -51,17 +61,20 @@ export function searchableItems(db: Db, ids: string[]): Promise<SearchableItem[]
 }
 
 /** An item's written text, without markup. */
-export function writtenTexts({ summary, contentHtml, fullText }: SearchableItem): string[] {
+export function writtenTexts({ summary, contentHtml, fullText }: Omit<SearchableItem, 'id'>): string[] {
   const feedText = htmlToText(contentHtml ?? '')
   // Most summaries are the text's opening words, with an ellipsis.
   return [fullText ?? '', feedText, feedText.startsWith(summary.replace(/…$/, '')) ? '' : summary]
 }
 
-export async function addToIndex(db: Db, items: SearchableItem[]): Promise<void> {
-  const rows = items.map((item) => ({
-    rowid: item.id,
-    words: indexedForm([item.title, ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
-  }))
+/** What the index holds of an item. */
+export function wordsOf(item: Omit<SearchableItem, 'id'>): string {
+  return indexedForm([item.title, ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
+}
+
+/** A caller with many items works out their words beforehand, a few at a time. */
+export async function addToIndex(db: Db, items: (SearchableItem & { words?: string })[]): Promise<void> {
+  const rows = items.map((item) => ({ rowid: item.id, words: item.words ?? wordsOf(item) }))
   // FTS5 starts a new segment whenever a rowid is lower than the last.
   rows.sort((one, other) => Number(one.rowid) - Number(other.rowid))
   await insertRows(db, 'search', ['rowid', 'words'], rows)

@@ -8,14 +8,17 @@ export function storyOf({ guid, title, enclosureUrl, link }: Pick<ParsedItem, 'g
   return hashText(`${title}\n${enclosureUrl ?? link ?? guid}`)
 }
 
+/** An item with its words for the search index. */
+export type Arrival = ParsedItem & { words: string }
+
 export interface Match {
-  item: ParsedItem
+  item: Arrival
   story: string
   /** The entry that the item continues, under its own key or one that has left the feed. */
   entry: StoredEntry | undefined
 }
 
-export async function matchEntries(db: Db, feedId: string, items: ParsedItem[], listedGuids: ReadonlySet<string>): Promise<Match[]> {
+export async function matchEntries(db: Db, feedId: string, items: Arrival[], listedGuids: ReadonlySet<string>): Promise<Match[]> {
   const guids = items.map(({ guid }) => guid)
   const byGuid = new Map((await findEntries(db, feedId, 'guid', guids)).map((entry) => [entry.guid, entry]))
   const matches = items.map((item): Match => ({ item, story: storyOf(item), entry: byGuid.get(item.guid) }))

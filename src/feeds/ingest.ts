@@ -8,6 +8,7 @@ import { type FeedFields, getFeed, updateFeeds } from '@/src/db/feeds'
 import { createIdSupply, type IdSupply } from '@/src/db/itemIds'
 import { insertItems, updateContents } from '@/src/db/items'
 import { readNote, writeNote } from '@/src/db/notes'
+import { wordsOf } from '@/src/db/texts'
 import { isWanted, queueLatest } from '@/src/downloads/automatic'
 import type { Reply } from '@/src/http'
 import { parseFeed } from '@/src/parsing/feed'
@@ -16,7 +17,9 @@ import type { ParsedFeed } from '@/src/types/parsed'
 import { type Feed, PRIORITY } from '@/src/types/records'
 import { SECOND } from '@/src/utils/time'
 
-import { type Match, matchEntries } from './identity'
+import { type Arrival, type Match, matchEntries } from './identity'
+
+const FULL_BATCH = { items: 200, characters: 500_000 }
 
 export interface Ingest {
   /** Stores what a feed's document adds or changes, and gives the address that the document says the feed has moved to. */
@@ -27,6 +30,17 @@ export interface Ingest {
 
 export function successAt(now: number): FeedFields {
   return { lastAttemptAt: now, lastFetchedAt: now, lastError: null, failures: 0, restUntil: null }
+}
+
+/** A transaction costs much the same for few items as for many, so the parser's short steps are gathered into larger batches. */
+async function* batchesOf(parsed: ParsedFeed): AsyncGenerator<Arrival[]> {
+  const batch: Arrival[] = []
+  for await (const items of parsed.changedItems()) {
+    batch.push(...items.map((item) => ({ ...item, words: wordsOf(item) })))
+    const characters = batch.reduce((sum, { contentHtml }) => sum + (contentHtml?.length ?? 0), 0)
+    if (batch.length >= FULL_BATCH.items || characters >= FULL_BATCH.characters) yield batch.splice(0)
+  }
+  if (batch.length > 0) yield batch
 }
 
 async function storeEdits(tx: Db, feed: Feed, matches: Match[]): Promise<void> {
@@ -88,7 +102,7 @@ export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
     const listed = new Set(parsed.guids)
     const supplyIds = createIdSupply(parsed.guids.filter((guid) => !listedBefore.has(guid)).length)
 
-    for await (const items of parsed.changedItems()) {
+    for await (const items of batchesOf(parsed)) {
       await whileSubscribed(feedId, async (tx, feed) =>
         storeMatches(tx, feed, await matchEntries(tx, feedId, items, listed), supplyIds, now - (now % SECOND))
       )

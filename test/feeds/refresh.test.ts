@@ -49,12 +49,13 @@ test('a document that is cut short is an error, and neither its items nor its va
 })
 
 test('when the disk fills halfway, the next refresh brings the rest', async () => {
-  const answer = { headers: { etag: '"2"' }, body: rss(numbered(100, (guid) => ({ guid }))) }
+  const answer = { headers: { etag: '"2"' }, body: rss(numbered(500, (guid) => ({ guid }))) }
   const { raw } = app.device.sql
-  raw.exec("CREATE TRIGGER fill AFTER INSERT ON items WHEN new.guid = '50' BEGIN SELECT raise(ABORT, 'database or disk is full'); END")
+  raw.exec("CREATE TRIGGER fill AFTER INSERT ON items WHEN new.guid = '300' BEGIN SELECT raise(ABORT, 'database or disk is full'); END")
   expect(await refreshWith(answer)).toMatchObject({ lastError: { code: 'diskFull' }, etag: null })
+  expect((await app.feed(id)).unread).toBeGreaterThan(1)
   raw.exec('DROP TRIGGER fill')
-  expect(await refreshWith(answer)).toMatchObject({ lastError: null, etag: '"2"', unread: 101 })
+  expect(await refreshWith(answer)).toMatchObject({ lastError: null, etag: '"2"', unread: 501 })
 })
 
 test('each failure doubles the wait up to a day, and a success resets it', async () => {
