@@ -8,18 +8,24 @@ import { Button } from '@/src/components/controls/buttons'
 import { EmptyState } from '@/src/components/EmptyState'
 import { usePlayAction } from '@/src/components/items/useItemActions'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
+import { Spinner } from '@/src/components/Progress'
 import { useViews } from '@/src/context/Services'
+import { textBytes } from '@/src/db/texts'
 import { useItem } from '@/src/hooks/items'
 import { useIsOffline } from '@/src/hooks/observed'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
+import { useStored } from '@/src/hooks/useStored'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 
 import { usePageHtml } from './usePageHtml'
 import { useReadingPlace } from './useReadingPlace'
 import { type ShownText, useShownText } from './useShownText'
 
+const LONG_TEXT_BYTES = 150_000
+
 interface Props {
   itemId: string
+  isCurrent: boolean
   isFullScreen: boolean
   onScroll(offset: number): void
 }
@@ -67,17 +73,30 @@ function Offer({ shown: { content, article }, itemId, isFullScreen }: Props & { 
 
 export function ReaderPage(props: Props): ReactNode {
   const { t } = useTranslation()
-  const { shown } = useShownText(props.itemId)
+  const { itemId, isCurrent } = props
+  // Preparing a long text would hold up the swipes beside it, so it waits until its page has settled.
+  const isLong = useStored(['isLong', itemId], [], async (db) => (await textBytes(db, itemId)) > LONG_TEXT_BYTES)
+  const { shown } = useShownText(itemId, isCurrent || isLong === false)
   if (shown === null) return <EmptyState icon="file-hidden" title={t('item.gone')} />
-  return (
-    shown && (
-      <>
-        {/* A place in one text means nothing in the other. */}
-        <Document key={shown.article === shown.content.fullText ? 'full' : 'feed'} {...props} shown={shown} />
-        <Offer {...props} shown={shown} />
-      </>
+  if (!shown)
+    return (
+      isLong && (
+        <View style={styles.waiting}>
+          <Spinner />
+        </View>
+      )
     )
+  return (
+    <>
+      {/* A place in one text means nothing in the other. */}
+      <Document key={shown.article === shown.content.fullText ? 'full' : 'feed'} {...props} shown={shown} />
+      <Offer {...props} shown={shown} />
+    </>
   )
 }
 
-const styles = StyleSheet.create({ offer: { paddingHorizontal: 16, paddingVertical: 8 }, besideExit: { paddingEnd: TARGET_SIZE + 24 } })
+const styles = StyleSheet.create({
+  waiting: { flex: 1, justifyContent: 'center' },
+  offer: { paddingHorizontal: 16, paddingVertical: 8 },
+  besideExit: { paddingEnd: TARGET_SIZE + 24 }
+})

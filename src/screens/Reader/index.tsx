@@ -83,7 +83,14 @@ export function ReaderScreen(): ReactNode {
           ids={ids}
           currentId={currentId}
           onSettle={setCurrentId}
-          renderPage={(id) => <ReaderPage itemId={id} isFullScreen={isFullScreen} onScroll={(offset) => followScroll(id, offset)} />}
+          renderPage={(id) => (
+            <ReaderPage
+              itemId={id}
+              isCurrent={id === currentId}
+              isFullScreen={isFullScreen}
+              onScroll={(offset) => followScroll(id, offset)}
+            />
+          )}
         />
         <Floating>
           {isFullScreen && (

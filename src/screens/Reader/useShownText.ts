@@ -20,7 +20,7 @@ interface TextChoice {
 }
 
 /** An item's text for the Reader. It is read once and changes only on request, never because a download has finished. */
-export function useShownText(itemId: string): TextChoice {
+export function useShownText(itemId: string, isWanted = true): TextChoice {
   const { reader, articles, network, errors } = useServices()
   const client = useQueryClient()
   const queryKey = ['shownText', itemId]
@@ -30,7 +30,7 @@ export function useShownText(itemId: string): TextChoice {
     return content && { content, article: content.fullText ?? content.feedText, wasOnline: network.get() !== 'offline' }
   }
 
-  const shown = useQuery({ queryKey, queryFn: read, structuralSharing: false, throwOnError: true }).data
+  const shown = useQuery({ queryKey, queryFn: read, enabled: isWanted, structuralSharing: false, throwOnError: true }).data
   const loadFull = useMutation({
     async mutationFn() {
       const stored = await read()
