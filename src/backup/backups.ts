@@ -54,7 +54,7 @@ export function createBackups(parts: Parts): Backups {
 
     async pick() {
       const bytes = await pickBytes(sharing, LIMITS.backupMb)
-      return bytes && readBackup(bytes)
+      return bytes && readBackup(bytes, clock.breathe)
     },
 
     async restore(backup) {

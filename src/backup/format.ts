@@ -5,9 +5,11 @@ import { decodeText } from '@/src/parsing/decode'
 import { SettingsSchema } from '@/src/settings/settings'
 import { AUTO_DOWNLOAD_CHOICES } from '@/src/types/records'
 import { splitLogin, webAddress } from '@/src/utils/address'
+import { chunks } from '@/src/utils/chunks'
 import { Failure } from '@/src/utils/failure'
 
 export const BACKUP_HEADER = { format: 'haversack-backup', version: 1 } as const
+const FEEDS_PER_TURN = 10
 
 const Address = v.pipe(
   v.string(),
@@ -79,19 +81,29 @@ const BackupSchema = v.object({
   version: v.literal(BACKUP_HEADER.version),
   settings: SettingsSchema,
   folders: v.array(FolderName),
-  feeds: v.array(FeedSchema)
+  feeds: v.array(v.unknown())
 })
 const Envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ format: v.literal(BACKUP_HEADER.format), version: Count }))
 
 export type BackupItem = v.InferOutput<typeof ItemSchema>
 export type BackupFeed = v.InferOutput<typeof FeedSchema>
-export type BackupContents = v.InferOutput<typeof BackupSchema>
+export type BackupContents = Omit<v.InferOutput<typeof BackupSchema>, 'feeds'> & { feeds: BackupFeed[] }
+
+function checked<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
+  const result = v.safeParse(schema, input, { abortEarly: true })
+  if (!result.success) throw new Failure('notBackup')
+  return result.output
+}
 
 /** Checks the whole file, so that a damaged one is refused before anything changes. */
-export function readBackup(bytes: Uint8Array): BackupContents {
-  const envelope = v.safeParse(Envelope, decodeText({ bytes, charset: 'utf-8' }))
-  if (envelope.success && envelope.output.version > BACKUP_HEADER.version) throw new Failure('newerBackup')
-  const backup = envelope.success && v.safeParse(BackupSchema, envelope.output, { abortEarly: true })
-  if (!backup || !backup.success) throw new Failure('notBackup')
-  return backup.output
+export async function readBackup(bytes: Uint8Array, breathe: () => Promise<void>): Promise<BackupContents> {
+  const envelope = checked(Envelope, decodeText({ bytes, charset: 'utf-8' }))
+  if (envelope.version > BACKUP_HEADER.version) throw new Failure('newerBackup')
+  const backup = checked(BackupSchema, envelope)
+  const feeds: BackupFeed[] = []
+  for (const part of chunks(backup.feeds, FEEDS_PER_TURN)) {
+    await breathe()
+    feeds.push(...part.map((feed) => checked(FeedSchema, feed)))
+  }
+  return { ...backup, feeds }
 }

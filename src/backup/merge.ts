@@ -1,10 +1,10 @@
-import { mergeMarks } from '@/src/db/backups'
+import { addMark, mergePlace } from '@/src/db/backups'
 import type { Db } from '@/src/db/database'
 import { forgetPrunedEntries, insertEntries } from '@/src/db/entries'
 import { findFeed, getFeed, insertFeed, type StoredFeed, updateFeeds } from '@/src/db/feeds'
 import { formerOwner, rememberAddresses } from '@/src/db/formerAddresses'
 import { createIdSupply } from '@/src/db/itemIds'
-import { getItem, insertItems, setItemState } from '@/src/db/items'
+import { getItem, insertItems } from '@/src/db/items'
 import { ensureFolder } from '@/src/feeds/folders'
 
 import type { BackupFeed, BackupItem } from './format'
@@ -46,8 +46,12 @@ async function mergeItems(db: Db, feedId: string, listed: BackupItem[], now: num
     const item = { ...saved, guid: entry?.guid ?? saved.guid, read, played: saved.played || entry?.restoredAs === 'played' }
     const id = entry?.itemId ?? (await insertItems(db, feedId, [item], supplyIds, now))[0]
     const isFinishedSince = saved.upNextPosition !== null && !saved.played && (await getItem(db, id))?.played
-    await mergeMarks(db, id, saved)
+    await mergePlace(db, id, saved)
     restored.push({ ...item, id, upNextPosition: isFinishedSince ? null : saved.upNextPosition })
+  }
+  for (const mark of ['read', 'starred', 'played'] as const) {
+    const ids = restored.flatMap(({ id }, index) => (items[index][mark] ? id : []))
+    await addMark(db, ids, mark)
   }
   return restored
 }
@@ -58,8 +62,8 @@ async function mergeReadMarks(db: Db, feedId: string, read: BackupFeed['read'], 
   const idsOf = (test: (played: boolean) => boolean): string[] =>
     keys.flatMap(({ played }, index) => (test(played) ? (entries[index]?.itemId ?? []) : []))
   const [readIds, playedIds] = [idsOf(() => true), idsOf((played) => played)]
-  await setItemState(db, readIds, { read: true })
-  await setItemState(db, playedIds, { played: true })
+  await addMark(db, readIds, 'read')
+  await addMark(db, playedIds, 'played')
   const awaited = keys.filter((_, index) => !entries[index]).map((key) => unlistedEntry(key, key.played ? 'played' : 'read', now))
   await insertEntries(db, feedId, awaited)
 }

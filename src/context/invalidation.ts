@@ -11,7 +11,8 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const REST_BETWEEN_MS = 150
+// Reloading shares the thread and the database with the work that causes it, so a slow reload is followed by a longer rest.
+const REST = { leastMs: 150, mostMs: 750, timesTheReload: 4 }
 
 /** Reloads the queries whose topics have changed: at once for a single change, and at a steady pace during a flood of them. */
 export function invalidateOnChange({ db, clock, onScreen }: Services, client: QueryClient): Unsubscribe {
@@ -25,8 +26,10 @@ export function invalidateOnChange({ db, clock, onScreen }: Services, client: Qu
     // A first load that is under way would swallow the invalidation, and may have read from before the change.
     const affected = client.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' })
     await Promise.allSettled(affected.map((query) => query.promise))
+    const startedAt = clock.now()
     await client.invalidateQueries({ predicate })
-    await new Promise<void>((resolve) => clock.after(REST_BETWEEN_MS, resolve))
+    const restMs = Math.min(Math.max((clock.now() - startedAt) * REST.timesTheReload, REST.leastMs), REST.mostMs)
+    await new Promise<void>((resolve) => clock.after(restMs, resolve))
   })
 
   const subscriptions = [

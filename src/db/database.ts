@@ -7,8 +7,8 @@ import { createEmitter } from '@/src/utils/observable'
 import { MIGRATIONS } from './migrations'
 import { fromStored, type Param, toStored } from './values'
 
-/** What a write changed. `items` is their fields, and `arrivals` and `removals` are which items exist. */
-export type Topic = 'feeds' | 'items' | 'arrivals' | 'removals' | 'positions' | 'downloads' | 'upNext'
+/** What a write changed. `items` is their fields, `arrivals` and `removals` are which items exist, and `unread` is the feeds' counts. */
+export type Topic = 'feeds' | 'unread' | 'items' | 'arrivals' | 'removals' | 'positions' | 'downloads' | 'upNext'
 
 export interface Db {
   query<Row = never>(sql: string, params?: Param[]): Promise<Row[]>
@@ -51,6 +51,8 @@ export async function openDatabase(connection: SqlConnection, migrations: readon
   if (version > migrations.length) throw new Failure('newerDatabase')
   // The journal mode is written to the file, so it waits until the file is known to be ours to change.
   await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON').catch(explain)
+  // Room for the indexes of a large library, which a bulk change would otherwise read and write over and over.
+  await connection.exec('PRAGMA cache_size = -32000; PRAGMA wal_autocheckpoint = 4000')
   for (let next = version; next < migrations.length; next++) {
     await atomically(() => connection.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`))
   }

@@ -65,6 +65,12 @@ export function listFeeds(db: Db, scope?: FeedScope): Promise<Feed[]> {
   return db.query(`${SELECT_FEEDS} WHERE ${where}`, params)
 }
 
+/** By feed id. */
+export async function unreadCounts(db: Db): Promise<Partial<Record<string, number>>> {
+  const [{ counts }] = await db.query<{ counts: string }>('SELECT json_group_object(id, unread) AS counts FROM feeds')
+  return JSON.parse(counts)
+}
+
 export function listStoredFeeds(db: Db): Promise<StoredFeed[]> {
   return db.query(SELECT_FEEDS)
 }

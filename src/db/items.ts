@@ -55,7 +55,7 @@ export async function insertItems(db: Db, feedId: string, items: NewItem[], supp
   await insertRows(db, 'items', ['id', 'feedId', 'publishedAt', 'fetchedAt', 'read', 'played', ...FEED_COLUMNS], rows)
   await insertRows(db, 'bodies', ['itemId', ...BODY_COLUMNS], rows)
   await addToIndex(db, rows)
-  db.announce('arrivals', 'feeds')
+  db.announce('arrivals', 'unread')
   return ids
 }
 
@@ -74,7 +74,7 @@ export async function updateContents(db: Db, items: (ItemContent & { id: string 
 
 export async function setItemState(db: Db, ids: string[], state: Partial<ItemState>): Promise<void> {
   await updateRows(db, 'items', ids, STATE_COLUMNS, state)
-  if (state.read !== undefined) db.announce('items', 'feeds')
+  if (state.read !== undefined) db.announce('items', 'unread')
   else db.announce(state.leftOffAt === undefined ? 'items' : 'positions')
 }
 

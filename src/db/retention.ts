@@ -4,7 +4,7 @@ import { IDS, queryIds } from './statements'
 import { removeFromIndex } from './texts'
 import type { Param } from './values'
 
-const CHUNK_SIZE = 500
+const CHUNK_SIZE = 2000
 
 /** Deletes a chunk at a time, each judged afresh, so that other work gets in between and a star given meanwhile counts. */
 async function deleteItems(db: Db, from: string, params: Param[], between: () => Promise<void>): Promise<void> {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '@/src/context/Services'
-import { getFeed, listFeeds, type StoredFeed } from '@/src/db/feeds'
+import { getFeed, listFeeds, type StoredFeed, unreadCounts } from '@/src/db/feeds'
 import { listFolders } from '@/src/db/folders'
 import type { FeedOptions } from '@/src/feeds/subscriptions'
 import { alphabetical } from '@/src/locales/collator'
@@ -11,17 +11,31 @@ import { useAttempt } from './useAttempt'
 import { useNotificationPermission } from './useNotificationPermission'
 import { useStored } from './useStored'
 
+let order = { language: '', places: new Map<string, number>() }
+
+/** The collator is slow on Android, so titles are compared again only once there is a new one. */
+function inOrder(feeds: Feed[], language: string): Feed[] {
+  const titles = feeds.map(({ title }) => title)
+  if (order.language !== language || titles.some((title) => !order.places.has(title))) {
+    order = { language, places: new Map(titles.sort(alphabetical(language)).map((title, place) => [title, place])) }
+  }
+  return feeds.sort((one, other) => (order.places.get(one.title) ?? 0) - (order.places.get(other.title) ?? 0))
+}
+
 /** Every subscribed feed, in alphabetical order. */
 export function useFeeds(): Feed[] | undefined {
   const { language } = useTranslation().i18n
-  return useStored(['feeds', language], ['feeds'], async (db) => {
-    const compare = alphabetical(language)
-    return (await listFeeds(db)).sort((one, other) => compare(one.title, other.title))
+  const feeds = useStored(['feeds', language], ['feeds'], async (db) => inOrder(await listFeeds(db), language))
+  // Counts change with every item that is read, and the rest of a feed seldom.
+  const counts = useStored(['unreadCounts'], ['unread', 'removals'], unreadCounts)
+  return feeds?.map((feed) => {
+    const unread = counts?.[feed.id] ?? feed.unread
+    return unread === feed.unread ? feed : { ...feed, unread }
   })
 }
 
 export function useFeed(id: string | undefined): StoredFeed | null | undefined {
-  return useStored(['feed', id], ['feeds'], async (db) => (id ? getFeed(db, id) : null))
+  return useStored(['feed', id], ['feeds', 'unread'], async (db) => (id ? getFeed(db, id) : null))
 }
 
 export function useFolders(): Folder[] | undefined {

@@ -7,5 +7,11 @@ import { MINUTE } from '@/src/utils/time'
 export function useNow(): number {
   const { clock } = useServices()
   const read = (): number => Math.floor(clock.now() / MINUTE) * MINUTE
-  return useQuery({ queryKey: ['now'], meta: { topics: ['feeds'] }, queryFn: read, initialData: read, refetchInterval: MINUTE / 2 }).data
+  return useQuery({
+    queryKey: ['now'],
+    meta: { topics: ['feeds', 'arrivals'] },
+    queryFn: read,
+    initialData: read,
+    refetchInterval: MINUTE / 2
+  }).data
 }

@@ -13,7 +13,8 @@ import { DAY } from '@/src/utils/time'
 import { excerptOf } from './excerpt'
 import { createTitleOrder } from './titleOrder'
 
-const MARKS_PER_WRITE = 2000
+// Each write rewrites most pages of the indexes by feed and by title, so they are few and large.
+const MARKS_PER_WRITE = 10_000
 
 export interface Marked {
   count: number

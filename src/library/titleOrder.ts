@@ -19,7 +19,8 @@ import type { ListQuery } from '@/src/types/lists'
 import { chunks } from '@/src/utils/chunks'
 import { sortInSteps } from '@/src/utils/sortInSteps'
 
-const RANKS_PER_WRITE = 2000
+const RANKS_PER_TURN = 2000
+const RANKS_PER_WRITE = 10_000
 const SPANS_PER_QUERY = 1000
 
 /** Sorted titles that belong somewhere between two ranks. */
@@ -63,7 +64,7 @@ async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compar
       let rank = low
       for (const [place, { id, title }] of titles.entries()) {
         if (place === 0 || compare(titles[place - 1].title, title) !== 0) rank += step
-        if (ranks.push({ id, title, rank }) % RANKS_PER_WRITE === 0) await clock.breathe()
+        if (ranks.push({ id, title, rank }) % RANKS_PER_TURN === 0) await clock.breathe()
       }
     }
     waiting.push(...halves.filter(({ titles }) => titles.length > 0))
@@ -88,7 +89,9 @@ export function createTitleOrder(db: Db, clock: Clock): (list: ListQuery) => Pro
     const compare = alphabetical(language)
     const sorted = await sortInSteps(unranked, (one, other) => compare(one.title, other.title), clock.breathe)
     const ranks = (await findRanks(db, clock, sorted, compare)) ?? (await spreadRanks(db).then(() => findRanks(db, clock, sorted, compare)))
-    for (const part of chunks(ranks ?? [], RANKS_PER_WRITE)) await saveRanks(db, part)
+    // In the table's own order, or each write would touch pages all over it.
+    const byId = await sortInSteps(ranks ?? [], (one, other) => (one.id < other.id ? -1 : 1), clock.breathe)
+    for (const part of chunks(byId, RANKS_PER_WRITE)) await saveRanks(db, part)
   }
 
   return (list) => ranking.runExclusive(() => rank(list))

@@ -70,11 +70,11 @@ test('files and search rows go too, but a downloaded episode stays until it has 
 })
 
 test('pruning runs at most daily, however many items there are', async () => {
-  await app.subscribe(numbered(1200, (guid) => aged(40, { guid })))
+  await app.subscribe(numbered(2200, (guid) => aged(40, { guid })))
   await prune()
   await app.library.setRead(await allIds(), true)
   clock.jump(23 * HOUR)
-  expect(await prune()).toHaveLength(1200)
+  expect(await prune()).toHaveLength(2200)
   clock.jump(HOUR)
   expect(await prune()).toEqual([])
 })

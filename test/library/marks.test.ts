@@ -53,12 +53,12 @@ test.each(CLOCK_CHANGES)('an item that arrives %s is new to an open list, and is
 
 test('undoing Mark all read leaves read what was read before', async () => {
   const app = await startApp()
-  const feedId = await app.subscribe(named('first', ...Array.from({ length: 2100 }, (_, index) => `n${index}`)))
+  const feedId = await app.subscribe(named('first', ...Array.from({ length: 10_100 }, (_, index) => `n${index}`)))
   await app.library.setRead([(await app.item('first')).id], true)
   const marked = await markList(app, { sort: 'title' })
-  expect([marked.count, (await app.feed(feedId)).unread]).toEqual([2100, 0])
+  expect([marked.count, (await app.feed(feedId)).unread]).toEqual([10_100, 0])
   await marked.undo()
-  expect([(await app.item('first')).read, (await app.feed(feedId)).unread]).toEqual([true, 2100])
+  expect([(await app.item('first')).read, (await app.feed(feedId)).unread]).toEqual([true, 10_100])
 })
 
 test('marking a list leaves alone what the list does not show', async () => {
