@@ -8,7 +8,9 @@ import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 
 const RECENT_COUNT = 4
-const FIRST_PAINT = { groups: 4, chips: 16 }
+const MOST_CHIPS = 80
+const FEWEST_IN_A_GROUP = RECENT_COUNT + 1
+const FIRST_GROUPS = 4
 
 interface Props {
   current: FeedScope
@@ -23,7 +25,7 @@ function FeedChips({ current, onChange }: Props): ReactNode {
   const close = useCloseSheet()
   const folders = useFolders() ?? []
   const feeds = useFeeds()?.filter(({ hidden }) => !hidden) ?? []
-  // With hundreds of feeds, the sheet opens on a screenful and the rest follows.
+  // With many folders, the sheet opens on a screenful and the rest follows.
   const isComplete = useDeferredValue(true, false)
 
   const inFolder = (folderId: string | null): Choice<FeedScope>[] => feeds.filter((feed) => feed.folderId === folderId).map(choiceOf)
@@ -39,12 +41,14 @@ function FeedChips({ current, onChange }: Props): ReactNode {
     })),
     { title: t(folders.length > 0 ? 'folders.none' : 'feeds.title'), choices: inFolder(null) }
   ]
+  const foldAfter = feeds.length > MOST_CHIPS ? Math.max(Math.floor(MOST_CHIPS / groups.length), FEWEST_IN_A_GROUP) : undefined
 
-  return (isComplete ? groups : groups.slice(0, FIRST_PAINT.groups)).map(({ title, choices }, index) => (
+  return (isComplete ? groups : groups.slice(0, FIRST_GROUPS)).map(({ title, choices }, index) => (
     <ChipGroup
       key={index}
       title={title}
-      choices={isComplete ? choices : choices.slice(0, FIRST_PAINT.chips)}
+      choices={choices}
+      foldAfter={foldAfter}
       isSelected={(scope) => keyOf(scope) === keyOf(current)}
       onSelect={(scope) => (close(), onChange(scope))}
     />
