@@ -38,16 +38,17 @@ async function redirectOf({ url, headers }: NativeRequest, signal: AbortSignal):
 }
 
 /**
- * Readies a request for the system's downloader or players, which follow redirects themselves. Android drops a login when the origin
- * changes. iOS makes no such promise, so there the redirects within the login's origin are followed first.
+ * Readies a request for the system's downloader or players, which follow redirects themselves. iOS may take a login to another origin,
+ * and Android drops it even on the step from http to https. In those cases the redirects within the login's site are followed first.
  */
 export async function nativeRequest({ url: address, headers }: NativeRequest, signal: AbortSignal): Promise<NativeRequest> {
   let url = escapeAddress(address)
-  if (Platform.OS !== 'ios' || !Object.keys(headers).some(isLogin)) return { url, headers }
+  const systemGuardsLogin = Platform.OS === 'android' && url.startsWith('https:')
+  if (systemGuardsLogin || !Object.keys(headers).some(isLogin)) return { url, headers }
   for (let hops = 0; hops <= LIMITS.redirects; hops++) {
     const target = await redirectOf({ url, headers }, signal)
     if (!target) return { url, headers }
-    if (originOf(target) !== originOf(url)) {
+    if (![originOf(url), originOf(url).replace(/^http:/, 'https:')].includes(originOf(target))) {
       return { url: target, headers: Object.fromEntries(Object.entries(headers).filter(([name]) => !isLogin(name))) }
     }
     url = target

@@ -62,6 +62,18 @@ describe('a login on iOS', () => {
   })
 })
 
+describe.each(['android', 'ios'])('a login for an http address on %s', (system) => {
+  test.each([
+    [EPISODE, LOGIN],
+    ['https://cdn.example/1.mp3', {}],
+    ['https://private.example:8443/1.mp3', {}]
+  ])('arrives at %s as %j', async (url, headers) => {
+    Platform.OS = system
+    serve({ 'http://private.example/1.mp3': url })
+    expect(await prepare('http://private.example/1.mp3', LOGIN)).toEqual({ url, headers })
+  })
+})
+
 test.each([
   ['ios', {}],
   ['android', LOGIN]
