@@ -9,5 +9,6 @@ export function routeForLink(link: string): string {
   // An address that was pasted in unescaped keeps its own query.
   const passed = /^[a-z]+:|^[^&]*\?/i.test(parameter) ? parameter : new URLSearchParams(`url=${parameter}`).get('url')
   const address = FEED_SCHEME.test(link) ? link : (passed ?? '')
-  return typedAddress(address) ? `/add?url=${encodeURIComponent(address)}` : '/'
+  // The router decodes a parameter twice, which would spoil the escapes in a private feed's token.
+  return typedAddress(address) ? `/add?url=${encodeURIComponent(address.replaceAll('%', '%25'))}` : '/'
 }

@@ -12,7 +12,10 @@ describeOnNodeAndPhone(() => {
     ['/add?url=https://site.example/rss?a=1&b=%26', 'https://site.example/rss?a=1&b=%26'],
     ['haversack://add?url=site.example/rss?a=1&b=2', 'site.example/rss?a=1&b=2'],
     ['haversack://add?url=https://site.example/rss?a=1&url=other.example', 'https://site.example/rss?a=1&url=other.example']
-  ])('%s fills in Add Source', (link, address) => expect(routeForLink(link)).toBe(`/add?url=${encodeURIComponent(address)}`))
+  ])('%s fills in Add Source', (link, address) => {
+    const { pathname, searchParams } = new URL(routeForLink(link), 'https://app.example')
+    expect([pathname, decodeURIComponent(searchParams.get('url'))]).toEqual(['/add', address])
+  })
 
   test('a link passes on its address and nothing else, so it cannot subscribe', () => {
     expect(routeForLink('haversack://add?subscribe=1&url=site.example&confirm=1')).toBe('/add?url=site.example')
