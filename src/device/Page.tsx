@@ -3,8 +3,8 @@ import { WebView } from 'react-native-webview'
 
 import type { PageViewProps } from '@/src/types/views'
 
-// Android sometimes reports a page loaded from a string under an empty data: address.
-const isOwnPage = (url: string): boolean => /^(about:blank|data:text\/html[^,]*,)(#|$)/.test(url)
+// Android sometimes reports a page loaded from a string under an empty data: address, and iOS escapes a footnote's #.
+const isOwnPage = (url: string): boolean => /^(about:blank|data:text\/html[^,]*,)(#|%23|$)/.test(url)
 
 /** Scrolls at once, and again when the pictures have taken their space. */
 function scrollScript(progress: number): string {
