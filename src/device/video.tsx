@@ -11,7 +11,6 @@ import { LOADING } from './playerStatus'
 interface Clip {
   native: VideoPlayer
   seek(positionSec: number): void
-  keepPlace(): void
   close(): void
 }
 
@@ -44,10 +43,6 @@ function openClip({ uri, headers }: MediaSource, onStatus: (status: PlayerStatus
     seek(positionSec) {
       native.currentTime = positionSec
       report({ positionSec })
-    },
-    // Where the view itself does the decoding, a new view starts from 0.
-    keepPlace() {
-      if (native.currentTime === 0 && last.positionSec > 0) native.currentTime = last.positionSec
     },
     close() {
       listeners.forEach((listener) => listener.remove())
@@ -99,7 +94,6 @@ export function createVideo(): { player: MediaPlayer; View: ComponentType<VideoV
           allowsVideoFrameAnalysis={false}
           // Android's default surface ignores the fading and clipping of a collapsing header.
           surfaceType="textureView"
-          onFirstFrameRender={clip.keepPlace}
           accessible
           accessibilityLabel={label}
         />
