@@ -13,13 +13,51 @@ const esModules = [
   '@plussub'
 ]
 
-module.exports = {
+const nativeModules = [
+  '@?react-native[a-z-]*',
+  '@?expo[a-z-]*',
+  'standard-navigation',
+  '@codeherence',
+  '@gorhom',
+  '@material',
+  '@pchmn',
+  '@shopify',
+  'use-debounce'
+]
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' }
+const allBut = (modules) => `/node_modules/(?!(.*/)?(${modules.join('|')})/)`
+
+const node = {
+  displayName: 'Node',
   roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: ['/test/phone/'],
   testEnvironment: 'node',
-  testTimeout: 60_000,
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper,
   transform: {
     '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', platform: 'web', isServer: true } }]
   },
-  transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${esModules.join('|')})/)`]
+  transformIgnorePatterns: [allBut(esModules)]
 }
+
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/phone'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setUp.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  // The bundler takes the sheet's source too. Worklets in its CommonJS build capture the whole of React Native.
+  moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['./test/phone/requireContext.js'],
+        caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true }
+      }
+    ]
+  },
+  transformIgnorePatterns: [allBut([...esModules, ...nativeModules])]
+})
+
+module.exports = { testTimeout: 60_000, projects: [node, phone('android'), phone('ios')] }

@@ -1,0 +1,21 @@
+import { act, render, screen } from '@testing-library/react-native'
+import { WebView } from 'react-native-webview'
+
+import { Page } from '@/src/device/Page'
+
+function follow(url) {
+  const onLink = jest.fn()
+  render(<Page html="<p>Text</p>" startAt={0} onLink={onLink} />)
+  const view = screen.UNSAFE_getByType(WebView)
+  const loads = view.props.onShouldStartLoadWithRequest({ url })
+  act(() => view.props.onNavigationStateChange({ url }))
+  return { loads, handedOn: onLink.mock.calls.flat(), reloads: screen.UNSAFE_getByType(WebView) !== view }
+}
+
+test.each(['about:blank#note-1', 'about:blank%23note-1'])('a footnote at %s stays within the page', (url) => {
+  expect(follow(url)).toEqual({ loads: true, handedOn: [], reloads: false })
+})
+
+test('a web link is handed on, and the page comes back if the system follows it anyway', () => {
+  expect(follow('https://site.example/')).toEqual({ loads: false, handedOn: ['https://site.example/'], reloads: true })
+})

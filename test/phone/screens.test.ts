@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+
+import { addToUpNext } from '@/src/db/upNext'
+
+import { createFakeNotifier } from '../fakes/notifier'
+import { openApp, press, step, visit } from './app'
+
+test('draws every screen', async () => {
+  const app = await openApp()
+  const tides = await app.item('tides')
+  await step(() =>
+    Promise.all([
+      app.library.setStarred(tides, true),
+      app.downloads.request([tides.id]),
+      app.playback.seek(tides, 90),
+      addToUpNext(app.db, tides.id, 'last')
+    ])
+  )
+  const screens = {
+    '/list': 'Story river',
+    '/continue': 'Story tides',
+    '/up-next': 'Story tides',
+    '/starred': 'Story tides',
+    '/downloads': 'Story tides',
+    '/search': 'Search',
+    '/settings': 'Text size',
+    '/about': 'Privacy',
+    '/add': 'All podcasts',
+    '/import': 'Choose a file',
+    [`/feed/${tides.feedId}`]: 'Episodes to keep',
+    [`/player/${tides.id}`]: 'waves',
+    '/nowhere': 'Sea Radio'
+  }
+  for (const [route, text] of Object.entries(screens)) {
+    await visit(route)
+    expect([route, screen.queryAllByText(text).length > 0]).toEqual([route, true])
+  }
+})
+
+test('renames a feed through its sheet and a dialog', async () => {
+  await openApp()
+  await press('Options for Sea Radio')
+  await press('Rename')
+  await step(() => fireEvent.changeText(screen.getByDisplayValue('Sea Radio'), 'Waves'))
+  await press('Save')
+  expect(screen.getByText('Waves')).toBeOnTheScreen()
+})
+
+test('plays an episode from its row', async () => {
+  const { device } = await openApp()
+  await press(/^Sea Radio/)
+  await press(/^Play/)
+  await press(/^Open player/)
+  expect(device.audio.status.playing).toBe(true)
+  expect(screen.getByLabelText('Position')).toBeOnTheScreen()
+})
+
+test('shows an article in the web view', async () => {
+  await openApp()
+  await press(/^All items/)
+  await press(/^Story river/)
+  // The carousel draws no page until it has a size.
+  const nativeEvent = { layout: { x: 0, y: 0, width: 400, height: 800 } }
+  const views = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout)
+  await step(() => views.forEach((view) => view.props.onLayout({ nativeEvent, persist() {} })))
+  expect(screen.getByLabelText('Story river').props.newSource.html).toContain('we walked along the river')
+})
+
+describe('from outside', () => {
+  const LINK = 'feed://site.example/rss?token=a%2Bb%26c%3D&tag=x+y'
+
+  test('a link that starts the app fills in its exact address, above the home screen', async () => {
+    await openApp({ link: LINK })
+    expect(screen.getByPlaceholderText('Address or keywords')).toHaveDisplayValue(LINK)
+    await press('Back')
+    expect(screen.getByText('Sea Radio')).toBeOnTheScreen()
+  })
+
+  test('a link that reaches the running app fills in its exact address', async () => {
+    await openApp()
+    const [, deliver] = Linking.addEventListener.mock.lastCall
+    await step(() => deliver({ url: LINK }))
+    expect(screen.getByPlaceholderText('Address or keywords')).toHaveDisplayValue(LINK)
+  })
+
+  test('a notification that starts the app opens All items, above the home screen', async () => {
+    await openApp({ notifier: { ...createFakeNotifier(), onOpen: (listener) => (listener(), () => {}) } })
+    expect(screen.getByText('Story river')).toBeOnTheScreen()
+    await press('Back')
+    expect(screen.getByLabelText('Options for Sea Radio')).toBeOnTheScreen()
+  })
+})
