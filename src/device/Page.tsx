@@ -3,8 +3,10 @@ import { WebView } from 'react-native-webview'
 
 import type { PageViewProps } from '@/src/types/views'
 
+import { pageSource } from './pageSource'
+
 // Android sometimes reports a page loaded from a string under an empty data: address, and iOS escapes a footnote's #.
-const isOwnPage = (url: string): boolean => /^(about:blank|data:text\/html[^,]*,)(#|%23|$)/.test(url)
+const isStringPage = (url: string): boolean => /^(about:blank|data:text\/html[^,]*,)(#|%23|$)/.test(url)
 
 /** Scrolls at once, and again when the pictures have taken their space. */
 function scrollScript(progress: number): string {
@@ -13,9 +15,12 @@ function scrollScript(progress: number): string {
 
 export function Page({ html, label, backgroundColor, startAt, onScroll, onLink }: PageViewProps): ReactNode {
   // iOS decides about script when the view is made, so each load has its own view, and keeps the place it started with.
-  const [load, setLoad] = useState({ key: 0, html, startAt })
-  const reload = (): void => setLoad({ key: load.key + 1, html, startAt })
+  const [load, setLoad] = useState(() => ({ key: 0, html, startAt, source: pageSource(html) }))
+  const reload = (): void => setLoad({ key: load.key + 1, html, startAt, source: pageSource(html) })
   if (load.html !== html) reload()
+  const file = load.source.uri
+  // iOS may spell the file's path another way. No link in a page can lead to a file.
+  const isOwnPage = (url: string): boolean => isStringPage(url) || (!!file && url.startsWith('file:'))
 
   function shouldLoad({ url }: { url: string }): boolean {
     if (isOwnPage(url)) return true
@@ -31,7 +36,10 @@ export function Page({ html, label, backgroundColor, startAt, onScroll, onLink }
   return (
     <WebView
       key={load.key}
-      source={{ html: load.html }}
+      source={load.source}
+      // The page's own policy keeps it from loading any other file.
+      allowFileAccess={!!file}
+      allowingReadAccessToURL={file}
       accessibilityLabel={label}
       style={{ backgroundColor }}
       javaScriptEnabled={load.startAt > 0}
