@@ -16,6 +16,10 @@ export const i18n = createInstance()
 // Text is escaped where it enters a page, not here.
 void i18n.init({ resources: {}, fallbackLng: false, load: 'currentOnly', initAsync: false, interpolation: { escapeValue: false } })
 
+// The built-in format keeps a formatter for each different number, and each is costly on Android.
+const numberFormats: Record<string, Intl.NumberFormat> = {}
+i18n.services.formatter?.add('number', (value, tag = 'en') => (numberFormats[tag] ??= new Intl.NumberFormat(tag)).format(value))
+
 export function applyLanguage(tag: string): void {
   if (i18n.language === tag) return
   i18n.addResourceBundle(tag, 'translation', LANGUAGES[tag].load())

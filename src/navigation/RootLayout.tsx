@@ -1,7 +1,7 @@
 import { DefaultTheme, LocaleProvider, router, ThemeProvider, usePathname } from 'expo-router'
 import { Fragment, type ReactNode, useEffect, useEffectEvent } from 'react'
-import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 
 import { useDirection, useFormat } from '@/src/context/Interface'
 import { closeOverlay, currentOverlay, showNotice } from '@/src/context/overlays'
@@ -35,14 +35,18 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }}>
       <LocaleProvider direction={useDirection()}>
-        <View
+        <SafeAreaView
+          edges={['left', 'right']}
           style={layout.fill}
           importantForAccessibility={overlay ? 'no-hide-descendants' : 'auto'}
           accessibilityElementsHidden={!!overlay}
           onTouchStart={gestures.notice}
           onTouchMove={gestures.notice}>
-          <ScreenStack />
-        </View>
+          {/* Measured afresh, so that no screen keeps clear of the sides a second time. */}
+          <SafeAreaProvider>
+            <ScreenStack />
+          </SafeAreaProvider>
+        </SafeAreaView>
         <Fragment key={overlay?.key}>{overlay?.content}</Fragment>
       </LocaleProvider>
     </ThemeProvider>

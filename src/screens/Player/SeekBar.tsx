@@ -8,6 +8,7 @@ import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { useServices } from '@/src/context/Services'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { SKIP_SEC } from '@/src/playback/playback'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 
@@ -27,24 +28,36 @@ export function SeekBar({ item }: { item: Item }): ReactNode {
 
   return (
     <View>
-      <Slider
+      {/* The slider itself reports the end of a move only for a finger, so screen readers move by skips. */}
+      <View
+        accessible
+        role="slider"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={shownSec}
         aria-valuetext={t('units.partOf', { part: format.timer(shownSec), whole: format.timer(durationSec) })}
-        tapToSeek
-        disabled={durationSec === 0}
-        maximumValue={durationSec || 1}
-        value={drag?.from ?? Math.min(positionSec, durationSec)}
-        onSlidingStart={() => setDrag({ from: positionSec, to: positionSec })}
-        onValueChange={(to) => setDrag((held) => held && { ...held, to })}
-        onSlidingComplete={(to) => attempt(playback.seek(item, to).finally(() => setDrag(null)))}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          attempt(playback.skip(item, nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC))
+        }>
+        <Slider
+          aria-hidden
+          importantForAccessibility="no-hide-descendants"
+          tapToSeek
+          step={1}
+          disabled={durationSec === 0}
+          maximumValue={durationSec || 1}
+          value={drag?.from ?? Math.min(positionSec, durationSec)}
+          onSlidingStart={() => setDrag({ from: positionSec, to: positionSec })}
+          onValueChange={(to) => setDrag((held) => held && { ...held, to })}
+          onSlidingComplete={(to) => attempt(playback.seek(item, to).finally(() => setDrag(null)))}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      </View>
       <View aria-hidden style={[layout.row, styles.times]}>
         <Text variant="labelMedium" tone="onSurfaceVariant" style={styles.time}>
           {format.timer(shownSec)}
