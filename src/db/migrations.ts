@@ -106,8 +106,8 @@ export const MIGRATIONS: readonly string[] = [
   );
 
   CREATE VIRTUAL TABLE search USING fts5 (words, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#'");
-  -- By default the index is rewritten each time a tenth of it has been deleted, which would be most of the work of pruning.
-  INSERT INTO search (search, rank) VALUES ('deletemerge', 50);
+  -- By default pruning would rewrite the index in one commit, holding up every screen. Deleted words go as new items are merged in.
+  INSERT INTO search (search, rank) VALUES ('deletemerge', 0);
 
   -- Every key that a feed has listed. An entry with no item was pruned, or was read in a backup and has yet to arrive (restoredAs).
   CREATE TABLE entries (

@@ -136,10 +136,10 @@ REPLACE INTO bodies VALUES (-14255999999998, 'https://site.example/feed.xml', NU
 REPLACE INTO bodies VALUES (1799798400000003, 'https://site.example/feed.xml', NULL, NULL, '[]', 'Boats in the harbour', '<p>Boats in the harbour</p>');
 REPLACE INTO bodies VALUES (1799884800000004, 'https://site.example/feed.xml', NULL, NULL, '[]', '', NULL);
 REPLACE INTO downloads VALUES (1, 1799884800000004, 'episode', '', 'done', 2000, 2000, 'episodes/1799884800000004.mp3', 0, NULL, 0, 2, 0, 0);
-REPLACE INTO entries VALUES (1, 'episode', '0ak8ws10yrtxhy.0eww5th04dbxym.0zli9dn1p4ae2q.0jq4vnc0ra5lep', '0123wgp0ita3vk', 1799884800000, NULL, NULL);
-REPLACE INTO entries VALUES (1, 'pruned', '0o3pbnm1589twm.01lnxjq0kulri9.0zzxd920n0m5mc.1w1555v1a3an99', '186sen40y9a8mm', 1767225600000, NULL, NULL);
-REPLACE INTO entries VALUES (1, 'starred', '152n3vu04toa72.0wy4chh1dxh7bf.01hj4sb15jj5kx.19fbi8j05ajlx1', '0bz2m7w13i6ghj', 1799798400000, NULL, NULL);
-REPLACE INTO entries VALUES (1, 'unread', '049mfe817wio4c.08utg2z0v91lqf.1oj7gu61vwtvmn.0eclegm0uq7m24', '095d5380j4t7lt', -14256000000, NULL, NULL);
+REPLACE INTO entries VALUES (1, 'episode', '4nwsza_x83v88_61.0eww5th04dbxym.0zli9dn1p4ae2q.0jq4vnc0ra5lep', '0123wgp0ita3vk', 1799884800000, NULL, NULL);
+REPLACE INTO entries VALUES (1, 'pruned', '-idfxm4_tnoe7n_2v.01lnxjq0kulri9.0zzxd920n0m5mc.1w1555v1a3an99', '186sen40y9a8mm', 1767225600000, NULL, NULL);
+REPLACE INTO entries VALUES (1, 'starred', '-anv5wm_-9ti6kk_4y.0wy4chh1dxh7bf.01hj4sb15jj5kx.19fbi8j05ajlx1', '0bz2m7w13i6ghj', 1799798400000, NULL, NULL);
+REPLACE INTO entries VALUES (1, 'unread', '-aktnfz_k1nbfq_49.08utg2z0v91lqf.1oj7gu61vwtvmn.0eclegm0uq7m24', '095d5380j4t7lt', -14256000000, NULL, NULL);
 REPLACE INTO feeds VALUES (1, 'https://site.example/feed.xml', 'site.example/feed.xml', 'Field Notes', 'My notes', 'https://site.example/', '', NULL, NULL, 'podcast', 1, 0, 0, 1, 'off', 0, 0, 1.0, 0, 2, NULL, NULL, 1800014400000, 1800014400000, 1800014400000, NULL, 0, NULL, NULL, 1800014400000);
 REPLACE INTO files VALUES ('episodes/1799884800000004.mp3', 'episode', 2000, 1);
 REPLACE INTO folders VALUES (1, 'Coast', 0, 0);
@@ -148,7 +148,7 @@ REPLACE INTO items VALUES (1799798400000003, 1, 1, 1, 0, 'none', 0, 0.5, 0, 9007
 REPLACE INTO items VALUES (1799884800000004, 1, 0, 0, 0, 'cached', 90, 0.0, 0, 3602879701896396, 1799884800000, 1800014400000, 'episode', 'Tides', NULL, NULL, NULL, 'https://site.example/tides.mp3', 'audio/mpeg', NULL, 600, NULL, NULL, NULL);
 REPLACE INTO notes VALUES ('prunedAt', '1800014400000');
 REPLACE INTO notes VALUES ('titleOrderLanguage', '"en"');
-REPLACE INTO search_config VALUES ('deletemerge', 50);
+REPLACE INTO search_config VALUES ('deletemerge', 0);
 REPLACE INTO search_config VALUES ('version', 4);
 REPLACE INTO search_data VALUES (1, X'0310');
 REPLACE INTO search_data VALUES (10, X'00000001FF00000101010200010101010101010104');
