@@ -13,12 +13,13 @@ import { coalesce } from '@/src/utils/coalesce'
 import { Failure } from '@/src/utils/failure'
 import { MEGABYTE } from '@/src/utils/limits'
 import { createStore } from '@/src/utils/observable'
-import { DAY } from '@/src/utils/time'
+import { DAY, SECOND } from '@/src/utils/time'
 
 import type { Jobs } from './jobs'
 
 const RECENT = 30 * DAY
 const ARTICLES_PER_FEED = 25
+const REST_PER_COUNTING_TIME = 20
 const TYPICAL = { articleBytes: 0.3 * MEGABYTE, episodeSec: 45 * 60, bytesPerSec: 16_000 }
 // Feeds that do not know an episode's size give 0, 1 or the like.
 const SMALLEST_EPISODE_BYTES = 10_000
@@ -87,17 +88,23 @@ export function createPacker({ db, jobs, queue, cache, clock, network, report }:
   const commands = new Mutex()
   let current: PackPlan | null = null
 
-  const recount = coalesce(async () => {
+  async function recount(): Promise<void> {
     const plan = current
     if (!plan) return
     const tally = await tallyDownloads(db, plan.itemIds)
     if (plan === current) run.set({ ...tally, plan, isOver: tally.pending === 0 || queue.waitingFor.get() === 'space' })
+  }
+  const follow = coalesce(async () => {
+    const startedAt = clock.now()
+    await recount().catch(report)
+    // A count goes through the whole pack, so a large one is not counted for every item that arrives.
+    const restMs = Math.min((clock.now() - startedAt) * REST_PER_COUNTING_TIME, SECOND)
+    if (restMs > 0) await new Promise<void>((resolve) => clock.after(restMs, resolve))
   })
-  const follow = (): void => void recount().catch(report)
   // Pictures are still being retried when the report appears.
   const changesTally = (topic: Topic): boolean =>
     topic === 'items' || topic === 'removals' || (topic === 'downloads' && !!run.get()?.isOver)
-  db.onChange((topics) => topics.some(changesTally) && follow())
+  db.onChange((topics) => topics.some(changesTally) && void follow())
   queue.waitingFor.subscribe(follow)
 
   function dismiss(): void {
