@@ -11,13 +11,9 @@ export interface Titled {
   title: string
 }
 
-export interface Ranked extends Titled {
-  rank: number
-}
-
 export function unrankedTitles(db: Db, list: ListQuery): Promise<Titled[]> {
   const { from, params } = itemsOf(list)
-  return db.query(`SELECT id, title ${from} AND titleRank IS NULL`, params)
+  return db.query(`SELECT id, title ${from} AND titleRank IS NULL ORDER BY id`, params)
 }
 
 /** For each pair of ranks, a title that is ranked strictly between them, near the middle; both fields are null where there is none. */
@@ -40,11 +36,11 @@ function nearest(read: number, range: string): string {
 }
 
 /** Passes over an item whose title has been edited since it was read. */
-export async function saveRanks(db: Db, ranks: Ranked[]): Promise<void> {
+export async function saveRanks(db: Db, titles: Titled[], ranks: ReadonlyMap<Titled, number>): Promise<void> {
   await db.query(
     `UPDATE items SET titleRank = value ->> 'rank' FROM json_each(?)
      WHERE items.id = CAST(value ->> 'id' AS INTEGER) AND title = value ->> 'title'`,
-    [ranks]
+    [titles.map((titled) => ({ ...titled, rank: ranks.get(titled) }))]
   )
 }
 

@@ -2,16 +2,7 @@ import { Mutex } from 'async-mutex'
 
 import type { Db } from '@/src/db/database'
 import { readNote, writeNote } from '@/src/db/notes'
-import {
-  clearRanks,
-  RANK_LIMIT,
-  type Ranked,
-  saveRanks,
-  spreadRanks,
-  type Titled,
-  titlesBetween,
-  unrankedTitles
-} from '@/src/db/titleRanks'
+import { clearRanks, RANK_LIMIT, saveRanks, spreadRanks, type Titled, titlesBetween, unrankedTitles } from '@/src/db/titleRanks'
 import { alphabetical, type Compare } from '@/src/locales/collator'
 import { i18n } from '@/src/locales/i18n'
 import type { Clock } from '@/src/types/device'
@@ -42,8 +33,8 @@ function countWhile(titles: Titled[], test: (title: string) => boolean): number 
 }
 
 /** Finds ranks for sorted titles by halving, many spans to a query. Equal titles share a rank. Null when a gap is too narrow. */
-async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compare): Promise<Ranked[] | null> {
-  const ranks: Ranked[] = []
+async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compare): Promise<Map<Titled, number> | null> {
+  const ranks = new Map<Titled, number>()
   const waiting: Span[] = [{ titles: sorted, low: 0, high: RANK_LIMIT }]
   while (waiting.length > 0) {
     const spans = waiting.splice(-SPANS_PER_QUERY)
@@ -55,16 +46,16 @@ async function findRanks(db: Db, clock: Clock, sorted: Titled[], compare: Compar
       if (pivot !== null && titleRank !== null) {
         const start = countWhile(titles, (title) => compare(title, pivot) < 0)
         const end = countWhile(titles, (title) => compare(title, pivot) <= 0)
-        for (const { id, title } of titles.slice(start, end)) ranks.push({ id, title, rank: titleRank })
+        for (const titled of titles.slice(start, end)) ranks.set(titled, titleRank)
         halves.push({ titles: titles.slice(0, start), low, high: titleRank }, { titles: titles.slice(end), low: titleRank, high })
         continue
       }
       const step = Math.floor((high - low) / (titles.length + 1))
       if (step === 0) return null
       let rank = low
-      for (const [place, { id, title }] of titles.entries()) {
-        if (place === 0 || compare(titles[place - 1].title, title) !== 0) rank += step
-        if (ranks.push({ id, title, rank }) % RANKS_PER_TURN === 0) await clock.breathe()
+      for (const [place, titled] of titles.entries()) {
+        if (place === 0 || compare(titles[place - 1].title, titled.title) !== 0) rank += step
+        if (ranks.set(titled, rank).size % RANKS_PER_TURN === 0) await clock.breathe()
       }
     }
     waiting.push(...halves.filter(({ titles }) => titles.length > 0))
@@ -90,8 +81,7 @@ export function createTitleOrder(db: Db, clock: Clock): (list: ListQuery) => Pro
     const sorted = await sortInSteps(unranked, (one, other) => compare(one.title, other.title), clock.breathe)
     const ranks = (await findRanks(db, clock, sorted, compare)) ?? (await spreadRanks(db).then(() => findRanks(db, clock, sorted, compare)))
     // In the table's own order, or each write would touch pages all over it.
-    const byId = await sortInSteps(ranks ?? [], (one, other) => (one.id < other.id ? -1 : 1), clock.breathe)
-    for (const part of chunks(byId, RANKS_PER_WRITE)) await saveRanks(db, part)
+    if (ranks) for (const part of chunks(unranked, RANKS_PER_WRITE)) await saveRanks(db, part, ranks)
   }
 
   return (list) => ranking.runExclusive(() => rank(list))
