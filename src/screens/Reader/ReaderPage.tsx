@@ -80,7 +80,8 @@ export function ReaderPage(props: Props): ReactNode {
   if (shown === null) return <EmptyState icon="file-hidden" title={t('item.gone')} />
   if (!shown)
     return (
-      isLong && (
+      isLong &&
+      isCurrent && (
         <View style={styles.waiting}>
           <Spinner />
         </View>
