@@ -161,3 +161,16 @@ describe('pictures', () => {
     expect((await rssItem(body('<img src="https://news.example/rss-pixel.png?story=1">'))).imageUrl).toBeNull()
   })
 })
+
+test("does not take an item's own page for its picture", async () => {
+  const page = 'https://port.example/1'
+  expect((await rssItem(`<link>${page}</link><image>${page}</image>`)).imageUrl).toBeNull()
+})
+
+test("reads an enclosure written with RSS 1.0's module", async () => {
+  const enclosure = '<e:enclosure xmlns:e="http://purl.oclc.org/net/rss_2.0/enc#" rdf:resource="https://port.example/1.mp3"/>'
+  expect(await rssItem(`<title>Tide</title>${enclosure}`)).toMatchObject({
+    enclosureUrl: 'https://port.example/1.mp3',
+    enclosureType: 'audio/mpeg'
+  })
+})

@@ -11,6 +11,7 @@ const USUAL_PREFIXES: [address: string, prefix: string][] = [
   ['purl.org/rss/1.0/modules/content', 'content:'],
   ['purl.org/rss/1.0/modules', 'module:'],
   ['purl.org/rss/1.0', ''],
+  ['purl.oclc.org/net/rss_2.0/enc', ''],
   ['purl.org/dc/', 'dc:'],
   ['itunes.com/dtds/podcast', 'itunes:'],
   ['yahoo.com/mrss', 'media:'],

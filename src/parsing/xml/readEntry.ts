@@ -22,7 +22,7 @@ export function readEntry(entry: Element, feedAuthor: string | null): Entry {
     published: firstValue(entry, PUBLISHED, stringOf) ?? '',
     updated: firstValue(entry, UPDATED, stringOf) ?? '',
     author: authorOf(entry) ?? feedAuthor,
-    imageUrl: pictureOf(entry),
+    imageUrl: pictureOf(entry, link),
     attachments,
     durationSec: firstValue(entry, ['itunes:duration'], durationOf),
     season: firstValue(entry, ['itunes:season', 'podcast:season'], numberOf),

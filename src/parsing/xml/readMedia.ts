@@ -11,12 +11,13 @@ import { addressOf, stringOf } from './values'
 /** Best first. The last stands for any format without times. */
 const TRANSCRIPT_FORMATS = [/vtt/i, /srt|subrip/i, /json/i, /^/]
 
-export function pictureOf(entry: Element): string | null {
+export function pictureOf(entry: Element, link: string | null): string | null {
   return (
     firstValue(entry, ['itunes:image'], addressOf) ??
     bestOf(entry.children['media:content'], widthOf, mediaPictureOf) ??
     bestOf(entry.children['media:thumbnail'], widthOf, mediaPictureOf) ??
-    firstValue(entry, ['image'], imageOf)
+    // No standard defines this element, and some feeds repeat the page's address in it.
+    firstValue(entry, ['image'], (image) => (imageOf(image) === link ? null : imageOf(image)))
   )
 }
 

@@ -31,7 +31,8 @@ export function htmlOf(element: Element): string {
 
 /** The address that an element gives, in an attribute or as its text. */
 export function addressOf(element: Element): string | null {
-  const reference = element.attributes.href || element.attributes.url || stringOf(element)
+  const { attributes } = element
+  const reference = attributes.href || attributes.url || attributes['rdf:resource'] || attributes.resource || stringOf(element)
   return reference.startsWith('<') ? null : resolveLink(reference, element.scope.base ?? element.scope.documentUrl)
 }
 
