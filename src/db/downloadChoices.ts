@@ -26,8 +26,11 @@ export function newestUnreadArticles(db: Db, scope: FeedScope, perFeed: number, 
   return newestOfEachFeed(db, scope, `read = 0 AND enclosureUrl IS NULL AND id > ${idBefore(since)}`, perFeed)
 }
 
+/** A show's latest episode may be read only because its notes were opened. An older one that is marked read has been dealt with. */
 export function newestUnplayedEpisodes(db: Db, scope: FeedScope): Promise<Candidate[]> {
-  return newestOfEachFeed(db, scope, "kind = 'podcast' AND read IN (0, 1) AND played = 0 AND enclosureUrl IS NOT NULL", 1)
+  const isEpisode = 'read IN (0, 1) AND enclosureUrl IS NOT NULL'
+  const latest = `(SELECT id FROM items INDEXED BY items_by_feed WHERE feedId = feeds.id AND ${isEpisode} ORDER BY id DESC LIMIT 1)`
+  return newestOfEachFeed(db, scope, `kind = 'podcast' AND ${isEpisode} AND played = 0 AND (read = 0 OR id = ${latest})`, 1)
 }
 
 /** Up next belongs to the whole library, hidden shows included; a narrower scope takes only its own episodes. */

@@ -84,9 +84,21 @@ export async function requestText(db: Db, itemId: string): Promise<Download | nu
   return jobFor(db, itemId, 'article')
 }
 
+/** Queues pictures on the same terms as a job, unless that has been cancelled. */
+export function queuePictures(db: Db, job: Download, urls: string[]): Promise<void> {
+  return changeJobs(db, urls.length > 0 ? [job.itemId] : [], (tx) =>
+    tx.query(
+      `INSERT OR IGNORE INTO downloads (itemId, type, url, priority, anyNetwork, anySize)
+       SELECT itemId, 'image', value, priority, anyNetwork, anySize FROM downloads, json_each(?)
+       WHERE downloads.id = ? AND state <> 'cancelled' ORDER BY key`,
+      [urls, job.id]
+    )
+  )
+}
+
 export interface Outcome {
   path: string
-  /** The pictures to fetch next, on the same terms. */
+  /** The pictures to fetch next. */
   imageUrls?: string[]
   remark?: Problem
 }
@@ -102,11 +114,7 @@ export async function finishDownload(db: Db, job: Download, { path, imageUrls = 
     )
     isWanted = finished.length > 0
     if (!isWanted || job.type === 'image') return
-    await tx.query(
-      `INSERT OR IGNORE INTO downloads (itemId, type, url, priority, anyNetwork, anySize)
-       SELECT itemId, 'image', value, priority, anyNetwork, anySize FROM downloads, json_each(?) WHERE downloads.id = ? ORDER BY key`,
-      [imageUrls, job.id]
-    )
+    await queuePictures(tx, job, imageUrls)
     // An unread item is safe from eviction until it has been read.
     if (!(await queryNumber(tx, 'SELECT read FROM items WHERE id = ?', [job.itemId]))) await allowEviction(tx, job.itemId)
   })

@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex'
 
 import { extractArticle } from '@/src/articles/extract'
 import { type Article, sanitizeArticle } from '@/src/articles/sanitize'
-import { isRicher, isTeaser } from '@/src/articles/teaser'
+import { isCutOff, isRicher, isSameStory, isTeaser } from '@/src/articles/teaser'
 import type { Db } from '@/src/db/database'
-import { finishDownload, type Outcome, requestText } from '@/src/db/downloads'
+import { finishDownload, type Outcome, queuePictures, requestText } from '@/src/db/downloads'
 import { getFeed } from '@/src/db/feeds'
 import { getBody, saveExtras } from '@/src/db/texts'
 import type { Http } from '@/src/http'
@@ -48,13 +48,15 @@ export async function picturesFor(db: Db, item: Item, { imageUrls }: Article): P
 export function createArticleDownloads({ db, http, logins, files, cache, gestures }: Parts): ArticleDownloads {
   const extracting = new Mutex()
 
-  /** Null when the page has nothing better than the feed's text. */
+  /** Null when the feed's text is all there is. Fails when there should be more, and the page does not give it. */
   async function fetchFullText(item: Item, feedHtml: string | null, signal?: AbortSignal): Promise<Article | null> {
     if (!item.link) return null
     const page = await http.get(item.link, { limitMb: LIMITS.pageMb, login: await logins.of(item.feedId), signal })
     // Readability cannot yield, so it waits until no finger would feel it.
     const article = await extracting.runExclusive(() => gestures.whenStill().then(() => extractArticle(page)))
-    return article && isRicher(article.html, feedHtml) ? article : null
+    if (article && isRicher(article.html, feedHtml)) return article
+    if (isCutOff(feedHtml) && !(article && isSameStory(article.html, feedHtml))) throw new Failure('noArticle')
+    return null
   }
 
   function save(item: Item, article: Article, isExtracted: boolean, findJob: (tx: Db) => Promise<Download | null>): Promise<void> {
@@ -80,8 +82,16 @@ export function createArticleDownloads({ db, http, logins, files, cache, gesture
     async run(job, item, signal) {
       const body = await getBody(db, item.id)
       if (!body) return
-      const extracted = isTeaser(body.contentHtml) ? await fetchFullText(item, body.contentHtml, signal) : null
-      await save(item, extracted ?? sanitizeArticle(body.contentHtml ?? '', body.baseUrl), !!extracted, async () => job)
+      const feedText = sanitizeArticle(body.contentHtml ?? '', body.baseUrl)
+      let extracted: Article | null = null
+      try {
+        if (isTeaser(body.contentHtml)) extracted = await fetchFullText(item, body.contentHtml, signal)
+      } catch (error) {
+        // The feed's text may be all there is, as with a comic, so its pictures do not wait for the page.
+        if (!signal.aborted) await queuePictures(db, job, feedText.imageUrls.slice(0, LIMITS.imagesPerArticle))
+        throw error
+      }
+      await save(item, extracted ?? feedText, !!extracted, async () => job)
     },
 
     async loadFullText(item) {

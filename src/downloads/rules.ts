@@ -4,7 +4,7 @@ import type { Settings } from '@/src/types/settings'
 import { SECOND } from '@/src/utils/time'
 
 const RETRY_WAITS = [5 * SECOND, 20 * SECOND, 60 * SECOND]
-const FINAL_PROBLEMS: Problem['code'][] = ['tooLarge', 'badAddress', 'diskFull']
+const FINAL_PROBLEMS: Problem['code'][] = ['tooLarge', 'badAddress', 'diskFull', 'noArticle']
 
 export type NetworkWait = 'offline' | 'cellular' | 'unknownNetwork'
 export type WaitReason = NetworkWait | 'paused' | 'space' | 'retry'

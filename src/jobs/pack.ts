@@ -3,12 +3,13 @@ import { Mutex } from 'async-mutex'
 import type { Database, Topic } from '@/src/db/database'
 import { type Candidate, newestUnplayedEpisodes, newestUnreadArticles, upNextIn } from '@/src/db/downloadChoices'
 import { queueDownloads, stopDownloads } from '@/src/db/downloads'
+import { listFeeds } from '@/src/db/feeds'
 import { type Tally, tallyDownloads } from '@/src/db/queue'
 import type { Cache } from '@/src/downloads/cache'
 import type { Queue } from '@/src/downloads/queue'
 import type { Device, Observable } from '@/src/types/device'
 import type { FeedScope } from '@/src/types/lists'
-import { PRIORITY } from '@/src/types/records'
+import { type Feed, PRIORITY } from '@/src/types/records'
 import { coalesce } from '@/src/utils/coalesce'
 import { Failure } from '@/src/utils/failure'
 import { MEGABYTE } from '@/src/utils/limits'
@@ -33,6 +34,8 @@ export interface PackPlan {
   bytes: number
   /** How many items the cache limit has no room for. */
   leftOut: number
+  /** The feeds whose newest items are unknown, since they could not be refreshed. */
+  failedFeeds: Feed[]
 }
 
 export interface PackRun extends Tally {
@@ -67,8 +70,8 @@ function estimatedBytes({ enclosureUrl, enclosureBytes, durationSec }: Candidate
 }
 
 /** Takes candidates in order for as long as they fit. */
-function planWithin(roomBytes: number, candidates: Candidate[]): PackPlan {
-  const plan: PackPlan = { itemIds: [], articles: 0, episodes: 0, bytes: 0, leftOut: 0 }
+function planWithin(roomBytes: number, candidates: Candidate[], failedFeeds: Feed[]): PackPlan {
+  const plan: PackPlan = { itemIds: [], articles: 0, episodes: 0, bytes: 0, leftOut: 0, failedFeeds }
   for (const item of new Map(candidates.map((candidate) => [candidate.id, candidate])).values()) {
     if (item.cachedState !== 'cached') {
       if (plan.bytes + estimatedBytes(item) > roomBytes) {
@@ -124,7 +127,8 @@ export function createPacker({ db, jobs, queue, cache, clock, network, report }:
         ...(await newestUnreadArticles(db, scope, ARTICLES_PER_FEED, clock.now() - RECENT)),
         ...(await newestUnplayedEpisodes(db, scope))
       ]
-      return planWithin(await cache.reachableBytes(candidates.map(({ id }) => id)), candidates)
+      const failedFeeds = (await listFeeds(db, scope)).filter(({ lastError }) => lastError)
+      return planWithin(await cache.reachableBytes(candidates.map(({ id }) => id)), candidates, failedFeeds)
     },
 
     start: (plan) =>

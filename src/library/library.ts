@@ -23,6 +23,7 @@ export interface Marked {
 
 export interface Library {
   page(source: ItemSource, cursor?: Cursor | null): Promise<ItemPage>
+  /** An episode that is marked unread counts as unplayed again. */
   setRead(itemIds: string[], read: boolean): Promise<void>
   /** A starred article is also queued for download. */
   setStarred(item: Item, starred: boolean): Promise<void>
@@ -47,7 +48,7 @@ export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library 
   }
 
   async function setRead(itemIds: string[], read: boolean): Promise<void> {
-    for (const part of chunks(itemIds, MARKS_PER_WRITE)) await setItemState(db, part, { read })
+    for (const part of chunks(itemIds, MARKS_PER_WRITE)) await setItemState(db, part, read ? { read } : { read, played: false })
   }
 
   async function markUnreadItems(ids: string[]): Promise<Marked> {

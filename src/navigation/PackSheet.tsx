@@ -20,10 +20,12 @@ import { useObserved } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useStored } from '@/src/hooks/useStored'
 import type { PackPlan, PackRun } from '@/src/jobs/pack'
+import { factLine } from '@/src/locales/format'
 import { layout } from '@/src/theme/layout'
 import type { FeedScope } from '@/src/types/lists'
+import type { Problem } from '@/src/types/records'
 
-const FAILURES_NAMED = 10
+const FAILURES_NAMED = 5
 
 export function usePackAction(scope: FeedScope): Action {
   const { t } = useTranslation()
@@ -40,7 +42,7 @@ export function usePackAction(scope: FeedScope): Action {
 
 export function packStatus({ isOver, plan, pending, failedIds }: PackRun): 'pack.packing' | 'pack.ready' | 'pack.partly' {
   if (!isOver) return 'pack.packing'
-  return plan.leftOut + pending + failedIds.length === 0 ? 'pack.ready' : 'pack.partly'
+  return plan.leftOut + plan.failedFeeds.length + pending + failedIds.length === 0 ? 'pack.ready' : 'pack.partly'
 }
 
 /** Shows the pack that is under way or has just ended, or else plans one for the scope. */
@@ -59,6 +61,33 @@ function Contents({ articles, episodes, leftOut }: { articles: number; episodes:
       {leftOut > 0 && <Row icon="database-alert-outline" label={t('pack.leftOut', { count: leftOut })} />}
     </>
   )
+}
+
+function Failures({ heading, failures }: { heading: string; failures: { id: string; title: string; error: Problem | null }[] }): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  if (failures.length === 0) return null
+  return (
+    <>
+      <Heading>{heading}</Heading>
+      {failures.map(({ id, title, error }) => (
+        <Row
+          key={id}
+          icon="alert-circle-outline"
+          label={title || t('item.untitled')}
+          labelLines={2}
+          description={error ? format.reason(error) : ''}
+          descriptionTone="error"
+        />
+      ))}
+    </>
+  )
+}
+
+function FailedFeeds({ plan }: { plan: PackPlan }): ReactNode {
+  const { t } = useTranslation()
+  const failures = plan.failedFeeds.slice(0, FAILURES_NAMED).map((feed) => ({ ...feed, error: feed.lastError }))
+  return <Failures heading={factLine(t('problems.couldNotReach'), useFormat().number(plan.failedFeeds.length))} failures={failures} />
 }
 
 function StartButton({ plan, ...look }: { plan: PackPlan; mode: 'contained' | 'outlined'; label: string }): ReactNode {
@@ -82,6 +111,7 @@ function Plan({ scope }: { scope: FeedScope }): ReactNode {
       {plan && <Contents {...plan} />}
       {hasWork && <Row icon="database-outline" label={t('pack.size', { size: format.bytes(plan.bytes) })} />}
       {!hasWork && plan?.leftOut === 0 && <Row icon="check" label={t('pack.nothing')} />}
+      {plan && <FailedFeeds plan={plan} />}
       <View style={layout.padded}>
         {isFetching && (
           <RefreshProgress>
@@ -106,14 +136,20 @@ function Packing({ run: { plan, pending } }: { run: PackRun }): ReactNode {
     <View style={layout.padded}>
       <CountedProgress label={t('pack.packing')} done={total - pending} total={total} />
       <QueueWait />
-      <Button mode="outlined" label={t('pack.stop')} onPress={() => (closeOverlay(), attempt(packer.stop()))} />
+      <Button
+        mode="outlined"
+        label={t('pack.stop')}
+        onPress={() => {
+          closeOverlay()
+          attempt(packer.stop())
+        }}
+      />
     </View>
   )
 }
 
 function Report({ run }: { run: PackRun }): ReactNode {
   const { t } = useTranslation()
-  const format = useFormat()
   const { packer, downloads } = useServices()
   const attempt = useAttempt()
   const named = run.failedIds.slice(0, FAILURES_NAMED)
@@ -124,23 +160,21 @@ function Report({ run }: { run: PackRun }): ReactNode {
       <Heading>{t(packStatus(run))}</Heading>
       <Contents articles={run.articlesReady} episodes={run.episodesReady} leftOut={run.plan.leftOut + run.pending} />
       {run.imagesMissing > 0 && <Row icon="image-off-outline" label={t('downloads.picturesMissing', { count: run.imagesMissing })} />}
-      {named.length > 0 && <Heading>{t('pack.failed', { count: run.failedIds.length })}</Heading>}
-      {failures?.map(({ id, title, error }) => (
-        <Row
-          key={id}
-          icon="alert-circle-outline"
-          label={title || t('item.untitled')}
-          labelLines={2}
-          description={error ? format.reason(error) : ''}
-          descriptionTone="error"
-        />
-      ))}
+      <Failures heading={t('pack.failed', { count: run.failedIds.length })} failures={failures ?? []} />
+      <FailedFeeds plan={run.plan} />
       <View style={layout.padded}>
         {named.length > 0 && <StartButton mode="outlined" label={t('common.retry')} plan={run.plan} />}
         {run.pending > 0 && (
           <Button mode="outlined" label={t('downloads.anyway')} onPress={() => attempt(downloads.allowOverLimit(run.plan.itemIds))} />
         )}
-        <Button mode="contained" label={t('common.done')} onPress={() => (closeOverlay(), packer.dismiss())} />
+        <Button
+          mode="contained"
+          label={t('common.done')}
+          onPress={() => {
+            closeOverlay()
+            packer.dismiss()
+          }}
+        />
       </View>
     </>
   )

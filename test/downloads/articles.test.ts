@@ -41,11 +41,37 @@ test("a teaser's page is kept beside the feed's text, and is searchable until it
 })
 
 test("a page that is poorer than the feed's text is discarded", async () => {
-  app = await launchWith([teaser('post')])
+  app = await launchWith([{ ...teaser('post'), html: '<p>The path is open again.</p>' }])
   app.device.web.serve(at('post'), webPage('<p>Please log in or subscribe, and accept cookies to go on with this story.</p>'))
   await app.download('post')
   expect(await app.content('post')).toMatchObject({ isDownloaded: true, fullText: null })
   expect(await app.search('cookies')).toEqual([])
+})
+
+test('a teaser whose page is a login wall does not count as downloaded', async () => {
+  app = await launchWith([teaser('post')])
+  app.device.web.serve(at('post'), webPage('<p>Please log in or subscribe, and accept cookies to go on with this story.</p>'))
+  await app.download('post')
+  expect(await app.job('post')).toMatchObject({ state: 'failed', error: { code: 'noArticle' } })
+  expect((await app.content('post')).isDownloaded).toBe(false)
+})
+
+test('a whole post that merely ends in an ellipsis is downloaded', async () => {
+  const html = `${longText('river')}<p>And then it rained…</p>`
+  app = await launchWith([{ ...teaser('post'), html }])
+  app.device.web.serve(at('post'), webPage(html))
+  await app.download('post')
+  expect(await app.job('post')).toMatchObject({ state: 'done', error: null })
+})
+
+test("the feed's own pictures are saved even when the page is refused", async () => {
+  app = await launchWith([{ ...teaser('comic'), html: `<img src="${at('strip.png')}">` }])
+  app.device.web.serve(at('comic'), { status: 403 })
+  app.device.downloader.complete(at('strip.png'), png())
+  await app.download('comic')
+  await app.device.clock.advance(2 * MINUTE)
+  expect([...(await app.content('comic')).localImages.keys()]).toEqual([at('strip.png')])
+  expect([(await app.job('comic')).state, app.transfers()]).toEqual(['failed', ['strip.png']])
 })
 
 test('a page that is gone fails the job with its status', async () => {

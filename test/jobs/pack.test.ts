@@ -2,7 +2,7 @@ import { MEGABYTE } from '@/src/utils/limits'
 import { DAY, MINUTE, SECOND } from '@/src/utils/time'
 
 import { createFakeClock, settle } from '../fakes/clock'
-import { ALL } from '../support/app'
+import { ALL, FEED_URL } from '../support/app'
 import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
 import { mp3, png } from '../support/samples'
 
@@ -20,8 +20,34 @@ test('the plan holds Up next, recent unread articles and the newest unplayed epi
   await app.enqueue('next')
   await app.publish(app.offer([article('post')]))
   const itemIds = await app.ids('next', 'post', 'newest')
-  expect(await app.packer.plan(ALL)).toEqual({ itemIds, articles: 1, episodes: 2, bytes: 160_000 + 0.3 * MEGABYTE + 50_000, leftOut: 0 })
+  expect(await app.packer.plan(ALL)).toEqual({
+    itemIds,
+    articles: 1,
+    episodes: 2,
+    bytes: 160_000 + 0.3 * MEGABYTE + 50_000,
+    leftOut: 0,
+    failedFeeds: []
+  })
   expect(app.transfers()).toEqual([])
+})
+
+test("the plan takes a show's latest episode though it is marked read, but does not go back through a read archive", async () => {
+  app = await launchWith([episode('latest'), episode('heard elsewhere')])
+  await app.markRead('latest', 'heard elsewhere')
+  expect((await app.packer.plan(ALL)).itemIds).toEqual(await app.ids('latest'))
+  await app.play('latest').then(() => app.device.audio.finish())
+  expect((await app.packer.plan(ALL)).itemIds).toEqual([])
+  await app.library.setRead(await app.ids('latest'), false)
+  expect((await app.packer.plan(ALL)).itemIds).toEqual(await app.ids('latest'))
+})
+
+test('the plan names the feeds that could not be refreshed', async () => {
+  app = await launchWith([article('post')])
+  app.device.web.serve(FEED_URL, { status: 404 })
+  expect(await app.packer.plan(ALL)).toMatchObject({
+    articles: 1,
+    failedFeeds: [{ id: app.feedId, lastError: { code: 'status', value: 404 } }]
+  })
 })
 
 test('packing one feed refreshes and takes that feed alone', async () => {
