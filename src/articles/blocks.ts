@@ -1,6 +1,6 @@
 import { BLOCKS, type HtmlElement, type HtmlNode } from './tree'
 
-export interface NoteSpan {
+interface NoteSpan {
   text: string
   bold?: boolean
   italic?: boolean

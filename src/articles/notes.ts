@@ -3,9 +3,9 @@ import type { Article } from './sanitize'
 import { withTimestampLinks } from './timestamps'
 import { parseHtml } from './tree'
 
-export type { NoteBlock, NoteSpan } from './blocks'
+export type { NoteBlock } from './blocks'
 
 /** Show notes as styled text, for drawing without a web view. */
-export function notesOf(article: Article): NoteBlock[] {
-  return blocksOf(withTimestampLinks(parseHtml(article.html)))
+export function notesOf(article: Article, durationSec?: number | null): NoteBlock[] {
+  return blocksOf(withTimestampLinks(parseHtml(article.html), durationSec))
 }

@@ -1,3 +1,4 @@
+import { openingWords } from '@/src/parsing/text'
 import { webAddress } from '@/src/utils/address'
 import { MEGABYTE } from '@/src/utils/limits'
 
@@ -9,7 +10,7 @@ import type { Article } from './sanitize'
 import { type PageLook, styleSheet } from './style'
 import { markWideTables } from './tables'
 import { withTimestampLinks } from './timestamps'
-import { element, type HtmlElement, type HtmlNode, parseHtml, renderHtml, replaceElements } from './tree'
+import { element, elementsOf, type HtmlElement, type HtmlNode, parseHtml, renderHtml, replaceElements, textOf } from './tree'
 
 export type { PageLook }
 
@@ -27,6 +28,7 @@ export interface PageContent {
   remoteImages: boolean
   /** These are an episode's notes: times become links, and the picture is its square artwork. */
   timestamps: boolean
+  durationSec?: number | null
 }
 
 /** Each repeat of a stored image is written out in full, so thousands of them could fill the memory. */
@@ -60,19 +62,32 @@ function layOut(content: PageContent, look: PageLook): HtmlNode[] {
   const text = (children: HtmlNode[]): HtmlElement => element('div', { class: 'text' }, children)
   if (content.timestamps) {
     const artwork = pictureUrl && !copyOf(pictureUrl, nodes) ? [element('img', { src: pictureUrl, alt: '', class: 'artwork' })] : []
-    return [headline(content, artwork), text(withTimestampLinks(nodes))]
+    return [headline(content, artwork), text(withTimestampLinks(nodes, content.durationSec))]
   }
   const { lead, body } = splitLead(nodes, pictureUrl, (url) => shownSource(url, content) !== null)
-  return [lead.length > 0 ? element('figure', { class: 'lead' }, lead) : '', headline(content, []), text(body)]
+  return [lead.length > 0 ? element('figure', { class: 'lead' }, lead) : '', headline(content, []), text([...body, ...hoverText(body)])]
 }
 
-function headline({ title, source, byline }: PageContent, artwork: HtmlNode[]): HtmlElement {
+/** A comic keeps its last line in the picture's title, which nobody can hover over on a phone. */
+function hoverText(nodes: HtmlNode[]): HtmlNode[] {
+  const [picture, other] = elementsOf(nodes, 'img')
+  const title = picture?.attributes.title
+  return title && !other && !textOf(nodes).trim() ? [element('figcaption', { dir: directionOf(title) }, [title])] : []
+}
+
+/** A post with no title is listed under its opening words, which need no headline as well. */
+function isOpeningOf({ html }: Article, title: string): boolean {
+  const opening = openingWords(html, title.length + 100)
+  return title.endsWith('…') ? opening.startsWith(title.slice(0, -1)) : opening === title
+}
+
+function headline({ title, source, byline, article }: PageContent, artwork: HtmlNode[]): HtmlElement {
   const isolated = (text: string): HtmlElement => element('bdi', {}, [text])
   const parts = byline.filter(Boolean).flatMap((part, index) => [index > 0 ? ' · ' : '', isolated(part)])
   return element('header', { dir: directionOf(title) }, [
     ...artwork,
     element('p', { class: 'source' }, [isolated(source)]),
-    element('h1', {}, [title]),
+    isOpeningOf(article, title) ? '' : element('h1', {}, [title]),
     element('p', { class: 'byline' }, parts)
   ])
 }

@@ -31,7 +31,7 @@ main { max-width: 720px; margin: 0 auto; padding: 0 var(--gutter) 64px; line-hei
 header { margin-bottom: 1.2rem; padding: 24px 0 1rem; border-bottom: 1px solid var(--rule) }
 .source, .byline, figcaption, table, .missing, .embed, .player { font-family: ${SANS}; font-size: max(12px, 0.8rem); line-height: 1.45 }
 .source { margin: 0; color: var(--accent); font-weight: 600 }
-h1 { margin: 8px 0 12px; font-size: calc(12px + 1rem); line-height: 1.2; text-wrap: pretty }
+h1 { margin: 8px 0 12px; font-size: calc(12px + 1rem); line-height: 1.2; text-wrap: pretty; hyphens: auto; hyphenate-limit-chars: 14 }
 [dir=rtl] > h1 { line-height: 1.45 }
 .byline { margin: 0; color: var(--muted) }
 .byline bdi { display: inline-block }

@@ -1,5 +1,4 @@
 import type { ParsedItem } from '@/src/types/parsed'
-import { siteName } from '@/src/utils/address'
 import { DAY } from '@/src/utils/time'
 
 import { parseDate } from './dates'
@@ -25,7 +24,7 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
     guid,
     fingerprint,
     sharesLink,
-    title: entry.title || shorten(summary, MADE_UP_TITLE_LENGTH) || siteName(baseUrl),
+    title: entry.title || shorten(summary, MADE_UP_TITLE_LENGTH),
     link: entry.link,
     author: entry.author,
     // A date far ahead would pin its item to the top of every list.

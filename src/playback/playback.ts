@@ -13,8 +13,6 @@ import { openSession, type Session } from './session'
 import { createSleepTimer, type SleepTimer } from './sleepTimer'
 import { type Source, sourceOf, type SourceParts } from './sources'
 
-export { isAudible, type NowPlaying }
-
 export const SKIP_SEC = 15
 export const SPEEDS = [0.5, 0.75, 0.9, 1, 1.1, 1.25, 1.5, 1.75, 2] as const
 
@@ -133,8 +131,12 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   }
 
   async function skip(itemId: string, seconds: number): Promise<void> {
-    const fromSec = now.get()?.itemId === itemId ? now.get()?.positionSec : (await getItem(db, itemId))?.playPositionSec
-    await seek(itemId, (fromSec ?? 0) + seconds)
+    const item = await getItem(db, itemId)
+    const isCurrent = now.get()?.itemId === itemId
+    const fromSec = (isCurrent ? now.get()?.positionSec : item?.playPositionSec) ?? 0
+    // A loaded file sets its own end. Until then there is only the feed's word for it.
+    const lastSec = (isCurrent && session) || !item?.durationSec ? Infinity : Math.max(item.durationSec - 1, fromSec)
+    await seek(itemId, Math.min(fromSec + seconds, lastSec))
   }
 
   async function setSpeed(feedId: string, wanted: number): Promise<void> {

@@ -5,7 +5,7 @@ import { MINUTE } from '@/src/utils/time'
 export const SLEEP_MINUTES = [5, 10, 15, 30, 45, 60] as const
 
 /** The time at which to pause, or the end of the episode. */
-export type Bedtime = number | 'endOfEpisode' | null
+type Bedtime = number | 'endOfEpisode' | null
 
 export interface SleepTimer extends Observable<Bedtime> {
   set(choice: number | 'endOfEpisode' | null): void

@@ -1,6 +1,7 @@
 import { sentencesOf, spokenLanguage } from '@/src/articles/sentences'
 import { i18n } from '@/src/locales/i18n'
-import { isAudible, type Playback } from '@/src/playback/playback'
+import { isAudible } from '@/src/playback/nowPlaying'
+import type { Playback } from '@/src/playback/playback'
 import type { Observable, Speech } from '@/src/types/device'
 import { Failure } from '@/src/utils/failure'
 import { createStore } from '@/src/utils/observable'

@@ -126,3 +126,22 @@ describe("an episode's notes", () => {
     expect(seekTarget(address)).toBeNull()
   })
 })
+
+test("links no time that lies at or past the episode's end", () => {
+  const body = '<p>Length: 18:00. Tides at 4:10. Live on Friday at 19:30.</p>'
+  expect(select(pageHtml({ body, timestamps: true, durationSec: 1080 }), '.text a')).toEqual(['4:10'])
+})
+
+test.each([
+  ['The tide turned', []],
+  ['The tide…', []],
+  ['The tide', ['The tide']]
+])('a text that opens with its title %j has the headlines %j', (title, headlines) => {
+  expect(select(pageHtml({ title, body: '<p>The tide turned</p>' }), 'h1')).toEqual(headlines)
+})
+
+test("shows a comic's hover text, and no other picture's", () => {
+  const picture = `<img src="${BOAT}" title="It was low tide all along.">`
+  expect(select(pageHtml({ body: picture }), 'figcaption')).toEqual(['It was low tide all along.'])
+  expect(select(pageHtml({ body: `${picture}<p>Text</p>` }), 'figcaption')).toEqual([])
+})

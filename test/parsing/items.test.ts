@@ -8,7 +8,7 @@ describe('titles', () => {
     ['<title>Using Vec&lt;T&gt;</title>', 'Using Vec<T>'],
     ['<title/><description>&lt;p&gt;A short note&lt;/p&gt;</description>', 'A short note'],
     [`<description>${'wave '.repeat(40)}</description>`, `${'wave '.repeat(15)}wave…`],
-    ['<link>https://www.port.example/1</link>', 'port.example']
+    ['<link>https://www.port.example/1</link>', '']
   ])('makes plain text of %j', async (item, title) => {
     expect((await rssItem(item)).title).toBe(title)
   })

@@ -45,6 +45,13 @@ test.each([
   expect([audio.status.positionSec, await app.position('one')]).toEqual([expected, expected])
 })
 
+test("skips in an episode that is not loaded stop at the feed's length", async () => {
+  await app.publish([episode('short', { duration: 20 })])
+  const short = await app.item('short')
+  await together(playback.skip(short, 15), playback.skip(short, 15))
+  expect(await app.position('short')).toBe(19)
+})
+
 test('pausing and playing from the lock screen are followed', async () => {
   await app.play('one')
   await audio.playFor(2)
