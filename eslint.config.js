@@ -54,6 +54,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'no-console': 'error',
+      'no-sequences': ['error', { allowInParentheses: false }],
       'no-restricted-properties': ['error', ...missingOnHermes],
       'no-restricted-globals': [
         'error',

@@ -92,7 +92,11 @@ export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'cl
       if (clock.now() > deadline) throw new Failure('tooSlow', LIMITS.documentMinutes)
     }
     const bytes = new Uint8Array(size)
-    parts.reduce((offset, part) => (bytes.set(part, offset), offset + part.length), 0)
+    let offset = 0
+    for (const part of parts) {
+      bytes.set(part, offset)
+      offset += part.length
+    }
     return bytes
   }
 

@@ -33,8 +33,7 @@ export const ITEM_FIELDS = `
   read, starred, played, cachedState, playPositionSec, readProgress, titleRank, season, episode,
   enclosureUrl, enclosureType, enclosureBytes, coalesce(fileDurationSec, durationSec) AS durationSec,
   ${PICTURE} AS imageUrl, ${storedPicture(PICTURE)} AS imagePath`
-export const ITEMS_WITH_FEEDS = 'items CROSS JOIN feeds ON feeds.id = feedId'
-export const SELECT_ITEMS = `SELECT ${ITEM_FIELDS} FROM ${ITEMS_WITH_FEEDS}`
+export const SELECT_ITEMS = `SELECT ${ITEM_FIELDS} FROM items CROSS JOIN feeds ON feeds.id = feedId`
 
 export function getItems(db: Db, ids: string[]): Promise<Item[]> {
   return db.query(`${SELECT_ITEMS} WHERE items.id IN ${IDS}`, [ids])

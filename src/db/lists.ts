@@ -101,6 +101,13 @@ export function countUnfinished(db: Db): Promise<number> {
   return queryNumber(db, `SELECT count(*) FROM (${UNFINISHED})`)
 }
 
+/** Those of the items that are no longer stored. */
+export function missingIds(db: Db, ids: string[]): Promise<string[]> {
+  return queryIds(db, 'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM items WHERE items.id = CAST(value AS INTEGER))', [
+    ids
+  ])
+}
+
 export function countStarred(db: Db): Promise<number> {
   return queryNumber(db, 'SELECT count(*) FROM items WHERE starred = 1')
 }

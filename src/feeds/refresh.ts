@@ -19,7 +19,7 @@ import { restEnd, validatorsOf } from './schedule'
 
 const FEEDS_AT_ONCE = 20
 
-export interface RefreshProgress {
+interface RefreshProgress {
   done: number
   total: number
 }

@@ -13,7 +13,13 @@ let batch: { ids: string[]; items: Promise<Item[]> } | null = null
 /** Rows that ask in the same moment share one query. */
 async function loadItem(db: Db, id: string): Promise<Item | null> {
   const ids: string[] = []
-  batch ??= { ids, items: Promise.resolve().then(() => ((batch = null), getItems(db, ids))) }
+  batch ??= {
+    ids,
+    items: Promise.resolve().then(() => {
+      batch = null
+      return getItems(db, ids)
+    })
+  }
   batch.ids.push(id)
   return (await batch.items).find((item) => item.id === id) ?? null
 }

@@ -5,7 +5,10 @@ import { BackHandler, Platform } from 'react-native'
 export function useBackPress(handler: (() => void) | null): void {
   useEffect(() => {
     if (!handler || Platform.OS !== 'android') return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (handler(), true))
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handler()
+      return true
+    })
     return () => subscription.remove()
   }, [handler])
 }

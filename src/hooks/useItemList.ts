@@ -3,8 +3,10 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useId, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
-import { lastArrival } from '@/src/db/lists'
+import { lastArrival, missingIds } from '@/src/db/lists'
 import type { Cursor, ItemSource, ListedItem } from '@/src/types/lists'
+
+import { useStored } from './useStored'
 
 /** One visit to a list. Its order is frozen, so rows that are read meanwhile stay where they are. */
 export interface ItemListState {
@@ -40,10 +42,12 @@ export function useItemList(source: ItemSource): ItemListState {
   const first = data?.pages[0]
   // An item that is read during the visit can come round again on a later page.
   const distinct = data && new Map(data.pages.flatMap(({ items }) => items.map((item) => [item.id, item] as const)))
+  const removed = useStored(['removed', key], ['removals'], () => missingIds(db, [...(distinct?.keys() ?? [])]))
+  const removedIds = new Set(removed)
 
   return {
     source: first?.source ?? source,
-    items: distinct && [...distinct.values()],
+    items: distinct && [...distinct.values()].filter(({ id }) => !removedIds.has(id)),
     next: data?.pages.at(-1)?.next ?? null,
     key: first?.key ?? key,
     arrivedBy: first?.arrivedBy ?? 0,

@@ -1,22 +1,22 @@
+import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
 import { showNotice } from '@/src/context/overlays'
+import { useServices } from '@/src/context/Services'
 import type { Marked } from '@/src/library/library'
 
-import { useAttempt } from './useAttempt'
-
-/** Gives a function that sees a bulk marking through: any open list starts afresh, and a snackbar offers Undo. */
-export function useMarkRead(restart: () => void = () => {}): (marking: Promise<Marked>) => void {
+/** Sees a bulk marking through: any open list starts afresh, and a snackbar offers Undo. */
+export function useMarkRead(restart?: () => void): { markRead(marking: Promise<Marked>): void; isMarking: boolean } {
   const { t } = useTranslation()
-  const attempt = useAttempt()
+  const { mutate, isPending } = useMutation({
+    mutationFn: (work: Promise<void>) => work,
+    onSuccess: () => restart?.(),
+    onError: useServices().errors.emit
+  })
 
-  function report({ count, undo }: Marked): void {
-    restart()
-    showNotice(
-      t('list.marked', { count }),
-      count > 0 ? { label: t('common.undo'), onPress: () => attempt(undo().then(restart)) } : undefined
-    )
+  function offerUndo({ count, undo }: Marked): void {
+    showNotice(t('list.marked', { count }), count > 0 ? { label: t('common.undo'), onPress: () => mutate(undo()) } : undefined)
   }
 
-  return (marking) => attempt(marking.then(report))
+  return { markRead: (marking) => mutate(marking.then(offerUndo)), isMarking: isPending }
 }

@@ -50,7 +50,10 @@ function FeedChips({ current, onChange }: Props): ReactNode {
       choices={choices}
       foldAfter={foldAfter}
       isSelected={(scope) => keyOf(scope) === keyOf(current)}
-      onSelect={(scope) => (close(), onChange(scope))}
+      onSelect={(scope) => {
+        close()
+        onChange(scope)
+      }}
     />
   ))
 }

@@ -31,7 +31,7 @@ export function useFeedSettingsAction(feedId: string): Action {
 export function useMarkAllAction(scope: FeedScope): Action {
   const { t } = useTranslation()
   const { db, library } = useServices()
-  const markRead = useMarkRead()
+  const { markRead } = useMarkRead()
   const mark = async (): Promise<Marked> =>
     library.markListRead({ scope, sort: 'dateDesc', hideRead: true, downloadedOnly: false }, await lastArrival(db))
   return { icon: 'check-all', label: t('list.markAll'), onPress: () => markRead(mark()) }

@@ -45,7 +45,16 @@ export function CrashedScreen(props: ErrorBoundaryProps): ReactNode {
 /** Takes the place of everything when something outside the screens throws, such as a sheet. */
 export function AppCrashedScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation()
-  return <Failed error={error} retry={() => (closeOverlay(), retry())} title={t('problems.unexpected')} />
+  return (
+    <Failed
+      error={error}
+      retry={() => {
+        closeOverlay()
+        return retry()
+      }}
+      title={t('problems.unexpected')}
+    />
+  )
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1, paddingTop: 96 } })

@@ -11,27 +11,15 @@ import { DownloadButton } from '@/src/components/items/DownloadButton'
 import { openPlayer } from '@/src/components/items/openPlayer'
 import { PlayButton } from '@/src/components/items/PlayButton'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
+import { useUpNextActions } from '@/src/components/items/useUpNextActions'
 import { ItemArtwork } from '@/src/components/Picture'
 import { Screen } from '@/src/components/Screen'
-import { showNotice } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { placeInUpNext, removeFromUpNext } from '@/src/db/upNext'
 import { useUpNext } from '@/src/hooks/items'
-import { useAttempt } from '@/src/hooks/useAttempt'
 import { layout } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 
-function QueuedEpisode({ item, place, isLast }: { item: Item; place: number; isLast: boolean }): ReactNode {
-  const { t } = useTranslation()
-  const { db } = useServices()
-  const attempt = useAttempt()
-  const moveTo = (target: number): void => attempt(placeInUpNext(db, item.id, target))
-
-  async function remove(): Promise<void> {
-    await removeFromUpNext(db, item.id)
-    showNotice(t('upNext.removed'), { label: t('common.undo'), onPress: () => moveTo(place) })
-  }
-
+function QueuedEpisode({ item, isFirst, isLast }: { item: Item; isFirst: boolean; isLast: boolean }): ReactNode {
+  const { moveUp, moveDown, remove } = useUpNextActions(item.id)
   return (
     <View role="article">
       <Row
@@ -46,9 +34,9 @@ function QueuedEpisode({ item, place, isLast }: { item: Item; place: number; isL
           <PlayButton item={item} fromSec={null} />
         </View>
         <DownloadButton item={item} />
-        <IconAction icon="arrow-up" label={t('folders.moveUp')} disabled={place === 0} onPress={() => moveTo(place - 1)} />
-        <IconAction icon="arrow-down" label={t('folders.moveDown')} disabled={isLast} onPress={() => moveTo(place + 1)} />
-        <IconAction icon="close" label={t('upNext.remove')} onPress={() => attempt(remove())} />
+        <IconAction {...moveUp} disabled={isFirst} />
+        <IconAction {...moveDown} disabled={isLast} />
+        <IconAction {...remove} />
       </View>
       <Divider />
     </View>
@@ -65,7 +53,7 @@ export function UpNextScreen(): ReactNode {
           data={items}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item, index }) => <QueuedEpisode item={item} place={index} isLast={index === items.length - 1} />}
+          renderItem={({ item, index }) => <QueuedEpisode item={item} isFirst={index === 0} isLast={index === items.length - 1} />}
           ListEmptyComponent={<EmptyState icon="playlist-play" title={t('upNext.empty')} hint={t('upNext.emptyHint')} />}
         />
       )}

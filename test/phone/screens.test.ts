@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { Linking, RefreshControl } from 'react-native'
 
 import { addToUpNext } from '@/src/db/upNext'
+import { KeepAwake } from '@/src/screens/Reader/KeepAwake'
+import { DAY, SECOND } from '@/src/utils/time'
 
 import { createFakeNotifier } from '../fakes/notifier'
 import { openApp, press, step, visit } from './app'
@@ -45,6 +47,37 @@ test('renames a feed through its sheet and a dialog', async () => {
   await step(() => fireEvent.changeText(screen.getByDisplayValue('Sea Radio'), 'Waves'))
   await press('Save')
   expect(screen.getByText('Waves')).toBeOnTheScreen()
+})
+
+test('pulling the home screen down refreshes every feed', async () => {
+  const { requests } = (await openApp()).device.web
+  requests.length = 0
+  await step(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+  expect(requests.map(({ url }) => url).sort()).toEqual(['https://show.example/rss', 'https://site.example/feed.xml'])
+})
+
+test('keeps the screen on in the Reader only when asked to', async () => {
+  const app = await openApp()
+  await visit(`/reader/${(await app.item('river')).id}`)
+  expect(screen.UNSAFE_queryByType(KeepAwake)).toBeNull()
+  await step(() => app.settings.update({ keepScreenOn: true }))
+  expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull()
+})
+
+test('a list whose rows are pruned while it is open says that it is empty', async () => {
+  const app = await openApp()
+  await step(async () =>
+    app.library.setRead(
+      (await app.items()).map(({ id }) => id),
+      true
+    )
+  )
+  await step(() => app.settings.update({ hideRead: false }))
+  await visit('/list')
+  app.device.clock.jump(40 * DAY)
+  await step(app.cleanUp.pruneIfDue)
+  await step(() => app.device.clock.advance(SECOND))
+  expect(screen.getByText('No items')).toBeOnTheScreen()
 })
 
 test('plays an episode from its row', async () => {

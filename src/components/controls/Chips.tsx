@@ -7,6 +7,8 @@ import { type IconName, useDirection } from '@/src/context/Interface'
 
 import { OutsideText } from '../Text'
 
+const CHIPS_PER_UNFOLDING = 60
+
 export interface Choice<Value> {
   value: Value
   label: string
@@ -41,16 +43,16 @@ export function Chip({ label, icon, ...props }: Omit<ChipProps, 'children' | 'ic
 interface ChipGroupProps<Value> {
   title?: string
   choices: Choice<Value>[]
-  /** Shows this many, and a chip that brings the rest. */
+  /** Shows this many, and a chip that brings more. */
   foldAfter?: number
   isSelected?(value: Value): boolean
   onSelect(value: Value): void
 }
 
-export function ChipGroup<Value>({ title, choices, foldAfter, isSelected, onSelect }: ChipGroupProps<Value>): ReactNode {
+export function ChipGroup<Value>({ title, choices, foldAfter = Infinity, isSelected, onSelect }: ChipGroupProps<Value>): ReactNode {
   const { t } = useTranslation()
-  const [isUnfolded, setUnfolded] = useState(false)
-  const shown = isUnfolded ? choices : choices.slice(0, foldAfter)
+  const [unfolded, setUnfolded] = useState(0)
+  const shown = choices.slice(0, foldAfter + unfolded)
   if (choices.length === 0) return null
   return (
     <View role="group" aria-label={title} style={styles.group}>
@@ -60,7 +62,7 @@ export function ChipGroup<Value>({ title, choices, foldAfter, isSelected, onSele
           <Chip key={index} label={label} selected={isSelected?.(value)} onPress={() => onSelect(value)} />
         ))}
         {shown.length < choices.length && (
-          <Chip mode="flat" icon="chevron-down" label={t('common.showMore')} onPress={() => setUnfolded(true)} />
+          <Chip mode="flat" icon="chevron-down" label={t('common.showMore')} onPress={() => setUnfolded(unfolded + CHIPS_PER_UNFOLDING)} />
         )}
       </View>
     </View>

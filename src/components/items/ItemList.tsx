@@ -55,7 +55,10 @@ export function ItemList({ list, empty, header, isBusy, refreshControl, extraAct
         onLoad={() => onScroll?.(0)}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
-        onScroll={({ nativeEvent }) => (gestures.notice(), onScroll?.(nativeEvent.contentOffset.y))}
+        onScroll={({ nativeEvent }) => {
+          gestures.notice()
+          onScroll?.(nativeEvent.contentOffset.y)
+        }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

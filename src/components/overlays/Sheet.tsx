@@ -83,7 +83,16 @@ export function useCloseSheet(): () => void {
 
 export function SheetActions({ actions }: { actions: Actions }): ReactNode {
   const close = useCloseSheet()
-  return presentActions(actions).map((action, index) => <Row key={index} {...action} onPress={() => (close(), action.onPress())} />)
+  return presentActions(actions).map((action, index) => (
+    <Row
+      key={index}
+      {...action}
+      onPress={() => {
+        close()
+        action.onPress()
+      }}
+    />
+  ))
 }
 
 export function ActionSheet({ title, actions }: { title: string; actions: Actions }): ReactNode {

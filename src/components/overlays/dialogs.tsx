@@ -69,7 +69,18 @@ export function ConfirmDialog({
   label: string
   onConfirm(): void
 }): ReactNode {
-  return <Dialog {...texts} confirm={{ label, onPress: () => (closeOverlay(), onConfirm()) }} />
+  return (
+    <Dialog
+      {...texts}
+      confirm={{
+        label,
+        onPress: () => {
+          closeOverlay()
+          onConfirm()
+        }
+      }}
+    />
+  )
 }
 
 interface ChoiceDialogProps<Value> extends DialogProps {
@@ -95,7 +106,10 @@ export function ChoiceDialog<Value>({ choices, value: chosen, onChange, ...dialo
               label={label}
               icon={value === chosen ? undefined : 'radiobox-blank'}
               leading={<Icon source="radiobox-marked" size={24} color={colors.primary} />}
-              onPress={() => (closeOverlay(), onChange(value))}
+              onPress={() => {
+                closeOverlay()
+                onChange(value)
+              }}
             />
           </View>
         ))}
@@ -123,7 +137,10 @@ export function NameDialog({ title, name: initial = '', onSave }: NameDialogProp
         label={t('common.name')}
         value={name}
         error={error}
-        onChangeText={(text) => (setName(text), reset())}
+        onChangeText={(text) => {
+          setName(text)
+          reset()
+        }}
         onSubmitEditing={() => mutate()}
       />
     </Dialog>

@@ -58,7 +58,16 @@ export function Lookup({ address, onSubscribed }: { address: string; onSubscribe
       </View>
       {advertised.length > 0 && <Heading>{t('add.advertised')}</Heading>}
       {advertised.map(({ url, title }) => (
-        <Row key={url} icon="rss" label={title} description={url} onPress={() => (setLoginUrl(null), mutate({ url }))} />
+        <Row
+          key={url}
+          icon="rss"
+          label={title}
+          description={url}
+          onPress={() => {
+            setLoginUrl(null)
+            mutate({ url })
+          }}
+        />
       ))}
     </>
   )

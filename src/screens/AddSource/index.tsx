@@ -38,7 +38,15 @@ function Finder({ initialText }: { initialText: string }): ReactNode {
       title={t('add.title')}
       onBack={openShelf ? () => setShelf(null) : undefined}
       actions={[{ icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }]}>
-      <SearchField label={t('add.field')} value={typed} onChangeText={(text) => (setTyped(text), setLookups(0))} onSubmitEditing={lookUp} />
+      <SearchField
+        label={t('add.field')}
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text)
+          setLookups(0)
+        }}
+        onSubmitEditing={lookUp}
+      />
       {lookups > 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled">
           <Lookup key={lookups} address={typed} onSubscribed={goHome} />

@@ -28,7 +28,7 @@ export function EmptyList({ options: { query, hideRead, downloadedOnly }, refres
 
   const [icon, title, hint, action] = query.downloadedOnly
     ? (['arrow-down-circle-outline', 'list.empty', 'list.noDownloadsHint', downloadedOnly] as const)
-    : query.hideRead
+    : query.hideRead && feed?.lastFetchedAt !== null
       ? (['check-all', 'list.caughtUp', 'list.caughtUpHint', hideRead] as const)
       : (['inbox-outline', 'list.empty', 'list.emptyHint', refresh] as const)
   return (

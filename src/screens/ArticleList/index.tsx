@@ -62,7 +62,7 @@ export function ArticleListScreen(): ReactNode {
   const [isAtTop, setAtTop] = useState(true)
   const refresh = useRefresh(scope, () => isAtTop && list.restart())
   // Where read rows stay in the list, so does the reader's place.
-  const markRead = useMarkRead(options.query.hideRead ? list.restart : undefined)
+  const { markRead, isMarking } = useMarkRead(options.query.hideRead ? list.restart : undefined)
   const feedSettings = useFeedSettingsAction(params.feed ?? '')
   const title = scope.kind === 'all' ? t('feeds.allItems') : (feed?.title ?? folder?.name ?? '')
 
@@ -92,7 +92,7 @@ export function ArticleListScreen(): ReactNode {
         list={list}
         header={feed?.lastFetchedAt ? <FeedHeader feed={feed} /> : null}
         empty={<EmptyList options={options} refresh={refresh.action} feed={feed} />}
-        isBusy={refresh.isRefreshing}
+        isBusy={refresh.isRefreshing || isMarking}
         refreshControl={refresh.pullControl}
         extraActions={markAbove}
         onScroll={(offset) => setAtTop(offset < NEAR_TOP)}

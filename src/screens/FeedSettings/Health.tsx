@@ -39,7 +39,11 @@ function AddressDialog({ feed }: { feed: Feed }): ReactNode {
         label={t('feedSettings.address')}
         value={address}
         error={!loginUrl && error}
-        onChangeText={(text) => (setAddress(text), setLoginUrl(null), reset())}
+        onChangeText={(text) => {
+          setAddress(text)
+          setLoginUrl(null)
+          reset()
+        }}
         onSubmitEditing={save.onPress}
       />
       {loginUrl && <LoginForm url={loginUrl} error={variables && error} isPending={isPending} onSubmit={mutate} />}

@@ -38,7 +38,10 @@ function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): void })
         label={t('import.address')}
         value={address}
         error={download.error}
-        onChangeText={(text) => (setAddress(text), download.reset())}
+        onChangeText={(text) => {
+          setAddress(text)
+          download.reset()
+        }}
         onSubmitEditing={() => download.mutate()}
       />
       <Button mode="contained-tonal" label={t('import.load')} loading={download.isPending} onPress={download.mutate} />

@@ -36,11 +36,11 @@ import { usePosition } from './usePosition'
 const PARTS = ['notes', 'chapters', 'transcript'] as const
 const COVER_TO_PLAY_BUTTON = 64
 
-function useGuide({ id, feedId, cachedState }: Item): EpisodeGuide & { notes: NoteBlock[] | undefined } {
+function useGuide({ id, feedId, cachedState, durationSec }: Item): EpisodeGuide & { notes: NoteBlock[] | undefined } {
   const { extras } = useServices()
-  const notes = useStored(['notes', id], [], async (db) => {
+  const notes = useStored(['notes', id, durationSec], [], async (db) => {
     const body = await getBody(db, id)
-    return body?.contentHtml ? notesOf(sanitizeArticle(body.contentHtml, body.baseUrl)) : []
+    return body?.contentHtml ? notesOf(sanitizeArticle(body.contentHtml, body.baseUrl), durationSec) : []
   })
   const { data } = useQuery({
     queryKey: ['guide', id, useIsOffline(), cachedState === 'cached'],
@@ -65,9 +65,10 @@ function Episode({ item }: { item: Item }): ReactNode {
 
   function followScroll({ contentOffset }: { contentOffset: { y: number } }): void {
     'worklet'
-    if (contentOffset.y > coverHeight.get() + COVER_TO_PLAY_BUTTON === wereGone.get()) return
-    wereGone.set(!wereGone.get())
-    scheduleOnRN(setControlsGone, wereGone.get())
+    const areGone = contentOffset.y > coverHeight.get() + COVER_TO_PLAY_BUTTON
+    if (areGone === wereGone.get()) return
+    wereGone.set(areGone)
+    scheduleOnRN(setControlsGone, areGone)
   }
 
   function showControlsOf(itemId: string): void {

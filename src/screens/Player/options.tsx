@@ -22,7 +22,15 @@ import { ChapterRow } from './passages'
 /** One choice ends the sheet. */
 function SheetChips<Value>({ onSelect, ...group }: ComponentProps<typeof ChipGroup<Value>>): ReactNode {
   const close = useCloseSheet()
-  return <ChipGroup {...group} onSelect={(value) => (close(), onSelect(value))} />
+  return (
+    <ChipGroup
+      {...group}
+      onSelect={(value) => {
+        close()
+        onSelect(value)
+      }}
+    />
+  )
 }
 
 export function SpeedButton({ feedId }: { feedId: string }): ReactNode {

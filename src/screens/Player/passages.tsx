@@ -2,14 +2,16 @@ import type { ReactNode } from 'react'
 import { Text as Span, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
+import { directionOf } from '@/src/articles/direction'
 import type { NoteBlock } from '@/src/articles/notes'
 import { Row } from '@/src/components/controls/Row'
 import { OutsideText, Text } from '@/src/components/Text'
-import { useFormat } from '@/src/context/Interface'
+import { useDirection, useFormat } from '@/src/context/Interface'
 import { useServices } from '@/src/context/Services'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 import { indexAt } from '@/src/playback/extras'
+import { layout } from '@/src/theme/layout'
 import type { Chapter, Cue, Item } from '@/src/types/records'
 
 import { usePosition } from './usePosition'
@@ -39,7 +41,10 @@ export function TimedRow({ itemId, cue: { startSec, text, speaker }, isCurrent, 
             {format.timer(startSec)}
           </Text>
         }
-        onPress={() => (onChosen?.(), attempt(playback.play(itemId, startSec)))}
+        onPress={() => {
+          onChosen?.()
+          attempt(playback.play(itemId, startSec))
+        }}
       />
     </View>
   )
@@ -56,31 +61,40 @@ export function ChapterRow({ item, chapters, index, onChosen }: ChapterRowProps)
 export function Note({ itemId, block: { kind, spans } }: { itemId: string; block: NoteBlock }): ReactNode {
   const { colors } = useTheme()
   const openLink = useOpenLink(itemId)
+  const words = spans.map(({ text }) => text).join('')
+  const isAgainstLayout = (directionOf(words) ?? 'ltr') !== useDirection()
   return (
-    <OutsideText
-      isParagraph
-      text={spans.map(({ text }) => text).join('')}
-      variant={kind === 'heading' ? 'titleMedium' : 'bodyLarge'}
-      tone={kind === 'quote' ? 'onSurfaceVariant' : 'onSurface'}
-      style={[styles.note, kind === 'quote' && styles.quote]}>
-      {kind === 'bullet' && '•  '}
-      {spans.map(({ text, bold, italic, href }, index) => (
-        <Span
-          key={index}
-          role={href ? 'link' : undefined}
-          onPress={href ? () => openLink(href) : undefined}
-          style={[bold && styles.bold, italic && styles.italic, !!href && [styles.link, { color: colors.primary }]]}>
-          {text}
-        </Span>
-      ))}
-    </OutsideText>
+    <View style={[styles.note, isAgainstLayout && styles.reversed]}>
+      {kind === 'bullet' && (
+        <Text aria-hidden variant="bodyLarge">
+          •
+        </Text>
+      )}
+      <OutsideText
+        isParagraph
+        text={words}
+        variant={kind === 'heading' ? 'titleMedium' : 'bodyLarge'}
+        tone={kind === 'quote' ? 'onSurfaceVariant' : 'onSurface'}
+        style={[layout.fill, kind === 'quote' && styles.quote]}>
+        {spans.map(({ text, bold, italic, href }, index) => (
+          <Span
+            key={index}
+            role={href ? 'link' : undefined}
+            onPress={href ? () => openLink(href) : undefined}
+            style={[bold && styles.bold, italic && styles.italic, !!href && [styles.link, { color: colors.primary }]]}>
+            {text}
+          </Span>
+        ))}
+      </OutsideText>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   time: { minWidth: 36, fontVariant: ['tabular-nums'] },
-  note: { paddingHorizontal: 20, paddingVertical: 6 },
-  quote: { paddingHorizontal: 36, fontStyle: 'italic' },
+  note: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingVertical: 6 },
+  reversed: { flexDirection: 'row-reverse' },
+  quote: { paddingHorizontal: 16, fontStyle: 'italic' },
   bold: { fontWeight: '700' },
   italic: { fontStyle: 'italic' },
   link: { textDecorationLine: 'underline' }

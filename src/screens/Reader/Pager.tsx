@@ -27,7 +27,7 @@ function leaveVerticalDragsAlone(gesture: CarouselPanGesture): void {
 /** Given a bare view, the carousel would hold it to its first height, whatever bars come and go around it. */
 function Slide({ isCurrent, children }: { isCurrent: boolean; children: ReactNode }): ReactNode {
   return (
-    <View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, { direction: useDirection() }]}>
+    <View collapsable={false} aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, { direction: useDirection() }]}>
       {children}
     </View>
   )
@@ -53,7 +53,11 @@ export function Pager({ ref, ids, currentId, onSettle, renderPage }: Props): Rea
   }, [isGrowing, ids])
 
   useImperativeHandle(ref, () => ({
-    turn: (by) => (by > 0 === (direction === 'ltr') ? carousel.current?.next() : carousel.current?.prev())
+    turn(by) {
+      const toTheRight = direction === 'ltr' ? by > 0 : by < 0
+      if (toTheRight) carousel.current?.next()
+      else carousel.current?.prev()
+    }
   }))
 
   function begin(): void {

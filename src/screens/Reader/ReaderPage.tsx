@@ -43,7 +43,10 @@ function Document({ shown: { content, article, wasOnline }, itemId, onScroll }: 
         label={useItemFacts(content.item).title}
         backgroundColor={useTheme().colors.background}
         startAt={place.startAt}
-        onScroll={(offset, progress) => (place.onScroll(offset, progress), onScroll(offset))}
+        onScroll={(offset, progress) => {
+          place.onScroll(offset, progress)
+          onScroll(offset)
+        }}
         onLink={useOpenLink(itemId)}
       />
     </View>

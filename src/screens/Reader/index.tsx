@@ -9,6 +9,7 @@ import { IconAction } from '@/src/components/controls/buttons'
 import { MiniPlayer } from '@/src/components/items/MiniPlayer'
 import { Floating } from '@/src/components/overlays/Floating'
 import { Toolbar } from '@/src/components/Screen'
+import { useDirection } from '@/src/context/Interface'
 import { useServices } from '@/src/context/Services'
 import { getItem } from '@/src/db/items'
 import { useSettings } from '@/src/hooks/observed'
@@ -79,6 +80,7 @@ export function ReaderScreen(): ReactNode {
       )}
       <View style={layout.fill}>
         <Pager
+          key={useDirection()}
           ref={pager}
           ids={ids}
           currentId={currentId}

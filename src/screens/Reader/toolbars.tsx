@@ -24,9 +24,19 @@ import { useShownText } from './useShownText'
 
 function MoreSheet({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation()
-  const { shown, showFeedText } = useShownText(item.id)
+  const { shown, showFull, showFeedText } = useShownText(item.id)
   const isFull = !!shown && shown.article === shown.content.fullText
-  return <ItemSheet item={item} extra={[isFull && { icon: 'text-short', label: t('reader.showFeedText'), onPress: showFeedText }]} />
+  // Under an episode's notes, Play has the place of this offer.
+  const hasPage = !isFull && !!item.enclosureUrl && !!item.link && shown?.content.isTeaser
+  return (
+    <ItemSheet
+      item={item}
+      extra={[
+        isFull && { icon: 'text-short', label: t('reader.showFeedText'), onPress: showFeedText },
+        hasPage && { icon: 'text-long', label: t('reader.loadFull'), onPress: showFull }
+      ]}
+    />
+  )
 }
 
 /** The title fades in once the page's own headline has scrolled away. */

@@ -41,7 +41,8 @@ export function usePageHtml({ item, language, localImages }: ReaderContent, arti
     source: item.sourceName,
     byline: [item.author, format.date(item.publishedAt), length].flatMap((fact) => fact || []),
     pictureUrl: item.imageUrl,
-    timestamps: isEpisode
+    timestamps: isEpisode,
+    durationSec: item.durationSec
   }
   return buildPage({ ...content, language, article, localImages, remoteImages }, usePageLook())
 }
