@@ -32,7 +32,7 @@ export interface Clock {
   now(): number
   /** Android holds timers back while the app is off screen, so the callback may come late. */
   after(ms: number, callback: () => void): Unsubscribe
-  /** Gives the screen a turn. Off screen it resolves at once, calls already waiting included. */
+  /** Gives the screen a turn, unless it has only just had one. Off screen it resolves at once, calls already waiting included. */
   breathe(): Promise<void>
 }
 

@@ -13,6 +13,15 @@ test('on screen, breathing waits for a timer so that the screen gets a turn', as
   expect(done).toHaveBeenCalled()
 })
 
+test('the screen gets no second turn straight after one', async () => {
+  const clock = createClock(createStore(true))
+  await Promise.all([clock.breathe(), jest.advanceTimersByTimeAsync(0)])
+  await clock.breathe()
+  jest.advanceTimersByTime(8)
+  void clock.breathe()
+  expect(jest.getTimerCount()).toBe(1)
+})
+
 test('off screen, breathing needs no timer', async () => {
   await createClock(createStore(false)).breathe()
   expect(jest.getTimerCount()).toBe(0)
