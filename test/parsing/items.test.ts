@@ -174,3 +174,7 @@ test("reads an enclosure written with RSS 1.0's module", async () => {
     enclosureType: 'audio/mpeg'
   })
 })
+
+test.each(['\r\n', '\r'])('a body saved with the line end %j reads like a clean one', async (end) => {
+  expect((await rssItem(`<description><![CDATA[<pre>high${end}low</pre>]]></description>`)).contentHtml).toBe('<pre>high\nlow</pre>')
+})

@@ -48,7 +48,9 @@ const NO_ATTRIBUTES: Attributes = {}
  * Parses one element. The XML parser reads text a character at a time and loses its place at a stray `<br>`, so text, tags that
  * hold nothing else, and elements that the app does not use are all lifted out before it gets there.
  */
-export function parseElement(text: string, outer: Scope): Element {
+export function parseElement(written: string, outer: Scope): Element {
+  // XML reads every kind of line end as a line feed.
+  const text = written.includes('\r') ? written.replace(/\r\n?/g, '\n') : written
   const { attributes = '', end = 0 } = nextTag(text, 0) ?? {}
   const root = createElement('root', text.slice(end), innerScope(outer, attributes))
   const skeleton: Skeleton = { xml: '', elements: [] }
