@@ -82,7 +82,8 @@
   font-weight: 600;
 }
 .address {
-  flex: 0 1 55ch;
+  flex: 1 1 40ch;
+  max-width: 55ch;
   color: var(--muted);
 }
 @container (min-width: 560px) {
