@@ -3,21 +3,21 @@ const { defineConfig } = require('eslint/config')
 
 // Top to bottom. A layer imports from its own row and the rows below it.
 const INTERFACE = [['App.tsx'], ['screens'], ['navigation'], ['components'], ['hooks'], ['context', 'theme']]
-const CORE = [
-  ['services.ts'],
-  ['jobs'],
-  ['backup', 'sharing', 'library', 'speech'],
-  ['feeds'],
-  ['downloads'],
-  ['playback'],
-  ['articles'],
-  ['settings'],
-  ['db'],
-  ['parsing'],
-  ['locales'],
-  ['http.ts', 'utils'],
-  ['types']
+const SERVICES = [
+  'services.ts',
+  'scheduler.ts',
+  'exchange',
+  'feeds',
+  'library',
+  'offline',
+  'playback',
+  'articles',
+  'settings',
+  'db',
+  'http',
+  'parsing'
 ]
+const CORE = [...SERVICES.map((name) => [`core/${name}`]), ['locales', 'utils', 'types']]
 const LAYERS = [...INTERFACE, ...CORE].map((names) => names.map((name) => `./src/${name}`))
 const BELOW_DEVICE = ['./src/locales', './src/utils', './src/types']
 

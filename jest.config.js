@@ -25,6 +25,7 @@ const nativeModules = [
   'use-debounce'
 ]
 
+const dynamicImport = '@babel/plugin-transform-dynamic-import'
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' }
 const allBut = (modules) => `/node_modules/(?!(.*/)?(${modules.join('|')})/)`
 
@@ -35,7 +36,10 @@ const node = {
   testEnvironment: 'node',
   moduleNameMapper,
   transform: {
-    '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', platform: 'web', isServer: true } }]
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], plugins: [dynamicImport], caller: { name: 'metro', platform: 'web', isServer: true } }
+    ]
   },
   transformIgnorePatterns: [allBut(esModules)]
 }
@@ -52,7 +56,7 @@ const phone = (platform) => ({
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
-        plugins: ['./test/phone/requireContext.js'],
+        plugins: [dynamicImport, './test/phone/requireContext.js'],
         caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true }
       }
     ]

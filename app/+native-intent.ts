@@ -1,3 +1,3 @@
-import { routeForLink } from '@/src/sharing/incomingLinks'
+import { routeForLink } from '@/src/core/exchange/incomingLinks'
 
 export const redirectSystemPath = ({ path }: { path: string }): string => routeForLink(path)

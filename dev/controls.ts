@@ -1,4 +1,4 @@
-import type { Runtime } from '@/src/services'
+import type { Runtime } from '@/src/core/services'
 import type { Observable } from '@/src/types/device'
 import { problemOf } from '@/src/utils/failure'
 
@@ -53,7 +53,7 @@ export function createControls(runtime: Runtime): Controls {
       return response.text()
     },
     async runBackgroundTask() {
-      await (await runtime.services()).jobs.runInBackground()
+      await (await runtime.services()).scheduler.runInBackground()
     },
     moveClock: (ms) => setSwitches({ clockAheadMs: switches.get().clockAheadMs + ms })
   }

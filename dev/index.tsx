@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo'
 import type { ReactNode } from 'react'
 
 import { App } from '@/src/App'
-import { createRuntime } from '@/src/services'
+import { createRuntime } from '@/src/core/services'
 
 import { createControls } from './controls'
 import { createBrowserDevice } from './device'

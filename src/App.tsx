@@ -9,8 +9,8 @@ import { InterfaceProvider } from '@/src/context/Interface'
 import { ServicesProvider, type Views } from '@/src/context/Services'
 import { i18n } from '@/src/locales/i18n'
 import { StartupFailedScreen } from '@/src/screens/Failed'
-import type { Runtime, Services } from '@/src/services'
-import type { SettingsService } from '@/src/settings/settings'
+import type { Runtime, Services } from './core/services'
+import type { SettingsService } from './core/settings/settings'
 
 void SplashScreen.preventAutoHideAsync()
 

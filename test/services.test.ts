@@ -13,7 +13,7 @@ test('what is packed on Wi-Fi can be found, read and played offline', async () =
     { guid: 'post', title: 'Pier', date: clock.now() - DAY, html: `${longText('harbour')}<img src="/pier.png">` },
     { guid: 'episode', title: 'Tides', audio: 'https://site.example/one.mp3' }
   ])
-  app.jobs.runInForeground()
+  app.scheduler.runInForeground()
 
   await app.packer.start(await app.packer.plan(ALL))
   await app.downloads.whenIdle()

@@ -1,4 +1,4 @@
-import { bundledCatalog } from '@/src/feeds/catalog/bundled'
+import { bundledCatalog } from '@/src/core/feeds/catalog/bundled'
 import type { Catalog } from '@/src/types/device'
 import { hashText } from '@/src/utils/hash'
 

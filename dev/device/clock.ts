@@ -10,7 +10,7 @@ export function movable(clock: Clock): Clock {
   const now = (): number => clock.now() + ahead.get()
   return {
     now,
-    breathe: clock.breathe,
+    yieldToScreen: clock.yieldToScreen,
     after(ms, callback) {
       const dueAt = now() + ms
       const fire = (): void => {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { parseArgs } from 'node:util'
 
-import { parseOpml } from '@/src/parsing/opml'
+import { parseOpml } from '@/src/core/parsing/opml'
 import type { RawDocument } from '@/src/types/parsed'
 import type { Problem } from '@/src/types/records'
 import { webAddress } from '@/src/utils/address'

@@ -1,5 +1,5 @@
-import { extractArticle } from '@/src/articles/extract'
-import { htmlToText } from '@/src/parsing/text'
+import { extractArticle } from '@/src/core/articles/extract'
+import { htmlToText } from '@/src/core/parsing/text'
 import type { RawDocument } from '@/src/types/parsed'
 import { Failure } from '@/src/utils/failure'
 

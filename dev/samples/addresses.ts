@@ -1,4 +1,5 @@
-import type { CatalogSource, Login } from '@/src/types/records'
+import type { CatalogSource } from '@/src/types/device'
+import type { Login } from '@/src/types/records'
 
 export const SAMPLE_FEEDS = {
   blog: { title: 'Towpath Notes', category: 'Travel', language: 'en', kind: 'article' },

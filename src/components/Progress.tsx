@@ -33,7 +33,7 @@ export function CountedProgress({ label, done, total }: { label: string; done: n
 /** Shows the refresh that is running, or else its children. */
 export function RefreshProgress({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation()
-  const progress = useObserved(useServices().jobs.refreshProgress)
+  const progress = useObserved(useServices().scheduler.refreshProgress)
   return progress ? <CountedProgress label={t('feeds.refreshing')} {...progress} /> : children
 }
 

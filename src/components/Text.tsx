@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Text as PaperText, type TextProps, useTheme } from 'react-native-paper'
 
-import { directionOf } from '@/src/articles/direction'
+import { directionOf } from '@/src/core/articles/direction'
 import { useDirection } from '@/src/context/Interface'
 
 export type Tone = 'onSurface' | 'onSurfaceVariant' | 'primary' | 'error' | 'onSecondaryContainer' | 'onErrorContainer' | 'inverseOnSurface'

@@ -20,9 +20,9 @@ interface Refresh {
 export function useRefresh(scope: FeedScope, onRefreshed?: () => void): Refresh {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { jobs, network, errors } = useServices()
+  const { scheduler, network, errors } = useServices()
   const { mutate, isPending, variables } = useMutation<void, Error, 'pulled' | 'pressed'>({
-    mutationFn: async () => (network.get() === 'offline' ? showNotice(t('problems.offline')) : jobs.refresh(scope)),
+    mutationFn: async () => (network.get() === 'offline' ? showNotice(t('problems.offline')) : scheduler.refresh(scope)),
     onSuccess: onRefreshed,
     onError: errors.emit
   })

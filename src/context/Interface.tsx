@@ -9,7 +9,7 @@ import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { createFormat, type Format } from '@/src/locales/format'
-import type { SettingsService } from '@/src/settings/settings'
+import type { SettingsService } from '@/src/core/settings/settings'
 import { layout } from '@/src/theme/layout'
 import { BACKDROP, paletteOf } from '@/src/theme/palettes'
 

@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { type ComponentType, createContext, type ReactNode, useEffect, useState } from 'react'
 
-import type { Services } from '@/src/services'
+import type { Services } from '@/src/core/services'
 import type { PageViewProps, VideoViewProps } from '@/src/types/views'
 
 import { invalidateOnChange } from './invalidation'
@@ -27,7 +27,7 @@ const defaultOptions = {
 export function ServicesProvider({ services, views, children }: { services: Services; views: Views; children: ReactNode }): ReactNode {
   const [client] = useState(() => new QueryClient({ defaultOptions }))
   useEffect(() => invalidateOnChange(services, client), [services, client])
-  useEffect(() => services.jobs.runInForeground(), [services])
+  useEffect(() => services.scheduler.runInForeground(), [services])
 
   return (
     <ServicesContext value={{ services, views }}>

@@ -1,7 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query'
 
-import type { Topic } from '@/src/db/database'
-import type { Services } from '@/src/services'
+import type { Topic } from '@/src/core/db/database'
+import type { Services } from '@/src/core/services'
 import type { Unsubscribe } from '@/src/types/device'
 import { coalesce } from '@/src/utils/coalesce'
 

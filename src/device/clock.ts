@@ -1,7 +1,7 @@
 import type { Clock, Observable, Unsubscribe } from '@/src/types/device'
 
 // A timer can take a whole frame to fire, so short steps share one turn.
-const TURN_MS = 8
+const STEP_MS = 8
 
 function after(ms: number, callback: () => void): Unsubscribe {
   const timer = setTimeout(callback, ms)
@@ -11,8 +11,8 @@ function after(ms: number, callback: () => void): Unsubscribe {
 export function createClock(onScreen: Observable<boolean>): Clock {
   let resumedAt = -Infinity
 
-  function breathe(): Promise<void> {
-    if (!onScreen.get() || performance.now() - resumedAt < TURN_MS) return Promise.resolve()
+  function yieldToScreen(): Promise<void> {
+    if (!onScreen.get() || performance.now() - resumedAt < STEP_MS) return Promise.resolve()
     return new Promise((resolve) => {
       // Android would hold the timer back if the app left the screen first.
       const waits = [after(0, finish), onScreen.subscribe(finish)]
@@ -24,5 +24,5 @@ export function createClock(onScreen: Observable<boolean>): Clock {
     })
   }
 
-  return { now: () => Date.now(), after, breathe }
+  return { now: () => Date.now(), after, yieldToScreen }
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '@/src/context/Services'
-import { getFeed, listFeeds, type StoredFeed, unreadCounts } from '@/src/db/feeds'
-import { listFolders } from '@/src/db/folders'
-import type { FeedOptions } from '@/src/feeds/subscriptions'
+import { getFeed, listFeeds, type StoredFeed, unreadCounts } from '@/src/core/db/feeds'
+import { listFolders } from '@/src/core/db/folders'
+import type { FeedOptions } from '@/src/core/feeds/subscriptions'
 import { alphabetical } from '@/src/locales/collator'
 import type { Feed, Folder } from '@/src/types/records'
 

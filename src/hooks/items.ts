@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { useServices } from '@/src/context/Services'
-import type { Db } from '@/src/db/database'
-import { getItems } from '@/src/db/items'
-import { listUpNext } from '@/src/db/upNext'
+import type { Db } from '@/src/core/db/database'
+import { getItems } from '@/src/core/db/items'
+import { listUpNext } from '@/src/core/db/upNext'
 import type { Item } from '@/src/types/records'
 
 import { useStored } from './useStored'

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useId, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
-import { lastArrival, missingIds } from '@/src/db/lists'
+import { lastArrival, missingIds } from '@/src/core/db/lists'
 import type { Cursor, ItemSource, ListedItem } from '@/src/types/lists'
 
 import { useStored } from './useStored'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
-import type { Marked } from '@/src/library/library'
+import type { Marked } from '@/src/core/library/library'
 
 /** Sees a bulk marking through: any open list starts afresh, and a snackbar offers Undo. */
 export function useMarkRead(restart?: () => void): { markRead(marking: Promise<Marked>): void; isMarking: boolean } {

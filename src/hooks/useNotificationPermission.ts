@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { useServices } from '@/src/context/Services'
-import { listFeeds } from '@/src/db/feeds'
+import { listFeeds } from '@/src/core/db/feeds'
 
 interface NotificationPermission {
   isDenied: boolean

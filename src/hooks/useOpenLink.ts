@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { seekTarget } from '@/src/articles/timestamps'
+import { seekTarget } from '@/src/core/articles/timestamps'
 import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 

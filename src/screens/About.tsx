@@ -10,7 +10,7 @@ import { Sheet } from '@/src/components/overlays/Sheet'
 import { CoveringScreen } from '@/src/components/Screen'
 import { OutsideText, Text } from '@/src/components/Text'
 import { showOverlay } from '@/src/context/overlays'
-import notices from '@/src/feeds/catalog/notices.json'
+import notices from '@/src/core/feeds/catalog/notices.json'
 import { layout } from '@/src/theme/layout'
 
 const CATALOG_CREDITS =

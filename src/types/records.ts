@@ -1,3 +1,5 @@
+import type { Strings } from './strings'
+
 // Times are milliseconds since 1970, and paths are relative to the app's media folder.
 
 export const AUTO_DOWNLOAD_CHOICES = ['off', 'articles', 'episodes', 'both'] as const
@@ -81,6 +83,10 @@ export interface Item {
 
 export interface ItemBody {
   summary: string
+  /** The line that stands under the headline. */
+  subtitle: string | null
+  /** The page where the item is discussed. */
+  commentsUrl: string | null
   contentHtml: string | null
   /** What relative addresses inside `contentHtml` are resolved against. */
   baseUrl: string
@@ -128,14 +134,6 @@ export interface Download {
   anySize: boolean
 }
 
-export interface CatalogSource {
-  title: string
-  url: string
-  category: string
-  language: string
-  kind?: string
-}
-
 export interface Login {
   username: string
   password: string
@@ -146,33 +144,8 @@ export interface SiteLogin extends Login {
   origin: string
 }
 
-export type ProblemCode =
-  | 'badAddress'
-  | 'offline'
-  | 'unreachable'
-  | 'timeout'
-  | 'tooSlow'
-  | 'status'
-  | 'needsLogin'
-  | 'busy'
-  | 'tooManyRedirects'
-  | 'tooLarge'
-  | 'tooManyImages'
-  | 'cutShort'
-  | 'notFeed'
-  | 'notOpml'
-  | 'alreadySubscribed'
-  | 'badFolderName'
-  | 'folderExists'
-  | 'wrongFileType'
-  | 'noArticle'
-  | 'diskFull'
-  | 'needsDownload'
-  | 'noVoice'
-  | 'notBackup'
-  | 'newerBackup'
-  | 'newerDatabase'
-  | 'unexpected'
+/** Each has its words under `problems` in the translations. */
+export type ProblemCode = keyof Strings['problems']
 
 /** Why something failed, in a form that can be stored and shown in any language. */
 export interface Problem {

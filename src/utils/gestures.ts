@@ -26,7 +26,7 @@ export function createGestures({ clock, onScreen }: Pick<Device, 'clock' | 'onSc
   return {
     notice: () => void (lastAt = clock.now()),
     async whenStill() {
-      await clock.breathe()
+      await clock.yieldToScreen()
       while (onScreen.get() && Math.abs(clock.now() - lastAt) < STILL_AFTER_MS) await wait()
     }
   }

@@ -1,8 +1,8 @@
 import { Readability } from '@mozilla/readability'
 
 import { inspectPage } from '@/dev/inspect/page'
-import { extractArticle } from '@/src/articles/extract'
-import { htmlToText } from '@/src/parsing/text'
+import { extractArticle } from '@/src/core/articles/extract'
+import { htmlToText } from '@/src/core/parsing/text'
 
 import { ADDRESS, select, story } from './samples'
 

@@ -1,4 +1,4 @@
-import { pictureKey } from '@/src/articles/images'
+import { pictureKey } from '@/src/core/articles/images'
 
 import { sanitize, select } from './samples'
 

@@ -1,5 +1,5 @@
-import { notesOf } from '@/src/articles/notes'
-import { seekTarget } from '@/src/articles/timestamps'
+import { notesOf } from '@/src/core/articles/notes'
+import { seekTarget } from '@/src/core/articles/timestamps'
 
 import { sanitize } from './samples'
 

@@ -1,4 +1,4 @@
-import { seekTarget } from '@/src/articles/timestamps'
+import { seekTarget } from '@/src/core/articles/timestamps'
 
 import { pageHtml, select, story } from './samples'
 

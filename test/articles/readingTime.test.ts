@@ -1,4 +1,4 @@
-import { readingMinutes } from '@/src/articles/readingTime'
+import { readingMinutes } from '@/src/core/articles/readingTime'
 
 import { story } from './samples'
 

@@ -1,7 +1,7 @@
 import { parseHTML } from 'linkedom'
 
-import { buildPage } from '@/src/articles/page'
-import { sanitizeArticle } from '@/src/articles/sanitize'
+import { buildPage } from '@/src/core/articles/page'
+import { sanitizeArticle } from '@/src/core/articles/sanitize'
 
 export const ADDRESS = 'https://harbour.example/news/tides'
 

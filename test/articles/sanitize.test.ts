@@ -1,4 +1,4 @@
-import { sanitizeArticle } from '@/src/articles/sanitize'
+import { sanitizeArticle } from '@/src/core/articles/sanitize'
 
 import { ADDRESS, sanitize, select } from './samples'
 

@@ -1,4 +1,4 @@
-import { sentencesOf, spokenLanguage } from '@/src/articles/sentences'
+import { sentencesOf, spokenLanguage } from '@/src/core/articles/sentences'
 
 import { sanitize } from './samples'
 

@@ -1,4 +1,4 @@
-import { isRicher, isTeaser } from '@/src/articles/teaser'
+import { isRicher, isTeaser } from '@/src/core/articles/teaser'
 
 import { story } from './samples'
 

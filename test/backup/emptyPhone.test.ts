@@ -28,7 +28,7 @@ test.each([
 test('the archive is neither announced nor downloaded, and what comes later is news', async () => {
   await restore(app, file)
   await fetchFeeds(app)
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
   expect([app.device.notifier.counts, app.transfers()]).toEqual([[], ['latest.mp3']])
   await app.publish([post('fresh'), ...POSTS])
   expect(app.device.notifier.counts).toEqual([1])

@@ -82,11 +82,11 @@ test('a backup holds no password and no media', async () => {
   app.device.web.serve(at('post'), webPage(`${longText('estuary')}<img src="/a.png">`))
   app.device.downloader.complete(at('a.png'), png(50_000))
   await app.library.setStarred(await app.item('post'), true)
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
   const [withAudio] = app.offer([episode('post', { bytes: 50_000 })])
   await app.publish([{ ...withAudio, link: withLogin(at('post')), audio: withLogin(withAudio.audio) }])
   await app.download('post')
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
   expect([app.device.secrets.values.size, app.device.files.contents.size]).toEqual([1, 3])
 
   const file = await backupOf(app)

@@ -1,6 +1,6 @@
-import { listFeeds } from '@/src/db/feeds'
-import { listFolders } from '@/src/db/folders'
-import { ensureFolder, moveFolder } from '@/src/feeds/folders'
+import { listFeeds } from '@/src/core/db/feeds'
+import { listFolders } from '@/src/core/db/folders'
+import { ensureFolder, moveFolder } from '@/src/core/feeds/folders'
 
 import { settle } from '../fakes/clock'
 import { FEED_URL } from '../support/app'
@@ -47,7 +47,7 @@ export async function usedPhone() {
   await app.enqueue('first', 'second')
   await app.cleanUp.deleteFeed(gone)
   await app.download('begun')
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
   return app
 }
 

@@ -1,6 +1,6 @@
-import { listFeeds } from '@/src/db/feeds'
-import { listFolders } from '@/src/db/folders'
-import { ensureFolder } from '@/src/feeds/folders'
+import { listFeeds } from '@/src/core/db/feeds'
+import { listFolders } from '@/src/core/db/folders'
+import { ensureFolder } from '@/src/core/feeds/folders'
 import { DAY, HOUR } from '@/src/utils/time'
 
 import { feedUrls, OTHER_URL } from '../feeds/helpers'
@@ -37,7 +37,7 @@ test.each([
   await app.subscribe(POSTS.map(change), { url: 'http://site.example/feed.xml', notify: true })
   await app.subscribe(EPISODES.map(change), { url: SHOW_URL })
   await restore(app, file)
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
   await expectMarks(app)
   expect(await app.search('estuary')).toMatchObject([{ title: 'Story extracted' }])
   expect([app.device.notifier.counts, app.transfers()]).toEqual([[], []])

@@ -1,4 +1,4 @@
-import { openDatabase } from '@/src/db/database'
+import { openDatabase } from '@/src/core/db/database'
 
 import { settle } from '../fakes/clock'
 import { openTestSql } from '../fakes/sql'

@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { openDatabase } from '@/src/db/database'
+import { openDatabase } from '@/src/core/db/database'
 
 import { openTestSql } from '../fakes/sql'
 

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { listFeeds } from '@/src/db/feeds'
-import { storageUsed } from '@/src/db/files'
-import { listFolders } from '@/src/db/folders'
-import { MIGRATIONS } from '@/src/db/migrations'
-import { getBody } from '@/src/db/texts'
-import { listUpNext } from '@/src/db/upNext'
+import { listFeeds } from '@/src/core/db/feeds'
+import { storageUsed } from '@/src/core/db/files'
+import { listFolders } from '@/src/core/db/folders'
+import { MIGRATIONS } from '@/src/core/db/migrations'
+import { getBody } from '@/src/core/db/texts'
+import { listUpNext } from '@/src/core/db/upNext'
 
 import { createFakeDevice } from '../fakes/device'
 import { startApp } from '../support/app'

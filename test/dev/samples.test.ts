@@ -1,12 +1,12 @@
 import { sampleAddress, TEST_LOGIN } from '@/dev/samples/addresses'
 import { createDevServer } from '@/dev/server/app'
-import { extractArticle } from '@/src/articles/extract'
-import { isTeaser } from '@/src/articles/teaser'
-import { parseChapters } from '@/src/parsing/chapters'
-import { advertisedFeeds } from '@/src/parsing/discover'
-import { parseFeed } from '@/src/parsing/feed'
-import { parseOpml } from '@/src/parsing/opml'
-import { parseTranscript } from '@/src/parsing/transcript'
+import { extractArticle } from '@/src/core/articles/extract'
+import { isTeaser } from '@/src/core/articles/teaser'
+import { parseChapters } from '@/src/core/parsing/chapters'
+import { advertisedFeeds } from '@/src/core/parsing/discover'
+import { parseFeed } from '@/src/core/parsing/feed'
+import { parseOpml } from '@/src/core/parsing/opml'
+import { parseTranscript } from '@/src/core/parsing/transcript'
 import { DAY } from '@/src/utils/time'
 
 import { listen, pageHeaders } from './servers'
@@ -27,7 +27,7 @@ async function load(url) {
 }
 
 async function itemsOf(name, site = 'one') {
-  const feed = await parseFeed(await load(address(name, site)), { now: Date.now(), breathe: async () => {} })
+  const feed = await parseFeed(await load(address(name, site)), { now: Date.now(), yieldToScreen: async () => {} })
   const items = []
   for await (const batch of feed.changedItems()) items.push(...batch)
   return items

@@ -6,7 +6,7 @@ afterEach(() => jest.useRealTimers())
 
 test('on screen, breathing waits for a timer so that the screen gets a turn', async () => {
   const done = jest.fn()
-  createClock(createStore(true)).breathe().then(done)
+  createClock(createStore(true)).yieldToScreen().then(done)
   await Promise.resolve()
   expect(done).not.toHaveBeenCalled()
   await jest.advanceTimersByTimeAsync(0)
@@ -15,22 +15,22 @@ test('on screen, breathing waits for a timer so that the screen gets a turn', as
 
 test('the screen gets no second turn straight after one', async () => {
   const clock = createClock(createStore(true))
-  await Promise.all([clock.breathe(), jest.advanceTimersByTimeAsync(0)])
-  await clock.breathe()
+  await Promise.all([clock.yieldToScreen(), jest.advanceTimersByTimeAsync(0)])
+  await clock.yieldToScreen()
   jest.advanceTimersByTime(8)
-  void clock.breathe()
+  void clock.yieldToScreen()
   expect(jest.getTimerCount()).toBe(1)
 })
 
 test('off screen, breathing needs no timer', async () => {
-  await createClock(createStore(false)).breathe()
+  await createClock(createStore(false)).yieldToScreen()
   expect(jest.getTimerCount()).toBe(0)
 })
 
 test('leaving the screen releases the calls that are already waiting', async () => {
   const onScreen = createStore(true)
   const clock = createClock(onScreen)
-  const waiting = [clock.breathe(), clock.breathe()]
+  const waiting = [clock.yieldToScreen(), clock.yieldToScreen()]
   onScreen.set(false)
   await Promise.all(waiting)
   expect(jest.getTimerCount()).toBe(0)

@@ -6,7 +6,7 @@ export function createFakeClock(start = Date.UTC(2027, 0, 15, 12)) {
   const timers = new Set()
   return {
     now: () => time,
-    breathe: async () => {},
+    yieldToScreen: async () => {},
     after(ms, callback) {
       const timer = { at: time + ms, callback }
       timers.add(timer)

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
-import { bundledCatalog } from '@/src/feeds/catalog/bundled'
+import { bundledCatalog } from '@/src/core/feeds/catalog/bundled'
 import { typedAddress } from '@/src/utils/address'
 
 import { createFakeDevice } from '../fakes/device'
@@ -59,7 +59,7 @@ test('the catalog is stored on first use, and again only for a new version', asy
 })
 
 test("the bundled catalog's version begins the SHA-256 of its sources", () => {
-  const text = readFileSync(require.resolve('@/src/feeds/catalog/sources.json'), 'utf8').replaceAll('\r\n', '\n')
+  const text = readFileSync(require.resolve('@/src/core/feeds/catalog/sources.json'), 'utf8').replaceAll('\r\n', '\n')
   expect(bundledCatalog.version).toBe(createHash('sha256').update(text).digest('hex').slice(0, 12))
 })
 

@@ -1,5 +1,5 @@
-import { deleteFolder, listFolders, updateFolder } from '@/src/db/folders'
-import { moveFolder, nameFolder } from '@/src/feeds/folders'
+import { deleteFolder, listFolders, updateFolder } from '@/src/core/db/folders'
+import { moveFolder, nameFolder } from '@/src/core/feeds/folders'
 
 import { FEED_URL, startApp } from '../support/app'
 import { OTHER_URL, problemWith, stories, takeRequests } from './helpers'
@@ -47,7 +47,7 @@ test('a folder opens and refreshes as one list, without its hidden feeds', async
   await app.subscribe(stories('hidden'), { url: `${FEED_URL}?2`, folderId: scope.id, hidden: true })
   await app.subscribe(stories('outside'), { url: OTHER_URL })
   takeRequests(app)
-  await app.jobs.refresh(scope)
+  await app.scheduler.refresh(scope)
   expect(takeRequests(app)).toEqual([FEED_URL])
   expect(await app.titles({ scope })).toEqual(['Story inside'])
 })

@@ -1,4 +1,4 @@
-import { listFeeds } from '@/src/db/feeds'
+import { listFeeds } from '@/src/core/db/feeds'
 
 import { settle } from '../fakes/clock'
 
@@ -40,5 +40,5 @@ export function holdAnswer(app, url) {
 
 export async function download(app, ...guids) {
   for (const guid of guids) await app.downloads.request([(await app.item(guid)).id])
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
 }

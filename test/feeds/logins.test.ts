@@ -28,7 +28,7 @@ test('a 401 asks for a login, which is stored only on subscribing', async () => 
 
 test('a login written in the address moves to secure storage and serves later refreshes', async () => {
   const id = await subscribe()
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect(await app.feed(id)).toMatchObject({ url: FEED_URL, hasLogin: true, lastError: null })
   expect(await app.logins.of(id)).toEqual(LOGIN)
 })
@@ -59,7 +59,7 @@ test.each([OTHER_URL, 'http://site.example/feed.xml', 'https://site.example:8443
     web.serve(FEED_URL, { status: 301, headers: { location } })
     web.serve(location, rss([]))
     for (const expected of [{ [FEED_URL]: BASIC, [location]: null }, { [location]: null }]) {
-      await app.jobs.refresh(ALL)
+      await app.scheduler.refresh(ALL)
       expect(sent(web.requests.splice(0))).toEqual(expected)
     }
   }
@@ -75,17 +75,17 @@ test('a login does not go to an edited address on another site', async () => {
 test('a feed that starts to ask for a login works again once it is given', async () => {
   const id = await app.subscribe([])
   web.serve(FEED_URL, guarded(rss([])))
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect((await app.feed(id)).lastError).toEqual(NEEDS_LOGIN)
   await app.subscriptions.reconnect(id, FEED_URL, LOGIN)
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect((await app.feed(id)).lastError).toBeNull()
 })
 
 test('a login that secure storage cannot read is asked for again', async () => {
   const id = await subscribe()
   app.device.secrets.get = () => Promise.reject(new Error('Could not decrypt'))
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect((await app.feed(id)).lastError).toEqual(NEEDS_LOGIN)
 })
 

@@ -22,7 +22,7 @@ async function refreshWith(here, there) {
   web.serve(FEED_URL, here)
   web.serve(OTHER_URL, there)
   takeRequests(app)
-  await app.jobs.refresh({ kind: 'feed', id })
+  await app.scheduler.refresh({ kind: 'feed', id })
   return app.feed(id)
 }
 
@@ -88,7 +88,7 @@ test('the archive at an edited address is neither announced nor downloaded', asy
   await app.subscriptions.configure([id], { notify: true, autoDownload: 'episodes' })
   web.serve(OTHER_URL, rss(numbered(5, (age) => episode(`e${age}`, { date: app.clock.now() - age * DAY }))))
   await app.subscriptions.reconnect(id, OTHER_URL)
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect(queuedGuids(app)).toEqual(['e0'])
   expect(app.device.notifier.counts).toEqual([])
 })
@@ -98,7 +98,7 @@ test.each([
   ['redirect', redirect(301, THIRD_URL)]
 ])('a late %s from the old address does not undo an edited one', async (_, late) => {
   const answer = holdAnswer(app, FEED_URL)
-  const refresh = app.jobs.refresh(ALL)
+  const refresh = app.scheduler.refresh(ALL)
   await settle()
   web.serve(OTHER_URL, tagged)
   web.serve(THIRD_URL, rss([]))

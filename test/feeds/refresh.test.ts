@@ -1,4 +1,4 @@
-import { nextFetchAt } from '@/src/feeds/schedule'
+import { nextFetchAt } from '@/src/core/feeds/schedule'
 import { DAY, HOUR, MINUTE } from '@/src/utils/time'
 
 import { ALL, FEED_URL, startApp } from '../support/app'
@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 async function refreshWith(answer) {
   web.serve(FEED_URL, answer)
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   return app.feed(id)
 }
 
@@ -71,16 +71,16 @@ test('a scheduled refresh waits out the backoff', async () => {
   await refreshWith({ status: 500 })
   takeRequests(app)
   clock.jump(110 * MINUTE)
-  await app.jobs.refreshDue()
+  await app.scheduler.refreshDue()
   expect(takeRequests(app)).toEqual([])
   clock.jump(10 * MINUTE)
-  await app.jobs.refreshDue()
+  await app.scheduler.refreshDue()
   expect(takeRequests(app)).toEqual([FEED_URL])
 })
 
 test('setting the clock back does not stop refreshes', async () => {
   clock.jump(-30 * DAY)
-  await app.jobs.refreshDue()
+  await app.scheduler.refreshDue()
   expect(takeRequests(app)).toEqual([FEED_URL])
 })
 
@@ -89,20 +89,20 @@ test('pulling fetches feeds that are all read or backing off, but no hidden one'
   await refreshWith({ status: 500 })
   await app.subscribe([], { url: OTHER_URL, hidden: true })
   takeRequests(app)
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect(takeRequests(app)).toEqual([FEED_URL])
 })
 
 test('a hidden feed is paused and out of All items, but is searched, exported and refreshed when opened', async () => {
   await app.subscriptions.configure([id], { hidden: true })
   clock.jump(DAY)
-  await app.jobs.refreshDue()
+  await app.scheduler.refreshDue()
   await app.opml.exportAll()
   expect(takeRequests(app)).toEqual([])
   expect(await app.titles()).toEqual([])
   expect(await app.search('story')).toMatchObject([{ guid: 'a' }])
   expect(app.device.sharing.exported[0].text).toContain(FEED_URL)
-  await app.jobs.refresh({ kind: 'feed', id })
+  await app.scheduler.refresh({ kind: 'feed', id })
   expect(takeRequests(app)).toEqual([FEED_URL])
 })
 

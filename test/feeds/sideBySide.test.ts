@@ -1,4 +1,4 @@
-import { nextFetchAt } from '@/src/feeds/schedule'
+import { nextFetchAt } from '@/src/core/feeds/schedule'
 import { DAY, HOUR, MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -29,10 +29,10 @@ test('a slow host gets two requests at once, and holds up no other however many 
   await settle()
   expect(takeRequests(app)).toEqual([slow[0], slow[1], OTHER_URL])
   expect(await app.titles()).toEqual(['Story quick'])
-  expect(app.jobs.refreshProgress.get()).toEqual({ done: 1, total: 31 })
+  expect(app.scheduler.refreshProgress.get()).toEqual({ done: 1, total: 31 })
   answers.forEach((answer) => answer(rss([])))
   await refresh
-  expect(app.jobs.refreshProgress.get()).toBeNull()
+  expect(app.scheduler.refreshProgress.get()).toBeNull()
 })
 
 test('a slow host that many feeds redirect to holds up no other either', async () => {
@@ -50,7 +50,7 @@ test('feeds on different hosts are fetched 20 at a time', async () => {
   const urls = numbered(30, (index) => `https://blog${index}.example/`)
   await subscribeTo(urls)
   const [answerFirst] = urls.map((url) => holdAnswer(app, url))
-  void app.jobs.refresh(ALL)
+  void app.scheduler.refresh(ALL)
   await settle()
   expect(takeRequests(app)).toEqual(urls.slice(0, 20))
   await answerFirst(rss([]))
@@ -61,17 +61,17 @@ test('a slow feed holds up no other on its own host', async () => {
   const urls = onOneHost(5)
   await subscribeTo(urls)
   holdAnswer(app, urls[0])
-  void app.jobs.refresh(ALL)
+  void app.scheduler.refresh(ALL)
   await settle()
-  expect(app.jobs.refreshProgress.get()).toEqual({ done: 4, total: 5 })
+  expect(app.scheduler.refreshProgress.get()).toEqual({ done: 4, total: 5 })
 })
 
 test('a second pull joins the refresh that is running', async () => {
   await subscribeTo([FEED_URL])
   const answer = holdAnswer(app, FEED_URL)
-  const first = app.jobs.refresh(ALL)
+  const first = app.scheduler.refresh(ALL)
   await settle()
-  const second = app.jobs.refresh(ALL)
+  const second = app.scheduler.refresh(ALL)
   await settle()
   await Promise.all([first, second, answer(rss(stories('a')))])
   expect(takeRequests(app)).toEqual([FEED_URL])
@@ -86,16 +86,16 @@ test.each([
   const urls = onOneHost(2)
   const [id] = await subscribeTo([...urls, OTHER_URL])
   web.serve(urls[0], { status, headers: { 'retry-after': retryAfter } })
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect(await app.feed(id)).toMatchObject({ lastError: { code: 'busy', value: status }, restUntil: clock.now() + rest })
   takeRequests(app)
 
   const restarted = await startApp(app.device)
   clock.jump(rest - 1)
-  await restarted.jobs.refresh(ALL)
+  await restarted.scheduler.refresh(ALL)
   expect(takeRequests(app)).toEqual([OTHER_URL])
   clock.jump(1)
-  await restarted.jobs.refresh(ALL)
+  await restarted.scheduler.refresh(ALL)
   expect(takeRequests(app).sort()).toEqual([OTHER_URL, ...urls])
 })
 
@@ -105,16 +105,16 @@ test.each([429, 503])('a %i from behind a redirect rests the host that sent it a
   const [id, , , passedOver] = await subscribeTo([forwarded, neighbour, hosted, alsoForwarded])
   for (const url of [forwarded, alsoForwarded]) web.serve(url, { status: 302, headers: { location: OTHER_URL } })
   web.serve(OTHER_URL, { status, headers: { 'retry-after': '3600' } })
-  await app.jobs.refresh({ kind: 'feed', id })
+  await app.scheduler.refresh({ kind: 'feed', id })
 
   for (const run of [app, await startApp(app.device)]) {
     takeRequests(app)
-    await run.jobs.refresh(ALL)
+    await run.scheduler.refresh(ALL)
     expect(takeRequests(app).sort()).toEqual([forwarded, neighbour, alsoForwarded])
   }
   expect(await app.feed(passedOver)).toMatchObject({ lastError: null, restUntil: clock.now() + HOUR })
   clock.jump(HOUR)
-  await app.jobs.refresh(ALL)
+  await app.scheduler.refresh(ALL)
   expect(takeRequests(app)).toEqual(expect.arrayContaining([hosted, OTHER_URL]))
 })
 
@@ -123,7 +123,7 @@ test('requests that were waiting for a host are not sent once it has asked for a
   await subscribeTo(urls)
   urls.forEach((url) => web.serve(url, { status: 302, headers: { location: FEED_URL } }))
   const answer = holdAnswer(app, FEED_URL)
-  const refresh = app.jobs.refresh(ALL)
+  const refresh = app.scheduler.refresh(ALL)
   await settle()
   await Promise.all([answer({ status: 429, headers: { 'retry-after': '600' } }), refresh])
   expect(takeRequests(app).filter((url) => url === FEED_URL)).toHaveLength(2)
@@ -133,9 +133,9 @@ test('a feed that is passed over for its resting host has its next try when the 
   const urls = onOneHost(2)
   const [busy, neighbour] = await subscribeTo(urls)
   web.serve(urls[0], { status: 429, headers: { 'retry-after': '36000' } })
-  await app.jobs.refresh({ kind: 'feed', id: busy })
+  await app.scheduler.refresh({ kind: 'feed', id: busy })
   clock.jump(HOUR)
-  await app.jobs.refreshDue()
+  await app.scheduler.refreshDue()
   expect(nextFetchAt(await app.feed(neighbour), 60)).toBe(clock.now() + 9 * HOUR)
   expect((await app.feed(neighbour)).lastError).toBeNull()
 })

@@ -1,4 +1,4 @@
-import { createHttp } from '@/src/http'
+import { createHttp } from '@/src/core/http/client'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 import { HOUR, SECOND } from '@/src/utils/time'
 

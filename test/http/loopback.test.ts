@@ -36,7 +36,7 @@ describeOnNodeAndPhone(() => {
 
   async function refreshWith(handler) {
     site.serve('/feed', handler)
-    await app.jobs.refresh({ kind: 'all' })
+    await app.scheduler.refresh({ kind: 'all' })
     const { url, etag, lastError, failures } = await app.feed(id)
     return { url, etag, lastError, failures, titles: await app.titles() }
   }
@@ -95,7 +95,7 @@ describeOnNodeAndPhone(() => {
     const begun = new Promise((resolve) => (onHeaders = resolve))
     const outcome = refreshWith((response) => response.writeHead(200, { etag: '"2"' }).write(NEWER.slice(0, -30)))
     await begun
-    while (app.jobs.refreshProgress.get()) await app.clock.advance(20 * SECOND)
+    while (app.scheduler.refreshProgress.get()) await app.clock.advance(20 * SECOND)
     expect(await outcome).toEqual(failed('timeout', 20))
     await site.requests[0].closed
   })

@@ -1,4 +1,4 @@
-import { saveExtras } from '@/src/db/texts'
+import { saveExtras } from '@/src/core/db/texts'
 
 import { startApp } from '../support/app'
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check'
 
-import { listFeeds } from '@/src/db/feeds'
-import { setItemState } from '@/src/db/items'
-import { countStarred } from '@/src/db/lists'
-import { ensureFolder } from '@/src/feeds/folders'
+import { listFeeds } from '@/src/core/db/feeds'
+import { setItemState } from '@/src/core/db/items'
+import { countStarred } from '@/src/core/db/lists'
+import { ensureFolder } from '@/src/core/feeds/folders'
 import { SORTS } from '@/src/types/settings'
 import { DAY } from '@/src/utils/time'
 

@@ -1,5 +1,5 @@
-import { setItemState } from '@/src/db/items'
-import { countArrivedAfter, countUnfinished, lastArrival } from '@/src/db/lists'
+import { setItemState } from '@/src/core/db/items'
+import { countArrivedAfter, countUnfinished, lastArrival } from '@/src/core/db/lists'
 import { DAY, HOUR, SECOND } from '@/src/utils/time'
 
 import { listOf, startApp } from '../support/app'

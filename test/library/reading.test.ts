@@ -1,4 +1,4 @@
-import { htmlToText } from '@/src/parsing/text'
+import { htmlToText } from '@/src/core/parsing/text'
 
 import { settle } from '../fakes/clock'
 import { article, at, episode, expectStorageInOrder, launchWith, pictures, teaser, webPage } from '../support/offline'

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 
-import { deleteExtras, saveExtras } from '@/src/db/texts'
-import { escapeHtml } from '@/src/parsing/text'
+import { deleteExtras, saveExtras } from '@/src/core/db/texts'
+import { escapeHtml } from '@/src/core/parsing/text'
 import { DAY } from '@/src/utils/time'
 
 import { startApp } from '../support/app'

@@ -64,10 +64,10 @@ test('an edited title moves to its new place', async () => {
 })
 
 test('a title that is edited while the order is worked out does not keep its old place', async () => {
-  const clock = { ...createFakeClock(), breathe: jest.fn() }
+  const clock = { ...createFakeClock(), yieldToScreen: jest.fn() }
   const app = await startApp(createFakeDevice({ clock }))
   await app.subscribe(titled(['Alder', ...episodes(600)]))
-  clock.breathe.mockImplementationOnce(() => app.publish([{ guid: 'Alder', title: 'Yew' }]))
+  clock.yieldToScreen.mockImplementationOnce(() => app.publish([{ guid: 'Alder', title: 'Yew' }]))
   await app.titles(BY_TITLE)
   expect(await app.titles(BY_TITLE)).toEqual([...episodes(600), 'Yew'])
 })

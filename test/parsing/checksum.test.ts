@@ -1,4 +1,4 @@
-import { checksum } from '@/src/parsing/checksum'
+import { checksum } from '@/src/core/parsing/checksum'
 
 const ENTRY =
   '<item><title>Tides 1.0 1.0 1.0</title><pubDate>12 Jan 2025 10:01:10</pubDate><p>High water at the café: 111,111,111 mm.</p></item>'

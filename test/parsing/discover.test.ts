@@ -1,4 +1,4 @@
-import { advertisedFeeds } from '@/src/parsing/discover'
+import { advertisedFeeds } from '@/src/core/parsing/discover'
 
 import { documentOf } from './documents'
 

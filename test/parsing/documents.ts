@@ -1,4 +1,4 @@
-import { parseFeed } from '@/src/parsing/feed'
+import { parseFeed } from '@/src/core/parsing/feed'
 
 export const NOW = Date.UTC(2025, 0, 15)
 export const FEED_URL = 'https://news.example/feeds/all.xml'
@@ -9,7 +9,7 @@ export function documentOf(source, rest = {}) {
 
 /** The parsed feed with its changed items, and what a caller would remember for the next document. */
 export async function read(source, { known = new Map(), ...rest } = {}) {
-  const { changedItems, ...feed } = await parseFeed(documentOf(source, rest), { now: NOW, breathe: async () => {}, known })
+  const { changedItems, ...feed } = await parseFeed(documentOf(source, rest), { now: NOW, yieldToScreen: async () => {}, known })
   const items = []
   for await (const batch of changedItems()) items.push(...batch)
   const fingerprints = new Map([...known].map(([fingerprint, guid]) => [guid, fingerprint]))

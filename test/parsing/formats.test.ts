@@ -1,4 +1,4 @@
-import { parseFeed } from '@/src/parsing/feed'
+import { parseFeed } from '@/src/core/parsing/feed'
 
 import { atom, documentOf, NOW, read, rss, titlesOf } from './documents'
 
@@ -149,17 +149,17 @@ describe('refusals', () => {
 test('hands out a feed too large to keep in small batches, with pauses, as often as asked', async () => {
   const guids = Array.from({ length: 2000 }, (_, index) => `id${index}`)
   const source = rss(guids.map((guid) => `<guid>${guid}</guid><title>${guid}</title><description>${'é '.repeat(1000)}</description>`))
-  const breathe = jest.fn(async () => {})
-  const feed = await parseFeed(documentOf(source), { now: NOW, breathe })
+  const yieldToScreen = jest.fn(async () => {})
+  const feed = await parseFeed(documentOf(source), { now: NOW, yieldToScreen })
   expect(feed.guids).toEqual(guids)
-  expect(breathe.mock.calls.length).toBeGreaterThan(100)
+  expect(yieldToScreen.mock.calls.length).toBeGreaterThan(100)
 
   for (let reading = 0; reading < 2; reading++) {
-    breathe.mockClear()
+    yieldToScreen.mockClear()
     const batches = []
     for await (const batch of feed.changedItems()) batches.push(batch)
     expect(batches.flat().map((item) => [item.guid, item.title])).toEqual(guids.map((guid) => [guid, guid]))
     expect(batches.every((batch) => batch.length > 0 && batch.length <= 16)).toBe(true)
-    expect(breathe.mock.calls.length).toBeGreaterThanOrEqual(batches.length)
+    expect(yieldToScreen.mock.calls.length).toBeGreaterThanOrEqual(batches.length)
   }
 })

@@ -1,7 +1,7 @@
-import { advertisedFeeds } from '@/src/parsing/discover'
-import { parseOpml } from '@/src/parsing/opml'
-import { htmlToText } from '@/src/parsing/text'
-import { parseTranscript } from '@/src/parsing/transcript'
+import { advertisedFeeds } from '@/src/core/parsing/discover'
+import { parseOpml } from '@/src/core/parsing/opml'
+import { htmlToText } from '@/src/core/parsing/text'
+import { parseTranscript } from '@/src/core/parsing/transcript'
 
 import { documentOf, read, rss, titlesOf } from './documents'
 

@@ -1,5 +1,5 @@
-import { parseOpml } from '@/src/parsing/opml'
-import { writeOpml } from '@/src/parsing/writeOpml'
+import { parseOpml } from '@/src/core/parsing/opml'
+import { writeOpml } from '@/src/core/parsing/writeOpml'
 
 import { documentOf, rss } from './documents'
 

@@ -1,5 +1,5 @@
-import { parseChapters } from '@/src/parsing/chapters'
-import { parseTranscript } from '@/src/parsing/transcript'
+import { parseChapters } from '@/src/core/parsing/chapters'
+import { parseTranscript } from '@/src/core/parsing/transcript'
 
 import { documentOf } from './documents'
 

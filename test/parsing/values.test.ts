@@ -1,6 +1,6 @@
-import { parseDate } from '@/src/parsing/dates'
-import { parseDuration } from '@/src/parsing/duration'
-import { escapeHtml, htmlToText } from '@/src/parsing/text'
+import { parseDate } from '@/src/core/parsing/dates'
+import { parseDuration } from '@/src/core/parsing/duration'
+import { escapeHtml, htmlToText } from '@/src/core/parsing/text'
 import { hashText } from '@/src/utils/hash'
 
 describe('parseDate', () => {

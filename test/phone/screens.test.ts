@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Linking, RefreshControl } from 'react-native'
 
-import { addToUpNext } from '@/src/db/upNext'
+import { addToUpNext } from '@/src/core/db/upNext'
 import { KeepAwake } from '@/src/screens/Reader/KeepAwake'
 import { DAY, SECOND } from '@/src/utils/time'
 

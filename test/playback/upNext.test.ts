@@ -1,4 +1,4 @@
-import { addToUpNext, placeInUpNext, removeFromUpNext } from '@/src/db/upNext'
+import { addToUpNext, placeInUpNext, removeFromUpNext } from '@/src/core/db/upNext'
 
 import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
 

@@ -1,5 +1,5 @@
 import { chooseLanguage } from '@/src/locales/chooseLanguage'
-import { createRuntime } from '@/src/services'
+import { createRuntime } from '@/src/core/services'
 
 import { createFakeDevice } from '../fakes/device'
 

@@ -89,13 +89,13 @@ export async function simulate(seed, fault = {}) {
     onScreen.set(false)
     onScreen.set(true)
     if (!phone.app) await phone.start()
-    if (mounted !== phone.app) (mounted = phone.app).jobs.runInForeground()
+    if (mounted !== phone.app) (mounted = phone.app).scheduler.runInForeground()
   }
 
   async function backgroundRun() {
     onScreen.set(false)
     if (!phone.app) await phone.start()
-    await phone.app.jobs.runInBackground()
+    await phone.app.scheduler.runInBackground()
   }
 
   async function visit() {
@@ -105,7 +105,7 @@ export async function simulate(seed, fault = {}) {
       if (chance.percent(20)) world.change()
       await step(habit, async () => {
         const outcome = user[habit](phone.app, seen)
-        if (chance.percent(15)) phone.app?.jobs.refresh(ALL).catch(phone.report)
+        if (chance.percent(15)) phone.app?.scheduler.refresh(ALL).catch(phone.report)
         return outcome
       })
     }

@@ -1,6 +1,6 @@
-import { getItem } from '@/src/db/items'
-import { lastArrival } from '@/src/db/lists'
-import { addToUpNext } from '@/src/db/upNext'
+import { getItem } from '@/src/core/db/items'
+import { lastArrival } from '@/src/core/db/lists'
+import { addToUpNext } from '@/src/core/db/upNext'
 import { MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -45,7 +45,7 @@ export function createUser({ phone, world, model, chance }) {
       const shown = items.filter(({ read, site }) => !read && model.subscribed.has(site))
       const arrivedBy = await lastArrival(app.db)
       // What arrives while the list is open has not been seen, and stays unread.
-      await app.jobs.refresh(ALL)
+      await app.scheduler.refresh(ALL)
       const { undo } = await model.attempt(shown, { read: 1 }, () => app.library.markListRead(listOf(), arrivedBy))
       if (chance.percent(25)) await model.attempt(shown, { read: 0 }, undo)
     },
@@ -92,7 +92,7 @@ export function createUser({ phone, world, model, chance }) {
       if (chance.percent(25)) await packer.stop()
     },
 
-    refresh: (app) => app.jobs.refresh(ALL),
+    refresh: (app) => app.scheduler.refresh(ALL),
     wait: () => phone.device.clock.advance(MINUTE),
 
     async deleteFeed(app, { feeds, items }) {

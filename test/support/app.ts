@@ -1,5 +1,5 @@
-import { getFeed } from '@/src/db/feeds'
-import { createRuntime } from '@/src/services'
+import { getFeed } from '@/src/core/db/feeds'
+import { createRuntime } from '@/src/core/services'
 
 import { createFakeDevice } from '../fakes/device'
 import { rss } from './samples'
@@ -42,7 +42,7 @@ export async function startApp(device = createFakeDevice()) {
     /** Replaces a feed's document and refreshes. */
     async publish(entries, { url = FEED_URL, channel } = {}) {
       device.web.serve(url, rss(entries, channel))
-      await services.jobs.refresh(ALL)
+      await services.scheduler.refresh(ALL)
     }
   }
 }

@@ -1,7 +1,7 @@
-import { OWN_JOB } from '@/src/db/downloads'
-import { storageUsed } from '@/src/db/files'
-import { jobsOfItems } from '@/src/db/queue'
-import { addToUpNext, listUpNext } from '@/src/db/upNext'
+import { OWN_JOB } from '@/src/core/db/downloads'
+import { storageUsed } from '@/src/core/db/files'
+import { jobsOfItems } from '@/src/core/db/queue'
+import { addToUpNext, listUpNext } from '@/src/core/db/upNext'
 import { HOUR } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -63,7 +63,7 @@ export async function launch(device = createFakeDevice()) {
 export async function launchWith(entries, options) {
   const app = await launch()
   const feedId = await app.subscribe(app.offer(entries), options)
-  app.jobs.runInForeground()
+  app.scheduler.runInForeground()
   await settle()
   return { ...app, feedId }
 }

@@ -1,4 +1,4 @@
-import { escapeHtml } from '@/src/parsing/text'
+import { escapeHtml } from '@/src/core/parsing/text'
 
 const tag = (name, value) => (value === undefined || value === null ? '' : `<${name}>${escapeHtml(String(value))}</${name}>`)
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { useServices } from '@/src/context/Services'
-import type { EpisodeProgress } from '@/src/downloads/queue'
+import type { EpisodeProgress } from '@/src/core/offline/queue'
 import { useObservedPart } from '@/src/hooks/observed'
 import type { Item } from '@/src/types/records'
 

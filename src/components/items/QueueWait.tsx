@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { IconName } from '@/src/context/Interface'
 import type { Notice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
-import type { WaitReason } from '@/src/downloads/rules'
+import type { WaitReason } from '@/src/core/offline/rules'
 import { useObserved } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
 

@@ -4,7 +4,7 @@ import { showNotice, showOverlay } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { useObservedPart } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { isAudible } from '@/src/playback/nowPlaying'
+import { isAudible } from '@/src/core/playback/nowPlaying'
 import type { CachedState, Item } from '@/src/types/records'
 
 import type { Action } from '../controls/action'

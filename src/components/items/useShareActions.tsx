@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { showNotice, showOverlay } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import type { Shared, SocialNetwork } from '@/src/sharing/sharing'
+import type { Shared, SocialNetwork } from '@/src/core/exchange/sharing'
 import type { Item } from '@/src/types/records'
 
 import type { Action } from '../controls/action'

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
-import { addToUpNext, placeInUpNext, removeFromUpNext } from '@/src/db/upNext'
+import { addToUpNext, placeInUpNext, removeFromUpNext } from '@/src/core/db/upNext'
 import { useUpNext } from '@/src/hooks/items'
 import { useAttempt } from '@/src/hooks/useAttempt'
 

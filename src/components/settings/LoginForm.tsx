@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
 
-import { Refusal } from '@/src/http'
+import { Refusal } from '@/src/core/http/client'
 import type { SiteLogin } from '@/src/types/records'
 import { originOf, siteName } from '@/src/utils/address'
 

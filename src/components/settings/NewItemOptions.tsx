@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { FeedOptions } from '@/src/feeds/subscriptions'
+import type { FeedOptions } from '@/src/core/feeds/subscriptions'
 import { AUTO_DOWNLOAD_CHOICES } from '@/src/types/records'
 
 import { ChipGroup } from '../controls/Chips'

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Chip } from '@/src/components/controls/Chips'
 import { useServices } from '@/src/context/Services'
-import { countArrivedAfter } from '@/src/db/lists'
+import { countArrivedAfter } from '@/src/core/db/lists'
 import { useObservedPart } from '@/src/hooks/observed'
 import type { ItemListState } from '@/src/hooks/useItemList'
 import { useStored } from '@/src/hooks/useStored'
@@ -14,7 +14,7 @@ import { useStored } from '@/src/hooks/useStored'
 export function NewItemsChip({ list, isAtTop }: { list: ItemListState; isAtTop: boolean }): ReactNode {
   const { t } = useTranslation()
   const isFocused = useIsFocused()
-  const isRefreshing = useObservedPart(useServices().jobs.refreshProgress, Boolean)
+  const isRefreshing = useObservedPart(useServices().scheduler.refreshProgress, Boolean)
   const { key, source, items, arrivedBy } = list
   const arrived = useStored(['arrived', key, !!items], ['arrivals'], async (db) => ({
     key,

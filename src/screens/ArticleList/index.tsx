@@ -10,7 +10,7 @@ import { Screen } from '@/src/components/Screen'
 import { useRefresh } from '@/src/components/useRefresh'
 import { showOverlay } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
-import { updateFeeds } from '@/src/db/feeds'
+import { updateFeeds } from '@/src/core/db/feeds'
 import { useFeeds, useFolders } from '@/src/hooks/feeds'
 import { useItemList } from '@/src/hooks/useItemList'
 import { useMarkRead } from '@/src/hooks/useMarkRead'
@@ -35,12 +35,12 @@ const MARKINGS = [
 
 /** Puts the feed among the recent ones. A hidden feed is not refreshed on schedule, so it is now. */
 function useOpening(feed: Feed | undefined): void {
-  const { db, jobs, clock, errors } = useServices()
+  const { db, scheduler, clock, errors } = useServices()
   const { id, hidden } = feed ?? {}
   useEffect(() => {
     if (id) updateFeeds(db, [id], { openedAt: clock.now() }).catch(errors.emit)
-    if (id && hidden) jobs.refresh({ kind: 'feed', id }).catch(errors.emit)
-  }, [id, hidden, db, jobs, clock, errors])
+    if (id && hidden) scheduler.refresh({ kind: 'feed', id }).catch(errors.emit)
+  }, [id, hidden, db, scheduler, clock, errors])
 }
 
 export function ArticleListScreen(): ReactNode {

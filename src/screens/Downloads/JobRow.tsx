@@ -13,7 +13,7 @@ import { Progress } from '@/src/components/Progress'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { useServices } from '@/src/context/Services'
-import type { JobSummary } from '@/src/db/queue'
+import type { JobSummary } from '@/src/core/db/queue'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { factLine } from '@/src/locales/format'
 

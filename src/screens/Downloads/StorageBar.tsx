@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper'
 
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
-import { storageUsed } from '@/src/db/files'
+import { storageUsed } from '@/src/core/db/files'
 import { useSettings } from '@/src/hooks/observed'
 import { useStored } from '@/src/hooks/useStored'
 import { factLine } from '@/src/locales/format'

@@ -6,7 +6,7 @@ import { Icon, useTheme } from 'react-native-paper'
 
 import { Button } from '@/src/components/controls/buttons'
 import { Row } from '@/src/components/controls/Row'
-import type { ImportEntry } from '@/src/feeds/opml'
+import type { ImportEntry } from '@/src/core/exchange/opml'
 import { layout } from '@/src/theme/layout'
 import { siteName } from '@/src/utils/address'
 

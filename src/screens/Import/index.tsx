@@ -12,7 +12,7 @@ import { RefreshProgress } from '@/src/components/Progress'
 import { CoveringScreen } from '@/src/components/Screen'
 import { Text } from '@/src/components/Text'
 import { useServices } from '@/src/context/Services'
-import type { ImportEntry, ImportPreview, ImportSummary } from '@/src/feeds/opml'
+import type { ImportEntry, ImportPreview, ImportSummary } from '@/src/core/exchange/opml'
 import { useGoHome } from '@/src/hooks/useGoHome'
 import { layout } from '@/src/theme/layout'
 
@@ -64,7 +64,7 @@ function Summary({ summary }: { summary: ImportSummary }): ReactNode {
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation()
-  const { opml, jobs, errors } = useServices()
+  const { opml, scheduler, errors } = useServices()
   const [preview, setPreview] = useState<ImportPreview | null>(null)
   const {
     mutate,
@@ -72,7 +72,7 @@ export function ImportScreen(): ReactNode {
     isPending
   } = useMutation({
     mutationFn: async (chosen: ImportEntry[]) => preview && opml.add(preview, chosen),
-    onSuccess: () => void jobs.refreshDue().catch(errors.emit),
+    onSuccess: () => void scheduler.refreshDue().catch(errors.emit),
     onError: errors.emit
   })
   const startOver = (): void => setPreview(null)

@@ -8,7 +8,7 @@ import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { useServices } from '@/src/context/Services'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { SKIP_SEC } from '@/src/playback/playback'
+import { SKIP_SEC } from '@/src/core/playback/playback'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 

@@ -10,7 +10,7 @@ import { usePlayAction } from '@/src/components/items/useItemActions'
 import { useServices } from '@/src/context/Services'
 import { useIsOffline, useObservedPart } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { SKIP_SEC } from '@/src/playback/playback'
+import { SKIP_SEC } from '@/src/core/playback/playback'
 import { layout } from '@/src/theme/layout'
 import type { Chapter, Item } from '@/src/types/records'
 

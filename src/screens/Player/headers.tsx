@@ -18,7 +18,7 @@ import { useServices, useViews } from '@/src/context/Services'
 import { useObservedPart } from '@/src/hooks/observed'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 import { factLine } from '@/src/locales/format'
-import { isVideo } from '@/src/playback/playback'
+import { isVideo } from '@/src/core/playback/playback'
 import { layout } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 

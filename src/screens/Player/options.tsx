@@ -12,8 +12,8 @@ import { useFeed } from '@/src/hooks/feeds'
 import { useObserved, useObservedPart } from '@/src/hooks/observed'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useNow } from '@/src/hooks/useNow'
-import { SPEEDS } from '@/src/playback/playback'
-import { SLEEP_MINUTES } from '@/src/playback/sleepTimer'
+import { SPEEDS } from '@/src/core/playback/playback'
+import { SLEEP_MINUTES } from '@/src/core/playback/sleepTimer'
 import type { Chapter, Item } from '@/src/types/records'
 import { MINUTE } from '@/src/utils/time'
 
@@ -57,28 +57,28 @@ export function SpeedButton({ feedId }: { feedId: string }): ReactNode {
 export function SleepButton(): ReactNode {
   const { t } = useTranslation()
   const { playback, clock } = useServices()
-  const bedtime = useObserved(playback.sleepTimer)
+  const sleepAt = useObserved(playback.sleepTimer)
   // The player's events keep the count fresh, and while it is paused the clock does.
   useNow()
-  const minutesLeft = useObservedPart(playback, () => (typeof bedtime === 'number' ? Math.ceil((bedtime - clock.now()) / MINUTE) : 0))
+  const minutesLeft = useObservedPart(playback, () => (typeof sleepAt === 'number' ? Math.ceil((sleepAt - clock.now()) / MINUTE) : 0))
   const label = t('player.sleepTimer')
   const open = (): void =>
     showOverlay(
       <Sheet title={label}>
-        <SheetChips<typeof bedtime>
+        <SheetChips<typeof sleepAt>
           choices={[
             { value: null, label: t('player.sleepOff') },
             ...SLEEP_MINUTES.map((value) => ({ value, label: t('units.minutes', { value }) })),
             { value: 'endOfEpisode', label: t('player.endOfEpisode') }
           ]}
-          isSelected={(value) => value === bedtime}
+          isSelected={(value) => value === sleepAt}
           onSelect={playback.sleepTimer.set}
         />
       </Sheet>
     )
 
-  if (bedtime === null) return <IconAction icon="power-sleep" label={label} onPress={open} />
-  const state = bedtime === 'endOfEpisode' ? t('player.endOfEpisode') : t('units.minutes', { value: minutesLeft })
+  if (sleepAt === null) return <IconAction icon="power-sleep" label={label} onPress={open} />
+  const state = sleepAt === 'endOfEpisode' ? t('player.endOfEpisode') : t('units.minutes', { value: minutesLeft })
   return <Chip mode="flat" icon="power-sleep" label={state} accessibilityLabel={`${label}, ${state}`} onPress={open} style={styles.chip} />
 }
 

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { buildPage, type PageLook } from '@/src/articles/page'
-import { readingMinutes } from '@/src/articles/readingTime'
-import type { Article } from '@/src/articles/sanitize'
+import { buildPage, type PageLook } from '@/src/core/articles/page'
+import { readingMinutes } from '@/src/core/articles/readingTime'
+import type { Article } from '@/src/core/articles/sanitize'
 import { useDirection, useFormat } from '@/src/context/Interface'
 import { useSettings } from '@/src/hooks/observed'
-import type { ReaderContent } from '@/src/library/reading'
+import type { ReaderContent } from '@/src/core/library/reading'
 
 function usePageLook(): PageLook {
   const { colors, dark } = useTheme()

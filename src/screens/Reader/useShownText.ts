@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
-import type { Article } from '@/src/articles/sanitize'
+import type { Article } from '@/src/core/articles/sanitize'
 import { useServices } from '@/src/context/Services'
-import type { ReaderContent } from '@/src/library/reading'
+import type { ReaderContent } from '@/src/core/library/reading'
 
 export interface ShownText {
   content: ReaderContent

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { BackupContents } from '@/src/backup/format'
+import type { BackupContents } from '@/src/core/exchange/backup/format'
 import { Row } from '@/src/components/controls/Row'
 import { ConfirmDialog } from '@/src/components/overlays/dialogs'
 import { Section, TaskRow } from '@/src/components/settings/rows'
@@ -12,13 +12,13 @@ import { useServices } from '@/src/context/Services'
 
 export function DataSection(): ReactNode {
   const { t, i18n } = useTranslation()
-  const { opml, backups, jobs, errors } = useServices()
+  const { opml, backups, scheduler, errors } = useServices()
   const restoring = useMutation({
     async mutationFn(backup: BackupContents) {
       await backups.restore(backup)
       // The backup may have changed the language since this was rendered.
       showNotice(i18n.t('settings.restored'))
-      jobs.refreshDue().catch(errors.emit)
+      scheduler.refreshDue().catch(errors.emit)
     },
     onError: errors.emit
   })

@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { MIGRATIONS } from '@/src/db/migrations'
+import { MIGRATIONS } from '@/src/core/db/migrations'
 
 import { startApp } from '../../support/app'
 import { fillSample } from './sample'

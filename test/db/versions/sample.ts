@@ -1,7 +1,7 @@
-import { queueDownloads } from '@/src/db/downloads'
-import { setItemState } from '@/src/db/items'
-import { addToUpNext } from '@/src/db/upNext'
-import { ensureFolder } from '@/src/feeds/folders'
+import { queueDownloads } from '@/src/core/db/downloads'
+import { setItemState } from '@/src/core/db/items'
+import { addToUpNext } from '@/src/core/db/upNext'
+import { ensureFolder } from '@/src/core/feeds/folders'
 import { PRIORITY } from '@/src/types/records'
 
 import { mp3 } from '../../support/samples'
@@ -26,5 +26,5 @@ export async function fillSample(app) {
   await addToUpNext(app.db, episode, 'last')
   app.device.downloader.complete(AUDIO_URL, mp3(2000))
   await queueDownloads(app.db, [episode], PRIORITY.manual)
-  await app.jobs.runInBackground()
+  await app.scheduler.runInBackground()
 }

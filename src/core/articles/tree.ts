@@ -1,0 +1,95 @@
+import { Parser } from 'htmlparser2'
+
+import { escapeHtml } from '@/src/core/parsing/text'
+
+export type Attributes = Partial<Record<string, string>>
+
+export interface HtmlElement {
+  tag: string
+  attributes: Attributes
+  children: HtmlNode[]
+}
+
+export type HtmlNode = HtmlElement | string
+
+export function tagSet(names: string): ReadonlySet<string> {
+  return new Set(names.trim().split(/\s+/))
+}
+
+export const BLOCKS = tagSet(`
+  address article aside blockquote caption center dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr
+  li main nav ol p pre section summary table tbody td tfoot th thead tr ul`)
+const VOID = tagSet('area base br col embed hr img input link meta param source track wbr')
+const NEVER_READ = tagSet('annotation annotation-xml noembed noframes script select style svg template textarea')
+const DEEPEST = 100
+
+export function element(tag: string, attributes: Attributes = {}, children: HtmlNode[] = []): HtmlElement {
+  return { tag, attributes, children }
+}
+
+/** Text that follows text joins it, so that no word is split between two nodes. */
+export function append(nodes: HtmlNode[], node: HtmlNode): HtmlNode[] {
+  nodes.push(typeof node === 'string' && typeof nodes.at(-1) === 'string' ? `${nodes.pop()}${node}` : node)
+  return nodes
+}
+
+/** Leaves out code and controls. The tree is shallow enough to walk by recursion, however the markup nests. */
+export function parseHtml(html: string): HtmlNode[] {
+  const root = element('')
+  for (let rest = html; rest;) rest = parseUntilTooDeep(rest, root)
+  return root.children
+}
+
+/** The parser slows with every open tag, so at the depth limit it stops and hands back the rest for a fresh start. */
+function parseUntilTooDeep(html: string, root: HtmlElement): string {
+  const open = [root]
+  let rest = ''
+  const parser = new Parser({
+    onopentag(tag, attributes) {
+      const child = element(tag, attributes)
+      if (open.length > DEEPEST) {
+        rest = html.slice(parser.startIndex)
+        parser.pause()
+      } else if (!NEVER_READ.has(tag)) open[open.length - 1].children.push(child)
+      open.push(child)
+    },
+    onclosetag(tag) {
+      if (open[open.length - 1].tag === tag) open.pop()
+    },
+    ontext: (text) => append(open[open.length - 1].children, text)
+  })
+  parser.end(html)
+  return rest
+}
+
+export function renderHtml(nodes: HtmlNode[]): string {
+  return nodes.map((node) => (typeof node === 'string' ? escapeHtml(node) : renderElement(node))).join('')
+}
+
+function renderElement({ tag, attributes, children }: HtmlElement): string {
+  const written = Object.entries(attributes).map(([name, value]) => (value === undefined ? '' : ` ${name}="${escapeHtml(value)}"`))
+  return `<${tag}${written.join('')}>${VOID.has(tag) ? '' : `${renderHtml(children)}</${tag}>`}`
+}
+
+/** Every element at any depth, in document order. */
+export function elementsOf(nodes: HtmlNode[], tag?: string): HtmlElement[] {
+  const found: HtmlElement[] = []
+  const visit = (node: HtmlNode): void => {
+    if (typeof node === 'string') return
+    if (!tag || node.tag === tag) found.push(node)
+    node.children.forEach(visit)
+  }
+  nodes.forEach(visit)
+  return found
+}
+
+export function textOf(nodes: HtmlNode[]): string {
+  return nodes.map((node) => (typeof node === 'string' ? node : textOf(node.children))).join('')
+}
+
+/** Puts what `replace` gives in an element's place. Where it gives null, the element stays and its children are offered in turn. */
+export function replaceElements(nodes: HtmlNode[], replace: (node: HtmlElement) => HtmlNode[] | null): HtmlNode[] {
+  return nodes.flatMap((node) =>
+    typeof node === 'string' ? node : (replace(node) ?? element(node.tag, node.attributes, replaceElements(node.children, replace)))
+  )
+}

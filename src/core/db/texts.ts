@@ -1,0 +1,91 @@
+import { htmlToText } from '@/src/core/parsing/text'
+import type { Chapter, Cue, ItemBody } from '@/src/types/records'
+
+import type { Db } from './database'
+import { indexedForm } from './searchTerms'
+import { IDS, insertRows, queryNumber, queryOne, updateRows } from './statements'
+
+export const BODY_COLUMNS = ['baseUrl', 'chaptersUrl', 'transcriptUrl', 'chapters', 'summary', 'contentHtml'] as const
+
+/** What was fetched from outside the feed; null until it has been. */
+export interface Extras {
+  chapters: Chapter[] | null
+  cues: Cue[] | null
+  /** The words of the article that was extracted from the item's page. */
+  fullText: string | null
+}
+
+export interface SearchableItem extends Pick<ItemBody, 'summary' | 'contentHtml'>, Partial<Pick<Extras, 'cues' | 'fullText'>> {
+  id: string
+  title: string
+}
+
+export function getBody(db: Db, itemId: string): Promise<ItemBody | null> {
+  return queryOne(db, `SELECT ${BODY_COLUMNS.join()} FROM bodies WHERE itemId = ?`, [itemId])
+}
+
+/** The size of an item's markup: the feed's, and any that was downloaded. */
+export function textBytes(db: Db, itemId: string): Promise<number> {
+  return queryNumber(
+    db,
+    `SELECT total(octet_length(contentHtml)) + (SELECT total(bytesDone) FROM downloads WHERE itemId = ?1 AND type = 'article')
+     FROM bodies WHERE itemId = ?1`,
+    [itemId]
+  )
+}
+
+export function getExtras(db: Db, itemId: string): Promise<Extras | null> {
+  return queryOne(db, 'SELECT chapters, cues, fullText FROM extras WHERE itemId = ?', [itemId])
+}
+
+export function saveExtras(db: Db, itemId: string, extras: Partial<Extras>): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.query('INSERT OR IGNORE INTO extras (itemId) SELECT id FROM items WHERE id = ?', [itemId])
+    await updateRows(tx, 'extras', [itemId], ['chapters', 'cues', 'fullText'], extras)
+    await reindex(tx, [itemId])
+  })
+}
+
+export async function deleteExtras(db: Db, itemIds: string[]): Promise<void> {
+  const deleted = await db.query<{ itemId: string }>(`DELETE FROM extras WHERE itemId IN ${IDS} RETURNING itemId`, [itemIds])
+  const ids = deleted.map(({ itemId }) => itemId)
+  await reindex(db, ids)
+}
+
+export function searchableItems(db: Db, ids: string[]): Promise<SearchableItem[]> {
+  return db.query(
+    `SELECT id, title, summary, contentHtml, fullText, cues
+     FROM items JOIN bodies ON bodies.itemId = id LEFT JOIN extras ON extras.itemId = id WHERE id IN ${IDS}`,
+    [ids]
+  )
+}
+
+/** An item's written text, without markup. */
+export function writtenTexts({ summary, contentHtml, fullText }: Omit<SearchableItem, 'id'>): string[] {
+  const feedText = htmlToText(contentHtml ?? '')
+  // Most summaries are the text's opening words, with an ellipsis.
+  return [fullText ?? '', feedText, feedText.startsWith(summary.replace(/…$/, '')) ? '' : summary]
+}
+
+/** What the index holds of an item. */
+export function wordsOf(item: Omit<SearchableItem, 'id'>): string {
+  return indexedForm([item.title, ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
+}
+
+/** A caller with many items works out their words beforehand, a few at a time. */
+export async function addToIndex(db: Db, items: (SearchableItem & { words?: string })[]): Promise<void> {
+  const rows = items.map((item) => ({ rowid: item.id, words: item.words ?? wordsOf(item) }))
+  // FTS5 starts a new segment whenever a rowid is lower than the last.
+  rows.sort((one, other) => Number(one.rowid) - Number(other.rowid))
+  await insertRows(db, 'search', ['rowid', 'words'], rows)
+}
+
+export async function removeFromIndex(db: Db, ids: string[]): Promise<void> {
+  await db.query(`DELETE FROM search WHERE rowid IN ${IDS}`, [ids])
+}
+
+export async function reindex(db: Db, ids: string[]): Promise<void> {
+  if (ids.length === 0) return
+  await removeFromIndex(db, ids)
+  await addToIndex(db, await searchableItems(db, ids))
+}

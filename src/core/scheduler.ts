@@ -1,0 +1,136 @@
+import type { Database } from './db/database'
+import { listFeeds } from './db/feeds'
+import { trimEpisodes } from './offline/automatic'
+import type { Cache } from './offline/cache'
+import type { Queue } from './offline/queue'
+import type { Refresher } from './feeds/refresh'
+import { isDue, nextFetchAt } from './feeds/schedule'
+import type { SettingsService } from './settings/settings'
+import type { Device, Unsubscribe } from '@/src/types/device'
+import type { FeedScope } from '@/src/types/lists'
+import type { Feed } from '@/src/types/records'
+import { MINUTE } from '@/src/utils/time'
+
+import { announceArrivals, forgetArrivals } from './feeds/notifications'
+import type { CleanUp } from './library/cleanUp'
+
+// Android allows a background run ten minutes, and iOS does not say, so news comes first and downloads take what is left.
+const BACKGROUND_REFRESH_TIME = 2 * MINUTE
+const BACKGROUND_TIME = 8 * MINUTE
+const CHECK_EVERY = MINUTE
+
+export interface Scheduler {
+  refreshProgress: Refresher['progress']
+  /** Fetches every feed of a scope now, whatever its backoff. */
+  refresh(scope: FeedScope): Promise<void>
+  refreshDue(): Promise<void>
+  /** Keeps feeds fresh and downloads going for as long as the interface is mounted. */
+  runInForeground(): Unsubscribe
+  /** One whole run of the system's background task. */
+  runInBackground(): Promise<void>
+}
+
+interface Parts extends Pick<Device, 'clock' | 'network' | 'onScreen' | 'notifier' | 'background'> {
+  db: Database
+  settings: SettingsService
+  refresher: Refresher
+  queue: Queue
+  cache: Cache
+  cleanUp: CleanUp
+  report(error: unknown): void
+}
+
+export function createScheduler(parts: Parts): Scheduler {
+  const { db, settings, refresher, queue, cache, cleanUp, clock, network, onScreen, background, report } = parts
+  let hasInterface = false
+  let recovery: Promise<void> | undefined
+
+  /** Tidies up after the last run of the app, which may have been killed. */
+  const recover = (): Promise<void> => (recovery ??= cache.reconcile().then(cleanUp.finishDeletions).catch(report))
+  const announce = (): Promise<void> => announceArrivals(parts).catch(report)
+
+  async function refreshFeeds(feeds: Feed[], deadline?: number): Promise<void> {
+    const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get().refreshMinutes)
+    feeds.sort((one, other) => dueAt(one) - dueAt(other))
+    await refresher.refresh(feeds, deadline)
+    // A call that joined a longer refresh leaves the one notification to that.
+    if (!refresher.progress.get()) await announce()
+    if (feeds.length > 0) await trimEpisodes(db)
+  }
+
+  async function refreshDue(deadline?: number): Promise<void> {
+    const feeds = await listFeeds(db, { kind: 'all' })
+    const due = feeds.filter((feed) => isDue(feed, settings.get().refreshMinutes, clock.now()))
+    await refreshFeeds(due, deadline)
+  }
+
+  function runInForeground(): Unsubscribe {
+    let cancelTimer: Unsubscribe | undefined
+    let scheduledMinutes = 0
+
+    function catchUp(): void {
+      cancelTimer?.()
+      if (!hasInterface || !onScreen.get()) return
+      cancelTimer = clock.after(CHECK_EVERY, catchUp)
+      refreshDue().catch(report)
+      cleanUp.pruneIfDue().catch(report)
+    }
+
+    function welcomeBack(): void {
+      if (!onScreen.get()) return
+      queue.open()
+      void Promise.all([forgetArrivals(db), network.check()])
+        .catch(report)
+        .then(catchUp)
+    }
+
+    function schedule(): void {
+      if (settings.get().refreshMinutes === scheduledMinutes) return
+      scheduledMinutes = settings.get().refreshMinutes
+      background.runEvery(scheduledMinutes).catch(report)
+    }
+
+    hasInterface = true
+    const subscriptions = [onScreen.subscribe(welcomeBack), network.subscribe(catchUp), settings.subscribe(schedule)]
+    schedule()
+    welcomeBack()
+    void recover()
+    return () => {
+      hasInterface = false
+      cancelTimer?.()
+      subscriptions.forEach((unsubscribe) => unsubscribe())
+    }
+  }
+
+  /** Waits for work, but not past a time. */
+  function waitUntil(time: number, work: Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => void work.then(resolve, reject).finally(clock.after(time - clock.now(), resolve)))
+  }
+
+  async function runInBackground(): Promise<void> {
+    const startedAt = clock.now()
+    try {
+      await network.check()
+      const refreshed = refreshDue(startedAt + BACKGROUND_REFRESH_TIME).catch(report)
+      // A feed that is still coming in by then holds up neither the others' news nor their downloads.
+      await waitUntil(startedAt + BACKGROUND_REFRESH_TIME, refreshed)
+      await announce()
+      await recover()
+      await cleanUp.pruneIfDue()
+      queue.open()
+      await waitUntil(startedAt + BACKGROUND_TIME, refreshed.then(queue.whenIdle))
+    } finally {
+      // The system is about to end the process, which must not find a transaction open.
+      if (!hasInterface) queue.close()
+      await db.drain()
+    }
+  }
+
+  return {
+    refreshProgress: refresher.progress,
+    refresh: async (scope) => refreshFeeds(await listFeeds(db, scope)),
+    refreshDue: () => refreshDue(),
+    runInForeground,
+    runInBackground
+  }
+}

@@ -1,0 +1,124 @@
+import { type Backups, createBackups } from './exchange/backup/backups'
+import { type Database, openDatabase } from './db/database'
+import { type ArticleDownloads, createArticleDownloads } from './offline/articles'
+import { createCache } from './offline/cache'
+import { createDownloads, type Downloads } from './offline/downloads'
+import { createMediaDownloads } from './offline/media'
+import { createQueue } from './offline/queue'
+import { createDirectory, type Directory } from './feeds/catalog/directory'
+import { createIngest } from './feeds/ingest'
+import { createOpml, type Opml } from './exchange/opml'
+import { createRefresher } from './feeds/refresh'
+import { createSubscriptions, type Subscriptions } from './feeds/subscriptions'
+import { createHttp } from './http/client'
+import { type CleanUp, createCleanUp } from './library/cleanUp'
+import { createScheduler, type Scheduler } from './scheduler'
+import { createPacker, type Packer } from './offline/pack'
+import { createLibrary, type Library } from './library/library'
+import { createReader, type Reader } from './library/reading'
+import { createEpisodeExtras, type EpisodeExtras } from './playback/extras'
+import { createPlayback, type Playback } from './playback/playback'
+import { createLogins, type Logins } from './settings/logins'
+import { loadSettings, type SettingsService } from './settings/settings'
+import { createSharer, type Sharer } from './exchange/sharing'
+import { createReadAloud, type ReadAloud } from './playback/readAloud'
+import type { Device } from '@/src/types/device'
+import { createGestures, type Gestures } from '@/src/utils/gestures'
+import { createEmitter, type Emitter } from '@/src/utils/observable'
+
+export interface Services extends Pick<Device, 'clock' | 'network' | 'onScreen' | 'notifier' | 'files'> {
+  db: Database
+  settings: SettingsService
+  logins: Logins
+  subscriptions: Subscriptions
+  opml: Opml
+  directory: Directory
+  library: Library
+  reader: Reader
+  articles: ArticleDownloads
+  downloads: Downloads
+  playback: Playback
+  extras: EpisodeExtras
+  readAloud: ReadAloud
+  sharer: Sharer
+  backups: Backups
+  cleanUp: CleanUp
+  scheduler: Scheduler
+  packer: Packer
+  gestures: Gestures
+  /** Errors in work that no caller waits for. */
+  errors: Emitter<unknown>
+}
+
+/** The app without its interface. The screens and the background task share one. */
+export interface Runtime {
+  /** Apart from the rest, so that even the screen for a database that will not open has its language and theme. */
+  settings(): Promise<SettingsService>
+  services(): Promise<Services>
+}
+
+export function createRuntime(device: Device): Runtime {
+  const settings = untilItWorks(() => loadSettings(device))
+  return { settings, services: untilItWorks(async () => createServices(device, await settings())) }
+}
+
+/** Keeps the first result, and tries again on the next call after a failure. */
+function untilItWorks<Result>(create: () => Promise<Result>): () => Promise<Result> {
+  let attempt: Promise<Result> | null = null
+  return () =>
+    (attempt ??= create().catch((error) => {
+      attempt = null
+      throw error
+    }))
+}
+
+async function createServices(device: Device, settings: SettingsService): Promise<Services> {
+  const { clock, network, onScreen, notifier, files, sharing, downloader, background, audio, video, speech } = device
+  const [db] = await Promise.all([device.openSql().then((connection) => openDatabase(connection)), network.check()])
+  const errors = createEmitter<unknown>()
+  const report = errors.emit
+  const http = createHttp(device)
+  const gestures = createGestures(device)
+  const logins = createLogins(db, device.secrets)
+
+  const extras = createEpisodeExtras({ db, http, logins })
+  const playback = await createPlayback({ db, logins, files, network, audio, video, clock, report })
+
+  const cache = createCache({ db, files, settings })
+  const articles = createArticleDownloads({ db, http, logins, files, cache, gestures })
+  const media = createMediaDownloads({ db, http, logins, cache, extras, downloader, files, clock })
+  const queue = createQueue({ db, settings, cache, articles, media, network, clock, report })
+
+  const ingest = createIngest({ db, clock })
+  const refresher = createRefresher({ db, http, ingest, logins, clock, network })
+  const library = createLibrary({ db, clock })
+  const cleanUp = createCleanUp({ db, settings, cache, library, playback, logins, clock })
+  const scheduler = createScheduler({
+    db,
+    settings,
+    refresher,
+    queue,
+    cache,
+    cleanUp,
+    clock,
+    network,
+    onScreen,
+    notifier,
+    background,
+    report
+  })
+
+  return {
+    ...{ clock, network, onScreen, notifier, files },
+    ...{ db, settings, logins, library, articles, playback, extras, cleanUp, scheduler, gestures, errors },
+    subscriptions: createSubscriptions({ db, http, ingest, logins, clock }),
+    opml: createOpml({ db, http, logins, sharing, clock }),
+    directory: createDirectory(db, device.catalog),
+    reader: createReader({ db, files, clock }),
+    downloads: createDownloads({ db, queue, cache, settings, network }),
+    readAloud: createReadAloud({ speech, playback }),
+    sharer: createSharer(db, sharing),
+    backups: createBackups({ db, settings, ingest, articles, files, sharing, clock }),
+    packer: createPacker({ db, scheduler, queue, cache, clock, network, report })
+  }
+}

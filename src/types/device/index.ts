@@ -1,0 +1,40 @@
+import type { Catalog } from './catalog'
+import type { Downloader, Files } from './files'
+import type { MediaPlayer, Speech } from './media'
+import type { Fetch, Network } from './network'
+import type { Observable } from './observable'
+import type { Sharing } from './sharing'
+import type { KeyValueStore, SqlConnection } from './storage'
+import type { BackgroundScheduler, Clock, Notifier } from './system'
+
+export type * from './catalog'
+export type * from './files'
+export type * from './media'
+export type * from './network'
+export type * from './observable'
+export type * from './sharing'
+export type * from './storage'
+export type * from './system'
+
+/** Everything that the app needs from the machine it runs on. */
+export interface Device {
+  /** Gives the same connection on every call, and tries again after a failure. */
+  openSql(): Promise<SqlConnection>
+  settingsStore: KeyValueStore
+  secrets: KeyValueStore
+  fetch: Fetch
+  files: Files
+  downloader: Downloader
+  audio: MediaPlayer
+  video: MediaPlayer
+  speech: Speech
+  notifier: Notifier
+  network: Network
+  onScreen: Observable<boolean>
+  background: BackgroundScheduler
+  sharing: Sharing
+  clock: Clock
+  catalog: Catalog
+  /** The user's languages as BCP 47 tags, best first. */
+  systemLanguages(): string[]
+}

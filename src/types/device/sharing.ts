@@ -1,0 +1,17 @@
+export interface PickedFile {
+  size: number
+  bytes(): Promise<Uint8Array>
+}
+
+export interface Sharing {
+  /** Hands an address to the browser or another app. False when nothing is installed for it. */
+  open(url: string): Promise<boolean>
+  showShareSheet(message: string): Promise<void>
+  /** False when there is no mail client. */
+  composeMail(mail: { subject: string; body: string }): Promise<boolean>
+  copy(text: string): Promise<void>
+  /** Writes the parts to one file as they come, and hands it to the user. */
+  exportFile(file: { name: string; mimeType: string; parts: AsyncIterable<string> | Iterable<string> }): Promise<void>
+  /** Null when the user backs out. */
+  pickFile(): Promise<PickedFile | null>
+}

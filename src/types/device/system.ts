@@ -1,0 +1,25 @@
+import type { Unsubscribe } from './observable'
+
+export interface Clock {
+  now(): number
+  /** Android holds timers back while the app is off screen, so the callback may come late. */
+  after(ms: number, callback: () => void): Unsubscribe
+  /** Gives the screen a turn, unless it has only just had one. Off screen it resolves at once, calls already waiting included. */
+  yieldToScreen(): Promise<void>
+}
+
+export type PermissionState = 'granted' | 'denied'
+
+export interface Notifier {
+  /** Shows "N new items", replacing the last such notification. */
+  notifyNewItems(count: number): Promise<void>
+  permissionState(): Promise<PermissionState>
+  /** Shows the system's question; where it may no longer be asked, opens the app's system settings. */
+  requestPermission(): Promise<PermissionState>
+  /** Calls back when the notification is tapped, also for the tap that started the app. */
+  onOpen(listener: () => void): Unsubscribe
+}
+
+export interface BackgroundScheduler {
+  runEvery(minutes: number): Promise<void>
+}
