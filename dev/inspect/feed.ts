@@ -10,6 +10,8 @@ export async function inspectFeed(document: RawDocument): Promise<object> {
     ...feed.details,
     kind: items.some((item) => item.enclosureUrl) ? 'podcast' : 'article',
     movedTo: feed.movedTo,
+    olderUrl: feed.olderUrl,
+    hasBadEncoding: feed.hasBadEncoding,
     // The fingerprint follows the spelling of the file, and says nothing of the item.
     items: items.map(({ fingerprint, ...item }) => ({
       ...item,

@@ -33,12 +33,18 @@ export interface FeedDetails {
   description: string
   imageUrl: string | null
   language: string | null
+  /** A show that is meant to be heard from its first episode on. */
+  isSerial: boolean
 }
 
 export interface ParsedFeed {
   details: FeedDetails
   /** Where `itunes:new-feed-url` says that the feed has moved. */
   movedTo: string | null
+  /** The feed's next page, which holds older items. */
+  olderUrl: string | null
+  /** The feed declares no encoding and is not UTF-8, so some of its letters are lost. */
+  hasBadEncoding: boolean
   /** The key of every item in the document, unchanged ones too, in file order. */
   guids: string[]
   /** The items whose fingerprints were not known, in file order, in batches small enough to store between two frames. Can be read again. */

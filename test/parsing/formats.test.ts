@@ -51,8 +51,21 @@ describe('feed formats', () => {
       siteUrl: 'https://news.example/',
       description: 'All news',
       imageUrl: 'https://news.example/logo.png',
-      language: 'en-GB'
+      language: 'en-GB',
+      isSerial: false
     })
+  })
+
+  test('reads that a show is a serial', async () => {
+    expect((await read(rss([], '<itunes:type> Serial </itunes:type>'))).details.isSerial).toBe(true)
+  })
+
+  test.each([
+    rss([], '<atom:link rel="self" href="/self"/><atom:link rel="next" href="?page=2"/>'),
+    '<feed><link rel="next" href="?page=2"/></feed>',
+    jsonFeed({ next_url: '?page=2' })
+  ])('finds the older page of %s', async (source) => {
+    expect(await read(source)).toMatchObject({ olderUrl: 'https://news.example/feeds/all.xml?page=2', details: { siteUrl: null } })
   })
 
   test('names a feed without a title after its site', async () => {
@@ -84,6 +97,15 @@ describe('encodings', () => {
     ['a declaration below a blank line', Buffer.from(`\r\n  ${declaration}${cafe}`, 'latin1'), undefined]
   ])('follows %s', async (_name, bytes, charset) => {
     expect(titlesOf(await read(bytes, { charset }))).toEqual(['Café'])
+  })
+
+  test.each([
+    ['Latin-1 that is not declared', Buffer.from(cafe, 'latin1'), true],
+    ['Latin-1 that is declared', Buffer.from(declaration + cafe, 'latin1'), false],
+    ['UTF-8 that is not declared', cafe, false],
+    ['UTF-8 that holds a replacement character', `<?xml version="1.0" encoding="utf-8"?>${cafe.replace('é', '\ufffd')}`, false]
+  ])('says whether %s lost letters', async (_name, source, hasBadEncoding) => {
+    expect(await read(source)).toMatchObject({ hasBadEncoding })
   })
 })
 

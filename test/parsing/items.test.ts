@@ -46,6 +46,33 @@ describe('bodies', () => {
   })
 })
 
+describe('subtitles and comments', () => {
+  const content = '<content:encoded><![CDATA[<p><b>The</b> ferry&#8217;s first crossing since March was full.</p>]]></content:encoded>'
+
+  test.each([
+    ['A long wait ends', 'A long wait ends'],
+    ["The ferry's first crossing since March", null],
+    ['Hundreds queued at the pier [&#8230;]', null],
+    ['Tide', null],
+    ['wave '.repeat(70), null],
+    ['', null]
+  ])('takes the description %j for the subtitle %j', async (description, subtitle) => {
+    expect((await rssItem(`<title>Tide</title><description>${description}</description>${content}`)).subtitle).toBe(subtitle)
+  })
+
+  test('a description that is the whole text is no subtitle', async () => {
+    expect((await rssItem('<title>Tide</title><description>A long wait ends</description>')).subtitle).toBeNull()
+  })
+
+  test.each([
+    ['<comments>/1#talk</comments>', 'https://news.example/1#talk'],
+    ['<link rel="replies" href="/1.xml"/><link rel="replies" type="text/html" href="/1#talk"/>', 'https://news.example/1#talk'],
+    ['<comments>12</comments>', null]
+  ])('finds the comments of %s at %s', async (item, commentsUrl) => {
+    expect((await rssItem(`<title>Tide</title>${item}`)).commentsUrl).toBe(commentsUrl)
+  })
+})
+
 describe('dates and authors', () => {
   test.each([
     ['<pubDate>soon</pubDate>', null],

@@ -19,15 +19,14 @@ export function decodeChunks(document: EncodedText): Generator<string, void> {
   return decode(document, CHUNK_BYTES, XML_DECLARATION_BYTES)
 }
 
-function* decode({ bytes, charset }: EncodedText, chunkBytes: number, maxBytes: number): Generator<string, void> {
-  // An XML declaration counts only as the very first thing, and many generators print a blank line ahead of it.
-  const opening = bytes.subarray(
-    Math.max(
-      0,
-      bytes.subarray(0, CHUNK_BYTES).findIndex((byte) => !SPACES.includes(byte))
-    )
-  )
-  const encoding = getEncoding(opening, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8', maxBytes })
+/** Whether a feed names its encoding, in a byte order mark, its header or its XML declaration. */
+export function declaresEncoding(document: EncodedText): boolean {
+  return encodingOf(document, XML_DECLARATION_BYTES, 'utf-8') === encodingOf(document, XML_DECLARATION_BYTES, 'windows-1252')
+}
+
+function* decode(document: EncodedText, chunkBytes: number, maxBytes: number): Generator<string, void> {
+  const { bytes } = document
+  const encoding = encodingOf(document, maxBytes, 'utf-8')
   // The Encoding Standard gives this name to retired encodings, which hold no readable text.
   if (encoding === 'replacement') return
   const decoder = new TextDecoder(encoding)
@@ -35,4 +34,10 @@ function* decode({ bytes, charset }: EncodedText, chunkBytes: number, maxBytes: 
     const end = start + chunkBytes
     yield decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
   }
+}
+
+function encodingOf({ bytes, charset }: EncodedText, maxBytes: number, defaultEncoding: string): string {
+  // An XML declaration counts only as the very first thing, and many generators print a blank line ahead of it.
+  const start = bytes.subarray(0, CHUNK_BYTES).findIndex((byte) => !SPACES.includes(byte))
+  return getEncoding(bytes.subarray(Math.max(0, start)), { transportLayerEncodingLabel: charset, defaultEncoding, maxBytes })
 }

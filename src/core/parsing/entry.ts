@@ -24,7 +24,7 @@ export interface Attachment {
 /** An entry in terms that every feed format shares. Addresses are absolute, and text that is missing is empty. */
 export interface Entry extends Pick<
   ParsedItem,
-  'link' | 'author' | 'imageUrl' | 'durationSec' | 'season' | 'episode' | 'chapters' | 'chaptersUrl' | 'transcriptUrl'
+  'link' | 'commentsUrl' | 'author' | 'imageUrl' | 'durationSec' | 'season' | 'episode' | 'chapters' | 'chaptersUrl' | 'transcriptUrl'
 > {
   id: string
   title: string
@@ -42,7 +42,7 @@ export interface UnreadEntry {
   read(): Entry
 }
 
-export type FeedHead = Pick<ParsedFeed, 'details' | 'movedTo'>
+export type FeedHead = Pick<ParsedFeed, 'details' | 'movedTo' | 'olderUrl'>
 
 /** One pass over a document: its entries a few at a time (at times none), and at the end what it says about itself. */
 export type FeedScan = Generator<UnreadEntry[], FeedHead>

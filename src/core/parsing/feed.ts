@@ -4,10 +4,10 @@ import { Failure } from '@/src/utils/failure'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
 import { checksum } from './checksum'
-import type { Entry, FeedHead } from './entry'
+import type { Entry } from './entry'
 import { toItem } from './item'
 import { createKeyChooser, identify, type Identity, type ItemKey, type KeyChooser } from './keys'
-import { scanFeed } from './scan'
+import { scanFeed, type ScannedHead } from './scan'
 
 interface Options {
   now: number
@@ -40,14 +40,14 @@ export async function parseFeed(document: RawDocument, options: Options): Promis
   const { steps, head } = await survey(document, keys, options)
   const guids = await chooseKeys(steps.flat(), keys, options)
   return {
+    ...head,
     details: { ...head.details, title: head.details.title || siteName(head.details.siteUrl ?? document.url) },
-    movedTo: head.movedTo,
     guids,
     changedItems: () => changedItems(document, steps, options)
   }
 }
 
-async function survey(document: RawDocument, keys: KeyChooser, options: Options): Promise<{ steps: Slot[][]; head: FeedHead }> {
+async function survey(document: RawDocument, keys: KeyChooser, options: Options): Promise<{ steps: Slot[][]; head: ScannedHead }> {
   const steps: Slot[][] = []
   const scan = scanFeed(document)
   const copies = new Map<string, number>()

@@ -6,6 +6,7 @@ import { fullTextOf, summaryOf, type Entry } from './entry'
 import type { ItemKey } from './keys'
 import { mediaType } from './mediaType'
 import { firstPicture, isPicture } from './pictures'
+import { subtitleOf } from './subtitle'
 import { shorten } from './text'
 
 const MADE_UP_TITLE_LENGTH = 80
@@ -30,8 +31,8 @@ export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey,
     // A date far ahead would pin its item to the top of every list.
     publishedAt: date !== null && date <= now + DAY ? date : null,
     summary,
-    subtitle: null,
-    commentsUrl: null,
+    subtitle: description && content ? subtitleOf(summary, entry.title, content) : null,
+    commentsUrl: entry.commentsUrl,
     contentHtml: fullTextOf(body).replaceAll('\0', '') || null,
     baseUrl,
     imageUrl: entry.imageUrl ?? attachedPicture?.url ?? firstPicture(content, baseUrl) ?? firstPicture(description, baseUrl),

@@ -37,6 +37,7 @@ const feedSchema = v.object({
   icon: lenientText,
   favicon: lenientText,
   language: lenientText,
+  next_url: lenientText,
   items: lenient(lenientList(itemSchema), []),
   ...credits
 })
@@ -55,9 +56,11 @@ export function* scanJsonFeed(text: string, url: string): FeedScan {
       siteUrl: resolveLink(feed.home_page_url, url),
       description: guessText(feed.description),
       imageUrl: resolveLink(feed.icon || feed.favicon, url),
-      language: oneLine(feed.language) || null
+      language: oneLine(feed.language) || null,
+      isSerial: false
     },
-    movedTo: null
+    movedTo: null,
+    olderUrl: resolveLink(feed.next_url, url)
   }
 }
 
@@ -71,6 +74,7 @@ function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {
   return {
     id: oneLine(wellFormed(item.id)),
     link,
+    commentsUrl: null,
     title: guessText(item.title),
     published: item.date_published,
     updated: item.date_modified,

@@ -30,7 +30,7 @@ interface Skeleton {
 const PARENTS = new Set(['channel', 'image', 'author', 'media:group', 'media:content', 'psc:chapters'])
 const USED = new Set([
   ...PARENTS,
-  ...`title link guid id name url language description subtitle tagline summary content content:encoded enclosure logo icon
+  ...`title link guid id name url language description subtitle tagline summary content content:encoded enclosure logo icon comments itunes:type
     pubdate published issued created updated modified
     dc:title dc:creator dc:description dc:language dc:date dc:issued dc:created dc:modified
     itunes:title itunes:author itunes:summary itunes:subtitle itunes:image itunes:duration itunes:season itunes:episode itunes:new-feed-url

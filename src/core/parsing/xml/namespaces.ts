@@ -23,7 +23,8 @@ const USUAL_PREFIXES: [address: string, prefix: string][] = [
 const DECLARATION = /\sxmlns(?::([\w.-]+))?\s*=\s*["']([^"']*)/g
 const MOST_SEEN_NAMES = 200
 
-export function createNames(prefixes: Names['prefixes'] = new Map()): Names {
+/** Feeds often use the `atom` prefix without declaring it. */
+export function createNames(prefixes: Names['prefixes'] = new Map([['atom:', '']])): Names {
   return { prefixes, seen: new Map() }
 }
 

@@ -18,6 +18,7 @@ export function readEntry(entry: Element, feedAuthor: string | null): Entry {
   return {
     id: oneLine(firstValue(entry, IDS, stringOf) ?? ''),
     link,
+    commentsUrl: commentsOf(entry),
     title: firstValue(entry, TITLES, textOf) ?? '',
     published: firstValue(entry, PUBLISHED, stringOf) ?? '',
     updated: firstValue(entry, UPDATED, stringOf) ?? '',
@@ -52,6 +53,16 @@ export function authorOf(parent: Element): string | null {
     if (people?.length) return people.length > 1 ? [...new Set(people)].join(', ') : people[0]
   }
   return null
+}
+
+/** Some feeds give the number of comments in place of their page, and Atom's replies are often another feed. */
+function commentsOf(entry: Element): string | null {
+  return (
+    firstValue(entry, ['comments'], (comments) => (/^\d*$/.test(stringOf(comments)) ? null : addressOf(comments))) ??
+    firstValue(entry, ['link'], (link) =>
+      link.attributes.rel === 'replies' && link.attributes.type?.includes('html') ? addressOf(link) : null
+    )
+  )
 }
 
 function isRssLink(link: Element): boolean {

@@ -50,8 +50,10 @@ function readHead(channel: Element, head: string): FeedHead {
       siteUrl: linkOf(channel),
       description: firstValue(channel, ['description', 'subtitle', 'tagline', 'itunes:summary', 'dc:description'], textOf) ?? '',
       imageUrl: firstValue(channel, ['itunes:image', 'image', 'icon', 'logo', 'media:thumbnail'], imageOf),
-      language: firstValue(channel, ['language', 'dc:language'], textOf) ?? (oneLine(channel.attributes['xml:lang'] ?? '') || null)
+      language: firstValue(channel, ['language', 'dc:language'], textOf) ?? (oneLine(channel.attributes['xml:lang'] ?? '') || null),
+      isSerial: firstValue(channel, ['itunes:type'], textOf)?.toLowerCase() === 'serial'
     },
-    movedTo: firstValue(channel, ['itunes:new-feed-url'], addressOf)
+    movedTo: firstValue(channel, ['itunes:new-feed-url'], addressOf),
+    olderUrl: firstValue(channel, ['link'], (link) => (link.attributes.rel === 'next' ? addressOf(link) : null))
   }
 }
