@@ -9,11 +9,11 @@ let finishSentence = (): void => {}
 
 /** Silent, since Chromium often has no voices: it logs each sentence and takes as long as saying it would. */
 export const speech: Speech = {
-  speak(text, language) {
+  speak(text, language, rate) {
     record('speech', `(${language}) ${text}`)
     return new Promise((resolve) => {
       finishSentence = resolve
-      setTimeout(resolve, text.length * MS_PER_CHARACTER)
+      setTimeout(resolve, (text.length * MS_PER_CHARACTER) / rate)
     })
   },
   stop: () => finishSentence()

@@ -1,4 +1,6 @@
-import { sentencesOf, spokenLanguage } from '@/src/core/articles/sentences'
+import { sentencesOf } from '@/src/core/articles/sentences'
+import { spokenLanguage } from '@/src/core/articles/spokenLanguage'
+import { parseHtml } from '@/src/core/articles/tree'
 
 import { sanitize } from './samples'
 
@@ -13,17 +15,17 @@ test.each([
   ['नाव आई। लोग खुश हुए॥', ['नाव आई।', 'लोग खुश हुए॥']],
   ['<p>* * *</p><script>run()</script>', []]
 ])('splits %s into its sentences', (html, sentences) => {
-  expect(sentencesOf(html)).toEqual(sentences)
+  expect(sentencesOf(parseHtml(html))).toEqual(sentences)
 })
 
 test('does not read out footnote marks, pronunciation hints or player links', () => {
   const { html } = sanitize('<p id="n">It rose.<a href="#n">[1]</a> <ruby>港<rt>みなと</rt></ruby></p><video src="/a.mp4"></video>')
-  expect(sentencesOf(html)).toEqual(['It rose.', '港'])
+  expect(sentencesOf(parseHtml(html))).toEqual(['It rose.', '港'])
 })
 
 test.each(['and the nets, ', 'เรือออกทะเล ', '港𠮷𠮷𠮷'])('cuts an endless run of %j into short, whole pieces', (part) => {
   const text = part.repeat(200)
-  const pieces = sentencesOf(text)
+  const pieces = sentencesOf([text])
   expect(Math.max(...pieces.map((piece) => piece.length))).toBeLessThanOrEqual(300)
   expect(pieces.every((piece) => piece.isWellFormed())).toBe(true)
   expect(pieces.join(part.endsWith(' ') ? ' ' : '')).toBe(text.trim())

@@ -5,8 +5,8 @@ export function createFakeSpeech() {
   let current = null
   return {
     spoken,
-    speak(text, language) {
-      spoken.push({ text, language })
+    speak(text, language, rate) {
+      spoken.push({ text, language, rate })
       return new Promise((resolve, reject) => (current = { resolve, reject }))
     },
     stop: () => current?.resolve(),

@@ -16,7 +16,7 @@ const said = () => speech.spoken.map(({ text }) => text)
 test("the title and each sentence are spoken in turn, in the article's language", async () => {
   await start()
   for (let count = 0; count < 3; count++) await speech.finishSentence()
-  expect(speech.spoken).toEqual(['La marée', 'La mer monte.', 'Le vent tombe.'].map((text) => ({ text, language: 'fr' })))
+  expect(speech.spoken).toEqual(['La marée', 'La mer monte.', 'Le vent tombe.'].map((text) => ({ text, language: 'fr', rate: 1 })))
   expect(readAloud.get()).toBe(null)
 })
 

@@ -1,4 +1,6 @@
-import { sentencesOf, spokenLanguage } from '@/src/core/articles/sentences'
+import { sentencesOf } from '@/src/core/articles/sentences'
+import { spokenLanguage } from '@/src/core/articles/spokenLanguage'
+import { parseHtml } from '@/src/core/articles/tree'
 import { i18n } from '@/src/locales/i18n'
 import { isAudible } from './nowPlaying'
 import type { Playback } from './playback'
@@ -48,7 +50,7 @@ export function createReadAloud({ speech, playback }: { speech: Speech; playback
       const step = { ...start, index, speaking: true }
       reading.set(step)
       try {
-        await speech.speak(step.sentences[index], step.language)
+        await speech.speak(step.sentences[index], step.language, 1)
       } catch {
         if (reading.get() !== step) return
         pause()
@@ -67,7 +69,7 @@ export function createReadAloud({ speech, playback }: { speech: Speech; playback
     pause,
     stop: () => silence(null),
     start({ itemId, title, html, language }) {
-      const sentences = [title, ...sentencesOf(html)]
+      const sentences = [title, ...sentencesOf(parseHtml(html))]
       const opening = sentences.slice(0, SENTENCES_TO_JUDGE_LANGUAGE).join(' ')
       return speakFrom({ itemId, sentences, index: 0, speaking: true, language: spokenLanguage(opening, language, i18n.language) })
     },

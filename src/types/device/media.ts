@@ -34,6 +34,6 @@ export interface MediaPlayer {
 
 export interface Speech {
   /** Resolves when the text has been spoken or stopped, and rejects when the voice fails. */
-  speak(text: string, language: string): Promise<void>
+  speak(text: string, language: string, rate: number): Promise<void>
   stop(): void
 }
