@@ -6,6 +6,6 @@ import { parseHtml } from './tree'
 export type { NoteBlock } from './blocks'
 
 /** Show notes as styled text, for drawing without a web view. */
-export function notesOf(article: Article, durationSec?: number | null): NoteBlock[] {
-  return blocksOf(withTimestampLinks(parseHtml(article.html), durationSec))
+export function notesOf(article: Article, durationSec?: number | null, ownUrls?: (string | null)[]): NoteBlock[] {
+  return blocksOf(withTimestampLinks(parseHtml(article.html), durationSec, ownUrls))
 }

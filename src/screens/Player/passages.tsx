@@ -58,16 +58,16 @@ export function ChapterRow({ item, chapters, index, onChosen }: ChapterRowProps)
   return <TimedRow itemId={item.id} cue={{ startSec, text: title }} isCurrent={isCurrent} onChosen={onChosen} />
 }
 
-export function Note({ itemId, block: { kind, spans } }: { itemId: string; block: NoteBlock }): ReactNode {
+export function Note({ itemId, block: { kind, marker, spans } }: { itemId: string; block: NoteBlock }): ReactNode {
   const { colors } = useTheme()
   const openLink = useOpenLink(itemId)
   const words = spans.map(({ text }) => text).join('')
   const isAgainstLayout = (directionOf(words) ?? 'ltr') !== useDirection()
   return (
     <View style={[styles.note, isAgainstLayout && styles.reversed]}>
-      {kind === 'bullet' && (
-        <Text aria-hidden variant="bodyLarge">
-          •
+      {(kind === 'listItem' || !!marker) && (
+        <Text variant="bodyLarge" style={styles.marker}>
+          {marker}
         </Text>
       )}
       <OutsideText
@@ -93,6 +93,7 @@ export function Note({ itemId, block: { kind, spans } }: { itemId: string; block
 const styles = StyleSheet.create({
   time: { minWidth: 36, fontVariant: ['tabular-nums'] },
   note: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingVertical: 6 },
+  marker: { minWidth: 16, textAlign: 'center', fontVariant: ['tabular-nums'] },
   reversed: { flexDirection: 'row-reverse' },
   quote: { paddingHorizontal: 16, fontStyle: 'italic' },
   bold: { fontWeight: '700' },
