@@ -10,7 +10,12 @@ const esModules = [
   'nth-check',
   'boolbase',
   'cssomnom',
-  '@plussub'
+  'music-metadata',
+  '@borewit',
+  'media-typer',
+  'strtok3',
+  'token-types',
+  'win-guid'
 ]
 
 const nativeModules = [

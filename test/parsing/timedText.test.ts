@@ -69,7 +69,40 @@ test('breaks up speech that has no punctuation', () => {
   expect(parseTranscript(documentOf(JSON.stringify({ segments }))).map((cue) => cue.startSec)).toEqual([0, 30, 60])
 })
 
-test.each(['', '{"chapters":[{', '{"chapters":1,"segments":1}', '[]', '<html>Not found</html>'])('finds nothing in %j', (source) => {
+test.each([
+  '<cite>Host:</cite>\n<time>0:00</time>\n<p>The tide is in.</p><cite>Guest:</cite><time>1:02:03</time><p>Boats</p><p>are out.</p>',
+  '<html><title>Tides</title><script>a("0:01")</script><p>Host: 0:00<br>The tide is in.</p><p>Guest: 1:02:03<br>Boats are out.</p></html>',
+  'Tides\n\nHost (00:00):\nThe tide is in.\n\nGuest (1:02:03): Boats are out.',
+  '[00:00:00] Host: The tide is in.\r\n[01:02:03.4] Guest: Boats\r\nare out.',
+  'Host  0:00\nThe tide is in.\n\nGuest  1:02:03\nBoats are out.',
+  '0:00\nHost: The tide is in.\n1:02:03 - Guest: Boats are out.'
+])('reads the times and speakers of %j', (source) => {
+  expect(parseTranscript(documentOf(source))).toEqual([
+    { startSec: 0, text: 'The tide is in.', speaker: 'Host' },
+    { startSec: 3723, text: 'Boats are out.', speaker: 'Guest' }
+  ])
+})
+
+test.each(['The tide is\nin at 10:30.\n\nIs 1 < 2?', '<p>The tide is <b>in</b> at 10:30.</p><p>Is 1 &lt; 2?</p>'])(
+  'reads %j as paragraphs without times',
+  (source) => {
+    expect(parseTranscript(documentOf(source))).toEqual([
+      { startSec: 0, text: 'The tide is in at 10:30.' },
+      { startSec: 0, text: 'Is 1 < 2?' }
+    ])
+  }
+)
+
+test.each([
+  '',
+  '{"chapters":[{',
+  '{"chapters":1,"segments":1}',
+  '[]',
+  '<html>Not found</html>',
+  '<?xml version="1.0"?><Error>Denied</Error>',
+  '%PDF-1.7',
+  'WEBVTT'
+])('finds nothing in %j', (source) => {
   expect(parseChapters(documentOf(source))).toEqual([])
   expect(parseTranscript(documentOf(source))).toEqual([])
 })
