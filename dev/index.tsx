@@ -12,6 +12,8 @@ const { device, views } = createBrowserDevice()
 const runtime = createRuntime(device)
 const controls = createControls(runtime)
 window.haversack = controls
+// A phone has all of its code with it. A browser must fetch what loads on first use while it is still online.
+void import('@/src/core/articles/extract')
 
 function Root(): ReactNode {
   return (

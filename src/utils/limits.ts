@@ -4,6 +4,7 @@ export const LIMITS = {
   feedMb: 50,
   opmlMb: 10,
   pageMb: 5,
+  pagesPerArticle: 20,
   imageMb: 15,
   backupMb: 200,
   imagesPerArticle: 200,

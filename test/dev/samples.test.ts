@@ -1,7 +1,7 @@
 import { sampleAddress, TEST_LOGIN } from '@/dev/samples/addresses'
 import { createDevServer } from '@/dev/server/app'
 import { extractArticle } from '@/src/core/articles/extract'
-import { isTeaser } from '@/src/core/articles/teaser'
+import { shapeOf } from '@/src/core/articles/shape'
 import { parseChapters } from '@/src/core/parsing/chapters'
 import { advertisedFeeds } from '@/src/core/parsing/discover'
 import { parseFeed } from '@/src/core/parsing/feed'
@@ -53,15 +53,15 @@ test('every picture and recording that an item names exists', async () => {
 test.each(['blog', 'arabic', 'members'])('the %s feed carries whole articles', async (name) => {
   const items = await itemsOf(name)
   expect(items.length).toBeGreaterThan(1)
-  expect(items.filter(({ contentHtml }) => isTeaser(contentHtml)).map(({ link }) => link)).toEqual([])
+  expect(items.filter((item) => shapeOf(item).kind !== 'whole').map(({ link }) => link)).toEqual([])
 })
 
 test('the news feed has five teasers, whose pages hold an article with pictures among the clutter', async () => {
   const items = await itemsOf('news')
   expect(items).toHaveLength(5)
-  for (const { link, contentHtml } of items) {
-    expect(isTeaser(contentHtml)).toBe(true)
-    const { html } = extractArticle(await load(link))
+  for (const item of items) {
+    expect(shapeOf(item).pageUrl).toBe(item.link)
+    const { html } = extractArticle(await load(item.link))
     expect(html.match(/<img/g)).toHaveLength(2)
     expect(html).not.toMatch(/cookies|Most read|Advertisement|morning briefing/)
   }

@@ -8,9 +8,12 @@ import { webAddress } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
-import { withoutClutter } from './clutter'
+import { withoutClutter } from './extraction/clutter'
+import { gatesIn } from './extraction/gates'
+import { withoutLeftovers } from './extraction/leftovers'
+import { type Metadata, metadataOf } from './extraction/metadata'
+import { type NextPage, nextPageOf } from './extraction/paging'
 import { withPlainImages } from './images'
-import { withoutLeftovers } from './leftovers'
 import { type Article, sanitizeArticle } from './sanitize'
 import { elementsOf, type HtmlNode, parseHtml, renderHtml, replaceElements, tagSet } from './tree'
 
@@ -19,19 +22,46 @@ const METADATA = tagSet('title meta link base')
 /** Readability cannot be interrupted, so it is not started on a page with many times the markup of a long article. */
 const MOST_EFFORT = 600_000
 const EFFORT_AT_TOP = 10
+const UNREAD = /<!--[^]*?(?:-->|$)|<(script|style)(?=[\s>])([^<>]*)>([^]*?)(?:<\/\1\s*>|$)/gi
+const NOT_TEXT = /^%PDF|^[^<]{0,200}[\0-\x08]/
+
+export interface ExtractedPage extends Article, Metadata {
+  url: string
+  nextPage: NextPage | null
+  /** The page says that it is for subscribers, or asks for a login beside its text. */
+  hasGate: boolean
+  hasForm: boolean
+}
 
 /** The article on a web page, or null when none is found. */
-export function extractArticle(page: RawDocument): (Article & { title: string }) | null {
+export function extractArticle(page: RawDocument, pageNumber = 1): ExtractedPage | null {
   if (page.bytes.length > LIMITS.pageMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.pageMb)
-  const nodes = parseHtml(decodeText(page))
+  const html = decodeText(page)
+  if (NOT_TEXT.test(html)) return null
+  const { nodes, linkedData } = parsePage(html)
   if (effortOf(nodes) > MOST_EFFORT) return null
-  const baseUrl = webAddress(elementsOf(nodes, 'base')[0]?.attributes.href, page.url) ?? page.url
+  const elements = elementsOf(nodes)
+  const baseUrl = webAddress(elements.find(({ tag }) => tag === 'base')?.attributes.href, page.url) ?? page.url
+  const metadata = metadataOf(elements, linkedData, baseUrl)
+  const nextPage = nextPageOf(elements, page.url, baseUrl, pageNumber)
   const head = [...elementsOf(nodes, 'title'), ...elementsOf(nodes, 'meta')]
+  const { hasLogin, hasForm } = gatesIn(nodes)
   const found = findArticle(head, withoutClutter(withPlainImages(bodyOf(nodes), baseUrl)))
   if (!found) return null
-  const story = withoutLeftovers(parseHtml(found.html), found.title, baseUrl)
+  const story = withoutLeftovers(parseHtml(found.html), metadata.title, baseUrl)
   const article = sanitizeArticle(renderHtml(story), baseUrl)
-  return htmlToText(article.html) ? { ...article, title: found.title } : null
+  if (!htmlToText(article.html)) return null
+  return { ...metadata, ...article, url: page.url, nextPage, hasGate: hasLogin || metadata.isForSubscribers, hasForm }
+}
+
+/** Scripts and styles are half of a page, and a pattern skips them far faster than the parser. Formulas are kept in scripts too. */
+function parsePage(html: string): { nodes: HtmlNode[]; linkedData: string[] } {
+  const linkedData: string[] = []
+  const markup = html.replace(UNREAD, (whole, _tag, attributes = '', content: string) => {
+    if (attributes.includes('ld+json')) linkedData.push(content)
+    return attributes.includes('math/') ? whole : ''
+  })
+  return { nodes: parseHtml(markup), linkedData }
 }
 
 /** Readability reads each element again for every element around it, and linkedom makes a node of each escaped character. */

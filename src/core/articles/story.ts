@@ -1,24 +1,19 @@
+import { htmlToText } from '@/src/core/parsing/text'
 import type { RawDocument } from '@/src/types/parsed'
-import type { Item, ItemBody } from '@/src/types/records'
+import type { ProblemCode } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
+import { LIMITS } from '@/src/utils/limits'
 
-import { extractArticle } from './extract'
-import type { Article } from './sanitize'
-import { isCutOff, isRicher, isSameStory, isTeaser } from './teaser'
+import type { ExtractedPage } from './extract'
+import { isSamePage, wasTurnedAway } from './extraction/addresses'
+import { isSameArticle, isWithheld, refusalOf, verdictOn } from './extraction/verdict'
+import { pictureKey } from './images'
+import { type Article, sanitizeArticle } from './sanitize'
+import { type Post, shapeOf } from './shape'
+import { picturesOf } from './teaser'
+import { element, parseHtml, renderHtml } from './tree'
 
-/** What a feed gave of an item. */
-export type Post = Pick<Item, 'title' | 'link'> & Pick<ItemBody, 'summary' | 'contentHtml' | 'baseUrl' | 'commentsUrl'>
-
-export interface PostShape {
-  /**
-   * `whole`: plainly all of it. `social`: a whole short post with no headline. `short`: only its page can tell. `teaser`: it breaks off.
-   * `empty`: no text. `link`: it points to a story elsewhere. `video`: a video that plays on another site.
-   */
-  kind: 'whole' | 'social' | 'short' | 'teaser' | 'empty' | 'link' | 'video'
-  /** The page that may hold more of the story, or for a video the page that plays it. */
-  pageUrl: string | null
-  commentsUrl: string | null
-}
+export { type Post, type PostShape, shapeOf } from './shape'
 
 export interface PageSource {
   get(url: string): Promise<RawDocument>
@@ -26,16 +21,71 @@ export interface PageSource {
   whenIdle<Result>(work: () => Result): Promise<Result>
 }
 
-export function shapeOf({ link, contentHtml, commentsUrl }: Post): PostShape {
-  if (!isTeaser(contentHtml)) return { kind: 'whole', pageUrl: null, commentsUrl }
-  return { kind: !contentHtml ? 'empty' : isCutOff(contentHtml) ? 'teaser' : 'short', pageUrl: link, commentsUrl }
-}
+/** What a saved link leads to. `url` is where the request ended, and the title is empty when the page has none. */
+export type LinkedPage = Pick<ExtractedPage, 'url' | 'title' | 'description' | 'author' | 'publishedAt' | 'imageUrl'> & { article: Article }
+
+/** The page came, and did not give the story. Asking again at once would bring the same. */
+export const PAGE_REFUSALS: ProblemCode[] = ['noArticle', 'otherPage', 'lockedPage', 'tooManyPages']
+
+const PICTURE_FILE = /\.(jpe?g|png|gif|webp)(\?|$)/i
 
 /** The story from its page. Null when the feed's text is all there is. Fails when there should be more, and the page does not give it. */
 export async function fetchStory(post: Post, pageUrl: string, source: PageSource): Promise<Article | null> {
-  const page = await source.get(pageUrl)
-  const article = await source.whenIdle(() => extractArticle(page))
-  if (article && isRicher(article.html, post.contentHtml)) return article
-  if (isCutOff(post.contentHtml) && !(article && isSameStory(article.html, post.contentHtml))) throw new Failure('noArticle')
-  return null
+  const { kind } = shapeOf(post)
+  if (kind === 'link' && PICTURE_FILE.test(pageUrl)) return sanitizeArticle(renderHtml([element('img', { src: pageUrl })]), pageUrl)
+  const page = await fetchPage(pageUrl, 1, source)
+  const verdict = verdictOn(page, post, kind, pageUrl)
+  if (verdict !== 'fuller' && verdict !== 'same') throw new Failure(verdict)
+  const pages = await withLaterPages(page, source)
+  if (verdict === 'same' && pages.length === 1) return null
+  return joined(kind === 'link' ? pages : [...lostPicture(post, page), ...pages])
+}
+
+/** The page of a link that came with no title or summary. Fails when it is plainly a wall, a portal or an empty shell. */
+export async function fetchLinkedPage(pageUrl: string, source: PageSource): Promise<LinkedPage> {
+  const page = await fetchPage(pageUrl, 1, source)
+  const refusal = refusalOf(page, pageUrl)
+  if (refusal) throw new Failure(refusal)
+  const article = joined(await withLaterPages(page, source))
+  const { url, title, description, author, publishedAt, imageUrl } = page
+  return { url, title, description, author, publishedAt, imageUrl: imageUrl ?? article.imageUrls[0] ?? null, article }
+}
+
+async function fetchPage(url: string, pageNumber: number, source: PageSource): Promise<ExtractedPage> {
+  const received = await source.get(url)
+  if (wasTurnedAway(url, received.url)) throw new Failure('otherPage')
+  const { extractArticle } = await import('./extract')
+  const page = await source.whenIdle(() => extractArticle(received, pageNumber))
+  if (!page) throw new Failure('noArticle')
+  return page
+}
+
+/** Part of a story must not pass for all of it, so a page that cannot be had fails the whole. */
+async function withLaterPages(first: ExtractedPage, source: PageSource): Promise<ExtractedPage[]> {
+  const pages = [first]
+  for (let next = first.nextPage; next;) {
+    if (pages.length === LIMITS.pagesPerArticle) throw new Failure('tooManyPages', LIMITS.pagesPerArticle)
+    const page = await fetchPage(next.url, pages.length + 1, source)
+    // Pages of comments repeat the story above them.
+    if (pages.some(({ html }) => htmlToText(html) === htmlToText(page.html))) break
+    const belongs = isSameArticle(first, page)
+    if (!belongs && !next.isNumbered && isSamePage(next.url, page.url)) break
+    if (!belongs || isWithheld(page)) throw new Failure(belongs ? 'lockedPage' : 'otherPage')
+    pages.push(page)
+    next = page.nextPage
+  }
+  return pages
+}
+
+/** A comic's page sets the drawing apart from the text below it, where extraction misses it. */
+function lostPicture({ contentHtml, baseUrl }: Post, { imageUrls }: Article): Article[] {
+  const html = contentHtml ?? ''
+  const [picture] = picturesOf(parseHtml(html), baseUrl)
+  if (!picture || picture.isPreview || htmlToText(html.slice(0, html.search(/<img/i)))) return []
+  const isShown = htmlToText(html) ? imageUrls.length > 0 : imageUrls.some((url) => pictureKey(url) === pictureKey(picture.url))
+  return isShown ? [] : [sanitizeArticle(renderHtml([picture.image]), baseUrl)]
+}
+
+function joined(parts: Article[]): Article {
+  return { html: parts.map(({ html }) => html).join(''), imageUrls: [...new Set(parts.flatMap(({ imageUrls }) => imageUrls))] }
 }

@@ -1,9 +1,11 @@
 import { htmlToText } from '@/src/core/parsing/text'
+import { webAddress } from '@/src/utils/address'
 
 import { pictureKey, withPlainImages } from './images'
 import { blocksOf, type NoteBlock } from './blocks'
+import { isSamePage } from './extraction/addresses'
 import { lengthInWords } from './readingTime'
-import { elementsOf, parseHtml } from './tree'
+import { elementsOf, type HtmlElement, type HtmlNode, parseHtml } from './tree'
 
 const SHORTEST_WHOLE_WORDS = 120
 const LONGEST_TEASER_WORDS = 600
@@ -12,7 +14,12 @@ const LONGEST_NOTICE_WORDS = 300
 const WORDS_PER_WALL_WORD = 30
 const OPENING_LENGTH = 500
 
-const CUT_OFF = /(…|\.\.\.)[\])]?$|\[(…|\.\.\.)\]/
+const LONGEST_LABEL_WORDS = 6
+const NARROWEST_FULL_PICTURE = 300
+
+const CUT_MARK = /[[(](…|\.\.\.)[\])]$/
+const ELLIPSIS = /(…|\.\.\.)[\])]?$/
+const THUMBNAIL = /thumb|[-_/=][12]?\d\dx\d{2,3}\b/i
 const READ_ON = /[→»›>]$|\b(more|continue|full|weiter\w*|mehr|suite|más|mais|leggi|verder)\b|далее|дальше|全文|続き|더 ?보기|المزيد|ادامه/i
 const WALL = /cookie|consent|javascript|captcha|ad.?block|password|subscri|abonn|\b(log|sign).?(in|up)\b/gi
 
@@ -32,7 +39,7 @@ export function isTeaser(contentHtml: string | null): boolean {
 export function isCutOff(contentHtml: string | null): boolean {
   if (!contentHtml) return true
   // Feeds often add a line of their own after the place where the text breaks off.
-  return lengthInWords(htmlToText(contentHtml)) <= LONGEST_TEASER_WORDS && blocksOf(parseHtml(contentHtml)).slice(-2).some(breaksOff)
+  return lengthInWords(htmlToText(contentHtml)) <= LONGEST_TEASER_WORDS && endingOf(parseHtml(contentHtml), null) !== 'closed'
 }
 
 /** Whether a page gave more of the story than the feed did, and not a login wall, a cookie notice or the site's small print. */
@@ -61,14 +68,6 @@ function addsWall(page: Measures, feed: Measures): boolean {
   return (page.wallWords - feed.wallWords) * WORDS_PER_WALL_WORD > Math.max(0, page.words - feed.words)
 }
 
-function breaksOff({ spans }: NoteBlock): boolean {
-  const lastWorded = spans.findLastIndex(({ text }) => /\p{L}/u.test(text))
-  const href = spans[lastWorded]?.href
-  const linkStart = href ? spans.findLastIndex((span, index) => index < lastWorded && span.href !== href) + 1 : spans.length
-  const [prose, link] = [spans.slice(0, linkStart), spans.slice(linkStart)].map((part) => part.map(({ text }) => text).join(''))
-  return CUT_OFF.test(prose.trim()) || CUT_OFF.test(link) || READ_ON.test(link) || /#more\b/.test(href ?? '')
-}
-
 function measure(html: string): Measures {
   const text = htmlToText(html)
   // Pictures are only compared here, so any base will do for those with relative addresses.
@@ -83,4 +82,66 @@ function sharesOpening(text: string, other: string): boolean {
   const pieces = opening.match(/[\p{Script=Han}\p{Script=Hangul}]{2}|[\p{L}\p{M}]{4}/gu) ?? []
   const searched = other.toLowerCase()
   return pieces.filter((piece) => searched.includes(piece)).length > pieces.length / 2
+}
+
+/**
+ * How a feed's text ends. `readOn`: with a link to the rest on its own page. `cut`: with another mark that software leaves.
+ * `ellipsis`: with dots, which may be the author's own.
+ */
+export type Ending = 'readOn' | 'cut' | 'ellipsis' | 'closed'
+
+interface Picture {
+  url: string
+  image: HtmlElement
+  /** A small copy of a picture that is on the page. */
+  isPreview: boolean
+}
+
+export function endingOf(nodes: HtmlNode[], link: string | null, baseUrl?: string): Ending {
+  const all = blocksOf(nodes)
+  const blocks = all.slice(-2)
+  // Feeds often add a line of their own after the place where the text breaks off. It has a link, or follows a lone paragraph.
+  const endsInOwnLine = all.length === 2 || all.at(-1)?.spans.some(({ href }) => href)
+  const endings = blocks
+    .map((block) => endingOfBlock(block, link, baseUrl))
+    .filter((ending, index) => ending !== 'ellipsis' || endsInOwnLine || index === blocks.length - 1)
+  return (['readOn', 'cut', 'ellipsis'] as const).find((ending) => endings.includes(ending)) ?? 'closed'
+}
+
+export function trailsOff(text: string): boolean {
+  return ELLIPSIS.test(text)
+}
+
+export function paragraphsOf(nodes: HtmlNode[]): string[] {
+  return blocksOf(nodes).map(({ spans }) => textIn(spans))
+}
+
+export function picturesOf(nodes: HtmlNode[], baseUrl: string): Picture[] {
+  return elementsOf(withPlainImages(nodes, baseUrl), 'img').flatMap((image) => {
+    const { src: url = '', width, class: name } = image.attributes
+    return name === 'emoji' ? [] : { url, image, isPreview: Number(width) < NARROWEST_FULL_PICTURE || THUMBNAIL.test(url) }
+  })
+}
+
+function endingOfBlock({ spans }: NoteBlock, link: string | null, baseUrl?: string): Ending {
+  const linkEnd = spans.findLastIndex(({ href }) => href) + 1
+  const href = lengthInWords(textIn(spans.slice(linkEnd))) <= 2 ? spans[linkEnd - 1]?.href : undefined
+  const linkStart = href ? spans.findLastIndex((span, index) => index < linkEnd && span.href !== href) + 1 : spans.length
+  const [prose, label] = [textIn(spans.slice(0, linkStart)), textIn(spans.slice(linkStart, linkEnd))]
+  if (href && (READ_ON.test(label) || trailsOff(label) || /#more\b/.test(href))) {
+    const target = webAddress(href, baseUrl)
+    if (link && target && isSamePage(target, link) && !/#(comment|respond)/.test(href)) return 'readOn'
+    // The item's own link may go through a counter. A label with a slash is an address that was shortened.
+    if (linkEnd === spans.length && lengthInWords(label) <= LONGEST_LABEL_WORDS && !label.includes('/')) return 'cut'
+  }
+  const lastWords = /(?:…|\.\.\.)([^.…]{1,25})$/.exec(prose)?.[1] ?? ''
+  if ([prose, textIn(spans)].some((text) => CUT_MARK.test(text)) || READ_ON.test(lastWords)) return 'cut'
+  return trailsOff(prose) || trailsOff(textIn(spans.slice(linkEnd))) ? 'ellipsis' : 'closed'
+}
+
+function textIn(spans: NoteBlock['spans']): string {
+  return spans
+    .map(({ text }) => text)
+    .join('')
+    .trim()
 }

@@ -1,7 +1,7 @@
 import { siteName, webAddress } from '@/src/utils/address'
 
-import { lengthInWords } from './readingTime'
-import { elementsOf, type HtmlElement, type HtmlNode, replaceElements, textOf } from './tree'
+import { lengthInWords } from '../readingTime'
+import { elementsOf, type HtmlElement, type HtmlNode, replaceElements, textOf } from '../tree'
 
 const HEADING = /^h[1-6]$/
 const SHORTEST_HEADLINE_WORDS = 4

@@ -1,4 +1,4 @@
-import { BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, tagSet } from './tree'
+import { BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, tagSet } from '../tree'
 
 const FURNITURE_TAGS = tagSet('dialog nav time')
 const FURNITURE_NAMES = tagSet(`
