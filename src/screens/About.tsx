@@ -14,7 +14,8 @@ import notices from '@/src/core/feeds/catalog/notices.json'
 import { layout } from '@/src/theme/layout'
 
 const CATALOG_CREDITS =
-  'Awesome RSS Feeds by Plenary (CC0); News Feed List of Countries, NewsCatcher, Swipe RSS, German Tech Podcasts, ' +
+  'Wikidata and Awesome RSS Feeds by Plenary (CC0); FeedFlow (Apache-2.0); NewsBlur, Quill, Yoto Community Podcast Catalogue, ' +
+  'Podcast Data Generator, News Feed List of Countries, NewsCatcher, Swipe RSS, German Tech Podcasts, ' +
   "Michael Helmbrecht's podcast list and Chinese Independent Blogs (MIT); Winds by Stream (BSD-3-Clause)"
 const SOFTWARE_CREDITS =
   'React Native, Expo, React Native Paper, Material Design Icons, FlashList, TanStack Query, SQLite, Mozilla Readability, ' +
