@@ -3,6 +3,7 @@ const esModules = [
   'ky',
   '@exodus/bytes',
   'encoding-sniffer',
+  'expo-sqlite',
   'htmlparser2',
   'dom[a-z-]+',
   'entities',

@@ -6,6 +6,7 @@ import { createRuntime } from '@/src/core/services'
 
 import { createControls } from './controls'
 import { createBrowserDevice } from './device'
+import { preload } from './preload'
 import { Shell } from './shell/Shell'
 
 const { device, views } = createBrowserDevice()
@@ -24,3 +25,4 @@ function Root(): ReactNode {
 }
 
 registerRootComponent(Root)
+preload()

@@ -1,4 +1,7 @@
+import { TEST_LOGIN } from '@/dev/samples/addresses'
+
 import { expect, test } from './support'
+import { pressTwice } from './support/app'
 import { BLOG, NEWS, PODCAST } from './support/samples'
 
 const opmlOf = (addresses: string[]) =>
@@ -27,7 +30,7 @@ test('imports from an address only what is ticked, into its folders', async ({ a
   await expect(app.button('Import 4 feeds')).toBeEnabled()
 
   await app.checkbox('Select all').tap()
-  await expect(app.button('Import 0 feeds')).toBeDisabled()
+  await expect(app.button('Import')).toBeDisabled()
   await app.checkbox('Reading').tap()
   await app.checkbox(new RegExp(NEWS)).tap()
   await expect(app.checkbox('Reading')).toBeChecked({ indeterminate: true })
@@ -39,16 +42,35 @@ test('imports from an address only what is ticked, into its folders', async ({ a
   await expect(app.button(/^Options for/)).toHaveCount(2)
 })
 
-test('counts unusable entries, and shows a feed that fails with its reason', async ({ app, site }) => {
+test('acts once when pressed twice, names unusable entries, and shows a feed that fails with its reason', async ({ app, site }) => {
   await app.button('Import').tap()
   await app.pickFile('Choose a file', opmlOf([site.serve('/feed', 500), 'not an address']))
-  await app.button('Import 1 feed').tap()
+  await pressTwice(app.button('Import 1 feed'))
   await expect(app.text('1 added, 1 invalid')).toBeVisible()
+  await expect(app.text('not an address')).toBeVisible()
 
   await app.button('Done').tap()
   await app.openList(/The site answered with error 500/)
   await expect(app.text('Could not reach site')).toBeVisible()
   await expect(app.button('Retry')).toBeVisible()
+})
+
+test('asks for the login of a list, and puts its feeds in a new folder', async ({ app, dev }) => {
+  await app.button('Import').tap()
+  await app.field('Or the address of an OPML file').fill((await dev.address('members')).replace('feed.xml', 'feeds.opml'))
+  await app.button('Load').tap()
+  await app.field('User name').fill(TEST_LOGIN.username)
+  await app.field('Password').fill(TEST_LOGIN.password)
+  await app.button('Sign in').tap()
+
+  await app.button(/^Folder/).tap()
+  await app.choose('New folder')
+  await app.field('Name').fill('From before')
+  await app.choose('Save')
+  await app.button('Import 4 feeds').tap()
+  await app.button('Done').tap()
+  await expect(app.button(/^From before, \d+ unread/)).toBeVisible()
+  await expect(app.button('Reading')).toBeHidden()
 })
 
 test('sums up a file with nothing new in it straight away', async ({ app, dev }) => {
@@ -59,12 +81,12 @@ test('sums up a file with nothing new in it straight away', async ({ app, dev })
   await expect(app.text('0 added, 1 duplicates skipped, 1 invalid')).toBeVisible()
 })
 
-test('refuses a file that is not OPML or lists nothing, and changes nothing', async ({ app, page }) => {
+test('refuses a file that is unknown or lists nothing, and changes nothing', async ({ app, page }) => {
   await app.button('Import').tap()
   await app.pickFile('Choose a file', 'Milk, eggs, bootlaces')
-  await expect(page.getByRole('alert')).toHaveText('Not an OPML file')
+  await expect(page.getByRole('alert')).toHaveText('This file is not a list of feeds, episodes or links')
   await app.pickFile('Choose a file', opmlOf([]))
-  await expect(app.text('This file lists no feeds')).toBeVisible()
+  await expect(app.text('This file lists nothing to import')).toBeVisible()
 
   await page.goto('/')
   await expect(app.text('No feeds yet')).toBeVisible()

@@ -23,6 +23,7 @@ import { secrets } from './secrets'
 import { sharing } from './sharing'
 import { speech } from './speech'
 import { openSql } from './sql'
+import { openSqlFile } from './sqlFile'
 import { createVideo } from './video'
 
 interface BrowserDevice {
@@ -40,6 +41,7 @@ export function createBrowserDevice(): BrowserDevice {
     views: { Page, Video: video.View },
     device: {
       openSql,
+      openSqlFile,
       settingsStore,
       secrets,
       fetch,

@@ -1,20 +1,23 @@
 import { readFile } from 'node:fs/promises'
 import { parseArgs } from 'node:util'
 
-import { parseOpml } from '@/src/core/parsing/opml'
+import { createFormat } from '@/src/locales/format'
+import { applyLanguage, i18n } from '@/src/locales/i18n'
 import type { RawDocument } from '@/src/types/parsed'
 import type { Problem } from '@/src/types/records'
 import { webAddress } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
 
 import { inspectFeed } from './feed'
+import { inspectImportFile } from './importFile'
 import { inspectPage } from './page'
 
-const USAGE = 'Usage: npm run -s inspect -- feed|opml|page FILE [--url URL] [--charset LABEL]'
+const USAGE = 'Usage: npm run -s inspect -- feed|opml|import|page FILE [--url URL] [--charset LABEL]'
 
 const COMMANDS = new Map<string, (document: RawDocument) => object | Promise<object>>([
   ['feed', inspectFeed],
-  ['opml', parseOpml],
+  ['opml', inspectImportFile],
+  ['import', inspectImportFile],
   ['page', inspectPage]
 ])
 
@@ -40,12 +43,12 @@ function readArguments(): { positionals: string[]; values: { url?: string; chars
 function explain({ code, value }: Problem): string {
   const reasons: Partial<Record<Problem['code'], string>> = {
     notFeed: 'Not a valid feed: the file is not RSS, Atom or JSON Feed.',
-    notOpml: 'Not a valid subscription list: the file is not OPML, or its end is missing.',
     cutShort: 'The feed is cut short: its end is missing.',
     tooLarge: `The file is over the limit of ${value} MB.`,
     noArticle: 'No article was found on the page.'
   }
-  return reasons[code] ?? `The file could not be read (${code}).`
+  applyLanguage('en')
+  return reasons[code] ?? createFormat(i18n.t, 'en').reason({ code, value })
 }
 
 run().then(

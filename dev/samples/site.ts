@@ -25,7 +25,7 @@ export function createSampleSite(): Router {
     .use('/media', express.static(MEDIA_FOLDER))
     .use('/members', requireLogin)
     .get('/', (request, response) => response.send(writeHomePage(OPEN_FEEDS.map((name) => editionOf(request, name)))))
-    .get('/feeds.opml', (request, response) => response.type('text/x-opml').send(writeOpml(rootOf(request))))
+    .get('{/members}/feeds.opml', (request, response) => response.type('text/x-opml').send(writeOpml(rootOf(request))))
   for (const name of Object.keys(SAMPLE_FEEDS) as SampleFeed[]) {
     const routes = publicationRoutes((request) => editionOf(request, name))
     site.use(`/${name}`, routes)

@@ -91,3 +91,11 @@ export function labelsInOrder(controls: Locator): Promise<(string | null)[]> {
     all.sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y).map(({ ariaLabel }) => ariaLabel)
   )
 }
+
+/** Both presses come before the page can render again. */
+export function pressTwice(button: Locator): Promise<void> {
+  return button.evaluate((element: HTMLElement) => {
+    element.click()
+    element.click()
+  })
+}

@@ -55,7 +55,7 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await stop('preview', t('add.subscribe'))
   await tap(t('import.title'))
   await app.field(t('import.address')).fill(await dev.address('opml'))
-  await stop('import', t('import.hint'))
+  await stop('import', t('import.feedsHint'))
   await tap(t('import.load'))
   await stop('import-selection', t('import.selectAll'))
   await tap(t('import.start', { count: 4 }))

@@ -16,12 +16,17 @@ interface Props {
   hint?: string
   /** What to do next. */
   children?: ReactNode
+  /** Rows at the screen's full width. The rest moves up to make room for them. */
+  below?: ReactNode
 }
 
-export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
+export function EmptyState({ icon, title, hint, children, below }: Props): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.state} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-      <RoundIcon icon={icon} size={88} />
+    <ScrollView
+      contentContainerStyle={[styles.state, !!below && styles.raised]}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}>
+      <RoundIcon icon={icon} size={below ? 64 : 88} />
       <Text role="heading" variant="titleLarge" style={[layout.centredText, styles.title]}>
         {title}
       </Text>
@@ -31,6 +36,7 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
         </Text>
       )}
       <View style={styles.actions}>{children}</View>
+      {!!below && <View style={styles.below}>{below}</View>}
     </ScrollView>
   )
 }
@@ -48,6 +54,8 @@ export function ErrorState({ problem, onRetry, children }: { problem: Problem; o
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingHorizontal: 24, paddingTop: 72, paddingBottom: 24, gap: 8 },
+  raised: { paddingTop: 8 },
+  below: { alignSelf: 'stretch', marginHorizontal: -24 },
   title: { marginTop: 16 },
   hint: { maxWidth: 340 },
   actions: { marginTop: 16, gap: 12, minWidth: 220, maxWidth: '100%' }

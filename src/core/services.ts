@@ -6,6 +6,8 @@ import { createDownloads, type Downloads } from './offline/downloads'
 import { createMediaDownloads } from './offline/media'
 import { createQueue } from './offline/queue'
 import { createDirectory, type Directory } from './feeds/catalog/directory'
+import { createFinder, type Finder } from './feeds/finding/finder'
+import { createImports, type Imports } from './exchange/import/imports'
 import { createIngest } from './feeds/ingest'
 import { createOpml, type Opml } from './exchange/opml'
 import { createRefresher } from './feeds/refresh'
@@ -31,6 +33,8 @@ export interface Services extends Pick<Device, 'clock' | 'network' | 'onScreen' 
   settings: SettingsService
   logins: Logins
   subscriptions: Subscriptions
+  finder: Finder
+  imports: Imports
   opml: Opml
   directory: Directory
   library: Library
@@ -91,6 +95,8 @@ async function createServices(device: Device, settings: SettingsService): Promis
 
   const ingest = createIngest({ db, clock })
   const refresher = createRefresher({ db, http, ingest, logins, clock, network })
+  const subscriptions = createSubscriptions({ db, http, ingest, logins, clock })
+  const directory = createDirectory(db, device)
   const library = createLibrary({ db, clock })
   const cleanUp = createCleanUp({ db, settings, cache, library, playback, logins, clock })
   const scheduler = createScheduler({
@@ -111,9 +117,11 @@ async function createServices(device: Device, settings: SettingsService): Promis
   return {
     ...{ clock, network, onScreen, notifier, files },
     ...{ db, settings, logins, library, articles, playback, extras, cleanUp, scheduler, gestures, errors },
-    subscriptions: createSubscriptions({ db, http, ingest, logins, clock }),
-    opml: createOpml({ db, http, logins, sharing, clock }),
-    directory: createDirectory(db, device.catalog),
+    subscriptions,
+    directory,
+    finder: createFinder({ subscriptions, directory, clock }),
+    imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
+    opml: createOpml(db, sharing),
     reader: createReader({ db, files, clock }),
     downloads: createDownloads({ db, queue, cache, settings, network }),
     readAloud: createReadAloud({ speech, playback }),

@@ -19,6 +19,7 @@ import { settingsStore } from './settingsStore'
 import { sharing } from './sharing'
 import { speech } from './speech'
 import { openSql } from './sql'
+import { openSqlFile } from './sqlFile'
 import { withNativeRequests } from './streaming'
 import { createVideo } from './video'
 
@@ -38,6 +39,7 @@ export function createPhone(catalog: Catalog): Phone {
   return {
     device: {
       openSql,
+      openSqlFile,
       settingsStore,
       secrets,
       fetch: fetchOnce,

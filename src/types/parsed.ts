@@ -50,17 +50,3 @@ export interface ParsedFeed {
   /** The items whose fingerprints were not known, in file order, in batches small enough to store between two frames. Can be read again. */
   changedItems(): AsyncIterable<ParsedItem[]>
 }
-
-export interface OpmlFeed {
-  url: string
-  title: string
-  siteUrl: string | null
-  folder: string | null
-}
-
-export interface ParsedOpml {
-  /** Every entry with a usable address, repeats included. */
-  feeds: OpmlFeed[]
-  /** How many entries have no usable address. */
-  invalid: number
-}

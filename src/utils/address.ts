@@ -65,7 +65,7 @@ export function splitLogin(address: string): { url: string; login: SiteLogin | n
   return { url: url.href, login }
 }
 
-function percentDecode(text: string): string {
+export function percentDecode(text: string): string {
   try {
     return decodeURIComponent(text)
   } catch {

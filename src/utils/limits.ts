@@ -3,6 +3,9 @@ export const MEGABYTE = 1024 * 1024
 export const LIMITS = {
   feedMb: 50,
   opmlMb: 10,
+  linksMb: 50,
+  importMb: 200,
+  feedsPerImport: 5000,
   pageMb: 5,
   pagesPerArticle: 20,
   imageMb: 15,

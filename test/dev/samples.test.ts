@@ -3,9 +3,9 @@ import { createDevServer } from '@/dev/server/app'
 import { extractArticle } from '@/src/core/articles/extract'
 import { shapeOf } from '@/src/core/articles/shape'
 import { parseChapters } from '@/src/core/parsing/chapters'
-import { advertisedFeeds } from '@/src/core/parsing/discover'
+import { inspectImportFile } from '@/dev/inspect/importFile'
+import { examinePage } from '@/src/core/parsing/discover'
 import { parseFeed } from '@/src/core/parsing/feed'
-import { parseOpml } from '@/src/core/parsing/opml'
 import { parseTranscript } from '@/src/core/parsing/transcript'
 import { DAY } from '@/src/utils/time'
 
@@ -79,9 +79,11 @@ test('the podcast has both kinds of chapters, three kinds of transcript and a vi
 
 test('the home page and the OPML file list the open feeds', async () => {
   const feeds = ['blog', 'news', 'podcast', 'arabic'].map((name) => address(name))
-  expect(new Set(advertisedFeeds(await load(address('home'))).map(({ url }) => url))).toEqual(new Set(feeds))
+  expect(new Set((await examinePage(await load(address('home')), async () => {})).advertised.map(({ url }) => url))).toEqual(new Set(feeds))
   const folders = ['Reading', 'Reading', 'Listening', null]
-  expect(parseOpml(await load(address('opml'))).feeds).toMatchObject(feeds.map((url, index) => ({ url, folder: folders[index] })))
+  expect((await inspectImportFile(await load(address('opml')))).feeds).toMatchObject(
+    feeds.map((url, index) => ({ url, folder: folders[index] }))
+  )
 })
 
 test('a feed answers 304 until an item is published, and other copies of the site never see the item', async () => {

@@ -1,3 +1,4 @@
+import { openSqlFile } from '@/dev/inspect/sqlFile'
 import { createStore } from '@/src/utils/observable'
 
 import { createFakeClock } from './clock'
@@ -34,6 +35,7 @@ export function createFakeDevice(overrides = {}) {
     web,
     sql,
     openSql: async () => sql,
+    openSqlFile,
     fetch: web.fetch,
     downloader: createFakeDownloader(files, network),
     settingsStore: createFakeStore(),

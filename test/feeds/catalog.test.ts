@@ -2,10 +2,13 @@ import { createHash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
 import { bundledCatalog } from '@/src/core/feeds/catalog/bundled'
-import { typedAddress } from '@/src/utils/address'
+import { subscribedKeys } from '@/src/core/db/formerAddresses'
+import { applyLanguage, i18n } from '@/src/locales/i18n'
+import { LANGUAGES } from '@/src/locales/languages'
+import { addressKey, typedAddress } from '@/src/utils/address'
 
 import { createFakeDevice } from '../fakes/device'
-import { startApp } from '../support/app'
+import { FEED_URL, startApp } from '../support/app'
 
 const SOURCES = [
   { title: 'Café des sciences', url: 'https://cafe.example/rss', category: 'Science', language: 'fr' },
@@ -28,14 +31,31 @@ test.each([
   ['skywatch', ['Orbit']],
   ['programming', ['100% C++']],
   ['science podcast', ['Science Hour']],
-  ['%', ['100% C++']],
+  ['%', []],
+  ['sciences podcasts', ['Science Hour']],
+  ['orb', ['Orbit']],
+  ['bit', []],
+  ['https://www.skywatch.example/news', ['Orbit']],
   ['c++', ['100% C++']],
-  ['orbit "', []],
+  ['orbit "', ['Orbit']],
   ['  ', []]
 ])('searching for %j finds %j', async (typed, titles) => expect(await titlesOf(app.directory.search(typed))).toEqual(titles))
 
-test("the user's language ranks first, then a word of the title, then the category, then part of a word", async () => {
-  expect(await titlesOf(app.directory.search('science'))).toEqual(['Science Hour', 'Orbit', 'A Good Conscience', 'Café des sciences'])
+test("an exact name ranks first, then the user's language, then the file's order", async () => {
+  expect(await titlesOf(app.directory.search('science'))).toEqual(['Orbit', 'Science Hour', 'Café des sciences'])
+  load.mockResolvedValue([...SOURCES, { title: 'The Science', url: 'https://de.example/rss', category: 'News', language: 'de' }])
+  const { directory } = await startApp({ ...app.device, catalog: { version: '2', load } })
+  applyLanguage('fr')
+  expect(await titlesOf(directory.search('science'))).toEqual(['The Science', 'Café des sciences', 'Orbit', 'Science Hour'])
+})
+
+test('a source that has moved counts as subscribed until it is deleted', async () => {
+  const id = await app.subscribe([], { url: SOURCES[1].url })
+  app.device.web.serve(SOURCES[1].url, { status: 301, headers: { location: FEED_URL } })
+  await app.publish([])
+  expect(await subscribedKeys(app.db)).toEqual(new Set([FEED_URL, SOURCES[1].url].map(addressKey)))
+  await app.cleanUp.deleteFeed(id)
+  expect(await subscribedKeys(app.db)).toEqual(new Set())
 })
 
 test('shelves come fullest first, with podcasts apart', async () => {
@@ -68,4 +88,27 @@ test('every bundled source has a usable address and stands on one shelf', async 
   const shelved = (await Promise.all((await directory.shelves()).map(directory.browse))).flat()
   expect(shelved).toHaveLength((await bundledCatalog.load()).length)
   expect(shelved.filter(({ url }) => !typedAddress(url))).toEqual([])
+})
+
+test('the bundled catalog answers what people type', async () => {
+  const { search } = (await startApp(createFakeDevice({ catalog: bundledCatalog }))).directory
+  expect((await search('ai'))[0].title).toMatch(/\bAI\b/)
+  expect(await search('tech podcasts')).toEqual(await search('tech podcast'))
+  expect((await search('The Guardian'))[0].title).toBe('The Guardian')
+  expect((await search('www.theverge.com'))[0].title).toBe('The Verge')
+  expect((await search('cooking'))[0].category).toBe('Food')
+  expect((await search('true crime'))[0].category).toBe('True crime')
+})
+
+test('every category has a name to translate, and every language something to read and to hear at the start', async () => {
+  const { directory } = await startApp(createFakeDevice({ catalog: bundledCatalog }))
+  expect((await directory.shelves()).filter(({ category }) => !i18n.exists(`categories.${category}`))).toEqual([])
+  for (const language of Object.keys(LANGUAGES)) {
+    applyLanguage(language)
+    const [news, podcasts] = await directory.starterSets()
+    expect([news.topic, podcasts.topic]).toEqual(['News', 'Podcasts'])
+    expect(podcasts.sources.filter(({ kind }) => kind !== 'podcast')).toEqual([])
+  }
+  applyLanguage('nb')
+  expect(await titlesOf((await directory.starterSets())[0].sources)).toContain('NRK')
 })

@@ -89,16 +89,6 @@ test('a login that secure storage cannot read is asked for again', async () => {
   expect((await app.feed(id)).lastError).toEqual(NEEDS_LOGIN)
 })
 
-test('an imported list can be behind a login and a redirect, and can hold logins', async () => {
-  const address = `${WRITTEN}/feed.xml`
-  web.serve('https://site.example/list', guarded({ status: 302, headers: { location: '/list.opml' } }))
-  web.serve('https://site.example/list.opml', guarded(`<opml><body><outline text="${address}" xmlUrl="${address}"/></body></opml>`))
-  const preview = await app.opml.previewAddress(`${WRITTEN}/list`)
-  await app.opml.add(preview, preview.entries)
-  expect(await app.feed('1')).toMatchObject({ url: FEED_URL, title: 'site.example' })
-  expect(await app.logins.of('1')).toEqual(LOGIN)
-})
-
 test('deleting a feed deletes its login', async () => {
   await app.cleanUp.deleteFeed(await subscribe())
   expect(app.device.secrets.values.size).toBe(0)

@@ -1,5 +1,5 @@
-import { advertisedFeeds } from '@/src/core/parsing/discover'
-import { parseOpml } from '@/src/core/parsing/opml'
+import { inspectImportFile } from '@/dev/inspect/importFile'
+import { examinePage } from '@/src/core/parsing/discover'
 import { htmlToText } from '@/src/core/parsing/text'
 import { parseTranscript } from '@/src/core/parsing/transcript'
 
@@ -14,11 +14,11 @@ test.each(SCRAPS)('a flood of %j harms only its own item', async (scrap) => {
   expect(titlesOf(feed).at(-1)).toBe('Last')
 })
 
-test.each([...SCRAPS, '<!--', '<![CDATA['])('the other parsers get through a flood of %j', (scrap) => {
+test.each([...SCRAPS, '<!--', '<![CDATA['])('the other parsers get through a flood of %j', async (scrap) => {
   expect(htmlToText(`First ${flood(scrap)}`)).toMatch(/^First/)
-  expect(advertisedFeeds(documentOf(flood(scrap)))).toEqual([])
+  expect((await examinePage(documentOf(flood(scrap)), async () => {})).advertised).toEqual([])
   expect(parseTranscript(documentOf(`00:01.000 --> 00:02.000\nFirst ${flood(scrap)}`))).toHaveLength(1)
-  expect(parseOpml(documentOf(`<opml><outline xmlUrl="a.example"/><outline ${flood(scrap)}</opml>`)).feeds).toHaveLength(1)
+  expect((await inspectImportFile(documentOf(`<opml><outline xmlUrl="a.example"/><outline ${flood(scrap)}</opml>`))).feeds).toHaveLength(1)
 })
 
 test.each(['<![CDATA[', '<!--'])('a feed in which %j is never closed is cut short', async (scrap) => {
@@ -41,6 +41,6 @@ test('20,000 stories under one guid are all kept', async () => {
   expect((await read(rss(items))).guids).toHaveLength(20_000)
 })
 
-test('20,000 outlines that are never closed are all found', () => {
-  expect(parseOpml(documentOf(`<opml>${'<outline xmlUrl="a.example">'.repeat(20_000)}</opml>`)).feeds).toHaveLength(20_000)
+test('20,000 outlines that are never closed are all found', async () => {
+  expect((await inspectImportFile(documentOf(`<opml>${'<outline xmlUrl="a.example">'.repeat(20_000)}</opml>`))).feeds).toHaveLength(20_000)
 })

@@ -3,8 +3,8 @@ import { XMLValidator } from 'fast-xml-parser'
 
 import { parseChapters } from '@/src/core/parsing/chapters'
 import { parseDate } from '@/src/core/parsing/dates'
-import { advertisedFeeds } from '@/src/core/parsing/discover'
-import { parseOpml } from '@/src/core/parsing/opml'
+import { inspectImportFile } from '@/dev/inspect/importFile'
+import { examinePage } from '@/src/core/parsing/discover'
 import { parseTranscript } from '@/src/core/parsing/transcript'
 import { writeOpml } from '@/src/core/parsing/writeOpml'
 import { scanXmlFeed } from '@/src/core/parsing/xml/xmlFeed'
@@ -34,10 +34,17 @@ const anySource = fc.oneof(
 )
 
 test('any bytes give a result with storable text, or a failure that can be explained', async () => {
-  const parsers = [({ bytes }) => read(bytes), parseOpml, advertisedFeeds, parseChapters, parseTranscript]
+  const parsers = [
+    ({ bytes }) => read(bytes),
+    inspectImportFile,
+    (page) => examinePage(page, async () => {}),
+    parseChapters,
+    parseTranscript
+  ]
   const property = fc.asyncProperty(anySource, async (source) => {
     for (const outcome of await Promise.allSettled(parsers.map(async (parse) => parse(documentOf(source))))) {
-      if (outcome.status === 'rejected') expect(['notFeed', 'cutShort', 'notOpml']).toContain(problemOf(outcome.reason).code)
+      if (outcome.status === 'rejected')
+        expect(['notFeed', 'cutShort', 'unknownFile', 'damagedFile']).toContain(problemOf(outcome.reason).code)
       else expect(JSON.stringify(outcome.value)).not.toMatch(/\\u(0000|d[89a-f])/)
     }
   })
@@ -103,18 +110,21 @@ test('a date in a usual form reads the same with a comment after it, which makes
   fc.assert(property, { ...RUNS, numRuns: 3000 })
 })
 
-test('an export is well-formed, and imports back to the same feeds, names and folders', () => {
+test('an export is well-formed, and imports back to the same feeds, names and folders', async () => {
   const word = fc.string({ unit: fc.constantFrom(...`a é 港 🌊 < > " ' & = / &lt; <!-- --> <b>`.split(' ')), minLength: 1, maxLength: 4 })
   const name = fc.array(word, { minLength: 1, maxLength: 2 }).map((words) => words.join(' '))
   const address = fc.webUrl({ withQueryParameters: true }).map((url) => new URL(url).href)
   const folder = fc.oneof(name, fc.constantFrom(null, 'News'))
   const sorted = (feeds) => feeds.map((feed) => JSON.stringify([feed.url, feed.title, feed.siteUrl, feed.folder])).sort()
-  const property = fc.property(fc.array(fc.record({ url: address, title: name, siteUrl: fc.option(address), folder })), (feeds) => {
-    const opml = writeOpml(feeds)
-    const imported = parseOpml(documentOf(opml))
-    expect(XMLValidator.validate(opml)).toBe(true)
-    expect(imported.invalid).toBe(0)
-    expect(sorted(imported.feeds)).toEqual(sorted(feeds))
-  })
-  fc.assert(property, RUNS)
+  const property = fc.asyncProperty(
+    fc.array(fc.record({ url: address, title: name, siteUrl: fc.option(address), folder })),
+    async (feeds) => {
+      const opml = writeOpml([...new Set(feeds.flatMap((feed) => feed.folder ?? []))], feeds)
+      const imported = await inspectImportFile(documentOf(opml))
+      expect(XMLValidator.validate(opml)).toBe(true)
+      expect(imported.invalid).toEqual([])
+      expect(sorted(imported.feeds)).toEqual(sorted(feeds))
+    }
+  )
+  await fc.assert(property, RUNS)
 })

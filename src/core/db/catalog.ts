@@ -1,45 +1,57 @@
-import type { CatalogSource } from '@/src/types/device/catalog'
+import type { CatalogSource, Shelf } from '@/src/types/device/catalog'
 
 import type { Db } from './database'
 import { insertRows, TEXTS } from './statements'
 
-export async function replaceCatalog(db: Db, sources: (CatalogSource & { words: string })[]): Promise<void> {
-  await db.query('DELETE FROM catalog_sources')
+/** A row's id is its place in the catalog's file. */
+export function insertSources(db: Db, sources: (CatalogSource & { words: string })[]): Promise<void> {
   const rows = sources.map((source) => ({ ...source, kind: source.kind ?? null }))
-  await insertRows(db, 'catalog_sources', ['title', 'url', 'category', 'language', 'kind', 'words'], rows)
+  return insertRows(db, 'catalog_sources', ['title', 'url', 'category', 'language', 'kind', 'words'], rows)
 }
 
-/** A word that a source must have, unless it is in one of the categories that the word names. */
+export async function deleteSources(db: Db): Promise<void> {
+  await db.query('DELETE FROM catalog_sources')
+}
+
+/** One typed word. A source matches if its words hold any of these pieces, or it is in one of the categories. */
 export interface CatalogTerm {
-  word: string
+  whole: string[]
+  beginnings: string[]
   categories: string[]
 }
 
-export interface Shelf {
-  /** Null for every category. */
-  category: string | null
-  podcasts: boolean
+export interface CatalogQuery {
+  terms: CatalogTerm[]
+  /** The piece that only a source of exactly this name holds. */
+  name: string
 }
 
 const FIELDS = 'title, url, category, language, kind'
+const BY_LANGUAGE = "language = ? DESC, language = 'en' DESC"
 
-export function searchSources(db: Db, terms: CatalogTerm[], language: string): Promise<CatalogSource[]> {
+const matches = (pieces: string[]): string => `(${pieces.map(() => 'instr(words, ?) OR ').join('')}category IN ${TEXTS})`
+
+export function searchSources(db: Db, { terms, name }: CatalogQuery, language: string): Promise<CatalogSource[]> {
   return db.query(
-    `SELECT ${FIELDS} FROM catalog_sources WHERE ${terms.map(() => `(instr(words, ?) OR category IN ${TEXTS})`).join(' AND ')}
-     ORDER BY language = ? DESC, language = 'en' DESC, nullif(instr(' ' || words, ' ' || ?), 0) NULLS LAST, words`,
-    [...terms.flatMap(({ word, categories }) => [word, categories]), language, terms[0].word]
+    `SELECT ${FIELDS} FROM catalog_sources WHERE ${terms.map(({ whole, beginnings }) => matches([...whole, ...beginnings])).join(' AND ')}
+     ORDER BY instr(words, ?) > 0 DESC, ${BY_LANGUAGE}, ${terms.map(({ whole }) => matches(whole)).join(' + ')} DESC, rowid`,
+    [
+      ...terms.flatMap(({ whole, beginnings, categories }) => [...whole, ...beginnings, categories]),
+      name,
+      language,
+      ...terms.flatMap(({ whole, categories }) => [...whole, categories])
+    ]
   )
 }
 
 export function sourcesOnShelf(db: Db, { category, podcasts }: Shelf, language: string): Promise<CatalogSource[]> {
   return db.query(
-    `SELECT ${FIELDS} FROM catalog_sources WHERE category = coalesce(?, category) AND (kind IS 'podcast') = ?
-     ORDER BY language = ? DESC, language = 'en' DESC, words`,
+    `SELECT ${FIELDS} FROM catalog_sources WHERE category = coalesce(?, category) AND (kind IS 'podcast') = ? ORDER BY ${BY_LANGUAGE}, rowid`,
     [category, podcasts, language]
   )
 }
 
 /** The categories that have sources, the fullest first. */
 export function listCategories(db: Db): Promise<{ category: string; kind: string | null }[]> {
-  return db.query('SELECT category, kind FROM catalog_sources GROUP BY category, kind ORDER BY count(*) DESC, category')
+  return db.query("SELECT category, kind FROM catalog_sources GROUP BY category, kind IS 'podcast' ORDER BY count(*) DESC, category")
 }

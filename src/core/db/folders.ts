@@ -7,13 +7,15 @@ export function listFolders(db: Db): Promise<Folder[]> {
   return db.query('SELECT * FROM folders ORDER BY position')
 }
 
-export async function insertFolder(db: Db, name: string): Promise<Folder> {
-  const [folder] = await db.query<Folder>(
-    'INSERT INTO folders (name, position) SELECT ?, coalesce(max(position) + 1, 0) FROM folders RETURNING *',
-    [name]
+/** They go after the present folders, in the order given. */
+export async function insertFolders(db: Db, names: string[], collapsed = false): Promise<Folder[]> {
+  const folders = await db.query<Folder>(
+    `INSERT INTO folders (name, collapsed, position)
+     SELECT value, ?, key + (SELECT coalesce(max(position) + 1, 0) FROM folders) FROM json_each(?) RETURNING *`,
+    [collapsed, names]
   )
   db.announce('feeds')
-  return folder
+  return folders
 }
 
 export async function updateFolder(db: Db, id: string, fields: Partial<Pick<Folder, 'name' | 'collapsed'>>): Promise<void> {

@@ -24,3 +24,11 @@ export async function formerAddresses(db: Db, feedId: string): Promise<string[]>
   }
   return urls
 }
+
+/** The `addressKey` of every address that a subscribed feed has or had. */
+export async function subscribedKeys(db: Db): Promise<Set<string>> {
+  const feeds = await db.query<{ id: string; urlKey: string }>('SELECT id, urlKey FROM feeds WHERE deleted = 0')
+  const ids = new Set(feeds.map(({ id }) => id))
+  const former = Object.entries(await readNote(db, 'formerAddresses')).flatMap(([key, { feedId }]) => (ids.has(feedId) ? key : []))
+  return new Set([...feeds.map(({ urlKey }) => urlKey), ...former])
+}

@@ -1,12 +1,11 @@
 import type { Http, Reply } from '@/src/core/http/client'
-import { advertisedFeeds } from '@/src/core/parsing/discover'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { Clock } from '@/src/types/device'
 import type { FeedDetails } from '@/src/types/parsed'
 import type { FeedKind, SiteLogin } from '@/src/types/records'
 import { splitLogin, typedAddress } from '@/src/utils/address'
 import { Failure, problemOf } from '@/src/utils/failure'
-import { LIMITS, MEGABYTE } from '@/src/utils/limits'
+import { LIMITS } from '@/src/utils/limits'
 
 import type { Ingest } from './ingest'
 
@@ -24,18 +23,13 @@ export interface Preview extends FeedDetails {
   reply: Reply
 }
 
-export interface AdvertisedFeed {
-  url: string
-  title: string
-}
-
 /** The address gave something else, perhaps a page that names its feeds. */
 export class NotAFeed extends Failure {
-  readonly advertised: AdvertisedFeed[]
+  readonly reply: Reply
 
   constructor(reply: Reply) {
     super('notFeed')
-    this.advertised = reply.bytes.length <= LIMITS.pageMb * MEGABYTE ? advertisedFeeds(reply) : []
+    this.reply = reply
   }
 }
 

@@ -1,70 +1,82 @@
-import type { ParsedOpml } from '@/src/types/parsed'
-import { siteName, typedAddress } from '@/src/utils/address'
+import { XMLParser } from 'fast-xml-parser'
+
 import { Failure } from '@/src/utils/failure'
-import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
-import { decodeText, type EncodedText } from './decode'
-import { resolveLink } from './links'
-import { oneLine, wellFormed } from './text'
-import { parseTree, type XmlNode } from './xml/tree'
+import { decodeEntities } from './text'
 
-interface Outline {
-  node: XmlNode
-  folder: string | null
-  /** Some podcast apps list a show's episodes below it. */
-  isBelowFeed: boolean
+export interface Outline {
+  /** Names are in lower case, and values are decoded. */
+  attributes: Partial<Record<string, string>>
+  parent: Outline | null
+  hasChildren: boolean
+  closesItself: boolean
 }
 
 const COMMENT = /<!--[^]*?(-->|$)/g
-const BEFORE_TAG = /(?=<\/?(?:outline|body|opml)[\s/>])/i
+const TAG_START = /<\/?(?:outline|body|opml)[\s/>]/gi
+const WELL_FORMED_TAG = /^<outline(?:\s+[\w:.-]+\s*=\s*(?:"[^"]*"|'[^']*')){0,64}(?=\s*\/?>\s*$)/i
 // A value ends only at a quote that another attribute or the tag's end follows, since exporters leave quotes and HTML unescaped.
-const ATTRIBUTE = /(?<![\w:-])([\w:-]+)\s*=\s*(["'])([^]*?)(?:\2(?=\s*(?:[\w:-]+\s*=\s*["']|\/?>)|\s+[\w:-]+=)|$)/g
-const USED_ATTRIBUTE = /^(?:text|title|type|xmlurl|htmlurl|url)$/i
-const FEED_TYPE = /^(?:rss|atom)$/i
-const FOLDER_NAME = new RegExp(`^[^]{1,${LIMITS.folderNameLength}}`, 'u')
+const LOOSE_ATTRIBUTE = /(?<![\w:-])([\w:-]+)\s*=\s*(["'])([^]*?)(?:\2(?=\s*(?:[\w:-]+\s*=\s*["']|\/?>)|\s+[\w:-]+=)|$)/g
+// Room for the icons that some readers embed.
+const LONGEST_TAG = 256 * 1024
+const CHARACTERS_PER_STEP = 32 * 1024
 
-export function parseOpml(document: EncodedText): ParsedOpml {
-  if (document.bytes.length > LIMITS.opmlMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.opmlMb)
-  const text = decodeText(document).replace(COMMENT, (comment, end: string) => (end ? '' : comment))
+const parser = new XMLParser({
+  preserveOrder: true,
+  // The parser throws at these names.
+  ignoreAttributes: [/^(?:__proto__|constructor|prototype)$/i],
+  attributeNamePrefix: '',
+  transformAttributeName: (name) => name.toLowerCase(),
+  // The parser's own decoding leaves numeric and HTML entities as they are.
+  processEntities: false,
+  attributeValueProcessor: (_name, value) => decodeEntities(value)
+})
+
+/** The outlines of an OPML file in its own order, a few at a time. The file is cut at its tags, so that a broken one spoils no other. */
+export function* parseOutlines(file: string): Generator<Outline[], void> {
+  const text = file.replace(COMMENT, (comment, end: string) => (end ? '' : comment))
   // A file that was cut short would pass for the whole list.
-  if (!/<opml[\s>]/i.test(text) || !/<\/(?:body|opml)\s*>/i.test(text)) throw new Failure('notOpml')
+  if (!/<\/(?:body|opml)\s*>/i.test(text)) throw new Failure('damagedFile')
 
-  const list: ParsedOpml = { feeds: [], invalid: 0 }
-  // A stack of its own, because outlines that are never closed nest without limit.
-  const waiting: Outline[] = parseTree(repairOutlines(text))
-    .map((node) => ({ node, folder: null, isBelowFeed: false }))
-    .reverse()
-  for (let next; (next = waiting.pop());) {
-    const { node, folder, isBelowFeed } = next
-    const { text = '', title = '', type = '', xmlurl, htmlurl, url: otherUrl, leaf } = node[':@'] ?? {}
-    const name = oneLine(text) || oneLine(title)
-    const url = typedAddress(xmlurl || (FEED_TYPE.test(type) && otherUrl) || '')
-    const isEntry = xmlurl !== undefined || FEED_TYPE.test(type) || (leaf !== undefined && !isBelowFeed)
-    if (url) list.feeds.push({ url, title: name || siteName(resolveLink(htmlurl) ?? url), siteUrl: resolveLink(htmlurl), folder })
-    else if (isEntry && node.outline.length === 0) list.invalid++
-
-    const innerFolder = url ? folder : folderName(name) || folder
-    for (const child of node.outline.toReversed())
-      waiting.push({ node: child, folder: innerFolder, isBelowFeed: isBelowFeed || url !== null })
+  let parent: Outline | null = null
+  for (const tags of cutAtTags(text)) {
+    const parsed: { ':@'?: Outline['attributes'] }[] = parser.parse(tags.filter(isOpening).map(asEmptyElement).join(''))
+    const outlines: Outline[] = []
+    for (const tag of tags) {
+      if (/^<\/outline/i.test(tag) && parent) parent = parent.parent
+      if (!isOpening(tag)) continue
+      const closesItself = tag[tag.lastIndexOf('>') - 1] === '/'
+      const outline: Outline = { attributes: parsed[outlines.length][':@'] ?? {}, parent, hasChildren: false, closesItself }
+      outlines.push(outline)
+      if (parent) parent.hasChildren = true
+      if (!closesItself) parent = outline
+    }
+    yield outlines
   }
-  return list
 }
 
-function folderName(name: string): string {
-  return wellFormed(FOLDER_NAME.exec(name)?.[0] ?? '').trim()
+const isOpening = (tag: string): boolean => /^<outline/i.test(tag)
+
+function* cutAtTags(text: string): Generator<string[], void> {
+  const tags: string[] = []
+  let [start, stepStart] = [0, 0]
+  for (const { index } of text.matchAll(TAG_START)) {
+    tags.push(text.slice(start, index))
+    start = index
+    if (start - stepStart < CHARACTERS_PER_STEP) continue
+    stepStart = start
+    yield tags.splice(0)
+  }
+  yield tags
 }
 
-/** The outline tags alone, made well-formed. One that closes itself is marked `leaf`, which tells an entry from an empty folder. */
-function repairOutlines(text: string): string {
-  const tags = text.split(BEFORE_TAG).map((tag) => {
-    if (/^<\/outline/i.test(tag)) return '</outline>'
-    if (!/^<outline/i.test(tag)) return ''
-    // The parser keeps the last of two attributes with one name, and a second one can only come from HTML inside a value.
-    const attributes = [...tag.matchAll(ATTRIBUTE)]
-      .filter(([, name]) => USED_ATTRIBUTE.test(name))
-      .map(([, name, , value]) => ` ${name}="${value.replaceAll('"', '&quot;')}"`)
-      .reverse()
-    return `<outline${attributes.join('')}${tag[tag.lastIndexOf('>') - 1] === '/' ? ' leaf=""/' : ''}>`
-  })
-  return tags.join('')
+function asEmptyElement(tag: string): string {
+  const written = tag.slice(0, LONGEST_TAG)
+  return `${WELL_FORMED_TAG.exec(written)?.[0] ?? repaired(written)}/>`
+}
+
+function repaired(tag: string): string {
+  const attributes = Array.from(tag.matchAll(LOOSE_ATTRIBUTE), ([, name, , value]) => ` ${name}="${value.replaceAll('"', '&quot;')}"`)
+  // The parser keeps the last of two attributes with one name, and a second one can only come from HTML inside a value.
+  return `<outline${attributes.reverse().join('')}`
 }

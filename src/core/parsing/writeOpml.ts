@@ -1,19 +1,22 @@
-import type { OpmlFeed } from '@/src/types/parsed'
+import type { ListedFeed } from '@/src/types/imports'
 import { splitLogin } from '@/src/utils/address'
+import { groupBy } from '@/src/utils/groupBy'
 
 import { escapeHtml, oneLine, wellFormed } from './text'
 
-export function writeOpml(feeds: OpmlFeed[]): string {
-  const folders = [...new Set(feeds.map((feed) => feed.folder))]
-  const outlines = folders.flatMap((folder) => {
-    const members = feeds.filter((feed) => feed.folder === folder).map(feedOutline)
-    return folder ? [`<outline${attributes({ text: folder, title: folder })}>`, ...members.map(indent), '</outline>'] : members
-  })
+/** Writes every folder in the order given, empty ones too, and then the feeds that have none. */
+export function writeOpml(folders: string[], feeds: ListedFeed[]): string {
+  const byFolder = groupBy(feeds, ({ folder }) => folder)
+  const feedsIn = (folder: string | null): string[] => (byFolder.get(folder) ?? []).map(feedOutline)
+  const outlines = [
+    ...folders.flatMap((name) => [`<outline${attributes({ text: name, title: name })}>`, ...feedsIn(name).map(indent), '</outline>']),
+    ...feedsIn(null)
+  ]
   const content = ['<head>', indent('<title>Haversack</title>'), '</head>', '<body>', ...outlines.map(indent), '</body>']
   return ['<?xml version="1.0" encoding="UTF-8"?>', '<opml version="2.0">', ...content.map(indent), '</opml>', ''].join('\n')
 }
 
-function feedOutline({ url, title, siteUrl }: OpmlFeed): string {
+function feedOutline({ url, title, siteUrl }: ListedFeed): string {
   return `<outline${attributes({ type: 'rss', text: title, title, xmlUrl: splitLogin(url).url, htmlUrl: siteUrl })}/>`
 }
 

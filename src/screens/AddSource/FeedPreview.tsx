@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -11,12 +10,10 @@ import { Artwork } from '@/src/components/Picture'
 import { ProblemText } from '@/src/components/Problem'
 import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
 import { OutsideText, Text } from '@/src/components/Text'
-import { showNotice } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
 import type { Preview } from '@/src/core/feeds/preview'
 import type { FeedOptions } from '@/src/core/feeds/subscriptions'
+import { useSubscribe } from '@/src/hooks/adding'
 import { useFolders } from '@/src/hooks/feeds'
-import { useNotificationPermission } from '@/src/hooks/useNotificationPermission'
 import { factLine } from '@/src/locales/format'
 import { layout } from '@/src/theme/layout'
 import { siteName } from '@/src/utils/address'
@@ -24,20 +21,12 @@ import { siteName } from '@/src/utils/address'
 export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSubscribed(): void }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { subscriptions } = useServices()
-  const { askAtFirstUse } = useNotificationPermission()
   const folders = useFolders() ?? []
   const [options, setOptions] = useState<FeedOptions>({ notify: false, autoDownload: 'off', folderId: null })
   // Unfolded, the options would push Subscribe off a small screen.
   const [showsOptions, setShowsOptions] = useState(false)
   const change = (changed: FeedOptions): void => setOptions({ ...options, ...changed })
-  const { mutate, error, isPending } = useMutation({
-    async mutationFn() {
-      if (options.notify) await askAtFirstUse()
-      await subscriptions.subscribe(preview, options)
-      showNotice(t('add.wasAdded', { name: preview.title }))
-    }
-  })
+  const { start, error, isRunning } = useSubscribe(preview)
 
   return (
     <>
@@ -84,13 +73,8 @@ export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSub
         </>
       )}
       <View style={layout.padded}>
-        {error && <ProblemText error={error} />}
-        <Button
-          mode="contained"
-          label={t('add.subscribe')}
-          loading={isPending}
-          onPress={() => mutate(undefined, { onSuccess: onSubscribed })}
-        />
+        {!!error && <ProblemText error={error} />}
+        <Button mode="contained" label={t('add.subscribe')} loading={isRunning} onPress={() => start(options, onSubscribed)} />
       </View>
     </>
   )

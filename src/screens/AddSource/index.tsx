@@ -1,42 +1,44 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/src/components/controls/buttons'
 import type { Choice } from '@/src/components/controls/Chips'
 import { SearchField } from '@/src/components/controls/fields'
 import { CoveringScreen } from '@/src/components/Screen'
 import { Heading } from '@/src/components/settings/rows'
-import type { Shelf } from '@/src/core/db/catalog'
 import { useGoHome } from '@/src/hooks/useGoHome'
 import { useSettledText } from '@/src/hooks/useSettledText'
 import { layout } from '@/src/theme/layout'
-import { typedAddress } from '@/src/utils/address'
+import type { Shelf } from '@/src/types/device'
+import { pastedAddress } from '@/src/utils/pastedAddress'
 
 import { Shelves, Sources } from './catalog'
-import { Lookup } from './Lookup'
+import { Lookup, type LookupTarget } from './Lookup'
 
-function Finder({ initialText }: { initialText: string }): ReactNode {
+function AddSource({ initialText }: { initialText: string }): ReactNode {
   const { t } = useTranslation()
   const goHome = useGoHome()
   const [typed, setTyped] = useState(initialText)
   const [lookups, setLookups] = useState(0)
+  const [opened, setOpened] = useState<LookupTarget | null>(null)
   const [shelf, setShelf] = useState<Choice<Shelf> | null>(null)
   const words = useSettledText(typed).trim()
-  const isAddress = typedAddress(typed) !== null
+  const address = pastedAddress(typed)
   const openShelf = words ? null : shelf
 
   function lookUp(): void {
     Keyboard.dismiss()
-    if (isAddress) setLookups(lookups + 1)
+    setOpened(null)
+    if (address) setLookups(lookups + 1)
   }
 
   const wanted = words || shelf?.value
   return (
     <CoveringScreen
       title={t('add.title')}
-      onBack={openShelf ? () => setShelf(null) : undefined}
+      onBack={opened ? () => setOpened(null) : openShelf ? () => setShelf(null) : undefined}
       actions={[{ icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }]}>
       <SearchField
         label={t('add.field')}
@@ -44,22 +46,30 @@ function Finder({ initialText }: { initialText: string }): ReactNode {
         onChangeText={(text) => {
           setTyped(text)
           setLookups(0)
+          setOpened(null)
         }}
         onSubmitEditing={lookUp}
       />
-      {lookups > 0 ? (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <Lookup key={lookups} address={typed} onSubscribed={goHome} />
-        </ScrollView>
+      {address && lookups > 0 ? (
+        <>
+          <ScrollView keyboardShouldPersistTaps="handled" style={opened && styles.covered}>
+            <Lookup key={lookups} address={address} onOpen={setOpened} onDone={goHome} />
+          </ScrollView>
+          {opened && (
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Lookup key={opened.address} {...opened} onOpen={setOpened} onDone={goHome} />
+            </ScrollView>
+          )}
+        </>
       ) : (
         <>
-          {isAddress && (
+          {address && (
             <View style={layout.padded}>
               <Button mode="contained" label={t('add.find')} onPress={lookUp} />
             </View>
           )}
           {openShelf && <Heading>{openShelf.label}</Heading>}
-          {wanted ? <Sources wanted={wanted} saysWhenEmpty={!isAddress} /> : <Shelves onSelect={setShelf} />}
+          {wanted ? <Sources wanted={wanted} saysWhenEmpty={!address} /> : <Shelves onSelect={setShelf} />}
         </>
       )}
     </CoveringScreen>
@@ -68,5 +78,8 @@ function Finder({ initialText }: { initialText: string }): ReactNode {
 
 export function AddSourceScreen(): ReactNode {
   const { url = '' } = useLocalSearchParams<{ url?: string }>()
-  return <Finder key={url} initialText={url} />
+  return <AddSource key={url} initialText={url} />
 }
+
+// The list stays mounted under a preview, so that Back finds it as it was.
+const styles = StyleSheet.create({ covered: { display: 'none' } })

@@ -9,7 +9,6 @@ import config from '@/app.json'
 import type { Action } from '@/src/components/controls/action'
 import { Button } from '@/src/components/controls/buttons'
 import { Row } from '@/src/components/controls/Row'
-import { EmptyState } from '@/src/components/EmptyState'
 import { NameDialog } from '@/src/components/overlays/dialogs'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { RoundIcon } from '@/src/components/RoundIcon'
@@ -22,6 +21,7 @@ import { useFeeds, useFolders } from '@/src/hooks/feeds'
 import { useSettings } from '@/src/hooks/observed'
 import { usePackAction } from '@/src/navigation/PackSheet'
 
+import { NoFeeds } from './NoFeeds'
 import { isCaughtUp, outlineOf } from './outline'
 import { Overview } from './Overview'
 import { OutlineLine } from './rows'
@@ -54,12 +54,7 @@ export function FeedsScreen(): ReactNode {
   if (!feeds?.length || !folders) {
     return (
       <Screen isTab title={config.expo.name}>
-        {feeds?.length === 0 && (
-          <EmptyState icon="bag-personal-outline" title={t('feeds.empty')} hint={t('feeds.emptyHint')}>
-            <Button mode="contained" {...add} />
-            <Button mode="outlined" {...importFeeds} />
-          </EmptyState>
-        )}
+        {feeds?.length === 0 && <NoFeeds add={add} importFeeds={importFeeds} />}
       </Screen>
     )
   }

@@ -1,84 +1,90 @@
 import { FlashList } from '@shopify/flash-list'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Icon, useTheme } from 'react-native-paper'
+import { View } from 'react-native'
 
+import { Callout } from '@/src/components/Callout'
 import { Button } from '@/src/components/controls/buttons'
-import { Row } from '@/src/components/controls/Row'
-import type { ImportEntry } from '@/src/core/exchange/opml'
+import { useTicks } from '@/src/components/controls/TickRow'
+import { ProblemText } from '@/src/components/Problem'
+import { Progress } from '@/src/components/Progress'
+import { useImport } from '@/src/hooks/imports'
 import { layout } from '@/src/theme/layout'
-import { siteName } from '@/src/utils/address'
+import type { ImportChoice, ImportOptions, ImportPreview, ImportSummary } from '@/src/types/imports'
 
-/** A checkbox for one feed, a folder or everything. */
-interface Line {
-  label: string
-  site?: string
-  entries: ImportEntry[]
-}
+import { FeedOptions } from './FeedOptions'
+import { LineRow } from './LineRow'
+import { entriesOf, linesOf } from './lines'
 
-interface Props {
-  entries: ImportEntry[]
-  isImporting: boolean
-  onImport(chosen: ImportEntry[]): void
-}
+type OnImported = (summary: ImportSummary) => void
 
-export function Selection({ entries, isImporting, onImport }: Props): ReactNode {
+function ImportButton({
+  choice,
+  onImported
+}: {
+  choice: Required<Omit<ImportChoice, keyof ImportOptions>>
+  onImported: OnImported
+}): ReactNode {
   const { t } = useTranslation()
-  const { colors } = useTheme()
-  const fresh = (some: ImportEntry[]): ImportEntry[] => some.filter(({ isSubscribed }) => !isSubscribed)
-  const [chosen, setChosen] = useState(() => new Set(fresh(entries)))
+  const { start, isRunning, error, share } = useImport()
+  const { feeds, links, emptyFolders } = choice
 
-  const folders = [...new Set(entries.map(({ folder }) => folder))]
-  const lines = folders.flatMap((folder): Line[] => {
-    const members = entries.filter((entry) => entry.folder === folder)
-    const feeds = members.map((entry) => ({ label: entry.title, site: siteName(entry.url), entries: fresh([entry]) }))
-    return folder === null && folders.length === 1 ? feeds : [{ label: folder ?? t('folders.none'), entries: fresh(members) }, ...feeds]
-  })
+  function label(): string {
+    if (feeds.length > 0) return t('import.start', { count: feeds.length })
+    return links.length > 0 ? t('import.startLinks', { count: links.length }) : t('import.title')
+  }
 
-  function renderLine(line: Line): ReactNode {
-    const count = line.entries.filter((entry) => chosen.has(entry)).length
-    const state = count === 0 ? false : count === line.entries.length || 'mixed'
-    if (line.entries.length === 0) return <Row icon="check" label={line.label} description={t('problems.alreadySubscribed')} />
-
-    function toggle(): void {
-      const next = new Set(chosen)
-      line.entries.forEach((entry) => (state === true ? next.delete(entry) : next.add(entry)))
-      setChosen(next)
-    }
-
-    const box = state === 'mixed' ? 'minus-box' : state ? 'checkbox-marked' : 'checkbox-blank-outline'
-    return (
-      <Row
-        role="checkbox"
-        aria-checked={state}
-        label={line.label}
-        description={line.site}
-        leading={<Icon source={box} size={24} color={state ? colors.primary : colors.onSurfaceVariant} />}
-        onPress={toggle}
+  return (
+    <View style={layout.padded}>
+      {!!error && <ProblemText error={error} />}
+      {isRunning && <Progress label={t('import.title')} share={share} />}
+      <Button
+        mode="contained"
+        label={label()}
+        disabled={feeds.length + links.length + emptyFolders.length === 0}
+        loading={isRunning}
+        onPress={() => start(choice, onImported)}
       />
-    )
+    </View>
+  )
+}
+
+export function Selection({ preview, onImported }: { preview: ImportPreview; onImported: OnImported }): ReactNode {
+  const { t } = useTranslation()
+  const ticks = useTicks(entriesOf(preview))
+  const [options, setOptions] = useState<ImportOptions>({})
+  const choice = {
+    ...options,
+    feeds: preview.feeds.filter((feed) => ticks.ticked.has(feed)),
+    links: preview.links.filter((link) => ticks.ticked.has(link)),
+    emptyFolders: preview.emptyFolders.filter((name) => ticks.ticked.has(name))
   }
 
   return (
     <>
       <FlashList
-        data={[{ label: t('import.selectAll'), entries: fresh(entries) }, ...lines]}
-        renderItem={({ item }) => (
-          <View style={item.site ? styles.feed : { backgroundColor: colors.elevation.level1 }}>{renderLine(item)}</View>
-        )}
+        data={linesOf(preview)}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => <LineRow line={item} ticks={ticks} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <>
+            {preview.hasBadEncoding && (
+              <View style={layout.padded}>
+                <Callout icon="alert-outline" text={t('import.badEncoding')} />
+              </View>
+            )}
+            {preview.feeds.some(({ isSubscribed }) => !isSubscribed) && (
+              <FeedOptions
+                options={options}
+                hasFolders={preview.feeds.some(({ folder }) => folder)}
+                onChange={(change) => setOptions({ ...options, ...change })}
+              />
+            )}
+          </>
+        }
       />
-      <View style={layout.padded}>
-        <Button
-          mode="contained"
-          label={t('import.start', { count: chosen.size })}
-          disabled={chosen.size === 0}
-          loading={isImporting}
-          onPress={() => onImport(entries.filter((entry) => chosen.has(entry)))}
-        />
-      </View>
+      <ImportButton choice={choice} onImported={onImported} />
     </>
   )
 }
-
-const styles = StyleSheet.create({ feed: { paddingStart: 16 } })

@@ -4,6 +4,7 @@ import type { MediaPlayer, Speech } from './media'
 import type { Fetch, Network } from './network'
 import type { Observable } from './observable'
 import type { Sharing } from './sharing'
+import type { OpenSqlFile } from './sqlFile'
 import type { KeyValueStore, SqlConnection } from './storage'
 import type { BackgroundScheduler, Clock, Notifier } from './system'
 
@@ -13,6 +14,7 @@ export type * from './media'
 export type * from './network'
 export type * from './observable'
 export type * from './sharing'
+export type * from './sqlFile'
 export type * from './storage'
 export type * from './system'
 
@@ -20,6 +22,7 @@ export type * from './system'
 export interface Device {
   /** Gives the same connection on every call, and tries again after a failure. */
   openSql(): Promise<SqlConnection>
+  openSqlFile: OpenSqlFile
   settingsStore: KeyValueStore
   secrets: KeyValueStore
   fetch: Fetch

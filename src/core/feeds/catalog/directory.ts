@@ -1,59 +1,65 @@
 import { Mutex } from 'async-mutex'
 
-import { listCategories, replaceCatalog, searchSources, type Shelf, sourcesOnShelf } from '@/src/core/db/catalog'
+import { deleteSources, insertSources, listCategories, searchSources, sourcesOnShelf } from '@/src/core/db/catalog'
 import type { Db } from '@/src/core/db/database'
 import { readNote, writeNote } from '@/src/core/db/notes'
-import { i18n } from '@/src/locales/i18n'
-import type { Catalog } from '@/src/types/device'
-import type { CatalogSource } from '@/src/types/device/catalog'
-import { siteName } from '@/src/utils/address'
-import { fold } from '@/src/utils/fold'
+import { catalogLanguage } from '@/src/locales/catalog'
+import type { CatalogSource, Device, Shelf, StarterSet } from '@/src/types/device'
+import { chunks } from '@/src/utils/chunks'
+
+import { queryOf, searchableWords } from './words'
+
+const SOURCES_PER_STEP = 250
+const MOST_SHOWS = 8
+const SUBTITLE = /(?::|\swith\s).*/i
+const FILLER = /^the\s|\spodcast$/gi
+// Everyone is offered something to read and to hear, in English if the catalog has none in their language.
+const TOPICS_FOR_EVERYONE = ['News', 'Podcasts']
 
 export interface Directory {
-  /** Matches title, site and category, in English or the app's language. Sources in that language come first. */
+  /** Matches title, site and category. Exact names come first, then the app's language, then whole words, then the best known. */
   search(typed: string): Promise<CatalogSource[]>
+  /** The few podcasts whose names are most like this one, which may have a subtitle that the catalog lacks. */
+  searchShows(name: string): Promise<CatalogSource[]>
   shelves(): Promise<Shelf[]>
   browse(shelf: Shelf): Promise<CatalogSource[]>
+  starterSets(): Promise<StarterSet[]>
 }
 
-export function categoryName(category: string): string {
-  return i18n.t(`categories.${category}`, { defaultValue: category })
-}
-
-/** The catalog names languages by two letters, and files Bokmål under Norwegian. */
-function catalogLanguage(): string {
-  return i18n.language.slice(0, 2).replace('nb', 'no')
-}
-
-export function createDirectory(db: Db, catalog: Catalog): Directory {
+export function createDirectory(db: Db, { catalog, clock }: Pick<Device, 'catalog' | 'clock'>): Directory {
   const loading = new Mutex()
 
   /** The rows are written when first needed, so that start-up never pays for them. */
   function load(): Promise<void> {
     return loading.runExclusive(async () => {
       if ((await readNote(db, 'catalogVersion')) === catalog.version) return
-      const sources = (await catalog.load()).map((source) => ({
-        ...source,
-        words: fold([source.title, siteName(source.url), source.category, source.kind].join(' '))
-      }))
-      await db.transaction(async (tx) => {
-        await replaceCatalog(tx, sources)
-        await writeNote(tx, 'catalogVersion', catalog.version)
-      })
+      await deleteSources(db)
+      for (const sources of chunks(await catalog.load(), SOURCES_PER_STEP)) {
+        await clock.yieldToScreen()
+        const rows = sources.map((source) => ({ ...source, words: searchableWords(source) }))
+        await insertSources(db, rows)
+      }
+      // Last, so that a run that was cut short starts again.
+      await writeNote(db, 'catalogVersion', catalog.version)
     })
   }
 
   return {
     async search(typed) {
-      const words = fold(typed).split(/\s+/).filter(Boolean).slice(0, 20)
-      if (words.length === 0) return []
       await load()
-      const categories = (await listCategories(db)).map(({ category }) => category)
-      const terms = words.map((word) => ({
-        word,
-        categories: categories.filter((category) => fold(categoryName(category)).includes(word))
-      }))
-      return searchSources(db, terms, catalogLanguage())
+      const categories = new Set((await listCategories(db)).map(({ category }) => category))
+      const query = queryOf(typed, [...categories])
+      return query ? searchSources(db, query, catalogLanguage()) : []
+    },
+
+    async searchShows(name) {
+      await load()
+      for (const words of [name, name.replace(SUBTITLE, '')]) {
+        const query = queryOf(words.replace(FILLER, ' '), [])
+        const shows = (query ? await searchSources(db, query, catalogLanguage()) : []).filter(({ kind }) => kind === 'podcast')
+        if (shows.length > 0) return shows.slice(0, MOST_SHOWS)
+      }
+      return []
     },
 
     async shelves() {
@@ -64,6 +70,16 @@ export function createDirectory(db: Db, catalog: Catalog): Directory {
     async browse(shelf) {
       await load()
       return sourcesOnShelf(db, shelf, catalogLanguage())
+    },
+
+    async starterSets() {
+      const starters = (await catalog.load()).filter(({ starter }) => starter)
+      const [own, english] = [catalogLanguage(), 'en'].map((wanted) => starters.filter(({ language }) => language === wanted))
+      const topics = new Set([...TOPICS_FOR_EVERYONE, ...own.flatMap(({ starter }) => starter ?? [])])
+      return Array.from(topics, (topic) => {
+        const isOnTopic = ({ starter }: CatalogSource): boolean => starter === topic
+        return { topic, sources: (own.some(isOnTopic) ? own : english).filter(isOnTopic) }
+      }).filter(({ sources }) => sources.length > 0)
     }
   }
 }

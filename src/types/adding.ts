@@ -1,0 +1,4 @@
+export interface FeedLink {
+  url: string
+  title: string
+}
