@@ -55,6 +55,10 @@ const TIME_WITHOUT_COLON = /( \d+ \d\d)(\d\d)(?= [a-z+-])/
 const YEAR_FIRST = /(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)/
 const YEAR_LAST = /\b(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4})\b/
 
+/** Seconds or milliseconds, from 1992 on. */
+const UNIX_TIME = /^([7-9]\d{8}|\d{10})(?:(\d{3})|\.\d+)?$/
+const COMPACT_ISO_8601 = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:t?(\d\d)(\d\d)(\d\d)?)?(?![\d:])/
+
 type Day = [year: number, month: number, day: number]
 
 /** The instant of a date as feeds and servers write it. With no zone, or an unknown one, it is UTC. */
@@ -74,7 +78,9 @@ function usualDate(written: string): number | null {
 }
 
 function anyDate(written: string): number | null {
-  const date = written.includes(':') ? written : written.replace(TIME_WITHOUT_COLON, '$1:$2')
+  const unix = UNIX_TIME.exec(written)
+  if (unix) return Number(unix[1]) * SECOND + Number(unix[2] ?? 0)
+  const date = withSeparators(written)
   const time = TIME.exec(date)
   // The word after the time stays, since it may be the month and not a zone.
   const withoutTime = time ? date.replace(time[0], ` ${time[5] ?? ''} `) : date
@@ -82,6 +88,14 @@ function anyDate(written: string): number | null {
   const midnight = day && startOfDay(...day)
   const sinceMidnight = time ? timeOfDay(time) : 0
   return midnight === null || sinceMidnight === null ? null : midnight + sinceMidnight
+}
+
+function withSeparators(written: string): string {
+  const date = written.replace(
+    COMPACT_ISO_8601,
+    (_all, year, month, day, hour, minute, second) => `${year}-${month}-${day}${hour ? `t${hour}:${minute}:${second ?? '00'}` : ''}`
+  )
+  return date.includes(':') ? date : date.replace(TIME_WITHOUT_COLON, '$1:$2')
 }
 
 function numericDay(text: string): Day | null {
