@@ -18,13 +18,14 @@ type ItemFacts = Pick<
 export interface ParsedItem extends ItemFacts, ItemBody {
   /** The item's key, distinct within the document. */
   guid: string
-  /** A hash of the entry as written, by which it is skipped next time. */
+  /** A hash of the entry as written, by which it is skipped next time, and then its traits. */
   fingerprint: string
   /** Null when the entry has no readable date, or one over a day ahead. */
   publishedAt: number | null
-  /** The entry has no guid and other entries use its link, so the link says nothing of which story this is. */
-  sharesLink: boolean
 }
+
+/** What is remembered of an entry from one document to the next. */
+export type KnownEntry = Pick<ParsedItem, 'guid' | 'fingerprint'>
 
 export interface FeedDetails {
   title: string

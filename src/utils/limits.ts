@@ -12,6 +12,14 @@ export const LIMITS = {
   backupMb: 200,
   imagesPerArticle: 200,
   redirects: 10,
+  elementsPerItem: 5000,
+  chaptersPerItem: 1000,
+  /** Lengths are in characters. */
+  textLength: 5_000_000,
+  addressLength: 4000,
+  descriptionLength: 4000,
+  titleLength: 500,
+  nameLength: 200,
   silenceSec: 20,
   documentMinutes: 5,
   folderNameLength: 40

@@ -8,13 +8,12 @@ export function documentOf(source, rest = {}) {
 }
 
 /** The parsed feed with its changed items, and what a caller would remember for the next document. */
-export async function read(source, { known = new Map(), ...rest } = {}) {
+export async function read(source, { known = [], ...rest } = {}) {
   const { changedItems, ...feed } = await parseFeed(documentOf(source, rest), { now: NOW, yieldToScreen: async () => {}, known })
   const items = []
   for await (const batch of changedItems()) items.push(...batch)
-  const fingerprints = new Map([...known].map(([fingerprint, guid]) => [guid, fingerprint]))
-  for (const item of items) fingerprints.set(item.guid, item.fingerprint)
-  return { ...feed, items, known: new Map(feed.guids.map((guid) => [fingerprints.get(guid), guid])) }
+  const fingerprints = new Map([...known, ...items].map(({ guid, fingerprint }) => [guid, fingerprint]))
+  return { ...feed, items, known: feed.guids.map((guid) => ({ guid, fingerprint: fingerprints.get(guid) })) }
 }
 
 export function rss(items = [], head = '<title>Harbour</title>') {

@@ -116,6 +116,8 @@ describe('ill-formed feeds', () => {
     ['<description>a\u0000b\u000fc</description>', 'abc'],
     ['<description>a<br>b</p> <b>c</b> &lt;d&gt;</description>', 'a b c <d>'],
     ['<description><![CDATA[a <code></description></item></rss></code>b]]></description>', 'a b'],
+    ['<description><p>a<?xml:namespace prefix="o"/> <![if !lists]>b<![endif]></p></description>', 'a b'],
+    ["<description>It's < 5, isn't it</description><constructor/>", "It's < 5, isn't it"],
     ['<!-- </item><item><title>No</title> --><description>a<!-- no -->b</description>', 'ab'],
     ['<br><item/><enclosure url="a.mp3" __proto__="x"><category a="b>c</category><description>a</description>', 'a']
   ])('loads every item around %j', async (middle, summary) => {

@@ -27,7 +27,8 @@ test.each(['<![CDATA[', '<!--'])('a feed in which %j is never closed is cut shor
 
 test('an item is still read after deep nesting and many different unclosed tags', async () => {
   const unclosed = Array.from({ length: 1000 }, (_, index) => `<x${index}>`).join('')
-  expect(titlesOf(await read(rss([`${flood('<author>')}${flood('</author>')}${unclosed}<title>Tide</title>`])))).toEqual(['Tide'])
+  const nested = '<author>'.repeat(20_000) + '</author>'.repeat(20_000)
+  expect(titlesOf(await read(rss([`${nested}${unclosed}<title>Tide</title>`])))).toEqual(['Tide'])
 })
 
 test('declared entities are never expanded', async () => {

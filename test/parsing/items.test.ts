@@ -142,10 +142,32 @@ describe('episodes', () => {
     ['url="play" type="Audio/X-M4A; codecs=aac"', 'audio/x-m4a'],
     ['url="a.pdf" type="application/pdf"', null],
     ['url="a.jpg" type="audio/mpeg"', null],
+    ['url="a.mp3" type="image/jpeg"', 'audio/mpeg'],
     ['url="" type="audio/mpeg"', null]
   ])('takes an enclosure with %s for %s', async (attributes, type) => {
     const item = await rssItem(`<title>Tide</title><enclosure ${attributes}/>`)
     expect(item).toMatchObject({ enclosureType: type, enclosureUrl: type && expect.any(String) })
+  })
+
+  test.each([
+    '<media:content url="/right.mp3" fileSize="900" duration="61"/>',
+    '<media:group><media:content url="/a.jpg"/><media:content url="/right.mp3" medium="audio" fileSize="900" duration="61"/></media:group>'
+  ])('finds audio that is given only as %s', async (media) => {
+    const item = await rssItem(`<title>Tide</title>${media}`)
+    expect(item).toMatchObject({ enclosureUrl: 'https://news.example/right.mp3', enclosureBytes: 900, durationSec: 61 })
+  })
+
+  test('makes no episode of a clip in media:content', async () => {
+    expect((await rssItem('<title>Tide</title><media:content url="/clip.mp4" type="video/mp4"/>')).enclosureUrl).toBeNull()
+  })
+
+  test.each([
+    [['a.ogg', 'a.opus', 'a.m4a', 'a.mp3'], 'a.m4a'],
+    [['a.webm', 'a.mp4'], 'a.mp4'],
+    [['a.ogg', 'a.opus'], 'a.ogg']
+  ])('among the enclosures %j takes %s', async (files, chosen) => {
+    const item = await rssItem(files.map((file) => `<enclosure url="/${file}"/>`).join(''))
+    expect(item.enclosureUrl).toBe(`https://news.example/${chosen}`)
   })
 
   test('reads numbers, chapters and the best transcript under any prefix', async () => {
@@ -184,8 +206,40 @@ describe('pictures', () => {
     expect(await rssItem(item)).toMatchObject({ imageUrl: 'https://news.example/right.jpg', enclosureUrl: null })
   })
 
-  test('has no picture when there is only a tracking pixel', async () => {
-    expect((await rssItem(body('<img src="https://news.example/rss-pixel.png?story=1">'))).imageUrl).toBeNull()
+  test.each(['/rss-pixel.png?story=1', 'https://vg01.met.vgwort.de/na/1', '/~r/harbour/~4/a', '/track.php?story=1'])(
+    'has no picture when there is only the counter %s',
+    async (address) => {
+      expect((await rssItem(body(`<img src="${address}">`))).imageUrl).toBeNull()
+    }
+  )
+
+  const described = (name, description) =>
+    `<media:content url="/${name}.png"><media:description>${description}</media:description></media:content>`
+  const figuresOf = ({ contentHtml }) =>
+    [...contentHtml.matchAll(/<figure.*?\/(\w+)\.png.*?(?:<figcaption>(.*?)<\/figcaption>)?<\/figure>/g)].map((match) => match.slice(1))
+
+  test('shows every attached picture below the text, with its description as text', async () => {
+    const item = await rssItem(`${body('Boats')}${described('one', 'Dawn')}${described('two', '1 &lt; "2"')}<enclosure url="/three.png"/>`)
+    expect(item).toMatchObject({ title: 'Boats', summary: 'Boats', imageUrl: 'https://news.example/one.png' })
+    expect(figuresOf(item)).toEqual([
+      ['one', 'Dawn'],
+      ['two', '1 &lt; &quot;2&quot;'],
+      ['three', undefined]
+    ])
+  })
+
+  test('takes a group for one picture in several sizes', async () => {
+    const sizes = '<media:group><media:content url="/small.png" width="100"/><media:content url="/large.png" width="900"/></media:group>'
+    expect(figuresOf(await rssItem(body('Boats') + described('one', '') + sizes)).map(([name]) => name)).toEqual(['one', 'large'])
+  })
+
+  test('adds to a text with pictures only the described ones that it does not show', async () => {
+    const attached = described('one', 'Dawn') + described('two', 'Dusk') + described('crop', '')
+    expect(figuresOf(await rssItem(body('<img src="/one-300x200.png">') + attached))).toEqual([['two', 'Dusk']])
+  })
+
+  test("leaves an episode's artwork out of its notes", async () => {
+    expect((await rssItem(`${body('Notes')}${described('one', 'Cover')}<enclosure url="/1.mp3"/>`)).contentHtml).toBe('<p>Notes</p>')
   })
 })
 

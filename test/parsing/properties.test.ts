@@ -11,15 +11,10 @@ import { scanXmlFeed } from '@/src/core/parsing/xml/xmlFeed'
 import { problemOf } from '@/src/utils/failure'
 
 import { atom, documentOf, FEED_URL, read, rss } from './documents'
+import { SCRAPS } from './scraps'
 
 const RUNS = { seed: 20250115, numRuns: 500 }
 
-const NAMES = 'item entry title link guid description content author enclosure image media:content channel outline b constructor'.split(' ')
-const SCRAPS = [
-  ...NAMES.flatMap((name) => [`<${name}>`, `</${name}>`, `<${name} `]),
-  ...`<![CDATA[ ]]> <!-- --> <?x <!D < > /> = " ' & &lt; &#0; &#xd800; \0 é 🌊 a https://a.example/ 00:01.000 -->`.split(' '),
-  ...['url="a.mp3"', 'xmlUrl="a.example"', 'type="xhtml"', 'xml:base="//"', 'xmlns="x"', '__proto__="x"', 'toString="x"', '\n', ' ']
-]
 const soup = fc.array(fc.constantFrom(...SCRAPS), { maxLength: 40, size: 'max' }).map((scraps) => scraps.join(''))
 const xmlFeed = fc.array(soup, { maxLength: 4 }).chain((entries) => fc.constantFrom(rss(entries), atom(entries)))
 
@@ -87,10 +82,10 @@ test('keys are distinct, and a document that comes again changes nothing', async
   )
   const document = fc.array(entry, { maxLength: 6 }).map((entries) => rss(entries.map((fields) => fields.join(''))))
   const property = fc.asyncProperty(fc.array(document, { maxLength: 4 }), async (sources) => {
-    let known = new Map()
+    let known = []
     for (const source of sources) {
       const feed = await read(source, { known })
-      expect(new Set(feed.items.map((item) => item.guid)).size).toBe(feed.items.length)
+      expect(new Set(feed.guids).size).toBe(feed.guids.length)
       known = feed.known
       expect(await read(source, { known })).toMatchObject({ guids: feed.guids, items: [] })
     }

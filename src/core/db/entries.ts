@@ -20,13 +20,14 @@ export interface StoredEntry extends Entry {
 const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'restoredAs'] as const
 const ITEM_ID = '(SELECT id FROM items WHERE items.feedId = entries.feedId AND items.guid = entries.guid)'
 
-/** The guid for each fingerprint in the feed's last document. */
-export async function listedEntries(db: Db, feedId: string): Promise<Map<string, string>> {
+/** The entries of the feed's last document. */
+export async function listedEntries(db: Db, feedId: string): Promise<Pick<Entry, 'guid' | 'fingerprint'>[]> {
   const [{ pairs }] = await db.query<{ pairs: string }>(
-    'SELECT json_group_array(json_array(fingerprint, guid)) AS pairs FROM entries INDEXED BY entries_listed WHERE feedId = ? AND leftFeedAt IS NULL',
+    `SELECT json_group_array(json_object('guid', guid, 'fingerprint', fingerprint)) AS pairs
+     FROM entries INDEXED BY entries_listed WHERE feedId = ? AND leftFeedAt IS NULL`,
     [feedId]
   )
-  return new Map(JSON.parse(pairs))
+  return JSON.parse(pairs)
 }
 
 export function findEntries(db: Db, feedId: string, column: 'guid' | 'story', values: string[]): Promise<StoredEntry[]> {

@@ -1,5 +1,6 @@
 import type { Db } from '@/src/core/db/database'
 import { findEntries, type StoredEntry } from '@/src/core/db/entries'
+import { baseOf } from '@/src/core/parsing/keys'
 import type { ParsedItem } from '@/src/types/parsed'
 import { hashText } from '@/src/utils/hash'
 
@@ -29,7 +30,8 @@ export async function matchEntries(db: Db, feedId: string, items: Arrival[], lis
   for (const match of strangers) {
     // Under a link that all entries share, a title can come round again, so the date has to agree too.
     const index = vacant.findIndex(
-      ({ story, publishedAt }) => story === match.story && (!match.item.sharesLink || publishedAt === match.item.publishedAt)
+      ({ story, publishedAt }) =>
+        story === match.story && (baseOf(match.item.guid) === match.item.guid || publishedAt === match.item.publishedAt)
     )
     if (index >= 0) [match.entry] = vacant.splice(index, 1)
   }

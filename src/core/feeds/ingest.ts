@@ -98,7 +98,7 @@ export function createIngest({ db, clock }: { db: Db; clock: Clock }): Ingest {
     const now = clock.now()
     const known = await listedEntries(db, feedId)
     const parsed = await parseFeed(reply, { now, yieldToScreen: clock.yieldToScreen, known })
-    const listedBefore = new Set(known.values())
+    const listedBefore = new Set(known.map(({ guid }) => guid))
     const listed = new Set(parsed.guids)
     const supplyIds = createIdSupply(parsed.guids.filter((guid) => !listedBefore.has(guid)).length)
 

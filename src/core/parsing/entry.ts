@@ -1,24 +1,22 @@
 import type { ParsedFeed, ParsedItem } from '@/src/types/parsed'
 
 import { resolveLink } from './links'
-import { mediaType } from './mediaType'
+import { mediaType, playsOnBothPhones } from './mediaType'
 import { openingWords } from './text'
 
 const SUMMARY_LENGTH = 400
 
-/** Both texts are HTML. */
-interface Body {
-  description: string
-  content: string
-  baseUrl: string
-}
-
 export interface Attachment {
   url: string
-  /** As the feed states it, which may be wrong or empty. */
+  /** An audio, video or image type, or else empty. */
   type: string
   bytes: number | null
-  durationSec?: number | null
+  durationSec: number | null
+}
+
+export interface Picture {
+  url: string
+  description: string
 }
 
 /** An entry in terms that every feed format shares. Addresses are absolute, and text that is missing is empty. */
@@ -32,8 +30,13 @@ export interface Entry extends Pick<
   published: string
   updated: string
   attachments: Attachment[]
-  /** Decoded on demand, since finding an entry's key seldom needs it. */
-  body(): Body
+  /** What Media RSS offers beside the enclosures. */
+  mediaAudio: Attachment[]
+  mediaPictures: Picture[]
+  /** Both texts are HTML. */
+  description: string
+  content: string
+  baseUrl: string
 }
 
 export interface UnreadEntry {
@@ -47,12 +50,18 @@ export type FeedHead = Pick<ParsedFeed, 'details' | 'movedTo' | 'olderUrl'>
 /** One pass over a document: its entries a few at a time (at times none), and at the end what it says about itself. */
 export type FeedScan = Generator<UnreadEntry[], FeedHead>
 
-export function summaryOf({ description, content }: Body): string {
+export function summaryOf({ description, content }: Entry): string {
   return openingWords(description, SUMMARY_LENGTH) || openingWords(content, SUMMARY_LENGTH)
 }
 
-export function fullTextOf({ description, content }: Body): string {
+export function fullTextOf({ description, content }: Entry): string {
   return content || description
+}
+
+/** The entry's audio or video. */
+export function enclosureOf({ attachments, mediaAudio }: Entry): Attachment | undefined {
+  const files = attachments.filter(({ type }) => type && !type.startsWith('image/')).concat(mediaAudio)
+  return (files.length > 1 && files.find(playsOnBothPhones)) || files[0]
 }
 
 /** Many podcasts use the audio's address as the id. That is no page, and can hold a private token that sharing would give away. */

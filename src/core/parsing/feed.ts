@@ -1,32 +1,46 @@
-import type { ParsedFeed, ParsedItem, RawDocument } from '@/src/types/parsed'
+import type { FeedDetails, KnownEntry, ParsedFeed, ParsedItem, RawDocument } from '@/src/types/parsed'
 import { siteName } from '@/src/utils/address'
+import { chunks } from '@/src/utils/chunks'
 import { Failure } from '@/src/utils/failure'
+import { hashText } from '@/src/utils/hash'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
-import { checksum } from './checksum'
 import type { Entry } from './entry'
+import { identify, type Identity } from './identify'
 import { toItem } from './item'
-import { createKeyChooser, identify, type Identity, type ItemKey, type KeyChooser } from './keys'
+import { baseOf, keysFor, type Namesakes } from './keys'
 import { scanFeed, type ScannedHead } from './scan'
+import { shorten } from './text'
+import { hashIn } from './traits'
 
 interface Options {
   now: number
   yieldToScreen(): Promise<void>
-  /** From fingerprint to guid, for the entries of the feed's previous document. These are not parsed again, and keep their guid. */
-  known?: ReadonlyMap<string, string>
+  /** The entries of the feed's previous document. Those that come again unchanged are not parsed, and keep their guid. */
+  known?: readonly KnownEntry[]
+  /** The entries that had one of these guids or links as their key, and have left the feed. The latest come first. */
+  findDeparted?(bases: string[]): Promise<KnownEntry[]>
 }
 
-/** What is noted about one entry. */
-interface Slot {
+/** An entry that the previous document did not have in this form. */
+interface Change extends Identity {
   /** Its place within its step of the scan. */
   index: number
-  identity: Identity
-  entry?: Entry
-  /** Given once the entry has turned out to be a changed item. */
-  key?: ItemKey
+  entry: Entry | null
+  /** Null until it is chosen, and for good when the entry only repeats another. */
+  guid: string | null
+}
+
+interface Survey {
+  head: ScannedHead
+  /** In file order. */
+  entries: (KnownEntry | Change)[]
+  /** For each step of the scan. */
+  changes: Change[][]
 }
 
 const KEYS_PER_STEP = 500
+const LONGEST_LANGUAGE = 35
 
 // A larger feed keeps only its first changed entries in memory. The others are parsed again when their items are asked for.
 const LARGEST_KEPT_FEED = 4 * MEGABYTE
@@ -35,73 +49,102 @@ const MOST_KEPT_CHARACTERS = 250_000
 /** Goes through the whole document before it hands out any item, because keys depend on one another and the end may be missing. */
 export async function parseFeed(document: RawDocument, options: Options): Promise<ParsedFeed> {
   if (document.bytes.length > LIMITS.feedMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.feedMb)
-  const keys = createKeyChooser()
-  await inSteps(options.known ?? [], options, (pair) => keys.remember(...pair))
-  const { steps, head } = await survey(document, keys, options)
-  const guids = await chooseKeys(steps.flat(), keys, options)
+  const { head, entries, changes } = await survey(document, options)
+  await chooseKeys(changes.flat(), entries, options)
   return {
     ...head,
-    details: { ...head.details, title: head.details.title || siteName(head.details.siteUrl ?? document.url) },
-    guids,
-    changedItems: () => changedItems(document, steps, options)
+    details: withinLimits(head.details, document.url),
+    guids: entries.map(({ guid }) => guid).filter((guid) => guid !== null),
+    changedItems: () => changedItems(document, changes, options)
   }
 }
 
-async function survey(document: RawDocument, keys: KeyChooser, options: Options): Promise<{ steps: Slot[][]; head: ScannedHead }> {
-  const steps: Slot[][] = []
-  const scan = scanFeed(document)
+async function survey(document: RawDocument, options: Options): Promise<Survey> {
+  const knownByHash = new Map<string, KnownEntry>()
+  await inSteps(options.known ?? [], options, (known) => knownByHash.set(hashIn(known.fingerprint), known))
+  const entries: Survey['entries'] = []
+  const changes: Change[][] = []
   const copies = new Map<string, number>()
+  const scan = scanFeed(document)
   let changedText = 0
   for (let step = scan.next(); ; step = scan.next()) {
-    if (step.done) return { steps, head: step.value }
-    const slots = step.value.map(({ text, read }, index): Slot | null => {
-      const hash = checksum(text)
-      const copy = copies.get(hash) ?? 0
-      copies.set(hash, copy + 1)
-      const textHash = copy ? `${hash}+${copy}` : hash
-      const unchanged = keys.recognize(textHash)
-      if (unchanged) return { index, identity: unchanged }
+    if (step.done) return { head: step.value, entries, changes }
+    const changed: Change[] = []
+    step.value.forEach(({ text, read }, index) => {
+      const textHash = hashText(text)
+      const copy = copies.get(textHash) ?? 0
+      copies.set(textHash, copy + 1)
+      const hash = copy ? `${textHash}+${copy}` : textHash
+      const known = knownByHash.get(hash)
+      if (known) return entries.push(known)
       const entry = read()
-      const identity = identify(entry, textHash, copy)
+      const identity = identify(entry, hash, copy)
+      if (!identity) return
       changedText += text.length
       const isKept = document.bytes.length <= LARGEST_KEPT_FEED || changedText <= MOST_KEPT_CHARACTERS
-      return identity && { index, identity, entry: isKept ? entry : undefined }
+      const change = Object.assign(identity, { index, entry: isKept ? entry : null, guid: null })
+      changed.push(change)
+      entries.push(change)
     })
-    steps.push(slots.filter((slot) => slot !== null))
+    changes.push(changed)
     await options.yieldToScreen()
   }
 }
 
-async function chooseKeys(slots: Slot[], keys: KeyChooser, options: Options): Promise<string[]> {
-  const admitted: Slot[] = []
-  await inSteps(slots, options, (slot) => {
-    if (slot.identity.knownKey || keys.admit(slot.identity)) admitted.push(slot)
+async function chooseKeys(changes: Change[], entries: Survey['entries'], options: Options): Promise<void> {
+  const groups = new Map<string, Namesakes & { changed: Change[] }>()
+  await inSteps(changes, options, (change) => {
+    const group = groups.get(change.base)
+    if (group) group.changed.push(change)
+    else groups.set(change.base, { unchanged: [], changed: [change], earlier: [] })
   })
-  const guids = new Set<string>()
-  await inSteps(admitted, options, (slot) => {
-    if (slot.identity.knownKey) return void guids.add(slot.identity.knownKey)
-    slot.key = keys.choose(slot.identity)
-    guids.add(slot.key.guid)
-  })
-  return [...guids]
+  const listed = new Set(entries)
+  await inSteps(options.known ?? [], options, (known) =>
+    groups.get(baseOf(known.guid))?.[listed.has(known) ? 'unchanged' : 'earlier'].push(known)
+  )
+  if (options.findDeparted) {
+    for (const bases of chunks([...groups.keys()], KEYS_PER_STEP)) {
+      for (const departed of await options.findDeparted(bases)) groups.get(baseOf(departed.guid))?.earlier.push(departed)
+    }
+  }
+
+  let count = 0
+  for (const group of groups.values()) {
+    let index = 0
+    for (const key of keysFor(group, entries.length === 1)) {
+      group.changed[index++].guid = key
+      if (++count % KEYS_PER_STEP === 0) await options.yieldToScreen()
+    }
+  }
 }
 
-async function* changedItems(document: RawDocument, steps: Slot[][], options: Options): AsyncGenerator<ParsedItem[]> {
-  const rescan = steps.some((slots) => slots.some(({ key, entry }) => key && !entry)) ? scanFeed(document) : null
-  for (const slots of steps) {
+async function* changedItems(document: RawDocument, changes: Change[][], options: Options): AsyncGenerator<ParsedItem[]> {
+  const rescan = changes.some((changed) => changed.some(({ guid, entry }) => guid && !entry)) ? scanFeed(document) : null
+  for (const changed of changes) {
     const step = rescan?.next()
     const unread = step?.done === false ? step.value : []
     const items: ParsedItem[] = []
-    for (const { index, key, entry } of slots) if (key) items.push(toItem(entry ?? unread[index].read(), key, options.now))
+    for (const change of changed) {
+      if (change.guid) items.push(toItem(change.entry ?? unread[change.index].read(), change.guid, change, options.now))
+    }
     if (items.length > 0) yield items
     if (items.length > 0 || rescan) await options.yieldToScreen()
   }
 }
 
-async function inSteps<Value>(values: Iterable<Value>, options: Options, visit: (value: Value) => void): Promise<void> {
-  let count = 0
-  for (const value of values) {
-    visit(value)
-    if (++count % KEYS_PER_STEP === 0) await options.yieldToScreen()
+function withinLimits(details: FeedDetails, url: string): FeedDetails {
+  const { title, siteUrl, description, language } = details
+  return {
+    ...details,
+    title: shorten(title || siteName(siteUrl ?? url), LIMITS.nameLength),
+    description: shorten(description, LIMITS.descriptionLength),
+    language: language && language.length <= LONGEST_LANGUAGE ? language : null
+  }
+}
+
+async function inSteps<Value>(values: readonly Value[], options: Options, visit: (value: Value) => void): Promise<void> {
+  for (let index = 0; index < values.length; index++) {
+    if (index > 0 && index % KEYS_PER_STEP === 0) await options.yieldToScreen()
+    visit(values[index])
   }
 }

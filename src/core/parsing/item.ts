@@ -1,48 +1,46 @@
 import type { ParsedItem } from '@/src/types/parsed'
+import { LIMITS } from '@/src/utils/limits'
 import { DAY } from '@/src/utils/time'
 
-import { parseDate } from './dates'
-import { fullTextOf, summaryOf, type Entry } from './entry'
-import type { ItemKey } from './keys'
-import { mediaType } from './mediaType'
-import { firstPicture, isPicture } from './pictures'
+import { enclosureOf, fullTextOf, summaryOf, type Entry } from './entry'
+import { attachedPictures, withFigures } from './figures'
+import type { Identity } from './identify'
+import { picturesIn } from './pictures'
 import { subtitleOf } from './subtitle'
 import { shorten } from './text'
 
 const MADE_UP_TITLE_LENGTH = 80
 
-export function toItem(entry: Entry, { guid, fingerprint, sharesLink }: ItemKey, now: number): ParsedItem {
-  const body = entry.body()
-  const { description, content, baseUrl } = body
-  const summary = summaryOf(body)
-  const date = parseDate(entry.published) ?? parseDate(entry.updated)
-  const { attachments } = entry
-  const types = attachments.map(({ url, type }) => mediaType(url, type))
-  const playable = types.findIndex((type) => type.startsWith('audio/') || type.startsWith('video/'))
-  const enclosure = playable < 0 ? null : attachments[playable]
-  const attachedPicture = attachments.find(({ url }, index) => types[index].startsWith('image/') && isPicture(url))
+export function toItem(entry: Entry, guid: string, { fingerprint, date }: Identity, now: number): ParsedItem {
+  const { description, content, baseUrl } = entry
+  const summary = summaryOf(entry)
+  const enclosure = enclosureOf(entry)
+  const pictures = attachedPictures(entry)
+  const html = shorten(fullTextOf(entry), LIMITS.textLength).replaceAll('\0', '')
   return {
     guid,
     fingerprint,
-    sharesLink,
-    title: entry.title || shorten(summary, MADE_UP_TITLE_LENGTH),
+    title: shorten(entry.title, LIMITS.titleLength) || shorten(summary, MADE_UP_TITLE_LENGTH),
     link: entry.link,
-    author: entry.author,
+    author: entry.author && shorten(entry.author, LIMITS.nameLength),
     // A date far ahead would pin its item to the top of every list.
     publishedAt: date !== null && date <= now + DAY ? date : null,
     summary,
     subtitle: description && content ? subtitleOf(summary, entry.title, content) : null,
     commentsUrl: entry.commentsUrl,
-    contentHtml: fullTextOf(body).replaceAll('\0', '') || null,
+    // An episode's pictures are its artwork.
+    contentHtml: (enclosure ? html : withFigures(html, pictures, baseUrl)) || null,
     baseUrl,
-    imageUrl: entry.imageUrl ?? attachedPicture?.url ?? firstPicture(content, baseUrl) ?? firstPicture(description, baseUrl),
+    imageUrl: entry.imageUrl ?? pictures[0]?.url ?? picturesIn(content, baseUrl, 1)[0] ?? picturesIn(description, baseUrl, 1)[0] ?? null,
     enclosureUrl: enclosure?.url ?? null,
-    enclosureType: enclosure && types[playable],
+    enclosureType: enclosure?.type ?? null,
     enclosureBytes: enclosure?.bytes ?? null,
-    durationSec: enclosure?.durationSec ?? entry.durationSec,
+    durationSec: entry.durationSec ?? enclosure?.durationSec ?? null,
     season: entry.season,
     episode: entry.episode,
-    chapters: entry.chapters,
+    chapters: entry.chapters
+      .slice(0, LIMITS.chaptersPerItem)
+      .map((chapter) => ({ ...chapter, title: shorten(chapter.title, LIMITS.titleLength) })),
     chaptersUrl: entry.chaptersUrl,
     transcriptUrl: entry.transcriptUrl
   }

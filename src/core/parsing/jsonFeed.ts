@@ -5,6 +5,7 @@ import { Failure } from '@/src/utils/failure'
 import { idAsLink, positiveInteger, type Attachment, type Entry, type FeedScan } from './entry'
 import { lenient, lenientList, lenientText, parseJson, seconds } from './json'
 import { resolveLink } from './links'
+import { mediaType } from './mediaType'
 import { guessHtml, guessText, oneLine, textToHtml, wellFormed } from './text'
 
 const count = lenient(v.pipe(seconds, v.transform(Math.round)), 0)
@@ -81,17 +82,17 @@ function readItem(item: JsonItem, feed: JsonFeed, url: string): Entry {
     author: authorOf(item) || authorOf(feed) || null,
     imageUrl: resolveLink(item.image || item.banner_image, url),
     attachments,
+    mediaAudio: [],
+    mediaPictures: [],
     durationSec: null,
     season: null,
     episode: null,
     chapters: [],
     chaptersUrl: null,
     transcriptUrl: null,
-    body: () => ({
-      description: guessHtml(item.summary),
-      content: item.content_html.trim() || textToHtml(item.content_text),
-      baseUrl: link ?? url
-    })
+    description: guessHtml(item.summary),
+    content: item.content_html.trim() || textToHtml(item.content_text),
+    baseUrl: link ?? url
   }
 }
 
@@ -103,5 +104,6 @@ function authorOf({ author, authors }: JsonItem | JsonFeed): string {
 function attachmentOf(file: v.InferOutput<typeof attachmentSchema>, base: string): Attachment[] {
   const url = resolveLink(file.url, base)
   if (!url) return []
-  return [{ url, type: file.mime_type, bytes: positiveInteger(file.size_in_bytes), durationSec: positiveInteger(file.duration_in_seconds) }]
+  const type = mediaType(url, file.mime_type)
+  return [{ url, type, bytes: positiveInteger(file.size_in_bytes), durationSec: positiveInteger(file.duration_in_seconds) }]
 }

@@ -1,117 +1,92 @@
-import type { ParsedItem } from '@/src/types/parsed'
+import type { KnownEntry } from '@/src/types/parsed'
 import { hashText } from '@/src/utils/hash'
 
-import { fullTextOf, summaryOf, type Entry } from './entry'
+import type { Identity } from './identify'
+import { areDifferentStories, contentOf, fixedLinks, isEdit } from './stories'
+import { traitsIn, type Traits } from './traits'
 
-export type ItemKey = Pick<ParsedItem, 'guid' | 'fingerprint' | 'sharesLink'>
-
-/** What is held of each entry until the whole document has been seen. */
-export interface Identity {
-  /** The guid, else the link, else a hash of title and date. It is the key, unless different stories share it. */
-  base: string
-  /**
-   * The hash of the entry as written, then its marks. Entries that have a mark in common are one story: under one guid a matching
-   * link, title or date is enough, and without a guid all three must match. The marks ride along so that the next document can
-   * compare its changed entries with those that it does not parse, or no longer lists.
-   */
-  fingerprint: string
-  /** The key that the entry had in the previous document, if it is unchanged. */
-  knownKey?: string
+/** The entries that have one guid, or lack a guid and have one link. */
+export interface Namesakes {
+  /** Those of this document that the last one had too. They keep their keys. */
+  unchanged: KnownEntry[]
+  changed: Identity[]
+  /** Those of earlier documents that this one has changed or left out, the latest first. */
+  earlier: KnownEntry[]
 }
+
+type Compared<Entry> = Entry & { traits: Traits }
 
 /** Joins a shared base to what tells its stories apart. A base is one line, so it never holds this itself. */
 const KEY_SEPARATOR = '\n'
-const MARK_SEPARATOR = '.'
+const MOST_COMPARED = 50
 
-/** Null for an entry that holds nothing. `copy` counts the entries above it that are written exactly alike. */
-export function identify(entry: Entry, textHash: string, copy: number): Identity | null {
-  const { id, title } = entry
-  const address = entry.link ?? entry.attachments.at(0)?.url ?? ''
-  const date = entry.published || entry.updated
-  if (id) {
-    const hashes = [textHash, hashText(`${id}\nlink ${address}`), hashText(`${id}\ntitle ${title}`), hashText(`${id}\ndate ${date}`)]
-    return { base: detached(id), fingerprint: hashes.join(MARK_SEPARATOR) }
-  }
-  const name = title || standInForTitle(entry)
-  if (!name && !date && !address) return null
-  // With no link, title or date, nothing shows that a second copy of a short note is the same post, so each is kept.
-  const place = entry.link ?? (title || date ? '' : copy)
-  const mark = hashText(`${place}\n${name}\n${date}`)
-  return { base: detached(entry.link ?? mark), fingerprint: textHash + MARK_SEPARATOR + mark }
+export function baseOf(key: string): string {
+  const end = key.indexOf(KEY_SEPARATOR)
+  return end < 0 ? key : key.slice(0, end)
 }
 
-function standInForTitle(entry: Entry): string {
-  const body = entry.body()
-  return (summaryOf(body) || fullTextOf(body)) + (entry.attachments.at(0)?.url ?? entry.imageUrl ?? '')
+/** The key of each changed entry in turn, or null for one that repeats a story which the document already has. */
+export function keysFor(namesakes: Namesakes, isWholeFeed: boolean): Iterable<string | null> {
+  const { unchanged, changed, earlier } = namesakes
+  const { base, standIn } = changed[0]
+  // A base that was shared stays so, or the last story to use it would pass for each one that follows.
+  const wasShared = unchanged.concat(earlier).some(({ guid }) => guid !== base)
+  if (wasShared || (unchanged.length + changed.length > 1 && holdsSeveralStories(namesakes))) return sharedKeys(namesakes)
+  const keys = changed.map((): string | null => null)
+  if (unchanged.length > 0) return keys
+  const isNewStory = earlier.length > 0 && changed.every((entry) => entry.standIn) && replacesStory(changed[0], earlier[0], isWholeFeed)
+  keys[0] = isNewStory ? base + KEY_SEPARATOR + standIn : base
+  return keys
 }
 
-/** Chooses the keys of one document. Its methods are called in the order in which they stand here. */
-export interface KeyChooser {
-  /** Takes an entry of the previous document. */
-  remember(fingerprint: string, key: string): void
-  /** The identity of the unchanged entry that has this hash, if there is one. Its story and its key are then reserved for it. */
-  recognize(textHash: string): Identity | undefined
-  /** Takes a changed entry, once every unchanged one is in. False when it repeats a story that is already there. */
-  admit(identity: Identity): boolean
-  /** The key of a changed entry, once all have been admitted. */
-  choose(identity: Identity): ItemKey
+function holdsSeveralStories({ unchanged, changed }: Namesakes): boolean {
+  const first = traitsIn((unchanged[0] ?? changed[0]).fingerprint)
+  return changed.some(({ standIn, fingerprint }) => {
+    const other = traitsIn(fingerprint)
+    return first && other && (standIn ? nameOf(first) !== nameOf(other) : areDifferentStories(first, other))
+  })
 }
 
-export function createKeyChooser(): KeyChooser {
-  const previousByHash = new Map<string, Required<Identity>>()
-  const previousKeysByMark = new Map<string, string>()
-  const firstByBase = new Map<string, Identity>()
-  const sharedBases = new Set<string>()
-  const takenMarks = new Set<string>()
-  const takenKeys = new Set<string>()
+/** A feed of one item often shows the story of the day at a link that never changes. */
+function replacesStory(entry: Identity, earlier: KnownEntry, isWholeFeed: boolean): boolean {
+  const [before, after] = [traitsIn(earlier.fingerprint), traitsIn(entry.fingerprint)]
+  return !!before && !!after && !isEdit(before, after, isWholeFeed ? 'perhapsFixed' : 'own')
+}
 
-  function admit(identity: Identity): boolean {
-    const first = firstByBase.get(identity.base)
-    if (!first) {
-      firstByBase.set(identity.base, identity)
-      return true
+/** A base that different stories use identifies nothing, so their traits decide. */
+function* sharedKeys(namesakes: Namesakes): Generator<string | null> {
+  const [unchanged, earlier] = [compared(namesakes.unchanged), compared(namesakes.earlier)]
+  const changed = compared(namesakes.changed)
+  const fixed = new Set([changed, earlier].flatMap((entries) => fixedLinks([...unchanged, ...entries].map(({ traits }) => traits))))
+  const takenKeys = new Set(unchanged.map(({ guid }) => guid))
+  const takenNames = new Set(unchanged.flatMap(({ traits }) => [nameOf(traits), contentOf(traits)]))
+  const earlierKeys = new Map(earlier.map(({ traits, guid }) => [nameOf(traits), guid] as const).reverse())
+  const changedNames = new Set(changed.map(({ traits }) => nameOf(traits)))
+  const missing = earlier.filter(({ traits }) => !changedNames.has(nameOf(traits))).slice(0, MOST_COMPARED)
+
+  for (const { base, standIn, fingerprint, traits } of changed) {
+    const [name, content] = [nameOf(traits), contentOf(traits)]
+    const link = traits.link && !standIn && !fixed.has(traits.link) ? 'own' : 'fixed'
+    if (takenNames.has(name) || (link === 'own' && takenNames.has(content))) {
+      yield null
+      continue
     }
-    marksOf(first).forEach((mark) => takenMarks.add(mark))
-    if (marksOf(identity).some((mark) => takenMarks.has(mark))) return false
-    marksOf(identity).forEach((mark) => takenMarks.add(mark))
-    sharedBases.add(identity.base)
-    return true
-  }
-
-  return {
-    remember(fingerprint, knownKey) {
-      const identity = { base: knownKey.split(KEY_SEPARATOR, 1)[0], fingerprint, knownKey }
-      previousByHash.set(fingerprint.split(MARK_SEPARATOR, 1)[0], identity)
-      marksOf(identity).forEach((mark) => previousKeysByMark.set(mark, knownKey))
-      // A base that was shared stays so, or the last story to use it would pass for each one that follows.
-      if (identity.base !== knownKey) sharedBases.add(identity.base)
-    },
-    recognize(textHash) {
-      const identity = previousByHash.get(textHash)
-      if (identity) {
-        takenKeys.add(identity.knownKey)
-        admit(identity)
-      }
-      return identity
-    },
-    admit,
-    choose(identity) {
-      const { base, fingerprint } = identity
-      if (!sharedBases.has(base)) return { guid: base, fingerprint, sharesLink: false }
-      const marks = marksOf(identity)
-      const candidates = [...marks.map((mark) => previousKeysByMark.get(mark)), base + KEY_SEPARATOR + marks[0]]
-      const guid = candidates.find((key) => key && !takenKeys.has(key)) ?? base + KEY_SEPARATOR + fingerprint
-      takenKeys.add(guid)
-      return { guid, fingerprint, sharesLink: marks.length === 1 }
-    }
+    const edited = missing.find((entry) => !takenKeys.has(entry.guid) && isEdit(entry.traits, traits, link))
+    const candidates = [earlierKeys.get(name), edited?.guid, base + KEY_SEPARATOR + (standIn ?? hashText(name))]
+    const key = candidates.find((candidate) => candidate && !takenKeys.has(candidate)) ?? base + KEY_SEPARATOR + fingerprint
+    takenKeys.add(key)
+    takenNames.add(name).add(content)
+    yield key
   }
 }
 
-function marksOf({ fingerprint }: Identity): string[] {
-  return fingerprint.split(MARK_SEPARATOR).slice(1)
+function compared<Entry extends { fingerprint: string }>(entries: Entry[]): Compared<Entry>[] {
+  return entries.flatMap((entry) => {
+    const traits = traitsIn(entry.fingerprint)
+    return traits ? { ...entry, traits } : []
+  })
 }
 
-/** A copy. In V8 a slice keeps the whole string that it came from alive, so the keys would hold the entire document in memory. */
-function detached(text: string): string {
-  return JSON.parse(JSON.stringify(text))
+function nameOf({ title, date, link }: Traits): string {
+  return `${title} ${date} ${link}`
 }

@@ -26,7 +26,7 @@ const TRACKER_OR_PLACEHOLDER = anyOf([
   /\/~(?:r\/[^?]*\/~4|ff)\//,
   /^https?:\/\/[^/]+\.(?:doubleclick\.net|vgwort\.de)\//
 ])
-const EMOJI_OR_BUTTON = anyOf([/\/(?:emoji|smilies)\//, /\/(?:twitter|facebook|share)[_-]?(?:icon|button)/])
+const ICON = anyOf([/gravatar\.com\/avatar\//, /\/(?:emoji|smilies)\//, /\/(?:twitter|facebook|share)[_-]?(?:icon|button)/])
 
 const IMAGE_TAG = /<img\s[^<>]*/gi
 const WIDTH = attributePattern(['width'])
@@ -50,17 +50,19 @@ export function sizeForPhone(srcset: string): string | undefined {
 
 /** Whether an image can stand for its item. */
 export function isPicture(url: string, width?: string, height?: string): boolean {
-  return !isTiny(width) && !isTiny(height) && !isTrackerOrPlaceholder(url) && !EMOJI_OR_BUTTON.test(url)
+  return !isTiny(width) && !isTiny(height) && !isTrackerOrPlaceholder(url) && !ICON.test(url)
 }
 
-export function firstPicture(html: string, baseUrl: string): string | null {
+/** The first pictures in some HTML. */
+export function picturesIn(html: string, baseUrl: string, most: number): string[] {
+  const pictures: string[] = []
   IMAGE_TAG.lastIndex = 0
-  for (let tag; (tag = IMAGE_TAG.exec(html)?.[0]);) {
+  for (let tag; pictures.length < most && (tag = IMAGE_TAG.exec(html)?.[0]);) {
     const source = valueIn(tag, LAZY_SOURCE) || valueIn(tag, SOURCE) || sizeForPhone(valueIn(tag, SOURCE_SET))
     const url = resolveLink(decodeEntities(source ?? ''), baseUrl)
-    if (url && isPicture(url, valueIn(tag, WIDTH), valueIn(tag, HEIGHT))) return url
+    if (url && isPicture(url, valueIn(tag, WIDTH), valueIn(tag, HEIGHT))) pictures.push(url)
   }
-  return null
+  return pictures
 }
 
 function anyOf(patterns: RegExp[]): RegExp {

@@ -1,7 +1,6 @@
 import { resolveLink } from '../links'
 import { declarePrefixes, usualName, type Names } from './namespaces'
-import { closingTag, gapAt, nextTag } from './tags'
-import { parseTree, type Attributes, type XmlNode } from './tree'
+import { parseSiblings, type Attributes, type XmlNode } from './siblings'
 
 /** What an element hands down to the ones inside it. */
 interface Scope {
@@ -21,42 +20,21 @@ export interface Element {
   scope: Scope
 }
 
-/** Well-formed XML of nothing but `<e>` tags with attributes, and the element that each stands for, in document order. */
-interface Skeleton {
-  xml: string
-  elements: Element[]
-}
-
-const PARENTS = new Set(['channel', 'image', 'author', 'media:group', 'media:content', 'psc:chapters'])
-const USED = new Set([
-  ...PARENTS,
-  ...`title link guid id name url language description subtitle tagline summary content content:encoded enclosure logo icon comments itunes:type
-    pubdate published issued created updated modified
-    dc:title dc:creator dc:description dc:language dc:date dc:issued dc:created dc:modified
-    itunes:title itunes:author itunes:summary itunes:subtitle itunes:image itunes:duration itunes:season itunes:episode itunes:new-feed-url
-    media:title media:description media:thumbnail
-    podcast:chapters podcast:transcript podcast:season podcast:episode psc:chapter`.split(/\s+/)
-])
-
-// Far beyond any real entry. They bound the work that a hostile one can cause.
-const MOST_LEVELS = 4
-const MOST_TAGS = 5000
+/** The elements whose children are read. Any other holds text or HTML. */
+const PARENTS = new Set(['image', 'author', 'media:group', 'media:content', 'psc:chapters'])
+const MOST_LEVELS = 3
 
 const NO_ATTRIBUTES: Attributes = {}
+const NO_CHILDREN: Element['children'] = {}
 
-/**
- * Parses one element. The XML parser reads text a character at a time and loses its place at a stray `<br>`, so text, tags that
- * hold nothing else, and elements that the app does not use are all lifted out before it gets there.
- */
-export function parseElement(written: string, outer: Scope): Element {
-  // XML reads every kind of line end as a line feed.
-  const text = written.includes('\r') ? written.replace(/\r\n?/g, '\n') : written
-  const { attributes = '', end = 0 } = nextTag(text, 0) ?? {}
-  const root = createElement('root', text.slice(end), innerScope(outer, attributes))
-  const skeleton: Skeleton = { xml: '', elements: [] }
-  lift(root, attributes, skeleton, 0)
-  if (skeleton.xml) fillIn(parseTree(skeleton.xml), skeleton.elements.reverse(), outer.base)
-  return root
+/** Parses an element whose end may be missing, as a channel's is while its entries are read. */
+export function parseElement(xml: string, outer: Scope): Element {
+  const tagEnd = xml.indexOf('>')
+  const tag = xml.slice(0, tagEnd)
+  const attributes = (tag.includes('=') && parseSiblings(`${tag}/>`)[0]?.[':@']) || NO_ATTRIBUTES
+  const scope = innerScope(outer, attributes)
+  const content = xml.slice(tagEnd + 1)
+  return { name: '', attributes, content, children: parseChildren(content, scope, 1), scope }
 }
 
 /** The first value that is not empty, trying the names in turn. */
@@ -72,66 +50,27 @@ export function firstValue<Value>({ children }: Element, names: string[], read: 
   return null
 }
 
-function lift(element: Element, attributes: string, skeleton: Skeleton, level: number): void {
-  const isParent = level === 0 || (level < MOST_LEVELS && PARENTS.has(element.name) && element.content.includes('<'))
-  if (attributes) {
-    skeleton.elements.push(element)
-    skeleton.xml += isParent ? `<e${attributes}>` : `<e${attributes}/>`
+function parseChildren(xml: string, outer: Scope, level: number): Element['children'] {
+  const children: Element['children'] = Object.create(null)
+  const nodes = parseSiblings(xml)
+  for (let index = 0; index < nodes.length; index++) {
+    const child = elementOf(nodes[index], outer, level)
+    ;(children[child.name] ??= []).push(child)
   }
-  if (!isParent) return
-  liftChildren(element, skeleton, level + 1)
-  if (attributes) skeleton.xml += '</e>'
+  return children
 }
 
-function liftChildren(parent: Element, skeleton: Skeleton, level: number): void {
-  const xml = parent.content
-  const hasLink = xml.includes('<link>http')
-  const unclosed: string[] = []
-  for (let tag, position = 0, count = 0; skeleton.elements.length + count++ < MOST_TAGS && (tag = nextTag(xml, position));) {
-    position = tag.end
-    if (tag.kind === 'close') continue
-    const scope = innerScope(parent.scope, tag.attributes)
-    const name = usualName(tag.name, scope.names)
-    // A channel is read before its end has arrived, and RSS 1.0 puts its image after that end.
-    const closing = name === 'channel' ? gapAt(xml.length) : closingTag(xml, tag, unclosed)
-    position = closing.end
-    if (!USED.has(name)) continue
-
-    const child = createElement(name, xml.slice(tag.end, closing.start), scope)
-    // A guid's attribute says only whether it can stand in for a missing link.
-    lift(child, name === 'guid' && hasLink ? '' : tag.attributes, skeleton, level)
-    adopt(parent, child)
-  }
+function elementOf(node: XmlNode, outer: Scope, level: number): Element {
+  const written = Object.keys(node)[0]
+  const attributes = node[':@'] ?? NO_ATTRIBUTES
+  const scope = attributes === NO_ATTRIBUTES ? outer : innerScope(outer, attributes)
+  const name = usualName(written, scope.names)
+  const content = node[written][0]?.['#text'] ?? ''
+  const isParent = level < MOST_LEVELS && PARENTS.has(name) && content.includes('<')
+  return { name, attributes, content, children: isParent ? parseChildren(content, scope, level + 1) : NO_CHILDREN, scope }
 }
 
-/** Gives each element of a skeleton what the parser found in its tag. `waiting` holds them last to first. */
-function fillIn(nodes: XmlNode[], waiting: Element[], outerBase: string | null): void {
-  for (const node of nodes) {
-    const element = waiting.pop()
-    if (!element) return
-    const { scope } = element
-    element.attributes = node[':@'] ?? NO_ATTRIBUTES
-    const ownBase = element.attributes['xml:base']
-    scope.base = (ownBase && resolveLink(ownBase, outerBase ?? scope.documentUrl)) || outerBase
-    if (node.e.length > 0) fillIn(node.e, waiting, scope.base)
-  }
-}
-
-function createElement(name: string, content: string, scope: Scope): Element {
-  return { name, attributes: NO_ATTRIBUTES, content, children: {}, scope }
-}
-
-/** An element without attributes shares its parent's scope, and so gets the base that is later filled in there. */
-function innerScope(outer: Scope, attributes: string): Scope {
-  return attributes ? { names: declarePrefixes(attributes, outer.names), documentUrl: outer.documentUrl, base: outer.base } : outer
-}
-
-function adopt(parent: Element, child: Element): void {
-  const siblings = parent.children[child.name]
-  if (siblings) siblings.push(child)
-  else parent.children[child.name] = [child]
-  // Media RSS lets its elements stand in the entry, in a group, or inside one another, all to the same effect.
-  if (child.name === 'media:group' || child.name === 'media:content') {
-    Object.values(child.children).forEach((nested) => nested?.forEach((element) => adopt(parent, element)))
-  }
+function innerScope({ names, documentUrl, base }: Scope, attributes: Attributes): Scope {
+  const ownBase = attributes['xml:base'] && resolveLink(attributes['xml:base'], base ?? documentUrl)
+  return { names: declarePrefixes(attributes, names), documentUrl, base: ownBase || base }
 }

@@ -1,3 +1,5 @@
+import type { Attributes } from './siblings'
+
 export interface Names {
   /** From a prefix as a document writes it to the usual one, both with their colon. The feed formats themselves get none. */
   prefixes: ReadonlyMap<string, string>
@@ -20,8 +22,7 @@ const USUAL_PREFIXES: [address: string, prefix: string][] = [
   ['podlove.org/simple-chapters', 'psc:']
 ]
 
-const DECLARATION = /\sxmlns(?::([\w.-]+))?\s*=\s*["']([^"']*)/g
-const MOST_SEEN_NAMES = 200
+const MOST_NAMES = 200
 
 /** Feeds often use the `atom` prefix without declaring it. */
 export function createNames(prefixes: Names['prefixes'] = new Map([['atom:', '']])): Names {
@@ -29,14 +30,16 @@ export function createNames(prefixes: Names['prefixes'] = new Map([['atom:', '']
 }
 
 /** The prefixes in force inside a tag. One bound to an unknown address keeps its spelling, since feeds often misspell addresses. */
-export function declarePrefixes(attributes: string, outer: Names): Names {
-  if (!attributes.includes('xmlns')) return outer
-  const prefixes = new Map(outer.prefixes)
-  for (const [, name, address] of attributes.toLowerCase().matchAll(DECLARATION)) {
-    const written = name ? `${name}:` : ''
-    prefixes.set(written, USUAL_PREFIXES.find((known) => address.includes(known[0]))?.[1] ?? written)
+export function declarePrefixes(attributes: Attributes, outer: Names): Names {
+  let prefixes: Map<string, string> | undefined
+  for (const name in attributes) {
+    if (!name.startsWith('xmlns')) continue
+    const written = name === 'xmlns' ? '' : `${name.slice('xmlns:'.length)}:`
+    const address = attributes[name]?.toLowerCase() ?? ''
+    prefixes ??= new Map(outer.prefixes)
+    if (prefixes.size < MOST_NAMES) prefixes.set(written, USUAL_PREFIXES.find((known) => address.includes(known[0]))?.[1] ?? written)
   }
-  return createNames(prefixes)
+  return prefixes ? createNames(prefixes) : outer
 }
 
 /** In lower case, under its usual prefix. */
@@ -46,6 +49,6 @@ export function usualName(written: string, { prefixes, seen }: Names): string {
   const name = written.toLowerCase()
   const prefix = name.slice(0, name.indexOf(':') + 1)
   const usual = (prefixes.get(prefix) ?? prefix) + name.slice(prefix.length)
-  if (seen.size < MOST_SEEN_NAMES) seen.set(written, usual)
+  if (seen.size < MOST_NAMES) seen.set(written, usual)
   return usual
 }

@@ -1,42 +1,57 @@
 import { idAsLink, type Entry } from '../entry'
 import { oneLine } from '../text'
 import { firstValue, type Element } from './element'
-import { attachmentsOf, chaptersOf, durationOf, numberOf, pictureOf, transcriptOf } from './readMedia'
+import {
+  attachmentsOf,
+  chaptersOf,
+  durationOf,
+  mediaAudioOf,
+  mediaElements,
+  mediaPicturesOf,
+  numberOf,
+  pictureOf,
+  transcriptOf
+} from './readMedia'
 import { addressOf, htmlOf, stringOf, textOf } from './values'
 
 const IDS = ['guid', 'id']
-const TITLES = ['title', 'dc:title', 'itunes:title', 'media:title']
+const TITLES = ['title', 'dc:title', 'itunes:title']
 const AUTHORS = ['dc:creator', 'author', 'itunes:author']
 const PUBLISHED = ['pubdate', 'published', 'issued', 'dc:date', 'dc:issued', 'created', 'dc:created']
 const UPDATED = ['updated', 'modified', 'dc:modified']
 const CONTENTS = ['content:encoded', 'content']
-const DESCRIPTIONS = ['description', 'summary', 'dc:description', 'itunes:summary', 'media:description', 'itunes:subtitle']
+const DESCRIPTIONS = ['description', 'summary', 'dc:description', 'itunes:summary']
 
 export function readEntry(entry: Element, feedAuthor: string | null): Entry {
   const attachments = attachmentsOf(entry)
   const link = linkOf(entry) ?? idAsLink(firstValue(entry, IDS, permalinkOf) ?? entry.attributes['rdf:about'], attachments)
+  const content = firstValue(entry, CONTENTS, bodyOf)
+  const description =
+    firstValue(entry, DESCRIPTIONS, bodyOf) ??
+    mediaElements(entry, 'media:description').map(bodyOf).find(Boolean) ??
+    firstValue(entry, ['itunes:subtitle'], bodyOf)
+  const hasMedia = 'media:content' in entry.children || 'media:group' in entry.children
   return {
     id: oneLine(firstValue(entry, IDS, stringOf) ?? ''),
     link,
     commentsUrl: commentsOf(entry),
-    title: firstValue(entry, TITLES, textOf) ?? '',
+    title: firstValue(entry, TITLES, textOf) ?? mediaElements(entry, 'media:title').map(textOf).find(Boolean) ?? '',
     published: firstValue(entry, PUBLISHED, stringOf) ?? '',
     updated: firstValue(entry, UPDATED, stringOf) ?? '',
     author: authorOf(entry) ?? feedAuthor,
     imageUrl: pictureOf(entry, link),
     attachments,
+    mediaAudio: hasMedia ? mediaAudioOf(entry) : [],
+    mediaPictures: hasMedia ? mediaPicturesOf(entry) : [],
     durationSec: firstValue(entry, ['itunes:duration'], durationOf),
     season: firstValue(entry, ['itunes:season', 'podcast:season'], numberOf),
     episode: firstValue(entry, ['itunes:episode', 'podcast:episode'], numberOf),
     chapters: firstValue(entry, ['psc:chapters'], chaptersOf) ?? [],
     chaptersUrl: firstValue(entry, ['podcast:chapters'], addressOf),
     transcriptUrl: transcriptOf(entry),
-    body() {
-      const description = firstValue(entry, DESCRIPTIONS, bodyOf)
-      const content = firstValue(entry, CONTENTS, bodyOf)
-      const { base } = content ?? description ?? entry.scope
-      return { description: description?.html ?? '', content: content?.html ?? '', baseUrl: base ?? link ?? entry.scope.documentUrl }
-    }
+    description: description?.html ?? '',
+    content: content?.html ?? '',
+    baseUrl: (content ?? description ?? entry.scope).base ?? link ?? entry.scope.documentUrl
   }
 }
 

@@ -9,6 +9,10 @@ import { authorOf, linkOf, readEntry } from './readEntry'
 import { imageOf } from './readMedia'
 import { addressOf, textOf } from './values'
 
+const ATOM_ROOT = /^<(?:[\w.-]+:)?feed\b/i
+const RDF_ROOT = /^<(?:[\w.-]+:)?rdf\b/i
+const CHANNEL = /<(?:[\w.-]+:)?channel[\s>]/i
+
 /** RSS 0.9x, 1.0 and 2.0, and Atom 0.3 and 1.0. Feeds mix their elements freely, so one reader serves them all. */
 export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
   let head = ''
@@ -33,17 +37,19 @@ export function* scanXmlFeed(chunks: Iterable<string>, url: string): FeedScan {
     }
     yield entries
   }
-  return readHead(channel && !hasLateDetails ? channel : parseChannel(head, url), head)
-}
-
-function parseChannel(head: string, documentUrl: string): Element {
-  const root = parseElement(head, { names: createNames(), documentUrl, base: null })
-  return root.children.channel?.[0] ?? root
-}
-
-function readHead(channel: Element, head: string): FeedHead {
   // RDF describes many things besides feeds.
-  if (channel.name !== 'channel' && /^<(?:[\w.-]+:)?rdf\b/i.test(head)) throw new Failure('notFeed')
+  if (RDF_ROOT.test(head) && !CHANNEL.test(head)) throw new Failure('notFeed')
+  return readHead(channel && !hasLateDetails ? channel : parseChannel(head, url))
+}
+
+/** RSS 1.0 puts its image after the channel's end, so all that follows the channel's start belongs to it. */
+function parseChannel(head: string, documentUrl: string): Element {
+  const scope = { names: createNames(), documentUrl, base: null }
+  const start = ATOM_ROOT.test(head) ? -1 : head.search(CHANNEL)
+  return start < 0 ? parseElement(head, scope) : parseElement(head.slice(start), parseElement(head.slice(0, start), scope).scope)
+}
+
+function readHead(channel: Element): FeedHead {
   return {
     details: {
       title: firstValue(channel, ['title', 'dc:title', 'itunes:title'], textOf) ?? '',

@@ -1,0 +1,43 @@
+import { hashText } from '@/src/utils/hash'
+import { LIMITS } from '@/src/utils/limits'
+
+import { parseDate } from './dates'
+import { enclosureOf, fullTextOf, summaryOf, type Entry } from './entry'
+import { fingerprintOf, traitsOf } from './traits'
+
+/** What is held of a changed entry until the whole document has been seen. */
+export interface Identity {
+  /** The guid, else the link, else a hash of title and date. It is the key, unless different stories share it. */
+  base: string
+  /** For an entry without a guid, the hash of its title and date. Stored keys hold it, so it must never change. */
+  standIn: string | null
+  fingerprint: string
+  date: number | null
+}
+
+/** Null for an entry that holds nothing. `copy` counts the entries above it that are written exactly alike. */
+export function identify(entry: Entry, hash: string, copy: number): Identity | null {
+  const { id, link } = entry
+  const title = entry.title || standInForTitle(entry)
+  const date = parseDate(entry.published) ?? parseDate(entry.updated)
+  const audio = enclosureOf(entry)?.url ?? null
+  const fingerprint = fingerprintOf(hash, traitsOf({ title, date, link, audio, text: fullTextOf(entry) }))
+  if (id) return { base: id.length > LIMITS.addressLength ? hashText(id) : detached(id), standIn: null, fingerprint, date }
+
+  const writtenDate = entry.published || entry.updated
+  if (!title && !writtenDate && !link) return null
+  // With no link, title or date, nothing shows that a second copy of a short note is the same post, so each is kept.
+  const place = link ?? (entry.title || writtenDate ? '' : copy)
+  const standIn = hashText(`${place}\n${title}\n${writtenDate}`)
+  return { base: detached(link ?? standIn), standIn, fingerprint, date }
+}
+
+function standInForTitle(entry: Entry): string {
+  const text = (summaryOf(entry) || fullTextOf(entry)) + (entry.attachments[0]?.url ?? entry.imageUrl ?? '')
+  return text || (entry.mediaAudio[0]?.url ?? '')
+}
+
+/** A copy. In V8 a slice keeps the whole string that it came from alive, so the keys would hold the entire document in memory. */
+function detached(text: string): string {
+  return JSON.parse(JSON.stringify(text))
+}
