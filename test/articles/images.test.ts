@@ -1,4 +1,4 @@
-import { pictureKey } from '@/src/core/articles/images'
+import { pictureKey } from '@/src/core/parsing/pictureKey'
 
 import { sanitize, select } from './samples'
 

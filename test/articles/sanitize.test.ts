@@ -36,7 +36,9 @@ test('keeps absolute addresses when the base is unusable', () => {
 })
 
 test('drops empty paragraphs and hidden text, but not empty table cells', () => {
-  const { html } = sanitize('<p>&nbsp;</p><p><br></p><p style="display: none">Preview</p><table><tr><td></td><td>1</td></tr></table>')
+  const { html } = sanitize(
+    '<p>&nbsp;</p><p><br></p><p style="display: none">Preview</p><table><tr><th>a<th>b<tr><td></td><td>1</td></tr></table>'
+  )
   expect(select(html, 'p')).toEqual([])
   expect(select(html, 'td')).toEqual(['', '1'])
 })

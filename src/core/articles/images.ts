@@ -1,33 +1,25 @@
+import { pictureKey } from '@/src/core/parsing/pictureKey'
+import { isTrackerOrPlaceholder, LAZY_SOURCES, sizeForPhone, SOURCE_SETS } from '@/src/core/parsing/pictures'
 import { webAddress } from '@/src/utils/address'
 
+import { drawingAsPicture, holdsShapes } from './cleaning/drawings'
 import { type Attributes, element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, tagSet } from './tree'
 
-const PHONE_POINTS = 400
-const SHARP_PIXELS = 2 * PHONE_POINTS
 const EMOJI_POINTS = 32
 const SPECK_POINTS = 3
-/** A shorter embedded image is a blur that holds the place of a lazy one. */
 const SHORTEST_EMBEDDED = 3000
 
 const IMAGE_HOLDERS = tagSet('img noscript picture')
-const LAZY_SOURCES = ['data-src', 'data-lazy-src', 'data-original', 'data-original-src', 'data-lazy', 'data-actualsrc', 'data-hi-res-src']
-const SOURCE_SETS = ['data-srcset', 'data-lazy-srcset', 'srcset']
-const STAND_IN =
-  /\/(1x1(\.trans)?|blank|clear|gr[ae]y|lazy(load)?|loading|pixel|(lazy.)?placeholder|spacer|transparent)\.(gif|png|svg)(\?|$)/i
-/** Counters that state no size. */
-const COUNTERS = [
-  /\/(~r\/[^/]+\/~4\/|~ff\/|(beacon|pixel|stat|track)(\.php)?\?)/,
-  /^https?:\/\/(analytics|counter|pixel|stats?)\.[^?]+\?/,
-  /^https?:\/\/[^/]+\.(doubleclick\.net|vgwort\.de)\//
-]
-const SIZE_FOLDER = /^(\d+x\d*|[swh]\d+(-.*)?|\d{2,4}|.*[,:=].*)$/
-const SIZE_SUFFIX = /([-_.@](\d+x\d*|\d+w|w\d+|scaled|thumb(nail)?|small|medium|large)){1,3}$|^\d+px-|=[swh]\d.*/
+const EMBEDDED = /^data:image\/(png|jpe?g|gif|webp|avif|svg\+xml);base64,/
+const FORMULA_CLASS = /(^|[\s_-])(latex|tex|math|equation|formula)([\s_-]|$)/i
+const FORMULA_ADDRESS = /latex(\.php)?\?|\/\/latex\.|(mime|math)tex\.cgi|\/math\/render\/|[?&](cht=tx|tex=)/
 
-/** Turns lazy images of every kind into a plain `<img src>`, and drops those that only count readers or hold a place. */
+/** Turns drawings and lazy images of every kind into a plain `<img src>`, and drops those that only count readers or hold a place. */
 export function withPlainImages(nodes: HtmlNode[], baseUrl?: string): HtmlNode[] {
   const fallbacks = new Map<string, HtmlElement>()
   const keyOf = (image: HtmlElement): string => pictureKey(image.attributes.src ?? '')
   const plain = replaceElements(nodes, (node) => {
+    if (node.tag === 'svg') return drawingAsPicture(node)
     if (!IMAGE_HOLDERS.has(node.tag)) return null
     const source = bestSource(node)
     const images = elementsOf([node], 'img').flatMap((image) => plainImage(image.attributes, source, baseUrl))
@@ -40,20 +32,6 @@ export function withPlainImages(nodes: HtmlNode[], baseUrl?: string): HtmlNode[]
   return replaceElements(plain, (node) => (isTwin(node) ? [] : null))
 }
 
-/** The same for one picture at any size and in any format. */
-export function pictureKey(address: string): string {
-  const [, path, query] = /^https?:\/\/[^/]+([^?#]*)\??([^#]*)/.exec(address.toLowerCase().replaceAll('%2f', '/')) ?? []
-  if (!path) return address
-  const folders = path.split('/').filter(Boolean)
-  const file = folders.pop() ?? ''
-  const stem = file.replace(/(\.(jpe?g|png|gif|webp|avif|svg)){1,2}$/, '')
-  const name = stem.replace(SIZE_SUFFIX, '')
-  // A short name such as "cover" needs its folder to tell it apart, and a script that serves pictures needs its query.
-  const folder = name.length < 16 ? folders.findLast((part) => !SIZE_FOLDER.test(part)) : ''
-  const choice = stem === file ? query.split('&').filter((part) => !/^(w|h|q|width|height|quality|size|resize|fit)=/.test(part)) : []
-  return [folder, name, choice.join('&')].join('/')
-}
-
 export function isSpeck(attributes: Attributes): boolean {
   return sizesOf(attributes).some((points) => points <= SPECK_POINTS)
 }
@@ -61,12 +39,11 @@ export function isSpeck(attributes: Attributes): boolean {
 function plainImage(attributes: Attributes, source: string | undefined, baseUrl?: string): HtmlElement[] {
   const { src = '', alt, title, id } = attributes
   const realAddress = (text: string | undefined): string[] => {
-    const address = webAddress(text, baseUrl)
-    return address && !STAND_IN.test(address) && !COUNTERS.some((counter) => counter.test(address)) ? [address] : []
+    const address = text?.startsWith('data:') ? null : webAddress(text, baseUrl)
+    return address && !isTrackerOrPlaceholder(address) ? [address] : []
   }
-  const [lazy] = [sizeForPhone(attributes), source, ...LAZY_SOURCES.map((name) => attributes[name])].flatMap(realAddress)
-  const isEmbedded = src.length >= SHORTEST_EMBEDDED && /^data:image\/(png|jpeg|gif|webp|avif);base64,/.test(src)
-  const address = lazy ?? (isEmbedded ? src : realAddress(src)[0])
+  const [lazy] = [fromSourceSet(attributes), source, ...LAZY_SOURCES.map((name) => attributes[name])].flatMap(realAddress)
+  const address = lazy ?? (isWholeEmbedded(src) ? src : realAddress(src)[0])
   if (!address || (!lazy && isSpeck(attributes))) return []
 
   // A lazy image may carry the size of the speck that holds its place.
@@ -74,7 +51,8 @@ function plainImage(attributes: Attributes, source: string | undefined, baseUrl?
   const [width, height] = sizes.map((points) => (points ? String(points) : undefined))
   const isTiny = sizes.some(Boolean) && !sizes.some((points) => points > EMOJI_POINTS)
   const isEmoji = isTiny || /emoji|smiley|emoticon/i.test(attributes.class ?? '')
-  return [element('img', { src: address, alt, title, width, height, id, class: isEmoji ? 'emoji' : undefined })]
+  const isFormula = FORMULA_CLASS.test(attributes.class ?? '') || FORMULA_ADDRESS.test(address.slice(0, 200))
+  return [element('img', { src: address, alt, title, width, height, id, class: isFormula ? 'formula' : isEmoji ? 'emoji' : undefined })]
 }
 
 /** Width and height in points, each NaN when it is not given. */
@@ -87,17 +65,19 @@ function sizesOf({ width, height, style = '' }: Attributes): number[] {
 function bestSource(picture: HtmlElement): string | undefined {
   const sources = elementsOf(picture.children, 'source').map((source) => source.attributes)
   const hasOwn = elementsOf(picture.children, 'img').some(
-    ({ attributes: { src } }) => src && !src.startsWith('data:') && !STAND_IN.test(src)
+    ({ attributes: { src } }) => src && !src.startsWith('data:') && !isTrackerOrPlaceholder(src)
   )
   const usable = sources.filter(({ type = '', media }) => !/avif|jxl|hei[cf]/.test(type) && !(media && hasOwn))
-  return usable.map(sizeForPhone).find(Boolean)
+  return usable.map(fromSourceSet).find(Boolean)
 }
 
-/** The smallest size that is sharp on a phone, else the largest. */
-function sizeForPhone(attributes: Attributes): string | undefined {
-  const set = SOURCE_SETS.map((name) => attributes[name]).find(Boolean) ?? ''
-  const sizes = [...set.matchAll(/([^\s,]\S*[^\s,])(?:\s+([\d.]+)([wx]))?/g)]
-    .map(([, address, amount = '1', unit]) => ({ address, pixels: Number(amount) * (unit === 'w' ? 1 : PHONE_POINTS) }))
-    .sort((a, b) => a.pixels - b.pixels)
-  return (sizes.find(({ pixels }) => pixels >= SHARP_PIXELS) ?? sizes.at(-1))?.address
+function fromSourceSet(attributes: Attributes): string | undefined {
+  return sizeForPhone(SOURCE_SETS.map((name) => attributes[name]).find(Boolean) ?? '')
+}
+
+/** A short embedded image is a blur or an empty frame that holds the place of a lazy one. */
+function isWholeEmbedded(src: string): boolean {
+  const [start, type] = EMBEDDED.exec(src) ?? []
+  if (!start || src.length >= SHORTEST_EMBEDDED) return !!start
+  return type === 'svg+xml' && holdsShapes(src.slice(start.length))
 }

@@ -1,4 +1,4 @@
-import { pictureKey } from './images'
+import { pictureKey } from '@/src/core/parsing/pictureKey'
 import { element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, textOf } from './tree'
 
 const NARROWEST_LEAD_POINTS = 360

@@ -2,11 +2,9 @@ import { openingWords } from '@/src/core/parsing/text'
 import { webAddress } from '@/src/utils/address'
 import { MEGABYTE } from '@/src/utils/limits'
 
-import { keepAllowed } from './allowlist'
 import { directionOf } from './direction'
 import { copyOf, splitLead } from './lead'
-import { resolveLinks } from './links'
-import type { Article } from './sanitize'
+import { type Article, sanitizeArticle } from './sanitize'
 import { type PageLook, styleSheet } from './style'
 import { markWideTables } from './tables'
 import { withTimestampLinks } from './timestamps'
@@ -55,8 +53,7 @@ ${renderHtml([element('title', {}, [content.title])])}
 
 function layOut(content: PageContent, look: PageLook): HtmlNode[] {
   // A stored article may have come from a backup file, so it passes the gate again.
-  const nodes = parseHtml(keepAllowed(content.article.html))
-  resolveLinks(nodes)
+  const nodes = parseHtml(sanitizeArticle(content.article.html, '').html)
   markWideTables(nodes, look.textSize)
   const { pictureUrl } = content
   const text = (children: HtmlNode[]): HtmlElement => element('div', { class: 'text' }, children)

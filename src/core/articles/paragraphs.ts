@@ -1,4 +1,4 @@
-import { BLOCKS, element, type HtmlElement, type HtmlNode, parseHtml, tagSet, textOf } from './tree'
+import { BLOCKS, element, type HtmlElement, type HtmlNode, isBlank, parseHtml, tagSet, textOf } from './tree'
 
 /** Each counts as one paragraph, whatever it holds. */
 const UNDIVIDED = tagSet('pre tr')
@@ -41,7 +41,7 @@ function partsOf(nodes: HtmlNode[]): (HtmlElement | HtmlNode[])[] {
   let gap: HtmlNode[] = []
   let line: HtmlNode[] = []
   for (const node of nodes) {
-    if (typeof node === 'string' ? !node.trim() : node.tag === 'br') gap.push(node)
+    if (isBlank(node)) gap.push(node)
     else if (typeof node !== 'string' && holdsBlock(node)) {
       parts.push(node)
       run = null

@@ -1,21 +1,16 @@
 import { webAddress } from '@/src/utils/address'
+import { runAtOnce, type Steps } from '@/src/utils/steps'
 
-import { ALLOWED_TAGS, keepAllowed } from './allowlist'
+import { renderAllowed } from './cleaning/allowlist'
+import { withoutLineNumbers } from './cleaning/code'
+import { embedLink, EMBEDS } from './cleaning/embeds'
+import { formulaIn } from './cleaning/formulas'
+import { isShareButton, linkResolver, withBareAddressesLinked } from './cleaning/links'
+import { simplify } from './cleaning/simplify'
 import { markDirections } from './direction'
 import { withPlainImages } from './images'
-import { embedLink, EMBEDS, resolveLinks } from './links'
-import {
-  append,
-  BLOCKS,
-  element,
-  elementsOf,
-  type HtmlElement,
-  type HtmlNode,
-  parseHtml,
-  renderHtml,
-  replaceElements,
-  tagSet
-} from './tree'
+import { renderInSections } from './sections'
+import { elementsOf, type HtmlElement, type HtmlNode, parseInSteps, replaceElements, tagSet } from './tree'
 
 export interface Article {
   html: string
@@ -24,42 +19,46 @@ export interface Article {
 }
 
 const NOT_CONTENT = tagSet('button canvas dialog head title')
-const MEANINGFUL_WHEN_EMPTY = tagSet('br hr img mrow mtd td th wbr')
-const NEAREST_ALLOWED = new Map(Object.entries({ h1: 'h2', dfn: 'em', strike: 's', tt: 'code' }))
+const UNSEEN_CLASS = /(^|\s)(MathJax_Preview|screen-reader-text|sr-only|visually-hidden)(\s|$)/
 
 /** Makes a feed's or a page's markup safe and plain. Sanitizing the result again changes nothing. */
 export function sanitizeArticle(html: string, baseUrl: string): Article {
+  return runAtOnce(sanitizeInSteps(html, baseUrl))
+}
+
+export function* sanitizeInSteps(html: string, baseUrl: string): Steps<Article> {
   const base = webAddress(baseUrl) ?? undefined
-  const content = replaceElements(parseHtml(html), (node) => {
-    if (NOT_CONTENT.has(node.tag) || isHidden(node)) return []
-    return EMBEDS.has(node.tag) ? embedLink(node, base) : null
-  })
-  const nodes = simplify(withPlainImages(content, base))
-  resolveLinks(nodes, base)
-  markDirections(nodes)
+  let nodes = yield* parseInSteps(html)
+  for (const clean of [contentOf, withPlainImages, withoutLineNumbers, simplify]) {
+    nodes = clean(nodes, base)
+    yield
+  }
+  const resolveLinks = linkResolver(nodes, base)
   const sources = elementsOf(nodes, 'img').flatMap(({ attributes: { src } }) => (src?.startsWith('http') ? src : []))
-  return { html: keepAllowed(renderHtml(nodes)), imageUrls: [...new Set(sources)] }
+  const render = (section: HtmlNode[]): string => {
+    const linked = withBareAddressesLinked(section)
+    resolveLinks(linked)
+    markDirections(linked)
+    return renderAllowed(linked)
+  }
+  return { html: yield* renderInSections(nodes, render), imageUrls: [...new Set(sources)] }
 }
 
-function isHidden({ attributes }: HtmlElement): boolean {
-  return attributes.hidden !== undefined || /display:\s*none/i.test(attributes.style ?? '')
+function contentOf(nodes: HtmlNode[], baseUrl?: string): HtmlNode[] {
+  return replaceElements(nodes, (node) => {
+    if (isHidden(node) || isShareButton(node)) return []
+    // Galleries make a button of each picture.
+    if (NOT_CONTENT.has(node.tag)) return node.tag === 'button' ? elementsOf(node.children, 'img') : []
+    if (node.tag === 'input' && node.attributes.type === 'checkbox') return tickBox(node)
+    return EMBEDS.has(node.tag) ? embedLink(node, baseUrl) : formulaIn(node)
+  })
 }
 
-function simplify(nodes: HtmlNode[]): HtmlNode[] {
-  return nodes.flatMap((node) => (typeof node === 'string' ? node : simplifyElement(node))).reduce(append, [])
+function isHidden({ attributes: { hidden, style, class: names } }: HtmlElement): boolean {
+  return hidden !== undefined || (!!style && /display:\s*none/i.test(style)) || (!!names && UNSEEN_CLASS.test(names))
 }
 
-/** Drops what is empty. Unknown tags are renamed, since without them their children could be parsed differently next time. */
-function simplifyElement(node: HtmlElement): HtmlNode[] {
-  const children = simplify(node.children)
-  const id = node.attributes.id || (node.tag === 'a' ? node.attributes.name : undefined)
-  const isBlock = BLOCKS.has(node.tag)
-  if (!id && !MEANINGFUL_WHEN_EMPTY.has(node.tag) && children.every(isBlank)) return isBlock ? ['\n'] : children
-  const tag = ALLOWED_TAGS.has(node.tag) ? node.tag : (NEAREST_ALLOWED.get(node.tag) ?? (isBlock ? 'div' : 'span'))
-  const holdsBlocks = children.some((child) => typeof child !== 'string' && BLOCKS.has(child.tag))
-  return [element(tag === 'p' && holdsBlocks ? 'div' : tag, id ? { ...node.attributes, id } : node.attributes, children)]
-}
-
-function isBlank(node: HtmlNode): boolean {
-  return typeof node === 'string' ? !node.trim() : node.tag === 'br'
+/** The boxes of a task list are disabled. Any other belongs to a form or a menu. */
+function tickBox({ attributes: { disabled, checked } }: HtmlElement): string[] {
+  return disabled === undefined ? [] : [checked === undefined ? '☐' : '☑\ufe0e']
 }

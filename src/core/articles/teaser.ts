@@ -1,7 +1,8 @@
+import { pictureKey } from '@/src/core/parsing/pictureKey'
 import { htmlToText } from '@/src/core/parsing/text'
 import { webAddress } from '@/src/utils/address'
 
-import { pictureKey, withPlainImages } from './images'
+import { withPlainImages } from './images'
 import { blocksOf, type NoteBlock } from './blocks'
 import { isSamePage } from './extraction/addresses'
 import { lengthInWords } from './readingTime'

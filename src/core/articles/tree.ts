@@ -1,6 +1,9 @@
 import { Parser } from 'htmlparser2'
 
 import { escapeHtml } from '@/src/core/parsing/text'
+import { runAtOnce, type Steps } from '@/src/utils/steps'
+
+import { withoutBase64 } from './base64'
 
 export type Attributes = Partial<Record<string, string>>
 
@@ -20,8 +23,9 @@ export const BLOCKS = tagSet(`
   address article aside blockquote caption center dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr
   li main nav ol p pre section summary table tbody td tfoot th thead tr ul`)
 const VOID = tagSet('area base br col embed hr img input link meta param source track wbr')
-const NEVER_READ = tagSet('annotation annotation-xml noembed noframes script select style svg template textarea')
+const NEVER_READ = tagSet('annotation annotation-xml noembed noframes script select style template textarea')
 const DEEPEST = 100
+const PARSED_AT_ONCE = 32_000
 
 export function element(tag: string, attributes: Attributes = {}, children: HtmlNode[] = []): HtmlElement {
   return { tag, attributes, children }
@@ -33,33 +37,62 @@ export function append(nodes: HtmlNode[], node: HtmlNode): HtmlNode[] {
   return nodes
 }
 
-/** Leaves out code and controls. The tree is shallow enough to walk by recursion, however the markup nests. */
+/**
+ * Leaves out code and controls. A drawing keeps its markup in the attribute `source`, and a script that holds TeX becomes text.
+ * The tree is shallow enough to walk by recursion, however the markup nests.
+ */
 export function parseHtml(html: string): HtmlNode[] {
+  return runAtOnce(parseInSteps(html))
+}
+
+export function* parseInSteps(whole: string): Steps<HtmlNode[]> {
   const root = element('')
-  for (let rest = html; rest;) rest = parseUntilTooDeep(rest, root)
+  const { html, restore } = withoutBase64(whole)
+  for (let rest = html; rest;) rest = yield* parseUntilTooDeep(rest, root, restore)
   return root.children
 }
 
 /** The parser slows with every open tag, so at the depth limit it stops and hands back the rest for a fresh start. */
-function parseUntilTooDeep(html: string, root: HtmlElement): string {
+function* parseUntilTooDeep(html: string, root: HtmlElement, restore: (text: string) => string): Steps<string> {
   const open = [root]
+  const drawingStarts: number[] = []
   let rest = ''
   const parser = new Parser({
     onopentag(tag, attributes) {
+      if (attributes.src) attributes.src = restore(attributes.src)
       const child = element(tag, attributes)
       if (open.length > DEEPEST) {
         rest = html.slice(parser.startIndex)
         parser.pause()
       } else if (!NEVER_READ.has(tag)) open[open.length - 1].children.push(child)
+      if (tag === 'svg') drawingStarts.push(parser.startIndex)
       open.push(child)
     },
     onclosetag(tag) {
-      if (open[open.length - 1].tag === tag) open.pop()
+      const closed = open[open.length - 1]
+      if (closed.tag !== tag) return
+      open.pop()
+      if (tag === 'script' && closed.attributes.type?.startsWith('math/tex')) append(open[open.length - 1].children, delimitedTex(closed))
+      if (tag !== 'svg') return
+      const start = drawingStarts.pop()
+      if (drawingStarts.length === 0) closed.attributes.source = restore(html.slice(start, parser.endIndex + 1))
+      closed.children = []
     },
-    ontext: (text) => append(open[open.length - 1].children, text)
+    ontext: (text) => append(open[open.length - 1].children, restore(text))
   })
-  parser.end(html)
+  for (let start = 0; start < html.length && !rest;) {
+    const nextTag = html.indexOf('<', start + PARSED_AT_ONCE)
+    const end = nextTag < 0 ? html.length : nextTag
+    parser.write(html.slice(start, end))
+    start = end
+    yield
+  }
+  if (!rest) parser.end()
   return rest
+}
+
+function delimitedTex({ attributes: { type }, children }: HtmlElement): string {
+  return type?.includes('display') ? `\\[${textOf(children)}\\]` : `\\(${textOf(children)}\\)`
 }
 
 export function renderHtml(nodes: HtmlNode[]): string {
@@ -85,6 +118,11 @@ export function elementsOf(nodes: HtmlNode[], tag?: string): HtmlElement[] {
 
 export function textOf(nodes: HtmlNode[]): string {
   return nodes.map((node) => (typeof node === 'string' ? node : textOf(node.children))).join('')
+}
+
+/** White space or a line break. */
+export function isBlank(node: HtmlNode): boolean {
+  return typeof node === 'string' ? !node.trim() : node.tag === 'br'
 }
 
 /** Puts what `replace` gives in an element's place. Where it gives null, the element stays and its children are offered in turn. */

@@ -1,7 +1,7 @@
+import { pictureKey } from '@/src/core/parsing/pictureKey'
 import { htmlToText } from '@/src/core/parsing/text'
 
 import type { ExtractedPage } from '../extract'
-import { pictureKey } from '../images'
 import { lengthInWords } from '../readingTime'
 import { LONGEST_CAPTION_WORDS, type Post, type PostShape } from '../shape'
 import { type Ending, endingOf, paragraphsOf, picturesOf, trailsOff } from '../teaser'

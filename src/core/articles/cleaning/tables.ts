@@ -1,0 +1,36 @@
+import { element, elementsOf, type HtmlElement, type HtmlNode, tagSet, textOf } from '../tree'
+
+const TABLE_PARTS = tagSet('caption tbody td tfoot th thead tr')
+const LONGEST_VALUE = 600
+
+/** Whether a table only arranges a page, as in newsletters and on Reddit, and holds no rows of data. */
+export function isLayoutTable(table: HtmlElement): boolean {
+  if (table.tag !== 'table') return false
+  if (/^(presentation|none)$/.test(table.attributes.role ?? '')) return true
+  const filled = rowsOf(table).map((cells) => cells.filter((cell) => textOf([cell]).trim() || picturesIn([cell]) > 0))
+  const rows = filled.filter(({ length }) => length > 1)
+  if (filled.some((cells) => cells.some(({ tag }) => tag === 'th'))) return rows.length === 0
+  if (rows.length < 2 || elementsOf(table.children).some(({ tag }) => /^(table|h[1-6])$/.test(tag))) return true
+  if (rows.some(({ length }) => length > 2)) return false
+  return rows.every((cells) => picturesIn(cells) > 0) || filled.some((cells) => textOf(cells).replace(/\s/g, '').length > LONGEST_VALUE)
+}
+
+/** Sets the cells one under another. Tables inside them are judged apart. */
+export function asFlowingText({ attributes, children }: HtmlElement): HtmlElement {
+  const flow = (node: HtmlNode): HtmlNode => (typeof node !== 'string' && TABLE_PARTS.has(node.tag) ? asFlowingText(node) : node)
+  return element('div', attributes, children.map(flow))
+}
+
+/** The cells of each row. */
+export function rowsOf(table: HtmlElement): HtmlElement[][] {
+  const rows = [table, ...childrenOf(table, /^t(head|body|foot)$/)].flatMap((part) => childrenOf(part, /^tr$/))
+  return rows.map((row) => childrenOf(row, /^t[dh]$/))
+}
+
+function childrenOf(parent: HtmlElement, tags: RegExp): HtmlElement[] {
+  return parent.children.filter((child) => typeof child !== 'string').filter(({ tag }) => tags.test(tag))
+}
+
+function picturesIn(cells: HtmlElement[]): number {
+  return elementsOf(cells, 'img').filter(({ attributes }) => !attributes.class).length
+}
