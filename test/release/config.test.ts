@@ -59,6 +59,16 @@ test('plays and refreshes in the background, and does nothing else there', () =>
   expect(attributes(application.service, 'foregroundServiceType')).toEqual(['mediaPlayback'])
 })
 
+test('declares a scene on iOS, without which a build from Xcode 27 crashes at launch', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }
+  ])
+})
+
+test('lets iCloud back up the settings along with the library', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false)
+})
+
 test('asks iOS for no entitlement and no private data', () => {
   expect(ios.entitlements).toEqual({})
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([])
@@ -114,4 +124,9 @@ test.each([
 ])('builds %s for Android from source that pauses when headphones are unplugged', (name, file) => {
   const source = readFileSync(`node_modules/${name}/android/src/main/java/expo/modules/${file}`, 'utf8')
   expect(source).toContain('setHandleAudioBecomingNoisy(true)')
+})
+
+test('builds expo-image for Android from source that reports a dead picture outside its loader’s callback', () => {
+  const source = readFileSync('node_modules/expo-image/android/src/main/java/expo/modules/image/events/GlideRequestListener.kt', 'utf8')
+  expect(source.match(/.*onError.*/g)).toEqual([expect.stringContaining('mainQueue.launch')])
 })
