@@ -1,6 +1,7 @@
 // These ship only as ES modules, so Jest has to compile them.
 const esModules = [
   'ky',
+  'expo/src',
   '@exodus/bytes',
   'encoding-sniffer',
   'expo-sqlite',

@@ -13,6 +13,7 @@ export const ANSWER_HEADER = 'X-Relay-Answer'
 
 export interface RelayRequest {
   url: string
+  method?: string
   headers: Record<string, string>
 }
 

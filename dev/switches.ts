@@ -6,6 +6,8 @@ import { SWITCHES_KEY } from './protocol'
 /** The state of the pretended phone. */
 export interface Switches {
   connection: Connection
+  /** What lies behind the network. A login `portal` answers every plain http request with its own page. */
+  internet: 'working' | 'none' | 'portal'
   /** `unasked` reads as denied until the app asks, and is then granted. */
   notifications: 'granted' | 'unasked' | 'denied'
   onScreen: boolean
@@ -20,6 +22,7 @@ export interface Switches {
 
 const DEFAULTS: Switches = {
   connection: 'wifi',
+  internet: 'working',
   notifications: 'granted',
   onScreen: true,
   clockAheadMs: 0,

@@ -35,7 +35,7 @@ async function followRedirects(fetch: Fetch, { url, headers, signal }: Transfer)
   let target = url
   for (let hops = 0; hops <= LIMITS.redirects; hops++) {
     // The headers can hold a login, which is for the first origin alone.
-    const response = await fetch(target, { headers: originOf(target) === originOf(url) ? headers : {}, signal })
+    const response = await fetch(new Request(target, { headers: originOf(target) === originOf(url) ? headers : {}, signal }))
     const location = response.headers.get('Location')
     if (!location || !REDIRECTS.includes(response.status)) return response
     await response.body?.cancel()

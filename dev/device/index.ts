@@ -15,7 +15,7 @@ import { keepCoveredScreensLaidOut } from './coveredScreens'
 import { createDownloader } from './downloader'
 import { createRelayedFetch } from './fetch'
 import { files } from './files'
-import { network } from './network'
+import { network, systemSeesInternet } from './network'
 import { notifier } from './notifier'
 import { switchable } from './onScreen'
 import { Page } from './Page'
@@ -52,6 +52,7 @@ export function createBrowserDevice(): BrowserDevice {
       speech,
       notifier,
       network,
+      systemSeesInternet,
       onScreen,
       background: { runEvery: async (minutes) => record('schedule', `Background task every ${minutes} minutes`) },
       sharing,

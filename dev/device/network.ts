@@ -5,7 +5,13 @@ import { switches } from '../switches'
 
 const current = (): Connection => (navigator.onLine ? switches.get().connection : 'offline')
 const connection = createStore(current())
-const check = async (): Promise<void> => connection.set(current())
+
+export const systemSeesInternet = createStore(switches.get().internet === 'working')
+
+async function check(): Promise<void> {
+  connection.set(current())
+  systemSeesInternet.set(switches.get().internet === 'working')
+}
 
 switches.subscribe(check)
 addEventListener('online', check)

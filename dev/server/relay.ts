@@ -5,15 +5,19 @@ import * as v from 'valibot'
 
 import { ANSWER_HEADER, type RelayAnswer, type RelayRequest } from '../protocol'
 
-const PASSED_BACK = ['content-type', 'content-length', 'etag', 'last-modified', 'location', 'retry-after', 'www-authenticate']
+const PASSED_BACK = [
+  ...['content-type', 'content-length', 'content-range', 'accept-ranges', 'etag', 'last-modified', 'date', 'age'],
+  ...['location', 'set-cookie', 'retry-after', 'www-authenticate', 'cf-mitigated', 'x-amzn-waf-action', 'x-vercel-mitigated']
+]
 
 const requestSchema: v.GenericSchema<RelayRequest> = v.object({
+  method: v.optional(v.picklist(['GET', 'HEAD'])),
   url: v.pipe(v.string(), v.url(), v.regex(/^https?:\/\//i)),
   headers: v.record(v.string(), v.string())
 })
 
 /**
- * Makes one GET request for the page, which CORS keeps from making it itself. The outcome travels in a header of a plain 200,
+ * Makes one request for the page, which CORS keeps from making it itself. The outcome travels in a header of a plain 200,
  * so that the browser follows no redirect, asks for no login, logs no error and never takes the body for a page.
  */
 export const relay: RequestHandler = async (request, response) => {
@@ -21,7 +25,7 @@ export const relay: RequestHandler = async (request, response) => {
     response.status(400).type('text').send('The relay takes an http or https address and its headers.')
     return
   }
-  const { url, headers } = request.body
+  const { url, method, headers } = request.body
   const answer = (outcome: RelayAnswer): void =>
     response
       .set({
@@ -36,7 +40,7 @@ export const relay: RequestHandler = async (request, response) => {
   const pageLeft = new AbortController()
   response.on('close', () => pageLeft.abort())
   try {
-    const upstream = await fetch(url, { headers, redirect: 'manual', signal: pageLeft.signal })
+    const upstream = await fetch(url, { method, headers, redirect: 'manual', signal: pageLeft.signal })
     answer({ status: upstream.status, headers: passedBack(upstream.headers) })
     await pipeline((upstream.body as ReadableStream | null) ?? [], response)
   } catch (error) {
@@ -50,5 +54,6 @@ export const relay: RequestHandler = async (request, response) => {
 function passedBack(headers: Headers): Record<string, string> {
   // The body arrives here decompressed, so a compressed length would be wrong.
   const names = headers.has('content-encoding') ? PASSED_BACK.filter((name) => name !== 'content-length') : PASSED_BACK
-  return Object.fromEntries([...headers].filter(([name]) => names.includes(name)))
+  // Several cookies come joined by commas, as on a phone.
+  return Object.fromEntries(names.flatMap((name) => (headers.has(name) ? [[name, headers.get(name) ?? '']] : [])))
 }

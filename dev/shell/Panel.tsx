@@ -13,6 +13,7 @@ interface Props {
 }
 
 const CONNECTIONS = { wifi: 'Wi-Fi', cellular: 'Cellular', unknown: 'VPN', offline: 'Offline' }
+const INTERNET = { working: 'Working', none: 'None', portal: 'Login portal' }
 const PERMISSIONS = { granted: 'Granted', unasked: 'Not asked yet', denied: 'Denied' }
 const CLOCK_STEPS = { '+1 hour': HOUR, '+1 day': DAY, '+30 days': 30 * DAY }
 
@@ -69,6 +70,7 @@ function Phone({ controls: { switches, set, moveClock, runBackgroundTask } }: Pr
         <Action label="Run the background task" run={runBackgroundTask} />
       </header>
       <Choice label="Network" options={CONNECTIONS} value={now.connection} onChange={(connection) => set({ connection })} />
+      <Choice label="Internet" options={INTERNET} value={now.internet} onChange={(internet) => set({ internet })} />
       <Choice label="Notifications" options={PERMISSIONS} value={now.notifications} onChange={(notifications) => set({ notifications })} />
       <Row label="Installed">
         <Toggle label="Bluesky" value={now.bluesky} onChange={(bluesky) => set({ bluesky })} />

@@ -1,5 +1,6 @@
 import { type Backups, createBackups } from './exchange/backup/backups'
 import { type Database, openDatabase } from './db/database'
+import { loadKnownSites } from './db/knownSites'
 import { type ArticleDownloads, createArticleDownloads } from './offline/articles'
 import { createCache } from './offline/cache'
 import { createDownloads, type Downloads } from './offline/downloads'
@@ -77,11 +78,12 @@ function untilItWorks<Result>(create: () => Promise<Result>): () => Promise<Resu
 }
 
 async function createServices(device: Device, settings: SettingsService): Promise<Services> {
-  const { clock, network, onScreen, notifier, files, sharing, downloader, background, audio, video, speech } = device
-  const [db] = await Promise.all([device.openSql().then((connection) => openDatabase(connection)), network.check()])
+  const { clock, onScreen, notifier, files, sharing, downloader, background, audio, video, speech } = device
+  const [db] = await Promise.all([device.openSql().then((connection) => openDatabase(connection)), device.network.check()])
   const errors = createEmitter<unknown>()
   const report = errors.emit
-  const http = createHttp(device)
+  const http = createHttp(device, await loadKnownSites(db))
+  const { network } = http
   const gestures = createGestures(device)
   const logins = createLogins(db, device.secrets)
 

@@ -2,4 +2,4 @@ import { fetch } from 'expo/fetch'
 
 import type { Fetch } from '@/src/types/device'
 
-export const fetchOnce: Fetch = (url, init) => fetch(url, { ...init, redirect: 'manual', credentials: 'omit' })
+export const fetchOnce: Fetch = (request) => fetch(request, { redirect: 'manual', credentials: 'omit' })

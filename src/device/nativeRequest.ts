@@ -26,7 +26,9 @@ function escapeAddress(address: string): string {
 async function redirectOf({ url, headers }: NativeRequest, signal: AbortSignal): Promise<string | null> {
   const probe = new AbortController()
   try {
-    const response = await fetchOnce(url, { headers: { ...headers, ...PROBE_HEADERS }, signal: AbortSignal.any([signal, probe.signal]) })
+    const response = await fetchOnce(
+      new Request(url, { headers: { ...headers, ...PROBE_HEADERS }, signal: AbortSignal.any([signal, probe.signal]) })
+    )
     if (!REDIRECTS.includes(response.status)) return null
     const target = webAddress(response.headers.get('Location'), url)
     if (!target) throw new Failure('status', response.status)

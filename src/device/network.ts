@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network'
 
-import type { Connection, Network } from '@/src/types/device'
+import type { Connection, Device } from '@/src/types/device'
 import { createStore } from '@/src/utils/observable'
 
 function connectionOf({ type, isConnected, isInternetReachable }: NetworkState): Connection {
@@ -10,12 +10,17 @@ function connectionOf({ type, isConnected, isInternetReachable }: NetworkState):
   return type === NetworkStateType.CELLULAR ? 'cellular' : 'unknown'
 }
 
-export function createNetwork(): Network {
+export function createNetwork(): Pick<Device, 'network' | 'systemSeesInternet'> {
   // Offline until the system answers, so that no download starts on a guess.
   const { get, set, subscribe } = createStore<Connection>('offline')
-  const update = (state: NetworkState): void => set(connectionOf(state))
+  const systemSeesInternet = createStore(true)
+
+  function update(state: NetworkState): void {
+    set(connectionOf(state))
+    systemSeesInternet.set(state.isInternetReachable !== false)
+  }
+
   const check = async (): Promise<void> => update(await getNetworkStateAsync())
   addNetworkStateListener(update)
-  void check()
-  return { get, subscribe, check }
+  return { network: { get, subscribe, check }, systemSeesInternet }
 }

@@ -49,7 +49,7 @@ export function createPhone(catalog: Catalog): Phone {
       video: withNativeRequests(video.player),
       speech,
       notifier: createNotifier(),
-      network: createNetwork(),
+      ...createNetwork(),
       onScreen,
       background,
       sharing,

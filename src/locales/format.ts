@@ -10,6 +10,8 @@ const CONNECTION_PROBLEMS: ProblemCode[] = [
   'tooSlow',
   'status',
   'busy',
+  'askedToWait',
+  'interrupted',
   'tooManyRedirects',
   'cutShort'
 ]
@@ -39,7 +41,10 @@ export function createFormat(t: TFunction, language: string): Format {
     new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', ...options })
   const [days, years, moments] = [dateStyle({}), dateStyle({ year: 'numeric' }), dateStyle({ hour: 'numeric', minute: '2-digit' })]
 
-  const reason = ({ code, value = 0 }: Problem): string => t(`problems.${(code === 'status' && STATUS_KEYS[value]) || code}`, { value })
+  function reason({ code, value = 0 }: Problem): string {
+    if (code === 'askedToWait') return t('problems.askedToWait', { time: moments.format(value) })
+    return t(`problems.${(code === 'status' && STATUS_KEYS[value]) || code}`, { value })
+  }
 
   return {
     reason,

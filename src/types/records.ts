@@ -142,6 +142,8 @@ export interface Login {
 /** A login and the only origin that it may be sent to. */
 export interface SiteLogin extends Login {
   origin: string
+  /** The login for a site that wants one too before it redirects to this one. */
+  forwarder?: SiteLogin
 }
 
 /** Each has its words under `problems` in the translations. */

@@ -29,6 +29,7 @@ test('sends the site the app’s headers and none of the browser’s', async () 
 
 test.each([
   [304, { etag: '"1"', 'last-modified': 'Mon, 04 Jan 2027 00:00:00 GMT' }],
+  [206, { 'content-range': 'bytes 5-5/6', 'accept-ranges': 'bytes', date: 'Mon, 04 Jan 2027 00:00:00 GMT' }],
   [401, { 'www-authenticate': 'Basic realm="a"' }],
   [429, { 'retry-after': '120' }],
   [500, { 'content-type': 'text/html; charset=windows-1256' }]
@@ -54,7 +55,13 @@ test('never serves relayed content as a page, nor its cookies', async () => {
     'content-security-policy': 'sandbox',
     'x-content-type-options': 'nosniff'
   })
-  expect({ ...response.headers, ...answer.headers }).not.toHaveProperty('set-cookie')
+  expect(response.headers).not.toHaveProperty('set-cookie')
+  expect(answer.headers['set-cookie']).toBe('a=1')
+})
+
+test('reports every cookie of a reply, joined as on a phone', async () => {
+  const { answer } = await relay(await listen((_asked, reply) => reply.writeHead(302, { 'Set-Cookie': ['a=1', 'b=2; Path=/'] }).end()))
+  expect(answer.headers['set-cookie']).toBe('a=1, b=2; Path=/')
 })
 
 test('decompresses a body and drops its compressed length', async () => {

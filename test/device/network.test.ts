@@ -18,7 +18,7 @@ test.each([
   [{ type: 'NONE', isConnected: false, isInternetReachable: false }, 'offline']
 ])('reads %j as %s', async (state, connection) => {
   getNetworkStateAsync.mockResolvedValue(state)
-  const network = createNetwork()
+  const { network } = createNetwork()
   await network.check()
   expect(network.get()).toBe(connection)
 })

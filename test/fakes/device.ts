@@ -31,6 +31,7 @@ export function createFakeDevice(overrides = {}) {
   return {
     clock,
     network,
+    systemSeesInternet: createStore(true),
     files,
     web,
     sql,

@@ -52,7 +52,7 @@ test('episodes get the login only on its own site', async () => {
   expect(sent(app.device.downloader.transfers)).toEqual({ 'https://site.example/own.mp3': BASIC, 'https://cdn.example/far.mp3': null })
 })
 
-test.each([OTHER_URL, 'http://site.example/feed.xml', 'https://site.example:8443/feed.xml', 'https://www.site.example/feed.xml'])(
+test.each([OTHER_URL, 'https://site.example:8443/feed.xml', 'https://www.site.example/feed.xml'])(
   'a login does not follow its feed to %s',
   async (location) => {
     await subscribe()

@@ -90,10 +90,10 @@ test.each([403, 404, 500])('a %i is given as the reason', async (status) => {
   expect(await previewProblem(FEED_URL)).toEqual({ code: 'status', value: status })
 })
 
-test('a site that says nothing for 20 seconds times out', async () => {
+test('a site that twice says nothing for 20 seconds times out', async () => {
   holdAnswer(app, FEED_URL)
   const problem = previewProblem(FEED_URL)
-  await clock.advance(20 * SECOND)
+  await clock.advance(40 * SECOND)
   expect(await problem).toEqual({ code: 'timeout', value: 20 })
 })
 

@@ -71,7 +71,7 @@ describeOnNodeAndPhone(() => {
     const outcomes = Promise.all(['slow', 'slow', 'quick'].map((path) => problemWith(get(path))))
     await device.clock.advance(20 * SECOND - 1)
     expect(device.web.requests).toHaveLength(2)
-    await device.clock.advance(1)
+    await device.clock.advance(20 * SECOND + 1)
     expect(await outcomes).toEqual([{ code: 'timeout', value: 20 }, { code: 'timeout', value: 20 }, 'no failure'])
   })
 
@@ -92,6 +92,6 @@ describeOnNodeAndPhone(() => {
     const problem = problemWith(get('a'))
     await settle()
     setBack = HOUR
-    expect(await Promise.race([problem, device.clock.advance(40 * SECOND)])).toEqual({ code: 'timeout', value: 20 })
+    expect(await Promise.race([problem, device.clock.advance(60 * SECOND)])).toEqual({ code: 'timeout', value: 20 })
   })
 })

@@ -24,7 +24,8 @@ describeOnNodeAndPhone(() => {
 
   beforeEach(async () => {
     ;[site, elsewhere] = await Promise.all([startServer(), startServer()])
-    const fetchOnce = (address, init) => fetch(address, { ...init, redirect: 'manual' }).finally(() => onHeaders?.())
+    const fetchOnce = ({ url, headers, signal }) =>
+      fetch(url, { headers: [...headers], signal, redirect: 'manual' }).finally(() => onHeaders?.())
     app = await startApp(createFakeDevice({ fetch: fetchOnce }))
     url = `${site.origin}/feed`
     site.serve('/feed', send(200, { etag: '"1"' }, rss(stories('a'))))

@@ -89,8 +89,8 @@ test("a feed that trickles in holds up neither the others' notification nor thei
   const slow = await app.subscribe([], { url: OTHER_URL })
   await publishAnEpisode()
   const read = () => new Promise((resolve) => clock.after(10 * SECOND, () => resolve({ done: false, value: Uint8Array.of(32) })))
-  const trickle = { status: 200, ok: true, headers: new Headers(), body: { getReader: () => ({ read }) } }
-  const run = runFromColdStart({ fetch: async (url, init) => (url === OTHER_URL ? trickle : web.fetch(url, init)) })
+  const trickle = { status: 200, ok: true, headers: new Headers(), body: { getReader: () => ({ read, cancel: async () => {} }) } }
+  const run = runFromColdStart({ fetch: async (request) => (request.url === OTHER_URL ? trickle : web.fetch(request)) })
   await clock.advance(2 * MINUTE)
   expect(notifier.counts).toEqual([1])
   expect((await app.item('new')).cachedState).toBe('cached')

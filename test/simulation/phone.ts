@@ -53,10 +53,10 @@ export function createPhone({ device, world, chance, note, tamper }) {
     const connections = {
       close: () => ended.abort(),
       receive: carryOwn,
-      async fetch(url, init) {
-        await carryOwn(url, init.signal)
-        web.serve(url, world.answer)
-        return web.fetch(url, init)
+      async fetch(request) {
+        await carryOwn(request.url, request.signal)
+        web.serve(request.url, world.answer)
+        return web.fetch(request)
       },
       async download({ url, path, signal, onProgress }) {
         const bytes = world.mediaAt(url)

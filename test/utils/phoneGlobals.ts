@@ -7,6 +7,8 @@ const { URL, URLSearchParams } = requireFrom('expo')('whatwg-url-minimum')
 const { Headers, Request, Response } = requireFrom('react-native')('whatwg-fetch')
 const { AbortController, AbortSignal } = requireFrom('react-native')('abort-controller/dist/abort-controller')
 
+requireFrom('expo')('./src/winter/AbortSignal').installAbortSignalPatch(AbortSignal)
+
 const PHONE = { URL, URLSearchParams, Headers, Request, Response, AbortController, AbortSignal }
 const NODE = Object.fromEntries(Object.keys(PHONE).map((name) => [name, globalThis[name]]))
 

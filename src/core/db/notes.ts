@@ -10,7 +10,7 @@ const DEFAULTS = {
   /** Addresses that feeds have left, by their keys. A backup may know a feed by no other. */
   formerAddresses: {} as Record<string, { url: string; feedId: string }>,
   /** Each host that asked not to be called, and until when. */
-  hostRests: [] as [string, number][],
+  retryAfter: [] as [string, number][],
   /** New items that no notification has counted yet. */
   unannounced: 0,
   /** The count in the notification that is showing. */

@@ -1,13 +1,14 @@
 import type { Http, Reply } from '@/src/core/http/client'
+import { FEED_REQUEST } from '@/src/core/http/documents'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { Clock } from '@/src/types/device'
 import type { FeedDetails } from '@/src/types/parsed'
 import type { FeedKind, SiteLogin } from '@/src/types/records'
 import { splitLogin, typedAddress } from '@/src/utils/address'
 import { Failure, problemOf } from '@/src/utils/failure'
-import { LIMITS } from '@/src/utils/limits'
 
 import type { Ingest } from './ingest'
+import { explainNotFeed } from './notFeed'
 
 const TITLES_SHOWN = 3
 
@@ -50,13 +51,13 @@ export function targetOf(typed: string, givenLogin: SiteLogin | null): Target {
 }
 
 export async function previewFeed({ http, ingest, clock }: { http: Http; ingest: Ingest; clock: Clock }, target: Target): Promise<Preview> {
-  const options = { limitMb: LIMITS.feedMb, login: target.login }
+  const options = { ...FEED_REQUEST, login: target.login }
   const reply = await http.get(target.url, options).catch((error) => {
     if (!target.mayBePlain || problemOf(error).code !== 'unreachable') throw error
     return http.get(target.url.replace(/^https/, 'http'), options)
   })
 
-  return ingest.withLock(async () => {
+  const preview = ingest.withLock(async () => {
     const parsed = await parseFeed(reply, { now: clock.now(), yieldToScreen: clock.yieldToScreen }).catch((error) => {
       throw problemOf(error).code === 'notFeed' ? new NotAFeed(reply) : error
     })
@@ -78,4 +79,5 @@ export async function previewFeed({ http, ingest, clock }: { http: Http; ingest:
       reply
     }
   })
+  return preview.catch((error) => explainNotFeed(http, reply.permanentUrl, reply, error))
 }

@@ -2,7 +2,8 @@ import { Semaphore } from 'async-mutex'
 
 import type { Db } from '@/src/core/db/database'
 import { getFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/core/db/feeds'
-import { type Http, Refusal } from '@/src/core/http/client'
+import { AskedToWait, type Http, Refusal, retryWithoutBlame } from '@/src/core/http/client'
+import { FEED_REQUEST } from '@/src/core/http/documents'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { Logins } from '@/src/core/settings/logins'
 import type { Clock, Network, Observable } from '@/src/types/device'
@@ -10,12 +11,11 @@ import type { Feed } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
 import { problemOf } from '@/src/utils/failure'
 import { createHostLimit } from '@/src/core/http/hostLimit'
-import { LIMITS } from '@/src/utils/limits'
 import { createStore } from '@/src/utils/observable'
 
 import { type Ingest, successAt } from './ingest'
-import { createHostRests, HostResting } from './rests'
-import { restEnd, validatorsOf } from './schedule'
+import { explainNotFeed } from './notFeed'
+import { validatorsOf } from './schedule'
 
 const FEEDS_AT_ONCE = 20
 
@@ -43,7 +43,6 @@ interface Parts {
 export function createRefresher({ db, http, ingest, logins, clock, network }: Parts): Refresher {
   const progress = createStore<RefreshProgress | null>(null)
   const running = new Map<string, Promise<void>>()
-  const rests = createHostRests(db, clock)
   // A feed waits for its host before it takes a slot, and gives the slot up if a redirect makes it wait again,
   // so that one slow host cannot hold them all.
   const withHostSlot = createHostLimit()
@@ -54,7 +53,7 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
   const wasReaddressed = async (feed: Feed): Promise<boolean> => (await getFeed(db, feed.id))?.url !== feed.url
 
   async function fetchFeed(feed: Feed, onWait: () => void): Promise<void> {
-    const options = { limitMb: LIMITS.feedMb, login: feed.hasLogin ? await logins.of(feed.id) : null, onWait, guard: rests.guard }
+    const options = { ...FEED_REQUEST, login: feed.hasLogin ? await logins.of(feed.id) : null, onWait }
     let reply = await http.get(feed.url, { ...options, validators: validatorsOf(feed, clock.now()) })
     // A new address has to prove that it is a feed, which a 304 does not.
     const mayMove = reply.permanentUrl !== feed.url && !(await isSubscribed(db, reply.permanentUrl, feed.id))
@@ -62,7 +61,7 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
     if (await wasReaddressed(feed)) return
     if (reply.notModified) return updateFeeds(db, [feed.id], successAt(clock.now()))
 
-    const movedTo = await ingest.store(feed.id, reply)
+    const movedTo = await ingest.store(feed.id, reply).catch((error) => explainNotFeed(http, feed.url, reply, error))
     if (reply.permanentUrl !== feed.url) await moveFeed(db, feed.id, reply.permanentUrl)
     const here = [reply.permanentUrl, reply.url].map(addressKey)
     if (!movedTo || here.includes(addressKey(movedTo)) || (await isSubscribed(db, movedTo, feed.id))) return
@@ -79,12 +78,10 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
 
   async function recordFailure(feed: Feed, error: unknown): Promise<void> {
     // Noted on the feed, which would otherwise stay due and show a next try that has passed.
-    if (error instanceof HostResting) return updateFeeds(db, [feed.id], { restUntil: error.until })
-    // Losing the signal is not the feed's fault.
-    await network.check()
-    if (network.get() === 'offline' || (await wasReaddressed(feed))) return
+    if (error instanceof AskedToWait) return updateFeeds(db, [feed.id], { restUntil: error.until })
+    if (retryWithoutBlame(error) !== null || (await wasReaddressed(feed))) return
     const now = clock.now()
-    const restUntil = error instanceof Refusal ? restEnd(error.retryAfter, now) : null
+    const restUntil = error instanceof Refusal ? http.retryAfter(error.url) : null
     await updateFeeds(db, [feed.id], { lastAttemptAt: now, lastError: problemOf(error), failures: feed.failures + 1, restUntil })
   }
 
@@ -109,7 +106,6 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
 
   async function refresh(feeds: Feed[], until = Infinity): Promise<void> {
     if (feeds.length === 0 || network.get() === 'offline') return
-    await rests.load()
     deadline = running.size > 0 ? Math.max(deadline, until) : until
     feeds.filter(({ id }) => !running.has(id)).forEach(start)
     const done = progress.get()?.done ?? 0

@@ -1,44 +1,41 @@
-import { toBase64 } from '@exodus/bytes/base64.js'
-import ky from 'ky'
-
-import type { Device } from '@/src/types/device'
+import type { Device, Network, Unsubscribe } from '@/src/types/device'
 import type { RawDocument } from '@/src/types/parsed'
-import type { SiteLogin } from '@/src/types/records'
-import { originOf, splitLogin, webAddress } from '@/src/utils/address'
+import type { ProblemCode } from '@/src/types/records'
+import { splitLogin } from '@/src/utils/address'
 import { joinBytes } from '@/src/utils/bytes'
-import { Failure } from '@/src/utils/failure'
-import { createHostLimit } from './hostLimit'
+import { Failure, problemOf } from '@/src/utils/failure'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
+import { createEmitter } from '@/src/utils/observable'
 import { MINUTE } from '@/src/utils/time'
-import { type TransferWatch, watchTransfer } from './watchTransfer'
 
-const USER_AGENT = 'Haversack/1.0'
-const PERMANENT_REDIRECTS = [301, 308]
-const REDIRECTS = [...PERMANENT_REDIRECTS, 302, 303, 307]
-const BUSY = [429, 503]
+import { hasChallengeHeader } from './botCheck'
+import { createConnectivity } from './connectivity'
+import { AskedToWait, Refusal } from './failures'
+import { charsetIn, serverTimeIn, type Validators, validatorsIn } from './headers'
+import { createHostLimit } from './hostLimit'
+import { PORTAL_STATUSES, probeSite } from './probe'
+import { startChain } from './redirects'
+import { requestFor } from './request'
+import { createRetryAfter, type RetryAfterStore } from './retryAfter'
+import { bodyReader, createSend, type SendOptions } from './send'
+import { BROKEN_CONNECTION, type TransferWatch, watchTransfer } from './watchTransfer'
 
-export interface Validators {
-  etag: string | null
-  lastModified: string | null
-}
+export { AskedToWait, Refusal, retryWithoutBlame } from './failures'
+export type { Validators } from './headers'
+export { requestFor } from './request'
+
+const WRONG_CONTENT: ProblemCode[] = ['notFeed', 'notOpml', 'noArticle', 'wrongFileType', 'tooManyRedirects']
 
 export interface Reply extends RawDocument, Validators {
   notModified: boolean
-  /** The address reached through permanent redirects alone. */
+  /** The address reached through permanent redirects alone, and never by a step down to http. */
   permanentUrl: string
 }
 
-export type RequestGuard = <Result>(url: string, send: () => Promise<Result>) => Promise<Result>
-
-interface RequestOptions {
-  headers?: Record<string, string>
-  validators?: Validators
-  login?: SiteLogin | null
+interface RequestOptions extends SendOptions {
   signal?: AbortSignal
-  /** Called when the request has to wait for its host's turn. */
+  /** Called when the request has to wait for others to the same host. */
   onWait?(): void
-  /** Wraps every request, those that redirects lead to as well, once it has its host's turn. */
-  guard?: RequestGuard
 }
 
 export interface Answer {
@@ -51,41 +48,90 @@ export interface Answer {
   next(): Promise<Uint8Array | null>
 }
 
+/** Pass any failure of these to `retryWithoutBlame`, which says whether the site is at fault. */
 export interface Http {
   get(url: string, options: RequestOptions & { limitMb: number }): Promise<Reply>
   /** Hands a successful answer to `read`, and drops the connection when that returns. */
   stream<Result>(url: string, options: RequestOptions, read: (answer: Answer) => Promise<Result>): Promise<Result>
   /** Runs a transfer that the system makes under this client's rules: its host's share, the limit on silence, and who is blamed. */
   supervise<Result>(url: string, signal: AbortSignal, transfer: (watch: TransferWatch) => Promise<Result>): Promise<Result>
+  /** For a fault found later in what an address gave. Throws it again, or `offline` if a login portal answered in the site's place. */
+  blame(url: string, error: unknown): Promise<never>
+  /** The time before which a host has asked not to be called, if any. */
+  retryAfter(url: string): number | null
+  /** Offline also on a network that has no internet. */
+  network: Network
+  /** Calls back with the time by each answering server's clock. */
+  onServerTime(listener: (time: number) => void): Unsubscribe
 }
 
-/** The server answered, but not with the document. */
-export class Refusal extends Failure {
-  readonly url: string
-  readonly retryAfter: string | null
-
-  constructor(url: string, { status, headers }: Response) {
-    const busy = BUSY.includes(status)
-    super(status === 401 ? 'needsLogin' : busy ? 'busy' : 'status', status)
-    this.url = url
-    this.retryAfter = busy ? headers.get('retry-after') : null
-  }
+/** What the client needs from the library. */
+export interface KnownSites {
+  workingAddresses(): Promise<string[]>
+  retryAfter: RetryAfterStore
 }
 
-/** The address and headers for a request. A login in the address becomes a header, and a stored one goes only to its own site. */
-export function requestFor(address: string, stored?: SiteLogin | null): { url: string; headers: Record<string, string> } {
-  const checked = webAddress(address)
-  if (!checked) throw new Failure('badAddress')
-  const { url, login: written } = splitLogin(checked)
-  const isOwnSite = stored && [stored.origin, stored.origin.replace(/^http:/, 'https:')].includes(originOf(url))
-  const login = written ?? (isOwnSite ? stored : null)
-  const headers: Record<string, string> = { 'User-Agent': USER_AGENT }
-  if (login) headers.Authorization = `Basic ${toBase64(new TextEncoder().encode(`${login.username}:${login.password}`))}`
-  return { url, headers }
-}
+type Parts = Pick<Device, 'fetch' | 'clock' | 'network' | 'systemSeesInternet' | 'onScreen'>
 
-export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'clock' | 'network'>): Http {
+const NO_SITES: KnownSites = { workingAddresses: async () => [], retryAfter: { saved: [], save: async () => {} } }
+
+export function createHttp(device: Parts, sites = NO_SITES): Http {
+  const { clock, network, onScreen } = device
+  const send = createSend(device.fetch)
   const withHostSlot = createHostLimit()
+  const retryAfter = createRetryAfter(clock, sites.retryAfter)
+  const serverTimes = createEmitter<number>()
+  const connectivity = createConnectivity({
+    ...device,
+    workingAddresses: async () => (await sites.workingAddresses()).filter((url) => !retryAfter.of(url)),
+    probe: (url) => probeSite(send, clock, url)
+  })
+
+  function call<Result>(url: string, options: RequestOptions, transfer: (watch: TransferWatch) => Promise<Result>): Promise<Result> {
+    async function start(): Promise<Result> {
+      // Android can still report a loss of network that is long over.
+      if (network.get() === 'offline') await network.check()
+      if (network.get() === 'offline') throw new Failure('offline')
+      const until = retryAfter.of(url)
+      if (until) throw new AskedToWait(url, until)
+      return watchTransfer(clock, options.signal, transfer, [onScreen, network])
+    }
+    return withHostSlot(url, start, options.onWait)
+  }
+
+  async function stream<Result>(first: string, options: RequestOptions, read: (answer: Answer) => Promise<Result>): Promise<Result> {
+    const chain = startChain(requestFor(first).url)
+    const login = splitLogin(first).login ?? options.login
+    for (let hops = 0; hops <= LIMITS.redirects; hops++) {
+      const { url } = splitLogin(chain.address)
+      const answered = await call(url, options, async (watch) => {
+        const response = await send(chain.address, { ...options, login, headers: { ...options.headers, Cookie: chain.cookies() } }, watch)
+        const { status, headers } = response
+        if (url.startsWith('https:') && first.startsWith('https:')) connectivity.confirm(url)
+        const serverTime = serverTimeIn(headers)
+        if (serverTime) serverTimes.emit(serverTime)
+
+        if ((response.ok || (status === 304 && options.validators)) && !hasChallengeHeader(headers)) {
+          return { result: await read({ url, permanentUrl: chain.permanentUrl, status, headers, next: bodyReader(response, watch) }) }
+        }
+        if (await chain.follow(response)) return null
+        await retryAfter.record(url, response)
+        throw new Refusal(url, response)
+      })
+      if (answered) return answered.result
+    }
+    throw new Failure('tooManyRedirects', LIMITS.redirects)
+  }
+
+  async function blame(url: string, error: unknown, signal?: AbortSignal): Promise<never> {
+    const { code, value = 0 } = problemOf(error)
+    const isLikePortal = WRONG_CONTENT.includes(code) || (code === 'status' && PORTAL_STATUSES.includes(value))
+    const mayBeNetwork = BROKEN_CONNECTION.includes(code) || code === 'interrupted' || (isLikePortal && url.startsWith('http:'))
+    if (!mayBeNetwork || signal?.aborted) throw error
+    await network.check()
+    if (code !== 'interrupted' && (await connectivity.reachesOthersThan(url))) throw error
+    throw new Failure(connectivity.get() === 'offline' ? 'offline' : 'interrupted')
+  }
 
   async function readBody({ headers, next }: Answer, limitMb: number): Promise<Uint8Array> {
     const limit = limitMb * MEGABYTE
@@ -102,92 +148,32 @@ export function createHttp({ fetch, clock, network }: Pick<Device, 'fetch' | 'cl
     return joinBytes(parts)
   }
 
-  async function send(address: string, options: RequestOptions, watch: TransferWatch): Promise<Response> {
-    const { url, headers } = requestFor(address, options.login)
-    // Keeps the system's own cache from answering in the server's place.
-    Object.assign(headers, { 'Cache-Control': 'no-cache' }, options.headers)
-    if (options.validators?.etag) headers['If-None-Match'] = options.validators.etag
-    if (options.validators?.lastModified) headers['If-Modified-Since'] = options.validators.lastModified
-    const response = await ky(url, {
-      headers,
-      retry: 0,
-      timeout: false,
-      throwHttpErrors: false,
-      fetch: () => fetch(url, { headers, signal: watch.signal })
-    }).catch(() => Promise.reject(new Failure('unreachable')))
-    watch.heard()
-    return response
-  }
+  function get(address: string, options: RequestOptions & { limitMb: number }): Promise<Reply> {
+    let hasHeaders = false
 
-  async function stream<Result>(first: string, options: RequestOptions, read: (answer: Answer) => Promise<Result>): Promise<Result> {
-    if (network.get() === 'offline') throw new Failure('offline')
-    let address = first
-    let permanentUrl = requestFor(first).url
-    const login = splitLogin(first).login ?? options.login
-    for (let hops = 0; hops <= LIMITS.redirects; hops++) {
-      const { url } = requestFor(address)
-      const exchange = (): Promise<{ result: Result } | null> =>
-        watchTransfer(clock, options.signal, async (watch) => {
-          const response = await send(address, { ...options, login }, watch)
-          const { status, headers } = response
-          if (response.ok || (status === 304 && options.validators)) {
-            return { result: await read({ url, permanentUrl, status, headers, next: bodyReader(response, watch) }) }
-          }
-          const next = REDIRECTS.includes(status) && webAddress(headers.get('location'), url)
-          if (!next) throw new Refusal(url, response)
-          // An address is stored without its login, so one that comes with a login is no use later.
-          if (PERMANENT_REDIRECTS.includes(status) && permanentUrl === url && !splitLogin(next).login) permanentUrl = next
-          address = next
-          return null
-        })
-      const answered = await withHostSlot(url, () => options.guard?.(url, exchange) ?? exchange(), options.onWait)
-      if (answered) return answered.result
+    async function readReply(answer: Answer): Promise<Reply> {
+      const { url, permanentUrl, status, headers } = answer
+      hasHeaders = true
+      const bytes = status === 304 ? new Uint8Array() : await readBody(answer, options.limitMb)
+      return { bytes, url, permanentUrl, notModified: status === 304, charset: charsetIn(headers), ...validatorsIn(headers) }
     }
-    throw new Failure('tooManyRedirects', LIMITS.redirects)
-  }
 
-  async function blame(error: unknown): Promise<never> {
-    await network.check()
-    throw network.get() === 'offline' ? new Failure('offline') : error
+    const attempt = (): Promise<Reply> => stream(address, options, readReply).catch((error) => blame(address, error, options.signal))
+    return attempt().catch((error) => {
+      const { code } = problemOf(error)
+      // iOS can miss a reply that has no body, such as a 304 or a redirect, which then looks like a timeout.
+      if (code === 'interrupted' || (code === 'timeout' && !hasHeaders)) return attempt()
+      throw error
+    })
   }
 
   return {
-    stream: (url, options, read) => stream(url, options, read).catch(blame),
-    supervise: (url, signal, transfer) => withHostSlot(url, () => watchTransfer(clock, signal, transfer)).catch(blame),
-    get: (address, options) =>
-      stream(address, options, async (answer) => {
-        const { url, permanentUrl, status, headers } = answer
-        return {
-          bytes: status === 304 ? new Uint8Array() : await readBody(answer, options.limitMb),
-          url,
-          permanentUrl,
-          notModified: status === 304,
-          charset: /charset\s*=\s*["']?([^"';\s]+)/i.exec(headers.get('content-type') ?? '')?.[1],
-          etag: asciiOnly(headers.get('etag')),
-          lastModified: asciiOnly(headers.get('last-modified'))
-        }
-      }).catch(blame)
+    get,
+    stream: (url, options, read) => stream(url, options, read).catch((error) => blame(url, error, options.signal)),
+    supervise: (url, signal, transfer) => call(url, { signal }, transfer).catch((error) => blame(url, error, signal)),
+    blame,
+    retryAfter: retryAfter.of,
+    network: connectivity,
+    onServerTime: serverTimes.subscribe
   }
-}
-
-/** When to ask again after a failure that costs no attempt: 0 for as soon as the network allows. Null when the site is to blame. */
-export function retryWithoutBlame(error: unknown): number | null {
-  return error instanceof Failure && error.problem.code === 'offline' ? 0 : null
-}
-
-function bodyReader(response: Response, watch: TransferWatch): Answer['next'] {
-  // Only a reader sees a dropped connection on Android; arrayBuffer() would give what had arrived.
-  const reader = response.ok ? response.body?.getReader() : undefined
-  return async () => {
-    if (watch.signal.aborted) throw new Failure('cutShort')
-    const step = await reader?.read().catch(() => Promise.reject(new Failure('cutShort')))
-    if (watch.signal.aborted) throw new Failure('cutShort')
-    watch.heard()
-    return step && !step.done ? step.value : null
-  }
-}
-
-/** Android refuses to send other characters, so one odd validator would fail a feed for good. */
-function asciiOnly(value: string | null): string | null {
-  return value && /^[ -~]+$/.test(value) ? value : null
 }

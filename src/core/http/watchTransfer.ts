@@ -1,11 +1,14 @@
-import type { Clock } from '@/src/types/device'
-
-import { Failure } from '@/src/utils/failure'
+import type { Clock, Observable } from '@/src/types/device'
+import type { ProblemCode } from '@/src/types/records'
+import { Failure, problemOf } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
 import { SECOND } from '@/src/utils/time'
 
 const SILENCE = LIMITS.silenceSec * SECOND
-const OVERSLEPT = 3 * SECOND
+const LATE_TIMER = 3 * SECOND
+
+/** Failures that the site and the phone's own connection can equally cause. */
+export const BROKEN_CONNECTION: ProblemCode[] = ['unreachable', 'timeout', 'cutShort', 'tooSlow']
 
 export interface TransferWatch {
   signal: AbortSignal
@@ -14,11 +17,15 @@ export interface TransferWatch {
   giveUp(failure: Failure): void
 }
 
-/** Runs a transfer until it ends, falls silent or is called off. The phone's own requests can stay pending for ever, even once aborted. */
+/**
+ * Runs a transfer until it ends, falls silent or is called off. The phone's own requests can stay pending for ever, even once aborted.
+ * One that breaks after the app was suspended, or after a change in `conditions`, fails as `interrupted`.
+ */
 export async function watchTransfer<Result>(
   clock: Clock,
   outerSignal: AbortSignal | undefined,
-  transfer: (watch: TransferWatch) => Promise<Result>
+  transfer: (watch: TransferWatch) => Promise<Result>,
+  conditions: Observable<unknown>[] = []
 ): Promise<Result> {
   if (outerSignal?.aborted) throw new Failure('unreachable')
   const controller = new AbortController()
@@ -26,21 +33,34 @@ export async function watchTransfer<Result>(
   const givenUp = new Promise<never>((_, reject) => (giveUp = reject))
   const callOff = (): void => giveUp(new Failure('unreachable'))
 
+  let wasInterrupted = false
   let heardAt = clock.now()
   let stopTimer = clock.after(SILENCE, checkSilence)
+  const wasSuspended = (): boolean => clock.now() - heardAt > SILENCE + LATE_TIMER
+
+  function heard(): void {
+    wasInterrupted ||= wasSuspended()
+    heardAt = clock.now()
+  }
+
   function checkSilence(): void {
-    // A very late timer means that the app was suspended. Like a clock that was set back, that says nothing about the server.
-    if (clock.now() - heardAt > SILENCE + OVERSLEPT || clock.now() < heardAt) heardAt = clock.now()
+    // Like a clock that was set back, time spent suspended says nothing about the server.
+    if (wasSuspended() || clock.now() < heardAt) heard()
     const left = heardAt + SILENCE - clock.now()
     if (left > 0) stopTimer = clock.after(left, checkSilence)
     else giveUp(new Failure('timeout', LIMITS.silenceSec))
   }
 
+  const subscriptions = conditions.map((condition) => condition.subscribe(() => (wasInterrupted = true)))
   outerSignal?.addEventListener('abort', callOff)
   try {
-    return await Promise.race([givenUp, transfer({ signal: controller.signal, heard: () => (heardAt = clock.now()), giveUp })])
+    return await Promise.race([givenUp, transfer({ signal: controller.signal, heard, giveUp })])
+  } catch (error) {
+    const isBroken = BROKEN_CONNECTION.includes(problemOf(error).code) && !outerSignal?.aborted
+    throw isBroken && (wasInterrupted || wasSuspended()) ? new Failure('interrupted') : error
   } finally {
     stopTimer()
+    subscriptions.forEach((unsubscribe) => unsubscribe())
     outerSignal?.removeEventListener('abort', callOff)
     controller.abort()
   }

@@ -33,6 +33,8 @@ export interface Device {
   speech: Speech
   notifier: Notifier
   network: Network
+  /** False while the system's own test finds no internet behind the network. Only Android makes one. */
+  systemSeesInternet: Observable<boolean>
   onScreen: Observable<boolean>
   background: BackgroundScheduler
   sharing: Sharing
