@@ -30,7 +30,10 @@ test.each(
     "a spreadsheet's Unicode text": utf16(table('\t', '\r\n')),
     'CSV with formatted numbers': table(';', '\n', ['1.700.000.000', '1700000060,00']),
     "Instapaper's CSV": `URL,Title,Selection,Folder,Timestamp\n${TEA.url},"Thé, ""green""","two\nlines",Archive,1700000000\n${RAIN.url},Rain,,Unread,1700000060`,
+    'CSV with a NUL in a title': table(',').replace('Rain', 'Ra\0in'),
+    'CSV in a code fence': `\`\`\`csv\n${table(',')}\`\`\`\n`,
     "wallabag's JSON": wallabag,
+    'JSON under a comment': `// My links\n${wallabag}`,
     'JSON from Windows': utf16(wallabag.replaceAll('\n', '\r\n')),
     "a reader's starred items": JSON.stringify({
       items: [TEA, RAIN].map(({ url, title, savedAt, read }) => ({
@@ -82,7 +85,7 @@ test('a file that is not UTF-8 and does not say so is noted', async () => {
 })
 
 test.each([
-  ['an empty file', '', 'unknownFile'],
+  ['an empty file', '', 'emptyFile'],
   ['a shopping list', 'Milk, eggs\nBootlaces, tea', 'unknownFile'],
   ['a picture', Buffer.from('89504e470d0a1a0a0000000d', 'hex'), 'unknownFile'],
   ['a web page', '<html><a href="https://a.example/help">Sign in</a></html>', 'unknownFile'],

@@ -46,6 +46,8 @@ export function FeedLinkRow({ feed: { title, url }, description, isPodcast, onPr
 }
 
 export function SourceRow({ source, onPress }: { source: CatalogSource; onPress(): void }): ReactNode {
-  const description = factLine(siteName(source.url), categoryName(source.category), source.language.toUpperCase())
-  return <FeedLinkRow feed={source} description={description} isPodcast={source.kind === 'podcast'} onPress={onPress} />
+  const isPodcast = source.kind === 'podcast'
+  // A show's feed is mostly at a hosting service, whose name says nothing about it.
+  const description = factLine(!isPodcast && siteName(source.url), categoryName(source.category), source.language.toUpperCase())
+  return <FeedLinkRow feed={source} description={description} isPodcast={isPodcast} onPress={onPress} />
 }

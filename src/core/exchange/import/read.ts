@@ -24,18 +24,26 @@ export async function readImportFile(document: EncodedText, { openSqlFile, yield
   if (signature.startsWith('PK\x03\x04')) throw new Failure('zipFile')
 
   const opening = (decodeChunks(document).next().value ?? '').trimStart()
-  if (opening.includes('\0')) throw new Failure('unknownFile')
+  if (!opening) throw new Failure('emptyFile')
+  // A stray NUL can be in a title. More are a sign that this is not text.
+  if (opening.indexOf('\0') !== opening.lastIndexOf('\0')) throw new Failure('unknownFile')
   if (/^\{\s*"format":\s*"haversack-backup"/.test(opening)) throw new Failure('backupFile')
   const isOpml = /<opml[\s>]/i.test(opening) && !/^[[{]/.test(opening)
   const text = await wholeText(document, isOpml ? LIMITS.opmlMb : LIMITS.linksMb, yieldToScreen)
-  const file = await (isOpml ? readOpml(text, yieldToScreen) : readLinks(text, opening, yieldToScreen))
+  const file = await (isOpml ? readOpml(text, yieldToScreen) : readLinks(unwrapped(text), yieldToScreen))
   const hasLostLetters = [...file.feeds, ...file.links].some(({ title }) => title.includes('\ufffd'))
   return { ...file, hasBadEncoding: hasLostLetters && !declaresEncoding(document) }
 }
 
-function readLinks(text: string, opening: string, yieldToScreen: YieldToScreen): Promise<ImportFile> {
-  if (/^<(?!https?:)/.test(opening)) return readBookmarks(text, yieldToScreen)
-  if (/^(?:\{|\[\s*[{"\]])/.test(opening)) return readJson(text, yieldToScreen)
+/** Without the comment lines or the code fence that a list gains when it is edited, or copied from a chat. */
+function unwrapped(text: string): string {
+  const inner = text.replace(/^\s*(?:(?:```|\/\/\s).*\s*)*/, '').trimEnd()
+  return inner.endsWith('```') ? inner.slice(0, -3) : inner
+}
+
+function readLinks(text: string, yieldToScreen: YieldToScreen): Promise<ImportFile> {
+  if (/^<(?!https?:)/.test(text)) return readBookmarks(text, yieldToScreen)
+  if (/^(?:\{|\[\s*[{"\]])/.test(text)) return readJson(text, yieldToScreen)
   // Files that were joined or edited mix their line ends.
   const lines = text.replace(/\r\n?/g, '\n')
   const layout = tableLayout(lines)
