@@ -23,6 +23,16 @@ interface Fixtures {
 
 export { expect }
 
+/** A test taps faster than a person, so its taps are dated a second apart. Only `dblclick()` is a double tap. */
+function spaceOutTaps(): void {
+  let time = 0
+  const stamp = (click: PointerEvent): void => {
+    time += click.pointerType === 'mouse' && click.detail > 1 ? 150 : 1000
+    Object.defineProperty(click, 'timeStamp', { value: time })
+  }
+  addEventListener('click', stamp, { capture: true })
+}
+
 export const test = base.extend<Fixtures>({
   switches: [{}, { option: true }],
 
@@ -46,6 +56,7 @@ export const test = base.extend<Fixtures>({
   ],
 
   dev: async ({ page }, provide) => {
+    await page.addInitScript(spaceOutTaps)
     await page.goto('/')
     await provide(driveControls(page))
   },

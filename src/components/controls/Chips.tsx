@@ -6,6 +6,7 @@ import { type ChipProps, Icon, Chip as PaperChip } from 'react-native-paper'
 import { type IconName, useDirection } from '@/src/context/Interface'
 
 import { OutsideText } from '../Text'
+import { singleTap } from './singleTap'
 
 const CHIPS_PER_UNFOLDING = 60
 
@@ -14,7 +15,13 @@ export interface Choice<Value> {
   label: string
 }
 
-export function Chip({ label, icon, ...props }: Omit<ChipProps, 'children' | 'icon'> & { label: string; icon?: IconName }): ReactNode {
+interface Props extends Omit<ChipProps, 'children' | 'icon' | 'onPress'> {
+  label: string
+  icon?: IconName
+  onPress?(): void
+}
+
+export function Chip({ label, icon, onPress, ...props }: Props): ReactNode {
   const direction = useDirection()
   const source = icon ?? (props.selected ? 'check' : undefined)
   // Paper spaces the icon by left and right, which the app's own mirroring does not swap.
@@ -33,6 +40,7 @@ export function Chip({ label, icon, ...props }: Omit<ChipProps, 'children' | 'ic
         ))
       }
       {...props}
+      onPress={onPress && singleTap({ onPress })}
       style={[styles.chip, props.style]}
       textStyle={[styles.label, isMirrored && styles.mirroredLabel, { writingDirection: direction }]}>
       {label}

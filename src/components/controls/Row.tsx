@@ -6,6 +6,7 @@ import type { IconName } from '@/src/context/Interface'
 import { layout } from '@/src/theme/layout'
 
 import { OutsideText, Text, type Tone } from '../Text'
+import { singleTap } from './singleTap'
 
 export interface RowProps extends AccessibilityProps {
   label: string
@@ -19,14 +20,14 @@ export interface RowProps extends AccessibilityProps {
   children?: ReactNode
   /** Controls at the far end. They sit beside the row's own target, since screen readers cannot reach one inside another. */
   buttons?: ReactNode
+  repeats?: boolean
   onPress?(): void
   onLongPress?(): void
 }
 
 /** A line of a list or a sheet, which grows with its text. */
-export function Row(props: RowProps): ReactNode {
-  const { label, labelLines, description, descriptionTone, icon, leading, trailing, children, buttons, onPress, onLongPress, ...access } =
-    props
+export function Row({ repeats, onPress, onLongPress, ...props }: RowProps): ReactNode {
+  const { label, labelLines, description, descriptionTone, icon, leading, trailing, children, buttons, ...access } = props
   const { colors } = useTheme()
   const content = (
     <View style={[layout.row, styles.content, !!buttons && styles.beforeButtons]}>
@@ -45,7 +46,7 @@ export function Row(props: RowProps): ReactNode {
   return (
     <View style={layout.row}>
       {onPress ? (
-        <TouchableRipple role="button" {...access} onPress={() => onPress()} onLongPress={onLongPress} style={layout.fill}>
+        <TouchableRipple role="button" {...access} onPress={singleTap({ onPress, repeats })} onLongPress={onLongPress} style={layout.fill}>
           {content}
         </TouchableRipple>
       ) : (

@@ -6,6 +6,8 @@ import type { IconName } from '@/src/context/Interface'
 export interface Action {
   icon: IconName
   label: string
+  /** People tap it several times in quick succession, as to skip or turn pages. Other actions take a double tap as one. */
+  repeats?: boolean
   onPress(): void
 }
 

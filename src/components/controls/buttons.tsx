@@ -6,20 +6,22 @@ import { useDirection } from '@/src/context/Interface'
 import { TARGET_SIZE } from '@/src/theme/layout'
 
 import type { Action } from './action'
+import { singleTap } from './singleTap'
 
 export function Button({
   label,
   onPress,
+  repeats,
   style,
   ...props
-}: Omit<ButtonProps, 'children' | 'onPress'> & Pick<Action, 'label' | 'onPress'>): ReactNode {
+}: Omit<ButtonProps, 'children' | 'onPress'> & Omit<Action, 'icon'>): ReactNode {
   const direction = useDirection()
   return (
     <PaperButton
       {...props}
       // The label has only one line.
       maxFontSizeMultiplier={1.5}
-      onPress={() => props.loading || onPress()}
+      onPress={singleTap({ repeats, onPress: () => props.loading || onPress() })}
       style={[styles.button, style]}
       // Paper spaces the icon by left and right, and swaps those only for a reversed row.
       contentStyle={[styles.content, direction === 'rtl' && { direction: 'ltr', flexDirection: 'row-reverse' }]}
@@ -31,8 +33,10 @@ export function Button({
 
 type IconActionProps = Action & Pick<IconButtonProps, 'disabled' | 'iconColor' | 'mode' | 'containerColor' | 'size' | 'style'>
 
-export function IconAction({ label, onPress, style, ...props }: IconActionProps): ReactNode {
-  return <IconButton {...props} accessibilityLabel={label} onPress={() => onPress()} hitSlop={0} style={[styles.icon, style]} />
+export function IconAction({ label, onPress, repeats, style, ...props }: IconActionProps): ReactNode {
+  return (
+    <IconButton {...props} accessibilityLabel={label} onPress={singleTap({ onPress, repeats })} hitSlop={0} style={[styles.icon, style]} />
+  )
 }
 
 const styles = StyleSheet.create({

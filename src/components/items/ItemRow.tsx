@@ -10,6 +10,7 @@ import type { Item } from '@/src/types/records'
 
 import { type Action, screenReaderActions } from '../controls/action'
 import { IconAction } from '../controls/buttons'
+import { singleTap } from '../controls/singleTap'
 import { Picture, usePicture } from '../Picture'
 import { DownloadButton } from './DownloadButton'
 import { ItemSummary, useRowLabel } from './ItemSummary'
@@ -50,7 +51,7 @@ function PresentRow({ item, excerpt, isOwnFeed, onOpen, onMore }: Props & { item
             role="button"
             aria-label={label}
             {...screenReaderActions([read, star, more])}
-            onPress={() => isSwiping || onOpen(item)}
+            onPress={singleTap({ onPress: () => isSwiping || onOpen(item) })}
             onLongPress={() => isSwiping || onMore(item)}>
             <View style={!isStacked && styles.sideBySide}>
               {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item.read && styles.faded]} />}

@@ -10,6 +10,7 @@ import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 
 import type { Action } from '../controls/action'
+import { singleTap } from '../controls/singleTap'
 import { RoundIcon } from '../RoundIcon'
 import { Text } from '../Text'
 import { usePlayAction } from './useItemActions'
@@ -32,7 +33,12 @@ export function PlayButton({ item, fromSec }: { item: Item; fromSec: number | nu
         }
 
   return (
-    <TouchableRipple borderless role="button" aria-label={time ? `${label}, ${time}` : label} onPress={onPress} style={styles.target}>
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={time ? `${label}, ${time}` : label}
+      onPress={singleTap({ onPress })}
+      style={styles.target}>
       <View style={[layout.row, styles.content]}>
         <RoundIcon icon={icon} size={34} />
         <Text variant="labelMedium" numberOfLines={2} style={styles.label}>

@@ -7,6 +7,7 @@ import { useDirection } from '@/src/context/Interface'
 import { currentNotice, dismissNotice } from '@/src/context/overlays'
 import { useObserved } from '@/src/hooks/observed'
 
+import { singleTap } from '../controls/singleTap'
 import { Text } from '../Text'
 
 const LONGEST_ACTION_BESIDE = 18
@@ -25,7 +26,7 @@ export function Floating({ children }: { children?: ReactNode }): ReactNode {
         <Snackbar
           key={notice.key}
           visible
-          action={notice.action && { ...notice.action, style: isMirrored && styles.mirroredAction }}
+          action={notice.action && { ...notice.action, onPress: singleTap(notice.action), style: isMirrored && styles.mirroredAction }}
           duration={Infinity}
           onDismiss={() => dismissNotice(notice.key)}
           style={isStacked && styles.stacked}

@@ -21,8 +21,20 @@ export function TextOptions(): ReactNode {
         description={useFormat().number(readerTextSize)}
         buttons={
           <>
-            <IconAction icon="minus" label={t('reader.smaller')} disabled={!smaller} onPress={() => update({ readerTextSize: smaller })} />
-            <IconAction icon="plus" label={t('reader.larger')} disabled={!larger} onPress={() => update({ readerTextSize: larger })} />
+            <IconAction
+              repeats
+              icon="minus"
+              label={t('reader.smaller')}
+              disabled={!smaller}
+              onPress={() => update({ readerTextSize: smaller })}
+            />
+            <IconAction
+              repeats
+              icon="plus"
+              label={t('reader.larger')}
+              disabled={!larger}
+              onPress={() => update({ readerTextSize: larger })}
+            />
           </>
         }
       />

@@ -39,7 +39,13 @@ export function TransportCard({ item, chapters }: { item: Item; chapters: Chapte
         <View style={{ direction: 'ltr' }}>
           <SeekBar item={item} />
           <View style={[layout.row, styles.transport]}>
-            <IconAction icon="rewind-15" size={32} label={t('player.skipBack')} onPress={() => attempt(playback.skip(item, -SKIP_SEC))} />
+            <IconAction
+              repeats
+              icon="rewind-15"
+              size={32}
+              label={t('player.skipBack')}
+              onPress={() => attempt(playback.skip(item, -SKIP_SEC))}
+            />
             <View>
               <IconAction {...play} size={38} iconColor={colors.onPrimary} containerColor={colors.primary} style={styles.play} />
               {state === 'waiting' && (
@@ -47,6 +53,7 @@ export function TransportCard({ item, chapters }: { item: Item; chapters: Chapte
               )}
             </View>
             <IconAction
+              repeats
               icon="fast-forward-15"
               size={32}
               label={t('player.skipForward')}

@@ -102,11 +102,11 @@ export function BottomBar({ item, isFirst, isLast, onTurn, onFullScreen }: Botto
   return (
     <SafeAreaView edges={['bottom']} style={{ backgroundColor: colors.elevation.level2 }}>
       <View role="toolbar" style={[layout.row, layout.column, styles.bar]}>
-        <IconAction icon="chevron-left" label={t('reader.previous')} disabled={isFirst} onPress={() => onTurn(-1)} />
+        <IconAction repeats icon="chevron-left" label={t('reader.previous')} disabled={isFirst} onPress={() => onTurn(-1)} />
         <IconAction icon="format-size" label={t('reader.textOptions')} onPress={() => showOverlay(textOptions)} />
         {item && <ItemButtons item={item} />}
         <IconAction icon="fullscreen" label={t('reader.fullScreen')} onPress={onFullScreen} />
-        <IconAction icon="chevron-right" label={t('reader.next')} disabled={isLast} onPress={() => onTurn(1)} />
+        <IconAction repeats icon="chevron-right" label={t('reader.next')} disabled={isLast} onPress={() => onTurn(1)} />
       </View>
     </SafeAreaView>
   )
