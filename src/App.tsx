@@ -10,20 +10,16 @@ import { ServicesProvider, type Views } from '@/src/context/Services'
 import { i18n } from '@/src/locales/i18n'
 import { StartupFailedScreen } from '@/src/screens/Failed'
 import type { Runtime, Services } from './core/services'
-import type { SettingsService } from './core/settings/settings'
 
 void SplashScreen.preventAutoHideAsync()
 
 const routes = require.context('../app', true, /\.tsx?$/)
 
-interface Start {
-  settings: SettingsService
-  services: PromiseSettledResult<Services>
-}
+type Start = PromiseSettledResult<Services>
 
 async function startUp(runtime: Runtime): Promise<Start> {
   const [services] = await Promise.allSettled([runtime.services(), loadAsync(MaterialCommunityIcons.font)])
-  return { services, settings: await runtime.settings() }
+  return services
 }
 
 export function App({ runtime, views }: { runtime: Runtime; views: Views }): ReactNode {
@@ -34,13 +30,13 @@ export function App({ runtime, views }: { runtime: Runtime; views: Views }): Rea
 
   return (
     <I18nextProvider i18n={i18n}>
-      <InterfaceProvider settings={start.settings}>
-        {start.services.status === 'fulfilled' ? (
-          <ServicesProvider services={start.services.value} views={views}>
+      <InterfaceProvider settings={runtime.settings}>
+        {start.status === 'fulfilled' ? (
+          <ServicesProvider services={start.value} views={views}>
             <ExpoRoot context={routes} />
           </ServicesProvider>
         ) : (
-          <StartupFailedScreen error={start.services.reason} retry={() => startUp(runtime).then(setStart)} />
+          <StartupFailedScreen error={start.reason} retry={() => startUp(runtime).then(setStart)} />
         )}
       </InterfaceProvider>
     </I18nextProvider>

@@ -1,3 +1,4 @@
+import { packStatus } from '@/src/core/db/pack'
 import { DAY } from '@/src/utils/time'
 
 import { settle } from './fakes/clock'
@@ -15,13 +16,13 @@ test('what is packed on Wi-Fi can be found, read and played offline', async () =
   ])
   app.scheduler.runInForeground()
 
-  await app.packer.start(await app.packer.plan(ALL))
+  await app.packer.start(ALL)
   await app.downloads.whenIdle()
   network.set('offline')
   await settle()
 
-  expect(app.packer.get()).toMatchObject({ articlesReady: 1, episodesReady: 1, failedIds: [], isOver: true })
-  expect(await app.titles({ sort: 'title', downloadedOnly: true })).toEqual(['Pier', 'Tides'])
+  expect(await packStatus(app.db)).toMatchObject({ phase: 'ready', articles: 1, episodes: 1 })
+  expect(await app.titles({ sort: 'title', state: { downloaded: true } })).toEqual(['Pier', 'Tides'])
   const [post] = await app.search('harbour')
   expect((await app.reader.contentOf(post.id)).localImages.get('https://site.example/pier.png')).toMatch(/^data:image\/png;base64,/)
   await app.playback.play((await app.item('episode')).id)

@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js'
 
 import type { Files } from '@/src/types/device'
 
-import { fileAt, folderAt, locate, nullIfMissing, writeFile } from './opfs'
+import { fileAt, folderAt, locate, nullIfMissing, whenWritten, writeFile } from './opfs'
 
 declare global {
   // Browsers have this, but TypeScript's DOM types do not.
@@ -23,7 +23,10 @@ const read = async (path: string): Promise<File> => (await fileAt(path)).getFile
 const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer())
 
 export const files: Files = {
-  size: (path) => read(path).then((file) => file.size, nullIfMissing),
+  size: (path) =>
+    whenWritten(path)
+      .then(() => read(path))
+      .then((file) => file.size, nullIfMissing),
   async list(path) {
     const folder = await folderAt(path).catch(nullIfMissing)
     const entries = folder ? await Array.fromAsync(folder.values()) : []
@@ -31,11 +34,9 @@ export const files: Files = {
   },
   readText: async (path) => (await read(path)).text(),
   readBase64: async (path) => toBase64(await bytesOf(await read(path))),
-  readFirstBytes: async (path, count) => bytesOf((await read(path)).slice(0, count)),
-  async writeText(path, text) {
-    await writeFile(path, new Blob([text]).stream())
-    forget(path)
-  },
+  readBytes: async (path, start, count) => bytesOf((await read(path)).slice(start, start + count)),
+  write: (path, bytes) => writeFile(path, bytes, false).then(() => forget(path)),
+  append: (path, bytes) => writeFile(path, bytes, true).then(() => forget(path)),
   async move(from, to) {
     const { folder, name } = await locate(to, true)
     await (await fileAt(from)).move(folder, name)
@@ -43,6 +44,7 @@ export const files: Files = {
     forget(to)
   },
   async remove(path) {
+    await whenWritten(path)
     await locate(path)
       .then(({ folder, name }) => folder.removeEntry(name))
       .catch(nullIfMissing)

@@ -21,6 +21,7 @@ import { switchable } from './onScreen'
 import { Page } from './Page'
 import { secrets } from './secrets'
 import { sharing } from './sharing'
+import { slowable } from './slowFetch'
 import { speech } from './speech'
 import { openSql } from './sql'
 import { openSqlFile } from './sqlFile'
@@ -34,7 +35,7 @@ interface BrowserDevice {
 /** The phone's own parts where they work in a browser, and stand-ins for the rest. */
 export function createBrowserDevice(): BrowserDevice {
   const onScreen = switchable(createOnScreen())
-  const fetch = createRelayedFetch(network)
+  const fetch = slowable(createRelayedFetch(network))
   const video = createVideo()
   keepCoveredScreensLaidOut()
   return {

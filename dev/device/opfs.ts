@@ -1,5 +1,7 @@
 import { Failure } from '@/src/utils/failure'
 
+const writer = new Worker('/files-worker.js')
+const writes = new Map<string, Promise<void>>()
 const folders = new Map<string, FileSystemDirectoryHandle>()
 
 /** A folder under the media folder, in the browser's private file system. */
@@ -22,13 +24,23 @@ export async function fileAt(path: string, create = false): Promise<FileSystemFi
   return folder.getFileHandle(name, { create })
 }
 
-export async function writeFile(path: string, content: ReadableStream<Uint8Array>, signal?: AbortSignal): Promise<void> {
-  try {
-    const file = await fileAt(path, true)
-    await content.pipeTo(await file.createWritable(), { signal })
-  } catch (error) {
-    throw isNamed(error, 'QuotaExceededError') ? new Failure('diskFull') : error
-  }
+async function sendToWriter(path: string, bytes: Uint8Array, append: boolean): Promise<void> {
+  const { port1, port2 } = new MessageChannel()
+  writer.postMessage({ ...(await locate(path, true)), bytes: bytes.slice(), append }, [port2])
+  const { data: error } = await new Promise<MessageEvent>((resolve) => (port1.onmessage = resolve))
+  port1.close()
+  if (error) throw isNamed(error, 'QuotaExceededError') ? new Failure('diskFull') : error
+}
+
+export function writeFile(path: string, bytes: Uint8Array, append: boolean): Promise<void> {
+  const writing = sendToWriter(path, bytes, append).finally(() => writes.delete(path))
+  writes.set(path, writing)
+  return writing
+}
+
+/** A file is locked while the worker writes it. */
+export async function whenWritten(path: string): Promise<void> {
+  await Promise.allSettled([writes.get(path)])
 }
 
 export function nullIfMissing(error: unknown): null {

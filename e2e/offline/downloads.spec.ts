@@ -25,7 +25,7 @@ test('downloads show their progress, and can be paused, cancelled and deleted', 
   await app.tab('Downloads').tap()
   await expect(group(page, 'Queued', 2)).toBeVisible()
   await dev.set({ connection: 'wifi' })
-  const amount = app.text(/^[1-9]\d* KB of 235 KB$/)
+  const amount = app.text(/\b[1-9]\d* KB of 235 KB/)
   await expect.poll(() => amount.innerText()).not.toBe(await amount.innerText())
 
   await app.button('Pause all').tap()
@@ -40,6 +40,7 @@ test('downloads show their progress, and can be paused, cancelled and deleted', 
   await app.button('Delete download').tap()
   await app.choose('Delete')
   await expect(app.text('No downloads yet')).toBeVisible()
+  await dev.moveClock(2 * MINUTE)
   await expect(app.text('0 KB of 2 GB')).toBeVisible()
 })
 

@@ -42,14 +42,15 @@ export function InterfaceProvider({ settings, children }: { settings: SettingsSe
   const { theme, accent } = useSyncExternalStore(settings.subscribe, settings.get)
   const { t, i18n } = useTranslation()
   const systemScheme = useColorScheme()
-  const isDark = (theme === 'system' ? systemScheme : theme) === 'dark'
+  const scheme = theme === 'system' ? 'unspecified' : theme === 'light' ? 'light' : 'dark'
+  const isDark = (theme === 'system' ? systemScheme : scheme) === 'dark'
   const colors = { ...paletteOf(accent, isDark), backdrop: BACKDROP }
   const animation = { scale: useReducedMotion() ? 0 : 1 }
   const direction = i18n.dir(i18n.language)
 
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background])
   // So that the keyboard and the system's sheets follow a chosen theme, where the platform can be told.
-  useEffect(() => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme), [theme])
+  useEffect(() => Appearance.setColorScheme?.(scheme), [scheme])
 
   return (
     <LocaleContext value={{ direction, format: createFormat(t, i18n.language) }}>

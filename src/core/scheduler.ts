@@ -1,11 +1,13 @@
 import type { Database } from './db/database'
 import { listFeeds } from './db/feeds'
-import { trimEpisodes } from './offline/automatic'
+import { followShowOptions } from './offline/automatic'
 import type { Cache } from './offline/cache'
+import type { Packer } from './offline/packer'
 import type { Queue } from './offline/queue'
 import type { Refresher } from './feeds/refresh'
 import { isDue, nextFetchAt } from './feeds/schedule'
 import type { SettingsService } from './settings/settings'
+import type { CheckedClock } from '@/src/types/clock'
 import type { Device, Unsubscribe } from '@/src/types/device'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
@@ -30,18 +32,20 @@ export interface Scheduler {
   runInBackground(): Promise<void>
 }
 
-interface Parts extends Pick<Device, 'clock' | 'network' | 'onScreen' | 'notifier' | 'background'> {
+interface Parts extends Pick<Device, 'network' | 'onScreen' | 'notifier' | 'background'> {
   db: Database
   settings: SettingsService
   refresher: Refresher
   queue: Queue
   cache: Cache
   cleanUp: CleanUp
+  packer: Packer
+  clock: CheckedClock
   report(error: unknown): void
 }
 
 export function createScheduler(parts: Parts): Scheduler {
-  const { db, settings, refresher, queue, cache, cleanUp, clock, network, onScreen, background, report } = parts
+  const { db, settings, refresher, queue, cache, cleanUp, packer, clock, network, onScreen, background, report } = parts
   let hasInterface = false
   let recovery: Promise<void> | undefined
 
@@ -55,13 +59,14 @@ export function createScheduler(parts: Parts): Scheduler {
     await refresher.refresh(feeds, deadline)
     // A call that joined a longer refresh leaves the one notification to that.
     if (!refresher.progress.get()) await announce()
-    if (feeds.length > 0) await trimEpisodes(db)
+    if (feeds.length > 0) await followShowOptions(db, clock.trustedNow())
   }
 
   async function refreshDue(deadline?: number): Promise<void> {
     const feeds = await listFeeds(db, { kind: 'all' })
     const due = feeds.filter((feed) => isDue(feed, settings.get().refreshMinutes, clock.now()))
     await refreshFeeds(due, deadline)
+    await packer.topUp()
   }
 
   function runInForeground(): Unsubscribe {
@@ -73,7 +78,7 @@ export function createScheduler(parts: Parts): Scheduler {
       if (!hasInterface || !onScreen.get()) return
       cancelTimer = clock.after(CHECK_EVERY, catchUp)
       refreshDue().catch(report)
-      cleanUp.pruneIfDue().catch(report)
+      cleanUp.pruneIfDue().then(queue.wake, report)
     }
 
     function welcomeBack(): void {
@@ -125,6 +130,8 @@ export function createScheduler(parts: Parts): Scheduler {
       await db.drain()
     }
   }
+
+  db.onChange((topics) => topics.includes('played') && followShowOptions(db, clock.trustedNow()).catch(report))
 
   return {
     refreshProgress: refresher.progress,

@@ -4,7 +4,7 @@ import { loadKnownSites } from './db/knownSites'
 import { type ArticleDownloads, createArticleDownloads } from './offline/articles'
 import { createCache } from './offline/cache'
 import { createDownloads, type Downloads } from './offline/downloads'
-import { createMediaDownloads } from './offline/media'
+import { createPartFetcher } from './offline/parts'
 import { createQueue } from './offline/queue'
 import { createDirectory, type Directory } from './feeds/catalog/directory'
 import { createFinder, type Finder } from './feeds/finding/finder'
@@ -16,21 +16,25 @@ import { createSubscriptions, type Subscriptions } from './feeds/subscriptions'
 import { createHttp } from './http/client'
 import { type CleanUp, createCleanUp } from './library/cleanUp'
 import { createScheduler, type Scheduler } from './scheduler'
-import { createPacker, type Packer } from './offline/pack'
+import { createPacker, type Packer } from './offline/packer'
 import { createLibrary, type Library } from './library/library'
+import { createCheckedClock } from './library/checkedClock'
+import { createSavedLinks, type SavedLinks } from './library/savedLinks'
 import { createReader, type Reader } from './library/reading'
 import { createEpisodeExtras, type EpisodeExtras } from './playback/extras'
 import { createPlayback, type Playback } from './playback/playback'
 import { createLogins, type Logins } from './settings/logins'
-import { loadSettings, type SettingsService } from './settings/settings'
+import { createSettings, type SettingsService } from './settings/settings'
 import { createSharer, type Sharer } from './exchange/sharing'
 import { createReadAloud, type ReadAloud } from './playback/readAloud'
+import type { CheckedClock } from '@/src/types/clock'
 import type { Device } from '@/src/types/device'
 import { createGestures, type Gestures } from '@/src/utils/gestures'
 import { createEmitter, type Emitter } from '@/src/utils/observable'
 
-export interface Services extends Pick<Device, 'clock' | 'network' | 'onScreen' | 'notifier' | 'files'> {
+export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifier' | 'files'> {
   db: Database
+  clock: CheckedClock
   settings: SettingsService
   logins: Logins
   subscriptions: Subscriptions
@@ -39,6 +43,7 @@ export interface Services extends Pick<Device, 'clock' | 'network' | 'onScreen' 
   opml: Opml
   directory: Directory
   library: Library
+  savedLinks: SavedLinks
   reader: Reader
   articles: ArticleDownloads
   downloads: Downloads
@@ -58,13 +63,13 @@ export interface Services extends Pick<Device, 'clock' | 'network' | 'onScreen' 
 /** The app without its interface. The screens and the background task share one. */
 export interface Runtime {
   /** Apart from the rest, so that even the screen for a database that will not open has its language and theme. */
-  settings(): Promise<SettingsService>
+  settings: SettingsService
   services(): Promise<Services>
 }
 
 export function createRuntime(device: Device): Runtime {
-  const settings = untilItWorks(() => loadSettings(device))
-  return { settings, services: untilItWorks(async () => createServices(device, await settings())) }
+  const settings = createSettings(device)
+  return { settings, services: untilItWorks(() => settings.load().then(() => createServices(device, settings))) }
 }
 
 /** Keeps the first result, and tries again on the next call after a failure. */
@@ -78,29 +83,32 @@ function untilItWorks<Result>(create: () => Promise<Result>): () => Promise<Resu
 }
 
 async function createServices(device: Device, settings: SettingsService): Promise<Services> {
-  const { clock, onScreen, notifier, files, sharing, downloader, background, audio, video, speech } = device
+  const { onScreen, notifier, files, sharing, downloader, background, audio, video, speech } = device
   const [db] = await Promise.all([device.openSql().then((connection) => openDatabase(connection)), device.network.check()])
+  const clock = await createCheckedClock(db, device.clock)
   const errors = createEmitter<unknown>()
   const report = errors.emit
   const http = createHttp(device, await loadKnownSites(db))
   const { network } = http
+  http.onServerTime(({ url, time }) => clock.compareWith(url, time))
   const gestures = createGestures(device)
   const logins = createLogins(db, device.secrets)
 
   const extras = createEpisodeExtras({ db, http, logins })
   const playback = await createPlayback({ db, logins, files, network, audio, video, clock, report })
 
-  const cache = createCache({ db, files, settings })
-  const articles = createArticleDownloads({ db, http, logins, files, cache, gestures })
-  const media = createMediaDownloads({ db, http, logins, cache, extras, downloader, files, clock })
-  const queue = createQueue({ db, settings, cache, articles, media, network, clock, report })
+  const cache = createCache({ db, files, settings, clock })
+  const articles = createArticleDownloads({ db, http, logins, files, clock, cache, gestures })
+  const fetchPart = createPartFetcher({ db, http, logins, cache, articles, extras, downloader, files, clock, onScreen })
+  const queue = createQueue({ db, settings, cache, fetchPart, network, clock, report })
 
   const ingest = createIngest({ db, clock })
   const refresher = createRefresher({ db, http, ingest, logins, clock, network })
   const subscriptions = createSubscriptions({ db, http, ingest, logins, clock })
   const directory = createDirectory(db, device)
   const library = createLibrary({ db, clock })
-  const cleanUp = createCleanUp({ db, settings, cache, library, playback, logins, clock })
+  const cleanUp = createCleanUp({ db, settings, cache, playback, logins, clock })
+  const packer = createPacker({ db, settings, cache, clock, network, report, refreshFeeds: (scope) => scheduler.refresh(scope) })
   const scheduler = createScheduler({
     db,
     settings,
@@ -108,6 +116,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     queue,
     cache,
     cleanUp,
+    packer,
     clock,
     network,
     onScreen,
@@ -118,17 +127,17 @@ async function createServices(device: Device, settings: SettingsService): Promis
 
   return {
     ...{ clock, network, onScreen, notifier, files },
-    ...{ db, settings, logins, library, articles, playback, extras, cleanUp, scheduler, gestures, errors },
+    ...{ db, settings, logins, library, articles, playback, extras, cleanUp, packer, scheduler, gestures, errors },
     subscriptions,
     directory,
     finder: createFinder({ subscriptions, directory, clock }),
     imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
     opml: createOpml(db, sharing),
     reader: createReader({ db, files, clock }),
-    downloads: createDownloads({ db, queue, cache, settings, network }),
+    downloads: createDownloads({ db, queue, cache, settings, network, clock }),
     readAloud: createReadAloud({ speech, playback }),
     sharer: createSharer(db, sharing),
     backups: createBackups({ db, settings, ingest, articles, files, sharing, clock }),
-    packer: createPacker({ db, scheduler, queue, cache, clock, network, report })
+    savedLinks: createSavedLinks({ db, clock })
   }
 }

@@ -1,52 +1,65 @@
-import { DownloadTask } from 'expo-file-system'
+import { type DownloadPauseState, DownloadTask } from 'expo-file-system'
+import { Platform } from 'react-native'
 
-import type { Downloader, Transfer } from '@/src/types/device'
+import type { Downloader, DownloadRequest } from '@/src/types/device'
 import { Failure } from '@/src/utils/failure'
+import { SECOND } from '@/src/utils/time'
 
 import { isDiskFull } from './diskFull'
-import { mediaFile } from './files'
-import { nativeRequest } from './nativeRequest'
+import { destination } from './files'
+import { escapeAddress } from './nativeRequest'
+
+// On iOS, releasing a task as it ends races the library's own clean-up. So does leaving it to the garbage collector.
+const RELEASE_AFTER = 10 * SECOND
+
+const isIos = Platform.OS === 'ios'
+
+/** iOS keeps a stopped download's bytes to itself, and takes them up again only from what a pause gave. */
+const paused = new Map<string, DownloadPauseState>()
 
 /** The library gives its reason only as text. */
 function failureOf(error: unknown, bytesDone: number): Failure {
-  if (error instanceof Failure) return error
   const status = /\bHTTP (\d{3})\b/.exec(String(error))
   if (status) return new Failure('status', Number(status[1]))
   return new Failure(isDiskFull(error, bytesDone) ? 'diskFull' : 'unreachable')
 }
 
-async function run({ path, signal, onProgress, ...request }: Transfer): Promise<void> {
-  let task: DownloadTask | undefined
+async function download({ url, headers, path, signal, allowsCellular, onProgress }: DownloadRequest): Promise<void> {
+  if (signal.aborted) throw new Failure('unreachable')
   let bytesDone = 0
+  const options = {
+    headers,
+    allowsCellular,
+    onProgress({ bytesWritten, totalBytes }: { bytesWritten: number; totalBytes: number }): void {
+      // iOS may send these as bigints.
+      bytesDone = Number(bytesWritten)
+      onProgress(bytesDone, totalBytes > 0 ? Number(totalBytes) : null)
+    }
+  }
+  const key = `${path} ${allowsCellular}`
+  const earlier = paused.get(key)
+  paused.delete(key)
+  const task = earlier?.resumeData
+    ? DownloadTask.fromSavable(earlier, options)
+    : new DownloadTask(escapeAddress(url), destination(path), options)
+
+  async function stop(): Promise<void> {
+    if (task.state !== 'active') return
+    if (!isIos) return task.cancel()
+    await task.pauseAsync()
+    paused.set(key, task.savable())
+  }
+
   try {
-    const { url, headers } = await nativeRequest(request, signal)
-    task = new DownloadTask(url, mediaFile(path), {
-      headers,
-      signal,
-      onProgress({ bytesWritten, totalBytes }) {
-        // iOS may send these as bigints.
-        bytesDone = Number(bytesWritten)
-        onProgress(bytesDone, totalBytes > 0 ? Number(totalBytes) : null)
-      }
-    })
-    await task.downloadAsync()
+    // On Android a cancelled task may never settle.
+    const stopped = new Promise<void>((resolve) => signal.addEventListener('abort', () => resolve(stop().catch(() => {}))))
+    const file = await Promise.race([earlier?.resumeData ? task.resumeAsync() : task.downloadAsync(), stopped])
+    if (!file) throw await stopped
   } catch (error) {
     throw failureOf(error, bytesDone)
   } finally {
-    // Holding the task until now also keeps it from being collected, which would cancel it.
-    task?.release()
+    setTimeout(() => task.release(), RELEASE_AFTER)
   }
 }
 
-export const downloader: Downloader = {
-  download: (transfer) =>
-    new Promise((resolve, reject) => {
-      // On Android a cancelled task may never settle.
-      const cancel = (): void => reject(new Error('The download was cancelled'))
-      if (transfer.signal.aborted) return cancel()
-      transfer.signal.addEventListener('abort', cancel)
-      run(transfer)
-        .then(resolve, reject)
-        .finally(() => transfer.signal.removeEventListener('abort', cancel))
-    })
-}
+export const downloader: Downloader = { download, runsWhileSuspended: isIos }

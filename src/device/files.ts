@@ -7,11 +7,11 @@ import { writing } from './diskFull'
 // plugins/withBackupRules.ts and modules/media-folder keep this folder out of the system's backups.
 const MEDIA_FOLDER = 'media'
 
-export function mediaFile(path: string): File {
+function mediaFile(path: string): File {
   return new File(Paths.document, MEDIA_FOLDER, path)
 }
 
-function destination(path: string): File {
+export function destination(path: string): File {
   const file = mediaFile(path)
   file.parentDirectory.create({ intermediates: true, idempotent: true })
   return file
@@ -29,15 +29,17 @@ export const files: Files = {
   },
   readText: (path) => mediaFile(path).text(),
   readBase64: (path) => mediaFile(path).base64(),
-  async readFirstBytes(path, count) {
+  async readBytes(path, start, count) {
     const handle = mediaFile(path).open(FileMode.ReadOnly)
     try {
+      handle.offset = start
       return handle.readBytes(count)
     } finally {
       handle.close()
     }
   },
-  writeText: (path, text) => writing(() => destination(path).write(text)),
+  write: (path, bytes) => writing(() => destination(path).write(bytes)),
+  append: (path, bytes) => writing(() => destination(path).write(bytes, { append: true })),
   move: (from, to) => writing(() => mediaFile(from).move(destination(to), { overwrite: true })),
   async remove(path) {
     const file = mediaFile(path)

@@ -17,7 +17,7 @@ const PROBE_HEADERS = { Range: 'bytes=0-0', 'Cache-Control': 'no-cache' }
 const isLogin = (header: string): boolean => header.toLowerCase() === 'authorization'
 
 /** Native address parsers refuse characters that the web's leaves as they are. */
-function escapeAddress(address: string): string {
+export function escapeAddress(address: string): string {
   const { protocol, hostname, port, pathname, search } = new URL(address)
   const rest = `${pathname}${search}`.replace(/[[\]{}|\\^`]|%(?![\da-f]{2})/gi, encodeURIComponent)
   return `${protocol}//${toASCII(hostname)}${port && `:${port}`}${rest}`

@@ -34,7 +34,7 @@ export function useFeeds(): Feed[] | undefined {
   })
 }
 
-export function useFeed(id: string | undefined): StoredFeed | null | undefined {
+export function useFeed(id: string | null | undefined): StoredFeed | null | undefined {
   return useStored(['feed', id], ['feeds', 'unread'], async (db) => (id ? getFeed(db, id) : null))
 }
 

@@ -3,7 +3,9 @@ import { useQuery } from '@tanstack/react-query'
 import { useServices } from '@/src/context/Services'
 import type { Db } from '@/src/core/db/database'
 import { getItems } from '@/src/core/db/items'
+import { countItems } from '@/src/core/db/lists'
 import { listUpNext } from '@/src/core/db/upNext'
+import type { ListQuery } from '@/src/types/lists'
 import type { Item } from '@/src/types/records'
 
 import { useStored } from './useStored'
@@ -37,6 +39,10 @@ export function useItem(id: string, asListed?: Item): Item | null | undefined {
     placeholderData: asListed,
     throwOnError: true
   }).data
+}
+
+export function useItemCount(list: ListQuery): number | undefined {
+  return useStored(['count', list], ['items', 'positions', 'arrivals', 'removals'], (db) => countItems(db, list))
 }
 
 export function useUpNext(): Item[] | undefined {

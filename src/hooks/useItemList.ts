@@ -4,13 +4,13 @@ import { useCallback, useId, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
 import { lastArrival, missingIds } from '@/src/core/db/lists'
-import type { Cursor, ItemSource, ListedItem } from '@/src/types/lists'
+import type { Cursor, ListedItem, ListQuery } from '@/src/types/lists'
 
 import { useStored } from './useStored'
 
 /** One visit to a list. Its order is frozen, so rows that are read meanwhile stay where they are. */
 export interface ItemListState {
-  source: ItemSource
+  source: ListQuery
   /** Undefined until the first page has loaded. */
   items: ListedItem[] | undefined
   next: Cursor | null
@@ -28,7 +28,7 @@ export interface ItemListState {
   reload(): unknown
 }
 
-export function useItemList(source: ItemSource): ItemListState {
+export function useItemList(source: ListQuery): ItemListState {
   const { db, library } = useServices()
   const [visit, setVisit] = useState(0)
   const key = JSON.stringify([useId(), visit, source])

@@ -9,7 +9,7 @@ import type { Marked } from '@/src/core/library/library'
 export function useMarkRead(restart?: () => void): { markRead(marking: Promise<Marked>): void; isMarking: boolean } {
   const { t } = useTranslation()
   const { mutate, isPending } = useMutation({
-    mutationFn: (work: Promise<void>) => work,
+    mutationFn: (work: Promise<unknown>) => work,
     onSuccess: () => restart?.(),
     onError: useServices().errors.emit
   })

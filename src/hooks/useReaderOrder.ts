@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import { useEffect, useId, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
-import type { Cursor, ItemSource } from '@/src/types/lists'
+import type { Cursor, ListQuery } from '@/src/types/lists'
 
 import type { ItemListState } from './useItemList'
 
@@ -12,7 +12,7 @@ const LOOK_AHEAD = 25
 interface Order {
   ids: string[]
   next: Cursor | null
-  source: ItemSource | null
+  source: ListQuery | null
 }
 
 // A list's order is too long for a route's parameters.

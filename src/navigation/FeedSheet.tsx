@@ -17,7 +17,7 @@ import type { Marked } from '@/src/core/library/library'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 
-import { usePackAction } from './PackSheet'
+import { usePackAction } from '@/src/components/pack/PackSheet'
 
 export function useFeedSettingsAction(feedId: string): Action {
   const { t } = useTranslation()
@@ -32,8 +32,7 @@ export function useMarkAllAction(scope: FeedScope): Action {
   const { t } = useTranslation()
   const { db, library } = useServices()
   const { markRead } = useMarkRead()
-  const mark = async (): Promise<Marked> =>
-    library.markListRead({ scope, sort: 'dateDesc', hideRead: true, downloadedOnly: false }, await lastArrival(db))
+  const mark = async (): Promise<Marked> => library.markListRead({ scope, sort: 'dateDesc' }, await lastArrival(db))
   return { icon: 'check-all', label: t('list.markAll'), onPress: () => markRead(mark()) }
 }
 

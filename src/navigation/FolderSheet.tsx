@@ -15,7 +15,7 @@ import { useAttempt } from '@/src/hooks/useAttempt'
 import type { Folder } from '@/src/types/records'
 
 import { useMarkAllAction } from './FeedSheet'
-import { usePackAction } from './PackSheet'
+import { usePackAction } from '@/src/components/pack/PackSheet'
 
 export function FolderSheet({ folder: { id, name } }: { folder: Folder }): ReactNode {
   const { t } = useTranslation()

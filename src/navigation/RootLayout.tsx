@@ -3,6 +3,7 @@ import { Fragment, type ReactNode, useEffect, useEffectEvent } from 'react'
 import { useTheme } from 'react-native-paper'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 
+import { DownloadWatch } from '@/src/components/downloads/DownloadWatch'
 import { useDirection, useFormat } from '@/src/context/Interface'
 import { closeOverlay, currentOverlay, showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
@@ -47,6 +48,7 @@ export function RootLayout(): ReactNode {
             <ScreenStack />
           </SafeAreaProvider>
         </SafeAreaView>
+        <DownloadWatch />
         <Fragment key={overlay?.key}>{overlay?.content}</Fragment>
       </LocaleProvider>
     </ThemeProvider>

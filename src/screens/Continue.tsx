@@ -6,24 +6,22 @@ import { ItemList } from '@/src/components/items/ItemList'
 import { Screen } from '@/src/components/Screen'
 import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
-import { setItemState } from '@/src/core/db/items'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useItemList, useReloadOnReturn } from '@/src/hooks/useItemList'
 import type { Item } from '@/src/types/records'
 
 export function ContinueScreen(): ReactNode {
   const { t } = useTranslation()
-  const { db, playback } = useServices()
+  const { library, playback } = useServices()
   const attempt = useAttempt()
-  const list = useItemList({ unfinished: true })
+  const list = useItemList({ scope: { kind: 'continue' }, sort: 'dateDesc' })
   useReloadOnReturn(list)
 
-  async function remove({ id, playPositionSec, readProgress }: Item): Promise<void> {
-    const setPlace = (place: Pick<Item, 'playPositionSec' | 'readProgress'>): Promise<unknown> =>
-      setItemState(db, [id], place).then(list.reload)
-    if (playback.get()?.itemId === id) await playback.close()
-    await setPlace({ playPositionSec: 0, readProgress: 0 })
-    showNotice(t('continue.removed'), { label: t('common.undo'), onPress: () => attempt(setPlace({ playPositionSec, readProgress })) })
+  async function remove(item: Item): Promise<void> {
+    if (playback.get()?.itemId === item.id) await playback.close()
+    const { undo } = await library.forgetPlace(item)
+    await list.reload()
+    showNotice(t('continue.removed'), { label: t('common.undo'), onPress: () => attempt(undo().then(list.reload)) })
   }
 
   return (

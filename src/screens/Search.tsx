@@ -10,7 +10,7 @@ import { useSettledText } from '@/src/hooks/useSettledText'
 
 function Results({ search }: { search: string }): ReactNode {
   const { t } = useTranslation()
-  const list = useItemList({ search })
+  const list = useItemList({ scope: { kind: 'library' }, text: search, sort: 'dateDesc' })
   useReloadOnReturn(list)
   return <ItemList list={list} empty={<EmptyState icon="magnify-close" title={t('search.empty')} hint={t('search.emptyHint')} />} />
 }

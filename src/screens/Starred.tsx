@@ -10,9 +10,9 @@ import { useItemList, useReloadOnReturn } from '@/src/hooks/useItemList'
 export function StarredScreen(): ReactNode {
   const { t } = useTranslation()
   const { query, sort, downloadedOnly, filterChip } = useListOptions({ kind: 'starred' })
-  const list = useItemList({ list: query })
+  const list = useItemList(query)
   useReloadOnReturn(list)
-  const empty = query.downloadedOnly
+  const empty = query.state?.downloaded
     ? { title: t('list.empty'), hint: t('list.noDownloadsHint') }
     : { title: t('starred.empty'), hint: t('starred.emptyHint') }
 

@@ -1,24 +1,34 @@
-import type { Item } from './records'
+import type { Item, ItemKind } from './records'
 import type { Sort } from './settings'
 
 export type FeedScope = { kind: 'all' } | { kind: 'feed' | 'folder'; id: string }
-export type Scope = FeedScope | { kind: 'starred' }
+/**
+ * `library` is every stored item, those of hidden feeds too. `ready` is what is downloaded and has yet to be read or played.
+ * `history` and `continue` have an order of their own: the latest first.
+ */
+export type Scope = FeedScope | { kind: 'library' | 'shows' | 'starred' | 'ready' | 'history' | 'continue' }
 
+/** Describes every list. Whatever is left out narrows nothing. */
 export interface ListQuery {
   scope: Scope
+  kind?: ItemKind
+  /** Words to search for. Results are always newest first. */
+  text?: string
+  state?: {
+    unread?: boolean
+    unplayed?: boolean
+    downloaded?: boolean
+    /** Lists of feeds leave out muted items, unless this is set. */
+    withMuted?: boolean
+  }
   sort: Sort
-  hideRead: boolean
-  downloadedOnly: boolean
 }
-
-/** Anything that yields items in order, for a list and for the Reader that swipes through it. */
-export type ItemSource = { list: ListQuery } | { search: string } | { unfinished: true }
 
 /** The last row of a page, from which the next page goes on. */
 export interface Cursor {
   id: string
-  read: boolean
-  titleRank: number | null
+  /** Its value in whatever the list is ordered by ahead of the date. */
+  sortKey: number
 }
 
 export interface Excerpt {

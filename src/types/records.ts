@@ -1,3 +1,4 @@
+import type { CachedState } from './downloads'
 import type { Strings } from './strings'
 
 // Times are milliseconds since 1970, and paths are relative to the app's media folder.
@@ -19,6 +20,12 @@ export interface Feed {
   imagePath: string | null
   language: string | null
   kind: FeedKind
+  /** Most of its items are episodes. */
+  isShow: boolean
+  /** Its episodes are meant to be heard from the first. */
+  isSerial: boolean
+  /** The next page of its archive that has not been loaded. */
+  olderUrl: string | null
   folderId: string | null
   hidden: boolean
   notify: boolean
@@ -27,8 +34,14 @@ export interface Feed {
   keepEpisodes: number
   deleteWhenPlayed: boolean
   speed: number
+  skipStartSec: number
+  skipEndSec: number
+  opensFullArticle: boolean
+  /** Items published before this arrive read. */
+  readBefore: number | null
   hasLogin: boolean
   unread: number
+  unplayed: number
   etag: string | null
   lastModified: string | null
   /** When the whole feed was last received, as opposed to a 304. */
@@ -50,21 +63,26 @@ export interface Folder {
   collapsed: boolean
 }
 
-export type CachedState = 'none' | 'queued' | 'cached' | 'failed'
+export type ItemKind = 'article' | 'episode'
 
 /** An item without its text, which is stored apart so that lists stay light. */
 export interface Item {
   id: string
-  feedId: string
+  /** Null for a saved link. */
+  feedId: string | null
+  kind: ItemKind
   sourceName: string
   guid: string
   title: string
+  summary: string
   link: string | null
   author: string | null
   publishedAt: number
   read: boolean
   starred: boolean
   cachedState: CachedState
+  /** The episode's own file is on the device. */
+  hasMedia: boolean
   /** The item's picture; for an episode without one, the show's. */
   imageUrl: string | null
   imagePath: string | null
@@ -78,6 +96,14 @@ export interface Item {
   played: boolean
   /** How far down the page the reader stopped, from 0 to 1. 0 once finished. */
   readProgress: number
+  /** The paragraph at which the reader stopped, counted from 0. */
+  readPlace: number
+  /** About how long its stored text takes to read. */
+  readingSec: number
+  /** When the position or the reading place last changed. */
+  leftOffAt: number
+  /** When it was last opened or played. 0 for never. */
+  openedAt: number
   fetchedAt: number
 }
 
@@ -105,33 +131,6 @@ export interface Cue {
   startSec: number
   text: string
   speaker?: string
-}
-
-export type DownloadType = 'article' | 'episode' | 'image'
-export type DownloadState = 'queued' | 'active' | 'done' | 'failed' | 'cancelled'
-
-/** Who asked for a download. Higher goes first. */
-export const PRIORITY = { automatic: 0, pack: 1, manual: 2 } as const
-export type Priority = (typeof PRIORITY)[keyof typeof PRIORITY]
-
-export interface Download {
-  id: string
-  itemId: string
-  type: DownloadType
-  /** An image's address. Other jobs take theirs from the item when they run. */
-  url: string
-  state: DownloadState
-  bytesDone: number
-  bytesTotal: number | null
-  localPath: string | null
-  attempts: number
-  error: Problem | null
-  retryAt: number
-  priority: Priority
-  /** The user let this job use any network. */
-  anyNetwork: boolean
-  /** The user let this job exceed the cache limit. */
-  anySize: boolean
 }
 
 export interface Login {

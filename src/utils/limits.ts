@@ -9,6 +9,8 @@ export const LIMITS = {
   pageMb: 5,
   pagesPerArticle: 20,
   imageMb: 15,
+  episodeMb: 4000,
+  slowestKbPerSec: 2,
   backupMb: 200,
   imagesPerArticle: 200,
   redirects: 10,

@@ -44,20 +44,23 @@ test('items that had been pruned arrive as read', async () => {
   await old.subscribe(POSTS.slice(0, 2))
   await old.markRead('read')
   old.device.clock.jump(40 * DAY)
-  await old.cleanUp.pruneIfDue()
+  await old.scheduler.runInBackground()
   expect(await old.titles()).toEqual(['Story unread'])
   await restore(app, await backupOf(old))
   await app.publish(POSTS.slice(0, 2))
-  expect(await app.titles({ hideRead: true })).toEqual(['Story unread'])
+  expect(await app.titles({ state: { unread: true } })).toEqual(['Story unread'])
 })
 
 test('stories that share a link and have no guid keep their own marks', async () => {
   const [wednesday, tuesday, monday] = [6, 5, 4].map((day) => ({ title: `Day ${day}`, link: at('today'), date: Date.UTC(2027, 0, day) }))
   const old = await launch()
   await old.subscribe([monday])
-  await old.library.setStarred(await old.item(at('today')), true)
+  await old.library.setStarred(await old.ids(at('today')), true)
   await old.publish([tuesday, monday])
-  await old.library.markRead((await old.items()).map(({ id }) => id))
+  await old.library.setRead(
+    (await old.items()).map(({ id }) => id),
+    true
+  )
   await restore(app, await backupOf(old))
   await app.publish([wednesday, tuesday, monday])
   expect(await app.items()).toMatchObject([{ read: false }, { read: true }, { title: 'Day 4', read: true, starred: true }])

@@ -81,7 +81,7 @@ test('a backup holds no password and no media', async () => {
   await app.subscriptions.subscribe(await app.subscriptions.preview(withLogin(FEED_URL)))
   app.device.web.serve(at('post'), webPage(`${longText('estuary')}<img src="/a.png">`))
   app.device.downloader.complete(at('a.png'), png(50_000))
-  await app.library.setStarred(await app.item('post'), true)
+  await app.library.setStarred([(await app.item('post')).id], true)
   await app.scheduler.runInBackground()
   const [withAudio] = app.offer([episode('post', { bytes: 50_000 })])
   await app.publish([{ ...withAudio, link: withLogin(at('post')), audio: withLogin(withAudio.audio) }])
@@ -97,7 +97,7 @@ test('a backup holds no password and no media', async () => {
 
 test('a downloaded text that the feed has since cut short is backed up whole', async () => {
   const [old, app] = [await launchWith([article('post')]), await launch()]
-  await old.library.setStarred(await old.item('post'), true)
+  await old.library.setStarred([(await old.item('post')).id], true)
   await old.downloads.whenIdle()
   await old.publish([teaser('post')])
   await restore(app, await backupOf(old))
@@ -106,7 +106,7 @@ test('a downloaded text that the feed has since cut short is backed up whole', a
 
 test("a starred item whose file has vanished is backed up with the feed's text", async () => {
   const app = await launchWith([article('post')])
-  await app.library.setStarred(await app.item('post'), true)
+  await app.library.setStarred([(await app.item('post')).id], true)
   await app.downloads.whenIdle()
   app.device.files.contents.clear()
   expect(JSON.parse(await backupOf(app)).feeds[0].items).toMatchObject([{ contentHtml: longText('post'), fullHtml: null }])
@@ -121,7 +121,7 @@ test('starred items with odd values are written and come back the same', async (
   ]
   const [old, app] = [await launch(), await launch()]
   await old.subscribe(odd)
-  for (const item of await old.items()) await old.library.setStarred(item, true)
+  for (const item of await old.items()) await old.library.setStarred([item.id], true)
   const file = await backupOf(old)
   await restore(app, file)
   expect([(await app.items()).length, await backupOf(app)]).toEqual([odd.length, file])

@@ -38,7 +38,7 @@ export async function usedPhone() {
   const gone = await app.subscribe(dated(2, [post('orphan'), post('dropped')]), { url: GONE_URL, channel: { title: 'Gone' } })
 
   app.device.web.serve(at('extracted'), webPage(PAGE_TEXT))
-  for (const guid of ['starred', 'extracted', 'orphan']) await app.library.setStarred(await app.item(guid), true)
+  for (const guid of ['starred', 'extracted', 'orphan']) await app.library.setStarred([(await app.item(guid)).id], true)
   await app.markRead('read', 'extracted', 'halfRead')
   await app.reader.saveProgress(await app.id('halfRead'), 0.5)
   await app.play('played')

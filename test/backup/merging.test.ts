@@ -61,9 +61,9 @@ test("the phone's own feeds, options, folders and Up next stay, and come first",
 test('nothing loses its read mark or its star', async () => {
   await app.subscribe(POSTS)
   await app.markRead('unread', 'starred')
-  await app.library.setStarred(await app.item('halfRead'), true)
+  await app.library.setStarred([(await app.item('halfRead')).id], true)
   await restore(app, file)
-  expect(await app.titles({ hideRead: true })).not.toContainEqual(expect.stringMatching(/^Story/))
+  expect(await app.titles({ state: { unread: true } })).not.toContainEqual(expect.stringMatching(/^Story/))
   expect((await app.item('halfRead')).starred).toBe(true)
 })
 
@@ -71,7 +71,7 @@ test('an item that was read and pruned here comes back for its star, still read'
   await app.subscribe(POSTS)
   await app.markRead('starred')
   app.device.clock.jump(40 * DAY)
-  await app.cleanUp.pruneIfDue()
+  await app.scheduler.runInBackground()
   expect(await app.item('starred')).toBeUndefined()
   await restore(app, file)
   expect(await app.item('starred')).toMatchObject({ starred: true, read: true })
@@ -140,7 +140,7 @@ test('a feed whose move only the backup knows of is not added a second time', as
 test('a feed that was deleted here is subscribed again, and one that was deleted there stays subscribed', async () => {
   await app.subscribe([], { url: 'https://gone.example/feed.xml' })
   const id = await app.subscribe(POSTS)
-  await app.library.setStarred(await app.item('unread'), true)
+  await app.library.setStarred([(await app.item('unread')).id], true)
   await app.cleanUp.deleteFeed(id)
   await restore(app, file)
   expect(await feedUrls(app)).toEqual(['https://gone.example/feed.xml', FEED_URL, SHOW_URL])

@@ -3,9 +3,10 @@ export const settle = () => new Promise((resolve) => setImmediate(resolve))
 
 export function createFakeClock(start = Date.UTC(2027, 0, 15, 12)) {
   let time = start
+  let error = 0
   const timers = new Set()
   return {
-    now: () => time,
+    now: () => time + error,
     yieldToScreen: async () => {},
     after(ms, callback) {
       const timer = { at: time + ms, callback }
@@ -29,6 +30,9 @@ export function createFakeClock(start = Date.UTC(2027, 0, 15, 12)) {
 
     /** Moves time on with no timer firing, as on Android while the app is off screen. */
     jump: (ms) => void (time += ms),
+    /** Sets the phone's clock wrong by this much. Servers go on giving the true time. */
+    setError: (ms) => void (error = ms),
+    trueTime: () => time,
     dropTimers: () => timers.clear()
   }
 }

@@ -25,7 +25,7 @@ export function createFakeDevice(overrides = {}) {
   const clock = overrides.clock ?? createFakeClock()
   const network = { ...createStore('wifi'), check: async () => {} }
   const files = createFakeFiles()
-  const web = createFakeWeb(network)
+  const web = createFakeWeb(network, clock)
   const sql = overrides.sql ?? openTestSql()
   const intervals = []
   return {
@@ -38,7 +38,7 @@ export function createFakeDevice(overrides = {}) {
     openSql: async () => sql,
     openSqlFile,
     fetch: web.fetch,
-    downloader: createFakeDownloader(files, network),
+    downloader: createFakeDownloader(files, web),
     settingsStore: createFakeStore(),
     secrets: createFakeStore(),
     audio: createFakePlayer(clock),

@@ -7,21 +7,23 @@ export function createFakeFiles() {
     return contents.get(path)
   }
 
+  const put = (path, ...parts) => {
+    if (files.isFull) throw new Failure('diskFull')
+    contents.set(path, Buffer.concat(parts.map((part) => Buffer.from(part))))
+  }
+
   const files = {
     contents,
     isFull: false,
     root: 'file:///documents/',
-    write(path, data) {
-      if (files.isFull) throw new Failure('diskFull')
-      contents.set(path, Buffer.from(data))
-    },
 
     size: async (path) => contents.get(path)?.length ?? null,
     list: async (folder) => [...contents.keys()].filter((path) => path.startsWith(`${folder}/`)),
     readText: async (path) => read(path).toString(),
     readBase64: async (path) => read(path).toString('base64'),
-    readFirstBytes: async (path, count) => new Uint8Array(read(path).subarray(0, count)),
-    writeText: async (path, text) => files.write(path, text),
+    readBytes: async (path, start, count) => new Uint8Array(read(path).subarray(start, start + count)),
+    write: async (path, bytes) => put(path, bytes),
+    append: async (path, bytes) => put(path, contents.get(path) ?? '', bytes),
     async move(from, to) {
       contents.set(to, read(from))
       contents.delete(from)

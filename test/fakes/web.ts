@@ -2,10 +2,11 @@ const PORTAL_PAGE = '<html><body>Sign in to use this network</body></html>'
 
 /**
  * Canned answers by address. An answer is a body, `{ status, headers, body }`, or a function from the request to either.
+ * A body can be a generator of its pieces.
  * An address with no answer cannot be reached, and an answer with an ETag gives 304 to a request that has it.
  * `internet` can be set to `none`, or to `portal`, which answers every http request with its own page.
  */
-export function createFakeWeb(network) {
+export function createFakeWeb(network, clock) {
   const answers = new Map()
   const requests = []
   const probes = []
@@ -30,10 +31,12 @@ export function createFakeWeb(network) {
     const answer = typeof given === 'string' || ArrayBuffer.isView(given) ? { body: given } : given
     const isUnchanged = answer.headers?.etag && answer.headers.etag === headers['If-None-Match']
     const status = isUnchanged ? 304 : (answer.status ?? 200)
-    const parts = answer.body === undefined || isUnchanged ? [] : [new Uint8Array(Buffer.from(answer.body))]
-    const read = async () => ({ done: parts.length === 0, value: parts.pop() })
+    const { body } = answer
+    const parts = body?.next ? body : (body === undefined || isUnchanged ? [] : [new Uint8Array(Buffer.from(body))]).values()
+    const read = async () => parts.next()
+    const received = new Headers({ date: new Date((clock.trueTime ?? clock.now)()).toUTCString(), ...answer.headers })
     // Like the phone's, this is not an instance of Response.
-    return { status, ok: status >= 200 && status < 300, headers: new Headers(answer.headers), body: { getReader: () => ({ read, cancel: async () => {} }) } }
+    return { status, ok: status >= 200 && status < 300, headers: received, body: { getReader: () => ({ read, cancel: async () => {} }) } }
   }
 
   const web = {

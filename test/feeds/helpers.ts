@@ -18,7 +18,7 @@ export const takeRequests = (app) => app.device.web.requests.splice(0).map(({ ur
 
 export const column = (app, sql) => app.device.sql.raw.all(sql).map((row) => Object.values(row)[0])
 
-export const queuedGuids = (app) => column(app, 'SELECT guid FROM downloads JOIN items ON items.id = itemId ORDER BY downloads.id')
+export const queuedGuids = (app) => column(app, 'SELECT guid FROM downloads JOIN items ON items.id = itemId ORDER BY place')
 
 export const stories = (...guids) => guids.map((guid) => ({ guid }))
 

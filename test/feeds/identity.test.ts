@@ -1,4 +1,4 @@
-import { setItemState } from '@/src/core/db/items'
+import { setItemState } from '@/src/core/db/states'
 import { DAY, HOUR } from '@/src/utils/time'
 
 import { startApp } from '../support/app'

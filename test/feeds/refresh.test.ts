@@ -79,7 +79,9 @@ test('a scheduled refresh waits out the backoff', async () => {
 })
 
 test('setting the clock back does not stop refreshes', async () => {
-  clock.jump(-30 * DAY)
+  clock.setError(-30 * DAY)
+  await app.scheduler.refreshDue()
+  clock.jump(HOUR)
   await app.scheduler.refreshDue()
   expect(takeRequests(app)).toEqual([FEED_URL])
 })

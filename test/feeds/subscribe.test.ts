@@ -121,7 +121,7 @@ test('one audio post makes a blog a podcast, and its other posts still download 
   const id = await app.subscribe([], { autoDownload: 'both' })
   await app.publish([{ guid: 'post' }, episode('talk')])
   expect((await app.feed(id)).kind).toBe('podcast')
-  expect(column(app, 'SELECT type FROM downloads ORDER BY id')).toEqual(['article', 'episode'])
+  expect(column(app, 'SELECT part FROM transfers ORDER BY id')).toEqual(['text', 'text', 'media'])
 })
 
 test('a blank name gives a feed its own name back', async () => {

@@ -35,10 +35,13 @@ test('an item that is edited and given a new date stays in its place', async () 
 test('the next page goes on from the same row after items arrive and the first page is read', async () => {
   const app = await startApp()
   const archive = numbered('a', 60)
-  const source = { list: listOf({ hideRead: true }) }
+  const source = listOf({ state: { unread: true } })
   await app.subscribe(archive)
   const first = await app.library.page(source)
-  await app.library.markRead(first.items.map(({ id }) => id))
+  await app.library.setRead(
+    first.items.map(({ id }) => id),
+    true
+  )
   await app.publish([...numbered('b', 5), ...archive])
   const second = await app.library.page(source, first.next)
   expect(titles([...first.items, ...second.items])).toEqual(titles(archive))

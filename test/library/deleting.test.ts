@@ -14,7 +14,7 @@ beforeEach(async () => {
   ENTRIES.forEach(({ audio }) => app.device.downloader.complete(audio, mp3()))
   id = await app.subscribe(ENTRIES, { customTitle: 'Mine', notify: true })
   await download(app, 'starred', 'saved')
-  await app.library.setStarred(await app.item('starred'), true)
+  await app.library.setStarred([(await app.item('starred')).id], true)
 })
 
 const storedGuids = () => column(app, 'SELECT guid FROM items ORDER BY guid')
@@ -55,7 +55,8 @@ test('starred items rejoin a feed that moved while it was deleted', async () => 
 
 test('nothing is left of a deleted feed once its last star is gone', async () => {
   await app.cleanUp.deleteFeed(id)
-  await app.library.setStarred((await starredItems())[0], false)
+  await app.library.setStarred([(await starredItems())[0].id], false)
+  app.device.clock.jump(60_000)
   await app.cleanUp.finishDeletions()
   expect(column(app, 'SELECT id FROM feeds UNION SELECT feedId FROM entries')).toEqual([])
   expect(app.device.files.contents.size).toBe(0)

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 
 import { listFeeds } from '@/src/core/db/feeds'
-import { setItemState } from '@/src/core/db/items'
-import { countStarred } from '@/src/core/db/lists'
+import { setItemState } from '@/src/core/db/states'
+import { countItems } from '@/src/core/db/lists'
 import { ensureFolder } from '@/src/core/feeds/folders'
 import { SORTS } from '@/src/types/settings'
 import { DAY } from '@/src/utils/time'
@@ -41,8 +41,10 @@ const guids = (items) => items.map(({ guid }) => guid)
 function openFloatSql() {
   const connection = openTestSql()
   function all(sql, params) {
-    const placeholders = params.map((param) => (typeof param === 'number' ? '(? + 0.0)' : '?'))
-    const rewritten = sql.replaceAll('?', () => placeholders.shift())
+    let count = 0
+    const rewritten = sql.replace(/\?(\d*)/g, (mark, number) =>
+      typeof params[(number || ++count) - 1] === 'number' ? `(${mark} + 0.0)` : mark
+    )
     return connection.all(rewritten, params)
   }
   return { ...connection, all }
@@ -66,7 +68,8 @@ describe.each([
     const ids = new Map((await app.db.query('SELECT guid, id FROM items')).map(({ guid, id }) => [guid, id]))
     for (const { guid, read, starred, downloaded } of ENTRIES) {
       await setItemState(app.db, [ids.get(guid)], { read, starred })
-      if (downloaded) await app.db.query("UPDATE items SET cachedState = 'cached' WHERE id = ?", [ids.get(guid)])
+      if (downloaded)
+        await app.db.query("INSERT INTO downloads (itemId, state, priority, place) VALUES (?, 'cached', 1, 1)", [ids.get(guid)])
     }
     await app.cleanUp.deleteFeed(feeds.deleted.id)
     scopes = {
@@ -87,9 +90,9 @@ describe.each([
         expect(await listed()).toEqual(guids(expected))
       })
 
-      test('hides read items, except among the starred and the downloaded', async () => {
-        expect(await listed({ hideRead: true })).toEqual(guids(expected.filter(({ read }) => !read || name === 'Starred')))
-        expect(await listed({ hideRead: true, downloadedOnly: true })).toEqual(guids(expected.filter(({ downloaded }) => downloaded)))
+      test('can be narrowed to what is unread or downloaded', async () => {
+        expect(await listed({ state: { unread: true } })).toEqual(guids(expected.filter(({ read }) => !read)))
+        expect(await listed({ state: { downloaded: true } })).toEqual(guids(expected.filter(({ downloaded }) => downloaded)))
       })
     })
   })
@@ -103,6 +106,6 @@ describe.each([
     const unreadIn = (name) => ENTRIES.filter(({ feed, read }) => feed === name && !read).length
     const counts = (await listFeeds(app.db)).map(({ title, unread }) => [title, unread])
     expect(counts).toEqual(FEEDS.slice(0, -1).map((name) => [name, unreadIn(name)]))
-    expect(await countStarred(app.db)).toBe(ENTRIES.filter(({ starred }) => starred).length)
+    expect(await countItems(app.db, { scope: scopes.Starred })).toBe(ENTRIES.filter(({ starred }) => starred).length)
   })
 })

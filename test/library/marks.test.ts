@@ -1,12 +1,13 @@
-import { setItemState } from '@/src/core/db/items'
-import { countArrivedAfter, countUnfinished, lastArrival } from '@/src/core/db/lists'
+import { setItemState } from '@/src/core/db/states'
+import { countArrivedAfter, countItems, lastArrival } from '@/src/core/db/lists'
 import { DAY, HOUR, SECOND } from '@/src/utils/time'
 
 import { listOf, startApp } from '../support/app'
 
 const OTHER_URL = 'https://other.example/feed.xml'
+const CONTINUE = listOf({ scope: { kind: 'continue' } })
 const named = (...titles) => titles.map((title) => ({ guid: title, title }))
-const unread = (app, list) => app.titles({ hideRead: true, ...list })
+const unread = (app, list) => app.titles({ state: { unread: true }, ...list })
 const markList = async (app, list, days) => app.library.markListRead(listOf(list), await lastArrival(app.db), days)
 const CLOCK_CHANGES = [
   ['an hour later', HOUR],
@@ -36,7 +37,13 @@ test('a list counts as new only the arrivals that it would show', async () => {
   await app.subscribe(named('elsewhere'), { url: OTHER_URL })
   await app.subscribe(named('hidden'), { url: 'https://hidden.example/', hidden: true })
   await app.library.setRead([(await app.item('seen')).id], true)
-  const lists = [{}, { hideRead: true }, { scope: { kind: 'feed', id } }, { scope: { kind: 'starred' } }, { downloadedOnly: true }]
+  const lists = [
+    {},
+    { state: { unread: true } },
+    { scope: { kind: 'feed', id } },
+    { scope: { kind: 'starred' } },
+    { state: { downloaded: true } }
+  ]
   expect(await Promise.all(lists.map((list) => countArrivedAfter(app.db, listOf(list), openedAt)))).toEqual([4, 3, 3, 0, 0])
 })
 
@@ -66,9 +73,9 @@ test('marking a list leaves alone what the list does not show', async () => {
   const id = await app.subscribe(named('starred', 'plain'))
   await app.subscribe(named('other'), { url: OTHER_URL })
   const hiddenId = await app.subscribe(named('hidden'), { url: 'https://hidden.example/', hidden: true })
-  await app.library.setStarred(await app.item('starred'), true)
+  await app.library.setStarred([(await app.item('starred')).id], true)
   const left = []
-  for (const list of [{ downloadedOnly: true }, { scope: { kind: 'starred' } }, { scope: { kind: 'feed', id } }, {}]) {
+  for (const list of [{ state: { downloaded: true } }, { scope: { kind: 'starred' } }, { scope: { kind: 'feed', id } }, {}]) {
     await markList(app, list)
     left.push(await unread(app))
   }
@@ -89,7 +96,7 @@ test('marking given rows counts and undoes only those that were unread', async (
   await app.subscribe(named('a', 'b', 'c', 'd'))
   const ids = (await app.items()).map(({ id }) => id)
   await app.library.setRead([ids[1]], true)
-  const marked = await app.library.markRead(ids.slice(0, 3))
+  const marked = await app.library.setRead(ids.slice(0, 3), true)
   expect([marked.count, await unread(app)]).toEqual([2, ['d']])
   await marked.undo()
   expect(await unread(app)).toEqual(['a', 'c', 'd'])
@@ -104,19 +111,19 @@ test('Continue lists what is half read or half played once each, the latest firs
   await setItemState(app.db, [both], { playPositionSec: 90, readProgress: 0.5, leftOffAt: 2 })
   await app.reader.saveProgress(finished, 0.5)
   await app.reader.saveProgress(finished, 1)
-  const { items } = await app.library.page({ unfinished: true })
+  const { items } = await app.library.page(CONTINUE)
   expect(items.map(({ title }) => title)).toEqual(['episode', 'both', 'article'])
-  expect(await countUnfinished(app.db)).toBe(3)
+  expect(await countItems(app.db, CONTINUE)).toBe(3)
 })
 
 test('an item of a deleted feed keeps its source’s name, and leaves Continue and Search with its star', async () => {
   const app = await startApp()
   const feedId = await app.subscribe(named('harbour'))
   const item = await app.item('harbour')
-  await app.library.setStarred(item, true)
+  await app.library.setStarred([item.id], true)
   await app.reader.saveProgress(item.id, 0.5)
   await app.cleanUp.deleteFeed(feedId)
-  expect([await app.search('harbour'), await countUnfinished(app.db)]).toMatchObject([[{ sourceName: 'Field Notes' }], 1])
-  await app.library.setStarred(item, false)
-  expect([await app.search('harbour'), await countUnfinished(app.db)]).toEqual([[], 0])
+  expect([await app.search('harbour'), await countItems(app.db, CONTINUE)]).toMatchObject([[{ sourceName: 'Field Notes' }], 1])
+  await app.library.setStarred([item.id], false)
+  expect([await app.search('harbour'), await countItems(app.db, CONTINUE)]).toEqual([[], 0])
 })

@@ -1,7 +1,8 @@
 import { countRestorable } from '@/src/core/db/entries'
-import { setItemState, setOpenItem } from '@/src/core/db/items'
+import { setOpenItem } from '@/src/core/db/openItems'
+import { setItemState } from '@/src/core/db/states'
 import { addToUpNext } from '@/src/core/db/upNext'
-import { DAY, HOUR } from '@/src/utils/time'
+import { DAY, HOUR, MINUTE } from '@/src/utils/time'
 
 import { column, download, episode, markRead, numbered, problemWith, queuedGuids, stories } from '../feeds/helpers'
 import { ALL, FEED_URL, startApp } from '../support/app'
@@ -17,7 +18,9 @@ beforeEach(async () => {
 const aged = (days, entry = { guid: `${days}` }) => ({ ...entry, date: clock.now() - days * DAY })
 const allIds = async () => (await app.items()).map(({ id }) => id)
 
-async function prune() {
+async function prune(after = MINUTE) {
+  clock.jump(after)
+  app.clock.compareWith(FEED_URL, clock.now())
   await app.cleanUp.pruneIfDue()
   return (await app.items()).map(({ guid }) => guid)
 }
@@ -31,24 +34,26 @@ async function subscribeAndPrune(options) {
 
 test.each([
   [7, ['6', 'unread']],
-  [30, ['6', '8', '30', 'unread']],
-  [90, ['6', '8', '30', '31', 'unread']]
+  [30, ['6', '8', '29', 'unread']],
+  [90, ['6', '8', '29', '31', 'unread']]
 ])('read items published over %i days ago are pruned', async (keepReadDays, kept) => {
   await app.settings.update({ keepReadDays })
-  await app.subscribe([...[6, 8, 30, 31, 91].map((days) => aged(days)), aged(400, { guid: 'unread' })])
-  await markRead(app, '6', '8', '30', '31', '91')
+  await app.subscribe([...[6, 8, 29, 31, 91].map((days) => aged(days)), aged(400, { guid: 'unread' })])
+  await markRead(app, '6', '8', '29', '31', '91')
   expect(await prune()).toEqual(kept)
 })
 
 test.each([
-  ['starred', (item) => app.library.setStarred(item, true)],
+  ['starred', (item) => app.library.setStarred([item.id], true)],
   ['open in the reader', ({ id }) => setOpenItem(app.db, 'reader', id)],
   ['playing', ({ id }) => app.playback.play(id)],
   ['in Up next', ({ id }) => addToUpNext(app.db, id, 'last')],
-  ['partly played', ({ id }) => setItemState(app.db, [id], { playPositionSec: 30 })]
+  ['partly played', ({ id }) => setItemState(app.db, [id], { playPositionSec: 30, leftOffAt: clock.now() - 10 * DAY })]
 ])('an old read item stays while it is %s', async (_, use) => {
   await app.subscribe([aged(40, episode('used')), aged(40, episode('idle'))])
-  await markRead(app, 'used', 'idle')
+  await app.settings.update({ keepReadDays: 7 })
+  await app.publish([old])
+  await markRead(app, 'used', 'idle', 'old')
   await use(await app.item('used'))
   expect(await prune()).toEqual(['used'])
 })
@@ -62,8 +67,8 @@ test('files and search rows go too, but a downloaded episode stays until it has 
   expect(app.device.files.contents.size).toBe(4)
   await markRead(app, 'unplayed', 'played', 'old')
   await setItemState(app.db, [(await app.item('played')).id], { played: true })
-  clock.jump(DAY)
-  expect(await prune()).toEqual(['unplayed'])
+  await app.publish([old])
+  expect(await prune(31 * DAY)).toEqual(['unplayed'])
   const [id] = await allIds()
   expect([...app.device.files.contents.keys()]).toEqual([`episodes/${id}.mp3`])
   expect(column(app, 'SELECT CAST(rowid AS TEXT) FROM search')).toEqual([id])
@@ -81,8 +86,8 @@ test('pruning runs at most daily, however many items there are', async () => {
 
 test('pruning waits while marking as read can still be undone', async () => {
   await app.subscribe([old])
-  await app.library.markRead(await allIds())
-  expect(await prune()).toEqual(['old'])
+  await app.library.setRead(await allIds(), true)
+  expect(await prune(0)).toEqual(['old'])
 })
 
 test('a pruned item does not return while it is listed, edited or under a new guid', async () => {
@@ -97,7 +102,7 @@ test('a pruned item does not return while it is listed, edited or under a new gu
 })
 
 test.each([
-  [180, ['Story other']],
+  [179, ['Story other']],
   [181, ['Story other', 'Story old']]
 ])('a pruned item that is listed again after %i days away leaves the list as %j', async (days, titles) => {
   await subscribeAndPrune()
@@ -114,7 +119,7 @@ test('restored items come back unread, and only what is new is announced and dow
   app.device.web.serve(FEED_URL, rss([{ guid: 'new' }, old]))
   await app.subscriptions.restoreOlderItems(await app.feed(id))
   await app.scheduler.refresh(ALL)
-  expect(await app.titles({ hideRead: true })).toEqual(['Story new', 'Story old'])
+  expect(await app.titles({ state: { unread: true } })).toEqual(['Story new', 'Story old'])
   expect(await countRestorable(app.db, id)).toBe(0)
   expect(queuedGuids(app)).toEqual(['new'])
   expect(app.device.notifier.counts).toEqual([1])

@@ -41,8 +41,8 @@ test('"Load full article" works on cellular, and leaves the pictures for Wi-Fi',
 
 test('"Load full article" says when the page has none, and stores nothing', async () => {
   app.device.web.serve(at('short'), webPage('<p>Please log in.</p>'))
-  await expect(app.articles.loadFullText(await app.item('short'))).rejects.toMatchObject({ problem: { code: 'noArticle' } })
-  expect(await app.job('short')).toBe(undefined)
+  await expect(app.articles.loadFullText(await app.item('short'))).rejects.toMatchObject({ problem: { code: 'otherPage' } })
+  expect(await app.summary('short')).toBe(undefined)
 })
 
 test('the full text outlasts an edit in the feed', async () => {
@@ -54,10 +54,10 @@ test('the full text outlasts an edit in the feed', async () => {
 
 test.each([
   ['stays open', (item) => app.reader.keep(item)],
-  ['is starred', (item) => app.library.setStarred(item, true)]
+  ['is starred', (item) => app.library.setStarred([item.id], true)]
 ])('an article that %s is cached, and an episode is not', async (_, act) => {
-  for (const guid of ['short', 'show']) await act(await app.item(guid)).then(settle)
-  expect(await app.inState('cached')).toEqual(['short'])
+  for (const guid of ['whole', 'show']) await act(await app.item(guid)).then(settle)
+  expect(await app.inState('cached')).toEqual(['whole'])
 })
 
 test('an article that is deleted while it loads still opens, with the text of the feed', async () => {
@@ -72,7 +72,7 @@ test('an article that is deleted while it loads still opens, with the text of th
 
 test('opening an item marks it read', async () => {
   await app.reader.open(await app.id('whole'))
-  expect(await app.titles({ hideRead: true })).toEqual(['Story short', 'Story show'])
+  expect(await app.titles({ state: { unread: true } })).toEqual(['Story short', 'Story show'])
 })
 
 test.each([

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 
-import { deleteExtras, saveExtras } from '@/src/core/db/texts'
+import { forgetFullTexts, saveExtras } from '@/src/core/db/texts'
 import { escapeHtml } from '@/src/core/parsing/text'
 import { DAY } from '@/src/utils/time'
 
@@ -81,7 +81,7 @@ test('an edit replaces an item’s words, and its downloaded text is found until
   await saveExtras(app.db, id, { fullText: 'At the Café' })
   await app.publish([{ guid: 'a', title: 'Crossing', html: 'Bridge' }])
   expect(await results()).toEqual([[], [], ['a'], ['a'], ['a']])
-  await deleteExtras(app.db, [id])
+  await forgetFullTexts(app.db, [id])
   expect(await results()).toEqual([[], [], ['a'], ['a'], []])
 })
 
@@ -89,6 +89,7 @@ test.each([Date.UTC(2026, 0, 1), -DAY])('the words of a pruned item dated %i do 
   const app = await startApp()
   await app.subscribe([{ guid: 'a', title: 'Ferry', date }])
   await app.library.setRead([(await app.item('a')).id], true)
+  app.device.clock.jump(DAY)
   await app.cleanUp.pruneIfDue()
   await app.publish([{ guid: 'b', title: 'Bridge', date }])
   expect([await found(app, 'ferry'), await found(app, 'bridge')]).toEqual([[], ['b']])

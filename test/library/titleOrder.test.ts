@@ -42,7 +42,10 @@ test('new titles take their places among ranked ones, read or not', async () => 
     await app.publish(titled(titles.slice(0, count)))
     const items = await app.items(BY_TITLE)
     expect(items.map(({ title }) => title)).toEqual(titles.slice(0, count).sort())
-    await app.library.markRead(items.filter((_, index) => index % 3 === 0).map(({ id }) => id))
+    await app.library.setRead(
+      items.filter((_, index) => index % 3 === 0).map(({ id }) => id),
+      true
+    )
   }
 })
 

@@ -40,8 +40,11 @@ test('what was cancelled, deleted or evicted is never queued again automatically
   app = await launchWith(entries)
   await app.download('evicted', 'deleted')
   await app.connect('offline')
+  await app.downloads.setPaused(true)
   await app.download('cancelled')
-  await app.downloads.remove(await app.ids('deleted', 'cancelled'))
+  await app.downloads.cancel(await app.ids('cancelled'))
+  await app.downloads.setPaused(false)
+  await app.downloads.remove(await app.ids('deleted'))
   await app.markRead('evicted')
   for (const cacheLimitMb of [1, 100]) await app.settings.update({ cacheLimitMb }).then(settle)
   await app.connect('wifi')
@@ -67,7 +70,7 @@ test('keeping the newest episodes spares those that are starred, begun, in Up ne
   const kept = ['first', 'second', 'starred', 'begun', 'next', 'mine']
   app = await launchWith([], { autoDownload: 'episodes' })
   await app.publish(app.offer([...kept, 'surplus'].map((guid) => episode(guid))))
-  await app.library.setStarred(await app.item('starred'), true)
+  await app.library.setStarred([(await app.item('starred')).id], true)
   await app.playback.seek(await app.item('begun'), 30)
   await app.enqueue('next')
   await app.download('mine')
@@ -81,8 +84,19 @@ test.each([
 ])('with delete-when-played %s, playing to the end leaves %j', async (deleteWhenPlayed, expected) => {
   app = await launchWith([episode('plain'), episode('starred'), episode('unplayed')], { deleteWhenPlayed })
   await app.download('plain', 'starred', 'unplayed')
-  await app.library.setStarred(await app.item('starred'), true)
+  await app.library.setStarred([(await app.item('starred')).id], true)
   await app.markRead('unplayed')
   for (const guid of ['plain', 'starred']) await app.play(guid).then(() => app.device.audio.finish())
   expect(await app.inState('cached')).toEqual(expected)
+})
+
+test('a serial is downloaded in order, the next as each is finished', async () => {
+  const channel = { more: '<itunes:type>serial</itunes:type>' }
+  app = await launchWith(
+    ['three', 'two', 'one'].map((guid) => episode(guid)),
+    { autoDownload: 'episodes', channel }
+  )
+  await app.publish(justOut(episode('four')), { channel }).then(settle)
+  await app.play('one').then(() => app.device.audio.finish())
+  expect(app.transfers()).toEqual(['one.mp3', 'two.mp3'])
 })

@@ -1,8 +1,10 @@
+import { setOpenItem } from '@/src/core/db/openItems'
 import { removeFromUpNext } from '@/src/core/db/upNext'
 
 import { settle } from '../fakes/clock'
-import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
-import { png } from '../support/samples'
+import { listOf } from '../support/app'
+import { article, at, episode, expectStorageInOrder, launchWith, pictures, teaser } from '../support/offline'
+import { mp3, png } from '../support/samples'
 
 let app
 afterEach(() => expectStorageInOrder(app))
@@ -30,7 +32,7 @@ test('eviction spares what is unread, starred, open, in the player, in Up next o
   app = await launchWith(sized(400_000, ...spared, 'done'))
   await app.download(...spared, 'done')
   await app.markRead(...spared.slice(1), 'done')
-  await app.library.setStarred(await app.item('starred'), true)
+  await app.library.setStarred([(await app.item('starred')).id], true)
   await app.reader.open(await app.id('open'))
   await app.play('playing')
   await app.enqueue('next')
@@ -70,6 +72,7 @@ test('an automatic job with no room waits visibly, lets smaller ones pass, and g
 test.each([
   ['leaves Up next', () => app.enqueue('old'), (id) => removeFromUpNext(app.db, id)],
   ['is closed in the Reader', (id) => app.reader.open(id), () => app.reader.close()],
+  ['has its Player screen closed', (id) => setOpenItem(app.db, 'episode', id), () => setOpenItem(app.db, 'episode', null)],
   ['is closed in the player', () => app.play('old'), () => app.playback.close()]
 ])('a job that waits for room goes when a read download %s', async (_, hold, release) => {
   await fillCache()
@@ -83,14 +86,12 @@ test.each([
 
 test('a manual job with no room has to be asked about, and then removes nothing unread', async () => {
   await fillCache()
-  expect([await app.downloads.hasRoomFor(await app.item('new')), await app.downloads.hasRoomFor(await app.item('post'))]).toEqual([
-    false,
-    true
-  ])
   await app.download('new')
+  expect([app.withoutRoom, app.transfers()]).toEqual([await app.ids('new'), ['old.mp3']])
   await app.downloads.allowOverLimit(null).then(settle)
   expect(await app.inState('cached')).toEqual(['new', 'old'])
 
+  await app.library.setPlayed(await app.ids('new'), true)
   await app.markRead('new')
   expect(await app.inState('cached')).toEqual(['old'])
 })
@@ -98,7 +99,10 @@ test('a manual job with no room has to be asked about, and then removes nothing 
 test('a read episode that was let past the limit stays until it has been played', async () => {
   await fillCache()
   await app.markRead('new')
-  await app.downloads.request(await app.ids('new'), { overLimit: true }).then(settle)
+  await app.downloads.setPaused(true)
+  await app.download('new')
+  await app.downloads.allowOverLimit(null)
+  await app.downloads.setPaused(false).then(settle)
   expect(await app.inState('cached')).toEqual(['new', 'old'])
   await app.play('new')
   await app.device.audio.finish()
@@ -108,7 +112,10 @@ test('a read episode that was let past the limit stays until it has been played'
 test('a read article that was let past the limit stays until it has been opened and closed', async () => {
   await fillCache()
   await app.markRead('post')
-  await app.downloads.request(await app.ids('new', 'post'), { overLimit: true }).then(settle)
+  await app.downloads.setPaused(true)
+  await app.download('new', 'post')
+  await app.downloads.allowOverLimit(null)
+  await app.downloads.setPaused(false).then(settle)
   await app.reader.open(await app.id('post')).then(settle)
   expect(await app.inState('cached')).toEqual(['new', 'old', 'post'])
   await app.reader.close().then(settle)
@@ -122,4 +129,57 @@ test('nothing is evicted for a job that would still not fit', async () => {
   await app.markRead('old')
   await app.download('huge')
   expect([await app.inState('cached'), app.downloads.waitingFor.get()]).toEqual([['old'], 'space'])
+})
+
+test('a half-read article is not evicted, and starring one that was downloads it again', async () => {
+  app = await launchWith([article('half', 'a.png'), article('done', 'b.png')])
+  for (const name of ['a.png', 'b.png']) app.device.downloader.complete(at(name), png(1_200_000))
+  await app.download('half', 'done')
+  await app.leaveHalfRead('half')
+  await app.markRead('done')
+  await limitTo(1)
+  expect(await app.inState('cached')).toEqual(['half'])
+  await limitTo(100)
+  await app.library.setStarred(await app.ids('done'), true).then(settle)
+  expect(await app.inState('cached')).toEqual(['half', 'done'])
+})
+
+test('marking all read with a full cache and undoing it at once loses no file', async () => {
+  await fillCache()
+  await app.download('new')
+  const { undo } = await app.library.markListRead(listOf(), Infinity)
+  await app.device.clock.advance(10_000)
+  await undo()
+  await app.device.clock.advance(120_000)
+  expect(await app.inState('cached')).toEqual(['old'])
+})
+
+test("the user is asked by the server's length, though the feed gives none", async () => {
+  app = await launchWith([episode('huge')])
+  app.device.downloader.complete(at('huge.mp3'), mp3(2_000_000))
+  await limitTo(1)
+  await app.download('huge')
+  expect([app.withoutRoom, app.transfers()]).toEqual([await app.ids('huge'), []])
+})
+
+test('a running download has its room set aside, so the user is asked about a second that does not also fit', async () => {
+  app = await launchWith([episode('first'), episode('second', { audio: 'https://cdn.example/second.mp3', bytes: 700_000 })])
+  const first = app.device.downloader.stall(at('first.mp3'), mp3(700_000))
+  await limitTo(1)
+  await app.download('first')
+  await app.download('second')
+  expect(app.withoutRoom).toEqual(await app.ids('second'))
+  first.release()
+})
+
+test('the text of an article that gained audio, and the pictures of one whose page failed, can be evicted', async () => {
+  const entries = [article('gains', 'a.png'), { ...teaser('fails'), html: pictures(['b.png']) + teaser('fails').html }]
+  app = await launchWith(entries)
+  for (const name of ['a.png', 'b.png']) app.device.downloader.complete(at(name), png(1_200_000))
+  await app.download('gains', 'fails')
+  await app.publish(app.offer([{ ...entries[0], ...episode('gains') }, entries[1]]))
+  await app.markRead('gains', 'fails')
+  expect(app.device.files.contents.size).toBe(3)
+  await limitTo(1)
+  expect(app.device.files.contents.size).toBe(0)
 })

@@ -19,15 +19,15 @@ describe('a downloaded article that gains an enclosure', () => {
     await publish(withAudio)
   })
 
-  test('counts as not downloaded, so that a pack fetches its audio', async () => {
-    expect([await app.inState('none'), await app.summary('post')]).toEqual([['post'], undefined])
-    expect(await app.packer.plan(ALL)).toMatchObject({ episodes: 1 })
+  test('counts as text only, so that a pack fetches its audio', async () => {
+    expect(await app.inState('textOnly')).toEqual(['post'])
+    expect(await app.packer.plan(ALL)).toMatchObject({ picks: [{ withMedia: true }] })
   })
 
   test('keeps its text before and after its audio is downloaded, until the download is deleted', async () => {
     expect((await app.content('post')).fullText.html).toContain('estuary')
     await app.download('post')
-    expect(await app.summary('post')).toMatchObject({ cachedState: 'cached', imageCount: 0 })
+    expect(await app.summary('post')).toMatchObject({ cachedState: 'cached' })
     expect((await app.content('post')).fullText.html).toContain('estuary')
     await app.downloads.remove(await app.ids('post')).then(settle)
     expect([app.device.files.contents.size, await app.search('estuary')]).toEqual([0, []])
@@ -35,11 +35,11 @@ describe('a downloaded article that gains an enclosure', () => {
 
   test('keeps its text when a pack that wanted its audio is stopped', async () => {
     await app.connect('cellular')
-    await app.packer.start(await app.packer.plan(ALL))
+    await app.packer.start(ALL)
     await app.packer.stop().then(settle)
     expect(await app.content('post')).toMatchObject({
       fullText: { html: expect.stringContaining('estuary') },
-      item: { cachedState: 'none' }
+      item: { cachedState: 'textOnly' }
     })
   })
 
@@ -55,7 +55,7 @@ test('an article that gains an enclosure while it waits gets only its text', asy
   await app.download('post')
   await publish({ ...article('post'), ...episode('post') })
   await app.connect('wifi')
-  expect(await app.content('post')).toMatchObject({ isDownloaded: true, item: { cachedState: 'none' } })
+  expect(await app.content('post')).toMatchObject({ isDownloaded: true, item: { cachedState: 'textOnly' } })
   expect(app.transfers()).toEqual([])
 })
 
@@ -63,7 +63,10 @@ test("loading an episode's page does not pass for its audio", async () => {
   app = await launchWith([withAudio])
   app.device.web.serve(at('post'), webPage(longText('estuary')))
   await app.articles.loadFullText(await app.item('post'))
-  expect(await app.content('post')).toMatchObject({ fullText: { html: expect.stringContaining('estuary') }, item: { cachedState: 'none' } })
+  expect(await app.content('post')).toMatchObject({
+    fullText: { html: expect.stringContaining('estuary') },
+    item: { cachedState: 'textOnly' }
+  })
 })
 
 test('auto-download takes only the newest of the posts that gain audio', async () => {
@@ -93,7 +96,7 @@ test('a waiting episode whose enclosure is withdrawn leaves the queue, and can b
   await app.connect('wifi')
   expect([await app.inState('none'), app.transfers()]).toEqual([['post'], []])
   await app.download('post')
-  expect(await app.job('post')).toMatchObject({ type: 'article', state: 'done' })
+  expect(await app.item('post')).toMatchObject({ kind: 'article', cachedState: 'cached' })
 })
 
 // Addresses change with every tracking prefix and token, which is no reason to take away what was packed for a trip.
@@ -106,8 +109,9 @@ test('when an enclosure is replaced, a downloaded file stays, and jobs that wait
   await app.connect('cellular')
   await app.download('waiting')
   await publish(...guids.map((guid) => ({ guid, audio: at(`${guid}-2.mp3`), bytes: 3000 })))
-  expect((await app.job('waiting')).bytesTotal).toBe(3000)
   await app.connect('wifi')
   await app.download('failed')
-  expect(await Promise.all(guids.map(app.job))).toMatchObject([2000, 3000, 3000].map((bytesDone) => ({ state: 'done', bytesDone })))
+  expect(await Promise.all(guids.map(app.summary))).toMatchObject(
+    [2000, 3000, 3000].map((bytesDone) => ({ cachedState: 'cached', bytesDone }))
+  )
 })

@@ -18,7 +18,7 @@ test.each([
   await app.download('one')
   await app.connect(connection)
   expect(app.device.downloader.transfers.map(({ signal }) => signal.aborted)).toEqual([true])
-  expect(await app.job('one')).toMatchObject({ state: 'queued', attempts: 0, error: null })
+  expect(await app.transferOf('one')).toMatchObject({ attempts: 0, error: null })
   expect([app.downloads.waitingFor.get(), await app.downloads.holdUp()]).toEqual([reason, reason])
 
   app.offer([episode('one')])
@@ -64,9 +64,9 @@ test('the Wi-Fi-only switch starts and stops jobs on cellular', async () => {
   await app.connect('cellular')
   await app.download('one')
   await app.settings.update({ wifiOnly: false }).then(settle)
-  expect((await app.job('one')).state).toBe('active')
+  expect(app.downloads.activeIds()).toHaveLength(1)
   await app.settings.update({ wifiOnly: true }).then(settle)
-  expect((await app.job('one')).state).toBe('queued')
+  expect(app.downloads.activeIds()).toHaveLength(0)
 })
 
 test('no job starts on a move to cellular that the app was not told of', async () => {
@@ -81,5 +81,5 @@ test('a transfer that breaks before the app hears that it is offline costs nothi
   app.device.network.check = async () => app.device.network.set('offline')
   stalled.drop()
   await settle()
-  expect(await app.job('one')).toMatchObject({ state: 'queued', attempts: 0 })
+  expect(await app.transferOf('one')).toMatchObject({ attempts: 0 })
 })

@@ -1,173 +1,257 @@
+import { tallyReady } from '@/src/core/db/downloadLists'
+import { packedIds, packStatus } from '@/src/core/db/pack'
 import { MEGABYTE } from '@/src/utils/limits'
-import { DAY, MINUTE, SECOND } from '@/src/utils/time'
+import { DAY, HOUR, MINUTE, SECOND } from '@/src/utils/time'
 
 import { createFakeClock, settle } from '../fakes/clock'
 import { ALL, FEED_URL } from '../support/app'
-import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
-import { mp3, png } from '../support/samples'
+import { article, at, episode, expectStorageInOrder, launchWith, teaser, webPage } from '../support/offline'
+import { longText, mp3, png, rss } from '../support/samples'
 
 let app
 afterEach(() => expectStorageInOrder(app))
 
-const pack = async () => app.packer.start(await app.packer.plan(ALL)).then(settle)
+const SERIAL = { more: '<itunes:type>serial</itunes:type>' }
+const many = (name, length, make) => Array.from({ length }, (_, index) => make(`${name}${index}`))
+const lasting = (minutes) => (guid) => episode(guid, { duration: minutes * 60, bytes: 20_000 })
+const follow = (name, entries, channel) => app.subscribe(app.offer(entries), { url: at(`${name}.xml`), channel })
+const pack = (unticked) => app.packer.start(ALL, unticked).then(settle)
+const status = () => packStatus(app.db)
 
-test('the plan holds Up next, recent unread articles and the newest unplayed episode, and fetches nothing yet', async () => {
-  const stale = { ...article('stale'), date: createFakeClock().now() - 31 * DAY }
-  const episodes = [episode('played'), episode('newest', { bytes: 50_000 }), episode('older'), episode('next', { duration: 10 })]
-  app = await launchWith([...episodes, article('read'), stale])
-  await app.play('played').then(() => app.device.audio.finish())
-  await app.markRead('read')
-  await app.enqueue('next')
-  await app.publish(app.offer([article('post')]))
-  const itemIds = await app.ids('next', 'post', 'newest')
-  expect(await app.packer.plan(ALL)).toEqual({
-    itemIds,
-    articles: 1,
-    episodes: 2,
-    bytes: 160_000 + 0.3 * MEGABYTE + 50_000,
-    leftOut: 0,
-    failedFeeds: []
+async function picks(choices, scope = ALL) {
+  await app.settings.update(choices)
+  return (await app.packer.plan(scope)).picks.map(({ title }) => title.replace('Story ', ''))
+}
+
+describe('the plan', () => {
+  test('takes Up next, what is begun, a serial’s next and stars before the newest, and fetches nothing yet', async () => {
+    app = await launchWith(['newest', 'played', 'star', 'begun', 'next', 'old'].map(lasting(10)))
+    await follow('serial', ['part3', 'part2', 'part1'].map(lasting(10)), SERIAL)
+    await app.library.setPlayed(await app.ids('played', 'part1'), true)
+    await app.library.setStarred(await app.ids('star'), true)
+    await app.playback.seek(await app.item('begun'), 1)
+    await app.enqueue('next')
+    expect(await picks({ packHours: 3 })).toEqual(['next', 'begun', 'part2', 'star', 'newest', 'part3', 'old'])
+    expect(app.transfers()).toEqual([])
   })
-  expect(app.transfers()).toEqual([])
-})
 
-test("the plan takes a show's latest episode though it is marked read, but does not go back through a read archive", async () => {
-  app = await launchWith([episode('latest'), episode('heard elsewhere')])
-  await app.markRead('latest', 'heard elsewhere')
-  expect((await app.packer.plan(ALL)).itemIds).toEqual(await app.ids('latest'))
-  await app.play('latest').then(() => app.device.audio.finish())
-  expect((await app.packer.plan(ALL)).itemIds).toEqual([])
-  await app.library.setRead(await app.ids('latest'), false)
-  expect((await app.packer.plan(ALL)).itemIds).toEqual(await app.ids('latest'))
-})
+  test('fills the chosen time fairly across feeds', async () => {
+    app = await launchWith(many('daily', 20, lasting(20)))
+    await follow(
+      'weekly',
+      many('weekly', 5, lasting(20)).map((entry, week) => ({ ...entry, date: app.clock.now() - (1 + 7 * week) * DAY }))
+    )
+    expect(await picks({ packHours: 1 })).toEqual(['daily0', 'weekly0', 'daily1'])
+    expect(await picks({ packHours: 3 })).toHaveLength(9)
+    expect(await picks({ packHours: 0 })).toHaveLength(25)
+  })
 
-test('the plan names the feeds that could not be refreshed', async () => {
-  app = await launchWith([article('post')])
-  app.device.web.serve(FEED_URL, { status: 404 })
-  expect(await app.packer.plan(ALL)).toMatchObject({
-    articles: 1,
-    failedFeeds: [{ id: app.feedId, lastError: { code: 'status', value: 404 } }]
+  test('gives stars a third of the time while there is news', async () => {
+    app = await launchWith([...many('new', 6, lasting(10)), ...many('star', 6, lasting(10))])
+    await app.library.setStarred(await app.ids(...many('star', 6, String)), true)
+    expect(await picks({ packHours: 1 })).toEqual(['star0', 'star1', 'new0', 'new1', 'new2', 'new3'])
+  })
+
+  test.each([
+    ['articles', 0, 60],
+    ['episodes', 60, 0],
+    ['both', 30, 30]
+  ])('for an hour of %s has %i minutes to hear and %i to read', async (packContents, listening, reading) => {
+    app = await launchWith(many('post', 60, article))
+    await follow('show', many('talk', 9, lasting(10)))
+    await app.settings.update({ packHours: 1, packContents })
+    const { picks } = await app.packer.plan(ALL)
+    const minutes = (field) => picks.reduce((sum, pick) => sum + pick[field], 0) / 60
+    expect([minutes('listeningSec'), Math.floor(minutes('readingSec') / 3) * 3]).toEqual([listening, reading])
+  })
+
+  test('takes a post with audio as an article too, and no video from another site', async () => {
+    const video = { guid: 'video', link: 'https://www.youtube.com/watch?v=abcdefghijk' }
+    app = await launchWith([{ ...article('spoken'), ...episode('spoken') }, article('plain'), video])
+    expect(await picks({ packContents: 'articles' })).toEqual(['spoken', 'plain'])
+    await pack()
+    expect([await app.inState('textOnly'), app.transfers()]).toEqual([['spoken'], []])
+    expect([await status(), await tallyReady(app.db)]).toMatchObject([{ phase: 'ready' }, { articles: 2, episodes: 0 }])
+  })
+
+  test('of one feed takes that feed alone', async () => {
+    app = await launchWith([episode('elsewhere')])
+    await app.enqueue('elsewhere')
+    expect(await picks({}, { kind: 'feed', id: await follow('other', [article('post')]) })).toEqual(['post'])
+  })
+
+  test('leaves out what the cache limit has no room for, and does not count on evicting its own picks', async () => {
+    app = await launchWith([episode('stored', { bytes: 900_000 }), episode('other', { bytes: 500_000 })])
+    await app.download('stored')
+    await app.markRead('stored')
+    expect(await picks({ cacheLimitMb: 1 })).toEqual(['stored'])
+    expect((await app.packer.plan(ALL)).leftOut).toBe(1)
+  })
+
+  test.each([
+    ['fails', () => ({ status: 404 })],
+    ['asks to be left alone', () => ({ status: 429, headers: { 'retry-after': '3600' } })],
+    ['is cut off by a moment without signal', () => (app.device.network.set('offline'), Promise.reject(new Error('fetch failed')))]
+  ])('names a feed that %s', async (_, answer) => {
+    app = await launchWith([])
+    app.device.clock.jump(MINUTE)
+    app.device.web.serve(FEED_URL, answer)
+    await app.packer.refresh(ALL)
+    await app.packer.refresh(ALL)
+    expect((await app.packer.plan(ALL)).staleFeeds).toMatchObject([{ title: 'Field Notes' }])
   })
 })
 
-test('packing one feed refreshes and takes that feed alone', async () => {
-  app = await launchWith([episode('elsewhere')])
-  await app.enqueue('elsewhere')
-  const id = await app.subscribe(app.offer([article('post')]), { url: at('other.xml') })
-  app.device.web.requests.length = 0
-  expect((await app.packer.plan({ kind: 'feed', id })).itemIds).toEqual(await app.ids('post'))
-  expect(app.device.web.requests.map(({ url }) => url)).toEqual([at('other.xml')])
+test('unticked picks stay behind', async () => {
+  app = await launchWith([article('wanted'), article('unwanted')])
+  await pack(await app.ids('unwanted'))
+  expect([await app.inState('cached'), await status()]).toMatchObject([['wanted'], { phase: 'ready', articles: 1 }])
 })
 
-test('there is no plan offline', async () => {
-  app = await launchWith([article('post')])
-  await app.connect('offline')
-  await expect(app.packer.plan(ALL)).rejects.toMatchObject({ problem: { code: 'offline' } })
-})
-
-test('the plan leaves out what the cache limit has no room for, and counts nothing twice', async () => {
-  app = await launchWith([article('stored'), ...['a', 'b', 'c'].map((guid) => article(guid)), episode('one', { bytes: 400_000 })])
-  await app.settings.update({ cacheLimitMb: 1 })
-  await app.download('stored')
-  await app.enqueue('one')
-  expect(await app.packer.plan(ALL)).toMatchObject({
-    itemIds: await app.ids('one', 'stored', 'a', 'b'),
-    articles: 2,
-    episodes: 1,
-    leftOut: 1
-  })
-})
-
-test('the plan does not count on evicting what the pack itself holds', async () => {
-  app = await launchWith([episode('stored', { bytes: 900_000 }), article('post')])
-  await app.settings.update({ cacheLimitMb: 1 })
-  await app.download('stored')
-  await app.markRead('stored')
-  expect(await app.packer.plan(ALL)).toMatchObject({ itemIds: await app.ids('stored'), leftOut: 1 })
-})
-
-test('the report comes after the retries, says what is ready and what failed, and follows a retry', async () => {
-  app = await launchWith([article('post', 'gone.png'), episode('broken'), episode('next')])
-  app.device.downloader.fail(at('broken.mp3'))
-  await app.enqueue('next')
+test('what the refresh brings after Pack was tapped is packed too', async () => {
+  app = await launchWith([article('stored')])
+  const slowly = () => new Promise((resolve) => app.device.clock.after(5 * SECOND, () => resolve(rss([article('fresh')]))))
+  app.device.web.serve(FEED_URL, slowly)
+  void app.packer.refresh(ALL)
   await pack()
-  expect(app.packer.get()).toMatchObject({ pending: 1, isOver: false })
-  await app.device.clock.advance(2 * MINUTE)
-  const failedIds = await app.ids('broken')
-  expect(app.packer.get()).toMatchObject({ articlesReady: 1, episodesReady: 1, imagesMissing: 1, pending: 0, failedIds, isOver: true })
-
-  app.offer([episode('broken')])
-  await app.download('broken')
-  expect(app.packer.get()).toMatchObject({ episodesReady: 2, failedIds: [], isOver: true })
-  app.packer.dismiss()
-  expect(app.packer.get()).toBe(null)
-})
-
-test('a pack shows its progress from the start, however busy the queue is', async () => {
-  app = await launchWith(Array.from({ length: 25 }, (_, index) => article(`post${index}`)))
-  await app.packer.start(await app.packer.plan(ALL))
-  expect(app.packer.get().pending).toBeGreaterThan(15)
-})
-
-test('a picture that arrives late is no longer reported missing', async () => {
-  app = await launchWith([article('post', 'late.png')])
-  await pack()
-  app.device.downloader.complete(at('late.png'), png())
+  expect(await app.inState('cached')).toEqual(['stored'])
   await app.device.clock.advance(5 * SECOND)
-  expect(app.packer.get()).toMatchObject({ imagesMissing: 0, isOver: true })
+  expect(await app.inState('cached')).toEqual(['fresh', 'stored'])
 })
 
-test('a pack that turns out larger than planned ends at the cache limit', async () => {
-  app = await launchWith([episode('newest', { bytes: 50_000 }), episode('next', { bytes: 50_000 })])
-  app.device.downloader.complete(at('next.mp3'), mp3(MEGABYTE))
-  await app.settings.update({ cacheLimitMb: 1 })
-  await app.enqueue('next')
+test('the first episode is among the first requests', async () => {
+  app = await launchWith(many('post', 40, teaser))
+  await follow('show', [lasting(30)('talk')])
+  app.device.web.requests.length = 0
   await pack()
-  expect(app.packer.get()).toMatchObject({ episodesReady: 1, pending: 1, isOver: true })
+  expect(app.device.web.requests.findIndex(({ url }) => url === at('talk.mp3'))).toBeLessThan(3)
 })
 
-test('another job that has no room does not end the pack early', async () => {
-  app = await launchWith([episode('one', { bytes: 50_000 }), episode('huge', { bytes: 2 * MEGABYTE })])
-  app.device.downloader.fail(at('one.mp3'))
-  await app.settings.update({ cacheLimitMb: 1 })
-  await app.download('huge')
-  const seen = new Set()
-  app.packer.subscribe(({ isOver }) => seen.add(isOver))
+test('a pack survives a restart, and the ready list holds what has arrived', async () => {
+  app = await launchWith([article('post'), lasting(30)('one'), lasting(30)('two')])
+  app.device.downloader.stall(at('two.mp3'), mp3())
   await pack()
-  expect([...seen]).toEqual([false])
+  app = await app.restart()
+  expect(await status()).toMatchObject({ phase: 'packing', total: 3, pending: 1 })
+  expect(await tallyReady(app.db)).toEqual({ articles: 1, episodes: 1, listeningSec: 1800, incomplete: 0 })
+  expect(await app.titles({ scope: { kind: 'ready' } })).toEqual(['Story post', 'Story one'])
+  app.offer([episode('two')])
+  await app.scheduler.runInBackground()
+  expect(await status()).toMatchObject({ phase: 'ready', articles: 1, episodes: 2 })
 })
 
-test('on cellular a pack waits for Wi-Fi', async () => {
+test.each([
+  ['cancelled', 'cellular', (ids) => app.downloads.cancel(ids)],
+  ['deleted', 'wifi', (ids) => app.downloads.remove(ids)]
+])('a pack whose downloads are %s is not ready', async (_, connection, undo) => {
   app = await launchWith([episode('one')])
+  await app.connect(connection)
+  await pack()
+  await undo(await app.ids('one'))
+  expect([await status(), await tallyReady(app.db)]).toMatchObject([{ phase: 'partly', absent: 1 }, { episodes: 0 }])
+})
+
+test('a pack never evicts its own episode, though that is marked read', async () => {
+  app = await launchWith([episode('first', { bytes: 50_000 }), episode('second', { bytes: 50_000 })])
+  for (const guid of ['first', 'second']) app.device.downloader.complete(at(`${guid}.mp3`), mp3((0.7 * MEGABYTE) | 0))
+  await app.settings.update({ cacheLimitMb: 1 })
+  await app.markRead('first', 'second')
+  await pack()
+  expect([await app.inState('cached'), app.downloads.waitingFor.get(), await status()]).toMatchObject([
+    ['first'],
+    'space',
+    { phase: 'packing' }
+  ])
+})
+
+test('a teaser behind a wall is summary only, and the next pack tries it again', async () => {
+  app = await launchWith([teaser('post')])
+  app.device.web.serve(at('post'), webPage('<p>Welcome to our hotel. Enter your room number to use the network.</p>'.repeat(30)))
+  await pack()
+  expect([await app.inState('summaryOnly'), await status(), await tallyReady(app.db)]).toMatchObject([
+    ['post'],
+    { phase: 'partly' },
+    { articles: 0 }
+  ])
+  app.device.web.serve(at('post'), webPage(longText('estuary')))
+  await pack()
+  expect(await status()).toMatchObject({ phase: 'ready', articles: 1 })
+})
+
+test('the report says what is ready and what is not, and follows a retry', async () => {
+  app = await launchWith([article('post', 'gone.png'), episode('broken'), episode('fine')])
+  app.device.downloader.fail(at('broken.mp3'))
+  await pack()
+  await app.device.clock.advance(2 * MINUTE)
+  expect(await status()).toMatchObject({ phase: 'partly', articles: 0, episodes: 1, lacking: 2 })
+  app.offer([episode('broken')])
+  app.device.downloader.complete(at('gone.png'), png())
+  await app.packer.retry().then(settle)
+  expect(await status()).toMatchObject({ phase: 'ready', articles: 1, episodes: 2 })
+})
+
+test('"Download now" in a pack on mobile data covers that pack alone', async () => {
+  app = await launchWith([episode('waiting')])
+  const id = await follow('other', [article('post', 'pier.png')])
+  app.device.downloader.complete(at('pier.png'), png())
   await app.connect('cellular')
-  await pack()
-  expect([app.packer.get().isOver, app.downloads.waitingFor.get(), app.transfers()]).toEqual([false, 'cellular', []])
+  await app.download('waiting')
+  await app.packer.start({ kind: 'feed', id }).then(settle)
+  expect([app.transfers(), app.downloads.waitingFor.get()]).toEqual([[], 'cellular'])
+  await app.downloads.allowNetwork(await packedIds(app.db, ['pending'])).then(settle)
+  expect(app.transfers()).toEqual(['pier.png'])
 })
 
-test("a packed episode takes the place of a played one under the show's limit", async () => {
-  app = await launchWith([episode('played'), episode('unplayed')], { autoDownload: 'episodes', keepEpisodes: 1 })
-  await app.play('played').then(() => app.device.audio.finish())
-  await pack()
-  expect(await app.inState('cached')).toEqual(['unplayed'])
-})
-
-test('stopping keeps what has arrived and what was asked for by hand, and ends every other transfer', async () => {
-  app = await launchWith([article('post', 'slow.png'), episode('packed'), episode('mine')])
+test('stopping keeps what has arrived and what was asked for by hand, and a star asks again', async () => {
+  app = await launchWith([article('post', 'slow.png'), teaser('slow'), episode('mine'), episode('packed'), episode('also')])
   app.device.downloader.stall(at('slow.png'), png())
+  app.device.web.serve(at('slow'), () => new Promise(() => {}))
   const mine = app.device.downloader.stall(at('mine.mp3'), mp3())
-  await app.enqueue('mine')
   await app.download('mine')
   await pack()
   await app.packer.stop().then(settle)
   mine.release()
   await settle()
-  expect([app.packer.get(), await app.inState('cached'), await app.inState('none')]).toEqual([null, ['post', 'mine'], ['packed']])
-  expect((await app.summary('post')).imagesMissing).toBe(1)
+  expect(await Promise.all(['cached', 'incomplete', 'none'].map(app.inState))).toEqual([['mine'], ['post'], ['slow', 'packed', 'also']])
+
+  app.device.web.serve(at('slow'), webPage(longText('estuary')))
+  await app.library.setStarred(await app.ids('slow'), true).then(settle)
+  expect(await app.inState('cached')).toEqual(['slow', 'mine'])
 })
 
 test('a stop straight after the start is obeyed', async () => {
   app = await launchWith([episode('one')])
   app.device.downloader.stall(at('one.mp3'), mp3())
-  await Promise.all([app.packer.start(await app.packer.plan(ALL)), app.packer.stop()]).then(settle)
-  expect([app.packer.get(), await app.inState('none')]).toEqual([null, ['one']])
+  await Promise.all([app.packer.start(ALL), app.packer.stop()]).then(settle)
+  expect([await status(), await app.inState('none')]).toEqual([null, ['one']])
+})
+
+describe('Keep packed', () => {
+  const parts = many('part', 6, lasting(30)).map((entry, day) => ({ ...entry, date: createFakeClock().now() - (9 - day) * DAY }))
+  const runInBackground = () => (app.device.onScreen.set(false), app.device.clock.jump(HOUR), app.scheduler.runInBackground())
+
+  beforeEach(async () => {
+    app = await launchWith(parts, { channel: SERIAL, deleteWhenPlayed: true })
+    await app.settings.update({ packHours: 1, keepPacked: true })
+    await pack()
+    await app.library.setPlayed(await app.ids('part0'), true)
+  })
+
+  test('tops the pack up in the background, in a serial’s order', async () => {
+    await runInBackground()
+    expect([await app.inState('cached'), await status()]).toMatchObject([['part2', 'part1'], { phase: 'ready', episodes: 2 }])
+  })
+
+  test('waits for Wi-Fi even when other downloads need not', async () => {
+    await app.settings.update({ wifiOnly: false })
+    await app.connect('cellular')
+    await runInBackground()
+    expect([await app.inState('cached'), await app.inState('queued')]).toEqual([['part1'], []])
+  })
+
+  test('does not bring back what the user deleted', async () => {
+    await app.downloads.remove(await app.ids('part1'))
+    await runInBackground()
+    expect(await app.inState('cached')).toEqual(['part3', 'part2'])
+  })
 })

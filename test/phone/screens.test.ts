@@ -60,7 +60,7 @@ test('keeps the screen on in the Reader only when asked to', async () => {
   const app = await openApp()
   await visit(`/reader/${(await app.item('river')).id}`)
   expect(screen.UNSAFE_queryByType(KeepAwake)).toBeNull()
-  await step(() => app.settings.update({ keepScreenOn: true }))
+  await step(() => app.settings.update({ stayAwake: true }))
   expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull()
 })
 

@@ -42,22 +42,22 @@ test.each([
   await app.play('one')
   await app.download('one')
   expect(await guide()).toEqual({ chapters: [{ startSec: 10, title: 'Hello' }], cues: [] })
-  expect([app.playback.get().state, await app.inState('cached')]).toEqual(['playing', ['one']])
+  expect([app.playback.get().state, await app.inState('incomplete')]).toEqual(['playing', ['one']])
 })
 
-test('files that never arrive cost the download no attempt', async () => {
+test('files that never arrive are reported missing, and the episode is there', async () => {
   serveBoth(() => new Promise(() => {}))
   await app.download('one')
-  await app.device.clock.advance(20 * SECOND)
-  expect(await app.job('one')).toMatchObject({ state: 'done', attempts: 0 })
+  await app.device.clock.advance(40 * SECOND)
+  expect(await app.summary('one')).toMatchObject({ cachedState: 'incomplete', hasMedia: true })
 })
 
 test('leaving Wi-Fi calls off the requests for them', async () => {
   serveBoth(() => new Promise(() => {}))
   await app.download('one')
   await app.connect('cellular')
-  expect(app.device.web.requests.slice(1).map(({ signal }) => signal.aborted)).toEqual([true, true])
-  expect((await app.job('one')).state).toBe('queued')
+  expect(app.device.web.requests.filter(({ url }) => !/\.(xml|mp3)$/.test(url)).map(({ signal }) => signal.aborted)).toEqual([true, true])
+  expect((await app.item('one')).cachedState).toBe('queued')
 })
 
 test('a position belongs to the last entry that has begun, even when a seek lands a hair early', () => {

@@ -53,6 +53,6 @@ test('a downloaded post that later gains an episode streams it, and can download
   await app.play('post')
   expect(app.device.audio.source.uri).toBe(at('post.mp3'))
   await app.download('post')
-  expect(await app.job('post')).toMatchObject({ type: 'episode', state: 'done', bytesDone: 2000 })
+  expect(await app.item('post')).toMatchObject({ cachedState: 'cached', hasMedia: true })
   await expectStorageInOrder(app)
 })

@@ -114,9 +114,15 @@ test("leaves the layout's direction to the app's own language", () => {
   expect(application.$['android:supportsRtl']).toBe('true')
 })
 
-test('builds every patched library from source, since a prebuilt one would ignore its patch', () => {
-  expect(linked.configuration.buildFromSource).toEqual(readdirSync('patches').map((file) => file.split('+')[0]))
-})
+test.each(['android', 'ios'])(
+  'builds from source every library that is patched for %s, since a prebuilt one would ignore that',
+  (system) => {
+    const patched = readdirSync('patches').filter((file) => readFileSync(`patches/${file}`, 'utf8').includes(`/${system}/`))
+    const { buildFromSource } =
+      system === 'android' ? linked.configuration : JSON.parse(readFileSync('package.json', 'utf8')).expo.autolinking.ios
+    expect(buildFromSource).toEqual(patched.map((file) => file.split('+')[0]))
+  }
+)
 
 test.each([
   ['expo-audio', 'audio/AudioPlayer.kt'],

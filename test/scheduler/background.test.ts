@@ -81,7 +81,7 @@ test('what a run stored before the system ended it stays, and the next run annou
   web.serve(OTHER_URL, rss([]))
   takeRequests(app)
   await runFromColdStart()
-  expect(takeRequests(app)).toEqual([OTHER_URL])
+  expect(takeRequests(app).filter((url) => url.endsWith('.xml'))).toEqual([OTHER_URL])
   expect(notifier.counts).toEqual([1])
 })
 

@@ -61,7 +61,7 @@ test('the background task is scheduled again only when the interval changes', as
 
 test('pruning does not wait for the network', async () => {
   await markRead(app, 'a')
-  clock.jump(31 * DAY)
+  for (let day = 0; day < 31; day++) await app.clock.save().then(() => clock.jump(DAY))
   holdAnswer(app, FEED_URL)
   app.scheduler.runInForeground()
   await settle()

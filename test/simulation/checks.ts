@@ -16,7 +16,10 @@ const goneWithout = (mark, value, { model, gone }) =>
 export const CHECKS = {
   'no star is lost': (step) => [...withWrong('starred', step), ...goneWithout('starred', 0, step)],
   'no unread item is lost': (step) => [...withWrong('read', step).filter(({ read }) => read), ...goneWithout('read', 1, step)],
-  'no position is lost': (step) => [...withWrong('position', step), ...goneWithout('position', 0, step)],
+  'no position is lost': (step) => [
+    ...withWrong('position', step),
+    ...goneWithout('position', 0, step).filter(({ leftOffAt }) => leftOffAt > step.phone.device.clock.now() - 30 * DAY)
+  ],
   'Up next is kept': (step) => [...withWrong('queued', step), ...goneWithout('queued', 0, step)],
 
   'nothing read returns unread': (step) => [

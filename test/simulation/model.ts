@@ -4,9 +4,10 @@ const UNTOUCHED = { read: 0, starred: 0, position: 0, queued: 0 }
 export function observe({ sql }) {
   const items = sql.raw.all(`
     SELECT CAST(items.id AS TEXT) AS id, items.title, feeds.title AS site, publishedAt, read, starred, playPositionSec AS position,
-      items.id IN (SELECT itemId FROM up_next) AS queued, enclosureUrl, cachedState,
-      (SELECT group_concat(localPath, ' ') FROM downloads WHERE itemId = items.id AND type <> 'image') AS paths
-    FROM items JOIN feeds ON feeds.id = feedId`)
+      items.id IN (SELECT itemId FROM up_next) AS queued, enclosureUrl, leftOffAt,
+      coalesce((SELECT state FROM downloads WHERE itemId = items.id), 'none') AS cachedState,
+      (SELECT group_concat(path, ' ') FROM item_files WHERE itemId = items.id AND role <> 'picture') AS paths
+    FROM items JOIN states USING (id, feedId) JOIN feeds ON feeds.id = feedId`)
   return {
     items: items.map((item) => ({ ...item, word: item.title.split(' ')[0], paths: item.paths?.split(' ') ?? [] })),
     feeds: sql.raw.all('SELECT CAST(id AS TEXT) AS id, title AS site, url, deleted, notify, unread FROM feeds')

@@ -36,14 +36,14 @@ export function createPhone({ device, world, chance, note, tamper }) {
     await settle()
     tripwire.passes++
     if (signal.aborted || network.get() === 'offline') throw new Failure('unreachable')
-    if (url.endsWith('feed.xml')) return
+    if (url.endsWith('feed.xml') || url.endsWith('/')) return
     phone.downloads.push({ url, connection: network.get(), wifiOnly: phone.wifiOnly })
     if (!url.endsWith('.png')) note(url.endsWith('.mp3') ? 'episodeFetched' : 'pageFetched')
   }
 
   notifier.notifyNewItems = async (count) => void (note('announced'), phone.notifications.push({ count, onScreen: device.onScreen.get() }))
   tripwire.watch('database', sql, ['all', 'exec'])
-  tripwire.watch('files', files, ['size', 'writeText', 'move', 'remove'])
+  tripwire.watch('files', files, ['size', 'write', 'append', 'move', 'remove'])
   tripwire.watch('notifier', notifier, ['notifyNewItems'])
 
   function createConnections() {
@@ -64,7 +64,7 @@ export function createPhone({ device, world, chance, note, tamper }) {
           await connections.receive(url, signal)
           if (chance.percent(3)) throw new Failure('unreachable')
           if (files.isFull) note('fileFull')
-          await files.writeText(path, bytes.subarray(0, size))
+          await files.write(path, bytes.subarray(0, size))
           onProgress(size, bytes.length)
         }
       }

@@ -18,10 +18,10 @@ const meddling = (statement) => ({ afterStep: ({ sql }) => sql.raw.exec(statemen
 const replacing = (part, calls) => ({ tamper: (device) => ({ [part]: { ...device[part], ...calls(device[part]) } }) })
 
 const FAULTS = [
-  ['reading takes a star away', 'no star is lost', meddling('UPDATE items SET starred = 0 WHERE read')],
-  ['pruning takes unread items', 'no unread item is lost', misreading('WHERE read = 1 AND id <=', 'WHERE id <=')],
-  ['pruning ignores dates', 'nothing is pruned early', misreading('read = 1 AND id <= ?', 'read = 1 AND ? > 0')],
-  ['positions slip back', 'no position is lost', meddling('UPDATE items SET playPositionSec = 1 WHERE playPositionSec > 7')],
+  ['reading takes a star away', 'no star is lost', meddling('UPDATE states SET starred = 0 WHERE read')],
+  ['pruning takes unread items', 'no unread item is lost', misreading('AND read = 1 AND kind IN', 'AND kind IN')],
+  ['pruning ignores dates', 'nothing is pruned early', misreading(/AND id <= \d+ AND max/, 'AND max')],
+  ['positions slip back', 'no position is lost', meddling('UPDATE states SET playPositionSec = 1 WHERE playPositionSec > 7')],
   ['Up next holds one episode', 'Up next is kept', meddling('DELETE FROM up_next WHERE position > 0')],
   ['pruned keys are forgotten', 'nothing read returns unread', misreading('WHERE leftFeedAt < ?', 'WHERE ? > 0')],
   ['a feed vanishes', 'no subscription is lost', meddling('UPDATE feeds SET deleted = 1 WHERE failures > 0')],
@@ -34,14 +34,10 @@ const FAULTS = [
     'nothing downloads on cellular with Wi-Fi-only on',
     replacing('network', ({ get }) => ({ get: () => (get() === 'cellular' ? 'wifi' : get()) }))
   ],
-  [
-    'eviction ignores marks',
-    'no unread or starred download goes unasked',
-    misreading(/'cached' AND read = 1 AND starred = 0/g, "'cached'")
-  ],
+  ['eviction ignores marks', 'no unread or starred download goes unasked', misreading('IS NULL AND read = 1', 'IS NULL')],
   ['a statement is broken', 'every error has an explanation', misreading('INTO open_items', 'INTO nowhere')],
   ['files are never removed', 'files and rows agree', replacing('files', () => ({ remove: async () => {} }))],
-  ['items claim a download', 'what shows as downloaded is there', meddling("UPDATE items SET cachedState = 'cached' WHERE read")],
+  ['items claim a download', 'what shows as downloaded is there', meddling("UPDATE downloads SET state = 'cached'")],
   ['reading leaves the count', 'counts and rows agree', meddling('DROP TRIGGER IF EXISTS count_read')]
 ]
 

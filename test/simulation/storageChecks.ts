@@ -4,9 +4,9 @@ const rowsOf = ({ phone }, statement) => phone.device.sql.raw.all(statement)
 export const STORAGE_CHECKS = {
   'files and rows agree'(step) {
     const { contents } = step.phone.device.files
-    const used = rowsOf(step, "SELECT localPath AS path, bytesDone AS bytes FROM downloads WHERE state = 'done' OR localPath IS NOT NULL")
+    const used = rowsOf(step, 'SELECT path, bytes FROM item_files JOIN files USING (path)')
     const missing = used.filter(({ path, bytes }) => contents.get(path)?.length !== bytes)
-    const paths = new Set(used.map(({ path }) => path))
+    const paths = new Set([...used, ...rowsOf(step, 'SELECT partialPath AS path FROM transfers')].map(({ path }) => path))
     const stray = [...contents.keys(), ...rowsOf(step, 'SELECT path FROM files').map(({ path }) => path)].filter((path) => !paths.has(path))
     // Tidying up takes a running app, and room to write.
     return step.phone.device.files.isFull || !step.phone.app ? missing : [...missing, ...stray]
@@ -20,8 +20,11 @@ export const STORAGE_CHECKS = {
 
   'counts and rows agree': (step) => [
     ...step.after.feeds.filter((feed) => feed.unread !== step.after.items.filter(({ site, read }) => site === feed.site && !read).length),
-    ...rowsOf(step, 'SELECT * FROM storage WHERE bytes <> (SELECT total(bytes) FROM files WHERE type = storage.type)'),
-    ...rowsOf(step, 'SELECT * FROM files WHERE users <> (SELECT count(*) FROM downloads WHERE localPath = path)')
+    ...rowsOf(step, 'SELECT * FROM storage WHERE bytes <> (SELECT total(bytes) FROM files WHERE role = storage.role)'),
+    ...rowsOf(
+      step,
+      'SELECT * FROM files WHERE users <> (SELECT count(*) FROM item_files WHERE path = files.path) + (SELECT count(*) FROM transfers WHERE partialPath = path)'
+    )
   ],
 
   'the search index and rows agree'(step) {

@@ -1,4 +1,3 @@
-import { getItem } from '@/src/core/db/items'
 import { lastArrival } from '@/src/core/db/lists'
 import { addToUpNext } from '@/src/core/db/upNext'
 import { MINUTE } from '@/src/utils/time'
@@ -22,8 +21,7 @@ export function createUser({ phone, world, model, chance }) {
     return !!item && act(app, item, seen)
   }
   const isEpisode = ({ enclosureUrl }) => enclosureUrl
-  const setStarred = (starred) => (app, item) =>
-    model.attempt([item], { starred }, async () => app.library.setStarred(await getItem(app.db, item.id), !!starred))
+  const setStarred = (starred) => (app, item) => model.attempt([item], { starred }, () => app.library.setStarred([item.id], !!starred))
   const start = (app, item) => model.attempt([item], { queued: 0 }, () => app.playback.play(item.id)).then(settle)
   // On a full disk the player can be ahead of what is stored, so the user gives up on it.
   const pause = ({ playback }) => playback.pause().finally(() => phone.device.files.isFull && playback.close())
@@ -88,7 +86,7 @@ export function createUser({ phone, world, model, chance }) {
       (app, { id, word }) => (model.deletedDownloads.add(word), app.downloads.remove([id]))
     ),
     async pack({ packer }) {
-      await packer.start(await packer.plan(ALL))
+      await packer.refresh(ALL).then(() => packer.start(ALL))
       if (chance.percent(25)) await packer.stop()
     },
 

@@ -1,3 +1,4 @@
+import { fileAnswer } from '../fakes/downloader'
 import { webPage } from '../support/offline'
 import { longText, mp3, png, rss } from '../support/samples'
 
@@ -76,6 +77,7 @@ export function createWorld({ chance, clock, note }) {
     },
 
     answer({ url, headers }) {
+      if (url.startsWith('https://media.')) return fileAnswer({ headers }, world.mediaAt(url))
       const site = sites.find(({ name }) => url.startsWith(`https://${name}`))
       if (!site) return webPage(longText('estuary'))
       if (url !== addressOf(site)) return { status: 301, headers: { location: addressOf(site) } }

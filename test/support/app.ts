@@ -6,7 +6,7 @@ import { rss } from './samples'
 
 export const FEED_URL = 'https://site.example/feed.xml'
 export const ALL = { kind: 'all' }
-export const listOf = (changes) => ({ scope: ALL, sort: 'dateDesc', hideRead: false, downloadedOnly: false, ...changes })
+export const listOf = (changes) => ({ scope: ALL, sort: 'dateDesc', ...changes })
 
 /** The real services on a fake device, with shorthands for what most tests do. */
 export async function startApp(device = createFakeDevice()) {
@@ -23,7 +23,7 @@ export async function startApp(device = createFakeDevice()) {
     return items
   }
 
-  const items = (list) => itemsOf({ list: listOf(list) })
+  const items = (list) => itemsOf(listOf(list))
 
   return {
     ...services,
@@ -31,7 +31,7 @@ export async function startApp(device = createFakeDevice()) {
     items,
     titles: async (list) => (await items(list)).map(({ title }) => title),
     item: async (guid) => (await items()).find((item) => item.guid === guid),
-    search: (typed) => itemsOf({ search: typed }),
+    search: (typed) => items({ scope: { kind: 'library' }, text: typed }),
     feed: (id) => getFeed(services.db, id),
 
     async subscribe(entries, { url = FEED_URL, channel, ...options } = {}) {

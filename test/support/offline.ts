@@ -1,8 +1,8 @@
-import { OWN_JOB } from '@/src/core/db/downloads'
+import { downloadSummaries } from '@/src/core/db/downloadLists'
 import { storageUsed } from '@/src/core/db/files'
-import { jobsOfItems } from '@/src/core/db/queue'
+import { setItemState } from '@/src/core/db/states'
 import { addToUpNext, listUpNext } from '@/src/core/db/upNext'
-import { HOUR } from '@/src/utils/time'
+import { HOUR, MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { createFakeDevice } from '../fakes/device'
@@ -21,7 +21,8 @@ export const episode = (guid, more) => ({ guid, audio: at(`${guid}.mp3`), ...mor
 export async function launch(device = createFakeDevice()) {
   const { seenByApp, seenByTest, kill } = createProcess(device)
   const base = await startApp(seenByApp)
-  const reported = []
+  const [reported, withoutRoom, earlierRequests] = [[], [], new Set(device.web.requests)]
+  base.downloads.onNoRoom((itemIds) => withoutRoom.push(...itemIds))
   base.errors.subscribe((error) => reported.push(error))
   const id = async (guid) => (await base.item(guid)).id
   const ids = (...guids) => Promise.all(guids.map(id))
@@ -30,20 +31,27 @@ export async function launch(device = createFakeDevice()) {
     ...base,
     device: seenByTest,
     reported,
+    withoutRoom,
     kill,
     id,
     ids,
     restart: () => (kill(), launch(device)),
-    job: async (guid) => (await base.db.query(`SELECT * FROM downloads WHERE itemId = ? AND ${OWN_JOB}`, await ids(guid)))[0],
-    summary: async (guid) => (await jobsOfItems(base.db, await ids(guid)))[0],
+    transferOf: async (guid) => (await base.db.query('SELECT * FROM transfers WHERE itemId = ?', await ids(guid)))[0],
+    summary: async (guid) => (await downloadSummaries(base.db, await ids(guid)))[0],
     inState: async (state) => (await base.items()).filter(({ cachedState }) => cachedState === state).map(({ guid }) => guid),
-    transfers: () => seenByTest.downloader.transfers.map(({ url }) => url.replace(at(''), '')),
+    /** The pictures and episodes that this run has asked for. */
+    transfers: () =>
+      device.web.requests
+        .filter((request) => !earlierRequests.has(request) && /\.(png|mp3)$/.test(request.url) && request.headers.Range !== 'bytes=0-0')
+        .map(({ url }) => url.replace(at(''), '')),
     upNext: async () => (await listUpNext(base.db)).map(({ guid }) => guid),
     position: async (guid) => (await base.item(guid)).playPositionSec,
     content: async (guid) => base.reader.contentOf(await id(guid)),
 
     download: async (...guids) => base.downloads.request(await ids(...guids)).then(settle),
-    markRead: async (...guids) => base.library.setRead(await ids(...guids), true).then(settle),
+    /** Also waits until that can no longer be undone. */
+    markRead: async (...guids) => base.library.setRead(await ids(...guids), true).then(() => device.clock.advance(2 * MINUTE)),
+    leaveHalfRead: async (guid) => setItemState(base.db, await ids(guid), { read: true, readProgress: 0.5, leftOffAt: device.clock.now() }),
     play: async (guid, fromSec) => base.playback.play(await id(guid), fromSec).then(settle),
     connect: (connection) => (device.network.set(connection), settle()),
     async enqueue(...guids) {
@@ -71,10 +79,17 @@ export async function launchWith(entries, options) {
 /** The files on disk, the rows and the storage figure agree, and nothing went wrong unseen. */
 export async function expectStorageInOrder({ db, device, reported }) {
   await settle()
-  const sizes = async (sql) => Object.fromEntries((await db.query(sql)).map(({ path, bytes }) => [path, bytes]))
+  const sizes = async (sql) =>
+    Object.fromEntries(
+      (await db.query(sql))
+        .filter(({ path, bytes }) => bytes > 0 || device.files.contents.has(path))
+        .map(({ path, bytes }) => [path, bytes])
+    )
   const onDisk = Object.fromEntries([...device.files.contents].map(([path, bytes]) => [path, bytes.length]))
   expect(await sizes('SELECT path, bytes FROM files')).toEqual(onDisk)
-  expect(await sizes("SELECT localPath AS path, bytesDone AS bytes FROM downloads WHERE state = 'done' OR localPath > ''")).toEqual(onDisk)
+  expect(
+    await sizes('SELECT path, bytes FROM files WHERE path IN (SELECT path FROM item_files UNION SELECT partialPath FROM transfers)')
+  ).toEqual(onDisk)
   expect((await storageUsed(db)).totalBytes).toBe(Object.values(onDisk).reduce((sum, bytes) => sum + bytes, 0))
   expect(reported).toEqual([])
 }

@@ -8,7 +8,7 @@ export function createProcess(device) {
   const parts = ['sql', 'files', 'clock', 'network', 'onScreen', 'settingsStore', 'secrets', 'notifier']
   const own = Object.fromEntries(parts.map((name) => [name, new Proxy(device[name], { get: (part, key) => mortal(part[key]) })]))
   const fresh = {
-    downloader: createFakeDownloader(own.files, own.network),
+    downloader: createFakeDownloader(own.files, device.web),
     audio: createFakePlayer(device.clock),
     video: createFakePlayer(device.clock)
   }

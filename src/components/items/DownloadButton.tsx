@@ -3,28 +3,20 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { useServices } from '@/src/context/Services'
-import type { EpisodeProgress } from '@/src/core/offline/queue'
-import { useObservedPart } from '@/src/hooks/observed'
+import { IconAction } from '@/src/components/controls/buttons'
+import { useDownloadAction } from '@/src/components/downloads/useDownloadAction'
+import { Progress } from '@/src/components/Progress'
+import { useDownloadProgress } from '@/src/hooks/downloads'
 import type { Item } from '@/src/types/records'
-
-import { IconAction } from '../controls/buttons'
-import { Progress } from '../Progress'
-import { useDownloadAction } from './useItemActions'
-
-export function useEpisodeProgress(itemId: string): (EpisodeProgress & { share: number | undefined }) | null {
-  const progress = useObservedPart(useServices().downloads.progress, (current) => (current?.itemId === itemId ? current : null))
-  return progress && { ...progress, share: progress.bytesTotal ? progress.bytesDone / progress.bytesTotal : undefined }
-}
 
 export function DownloadButton({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const progress = useEpisodeProgress(item.id)
-  const iconColors = { none: undefined, queued: undefined, cached: colors.primary, failed: colors.error }
+  const progress = useDownloadProgress(item.id)
+  const iconColor = item.cachedState === 'failed' ? colors.error : item.hasMedia ? colors.primary : undefined
   return (
     <View>
-      <IconAction {...useDownloadAction(item)} iconColor={iconColors[item.cachedState]} />
+      <IconAction {...useDownloadAction(item)} iconColor={iconColor} />
       {progress && (
         <View style={styles.progress}>
           <Progress label={t('downloads.state.active')} share={progress.share} />

@@ -37,8 +37,11 @@ export function ItemList({ list, empty, header, isBusy, refreshControl, extraAct
   if (error) return <ErrorState problem={problemOf(error)} onRetry={list.restart} />
   if (!items || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
 
-  const isOwnFeed = 'list' in source && source.list.scope.kind === 'feed'
-  const open = (item: Item): void => (item.enclosureUrl && !('search' in source) ? openPlayer(item.id) : openReader(item.id, list))
+  const isOwnFeed = source.scope.kind === 'feed'
+  const open = (item: Item): void =>
+    item.kind === 'episode' && item.cachedState !== 'textOnly' && source.text === undefined
+      ? openPlayer(item.id)
+      : openReader(item.id, list)
   const showMore = (item: Item): void => showOverlay(<ItemSheet item={item} extra={extraActions?.(item)} />)
 
   return (
@@ -47,7 +50,7 @@ export function ItemList({ list, empty, header, isBusy, refreshControl, extraAct
         key={list.key}
         data={items}
         keyExtractor={({ id }) => id}
-        getItemType={({ enclosureUrl }) => (enclosureUrl ? 'episode' : 'article')}
+        getItemType={({ kind }) => kind}
         renderItem={({ item }) => <ItemRow listed={item} isOwnFeed={isOwnFeed} onOpen={open} onMore={showMore} />}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}

@@ -40,7 +40,7 @@ function PresentRow({ item, excerpt, isOwnFeed, onOpen, onMore }: Props & { item
   const label = useRowLabel(item)
   const { read, star } = useMarkActions(item)
   const more: Action = { icon: 'dots-vertical', label: t('common.more'), onPress: () => onMore(item) }
-  const isEpisode = !!item.enclosureUrl
+  const isEpisode = item.kind === 'episode'
   const share = isEpisode ? item.playPositionSec / (item.durationSec || Infinity) : item.readProgress
 
   return (

@@ -8,7 +8,8 @@ import type { Item } from '@/src/types/records'
 import type { Actions } from '../controls/action'
 import { ActionSheet } from '../overlays/Sheet'
 import { useItemFacts } from './useItemFacts'
-import { useDownloadAction, useMarkActions } from './useItemActions'
+import { useDownloadAction } from '@/src/components/downloads/useDownloadAction'
+import { useMarkActions } from './useItemActions'
 import { useShareActions } from './useShareActions'
 import { useUpNextActions } from './useUpNextActions'
 
@@ -19,7 +20,7 @@ export function ItemSheet({ item: asOpened, extra = [] }: { item: Item; extra?: 
   const { read, star } = useMarkActions(item)
   const upNext = useUpNextActions(item.id)
   const isInPlayer = useObservedPart(playback, (now) => now?.itemId === item.id)
-  const canQueue = !!item.enclosureUrl && !isInPlayer
+  const canQueue = item.kind === 'episode' && !isInPlayer
 
   return (
     <ActionSheet

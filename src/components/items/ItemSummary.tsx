@@ -15,6 +15,9 @@ import { useItemFacts } from './useItemFacts'
 const DOWNLOAD_BADGES = {
   queued: { icon: 'progress-download', state: 'queued', color: 'onSurfaceVariant' },
   cached: { icon: 'check-circle', state: 'done', color: 'primary' },
+  incomplete: { icon: 'check-circle-outline', state: 'incomplete', color: 'onSurfaceVariant' },
+  textOnly: { icon: 'text-box-check-outline', state: 'textOnly', color: 'onSurfaceVariant' },
+  summaryOnly: { icon: 'text-short', state: 'summaryOnly', color: 'onSurfaceVariant' },
   failed: { icon: 'alert-circle-outline', state: 'failed', color: 'error' }
 } as const
 
@@ -52,7 +55,8 @@ export function ItemSummary({ item, excerpt, isOwnFeed }: Props): ReactNode {
   const { colors } = useTheme()
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item.publishedAt, useNow())
-  const download = item.cachedState === 'none' || item.enclosureUrl ? null : DOWNLOAD_BADGES[item.cachedState]
+  const download =
+    item.cachedState === 'none' || (item.kind === 'episode' && item.cachedState !== 'textOnly') ? null : DOWNLOAD_BADGES[item.cachedState]
   const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after
   const isMatchInTitle = excerptText === title
   const badge = (icon: IconName, color: string): ReactNode => <Icon source={icon} size={18} color={color} />
@@ -63,7 +67,7 @@ export function ItemSummary({ item, excerpt, isOwnFeed }: Props): ReactNode {
         text={title}
         variant={item.read ? 'bodyLarge' : 'titleMedium'}
         tone={item.read ? 'onSurfaceVariant' : 'onSurface'}
-        numberOfLines={item.enclosureUrl || excerpt ? 2 : 3}
+        numberOfLines={item.kind === 'episode' || excerpt ? 2 : 3}
         style={styles.title}>
         {excerpt && isMatchInTitle ? <Highlighted {...excerpt} /> : title}
       </OutsideText>
@@ -72,7 +76,7 @@ export function ItemSummary({ item, excerpt, isOwnFeed }: Props): ReactNode {
           <Highlighted {...excerpt} />
         </OutsideText>
       )}
-      <View style={[layout.row, styles.facts, !item.enclosureUrl && styles.besideButton]}>
+      <View style={[layout.row, styles.facts, item.kind === 'article' && styles.besideButton]}>
         {!item.read && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
         <OutsideText variant="labelMedium" tone={item.read ? 'onSurfaceVariant' : 'primary'} numberOfLines={1} style={styles.source}>
           {(isOwnFeed && numbering) || item.sourceName}

@@ -35,7 +35,11 @@ export function useListOptions(scope: Scope): ListOptions {
   const sort = chosenSort ?? defaultSort
 
   return {
-    query: { scope, sort, hideRead, downloadedOnly },
+    query: {
+      scope,
+      sort,
+      state: { unread: hideRead && !downloadedOnly && ['all', 'feed', 'folder'].includes(scope.kind), downloaded: downloadedOnly }
+    },
     sort: {
       icon: 'sort',
       label: t('list.sort'),

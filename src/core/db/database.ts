@@ -7,8 +7,11 @@ import { createEmitter } from '@/src/utils/observable'
 import { MIGRATIONS } from './migrations'
 import { fromStored, type Param, toStored } from './values'
 
-/** What a write changed. `items` is their fields, `arrivals` and `removals` are which items exist, and `unread` is the feeds' counts. */
-export type Topic = 'feeds' | 'unread' | 'items' | 'arrivals' | 'removals' | 'positions' | 'downloads' | 'upNext'
+/**
+ * What a write changed. `items` is their fields, `arrivals` and `removals` are which items exist, `unread` is the feeds' counts,
+ * and `transfers` is which downloads are running.
+ */
+export type Topic = 'feeds' | 'unread' | 'items' | 'arrivals' | 'removals' | 'positions' | 'played' | 'downloads' | 'transfers' | 'upNext'
 
 export interface Db {
   query<Row = never>(sql: string, params?: Param[]): Promise<Row[]>
@@ -50,12 +53,16 @@ export async function openDatabase(connection: SqlConnection, migrations: readon
   const [{ user_version: version }] = await query<{ user_version: number }>('PRAGMA user_version')
   if (version > migrations.length) throw new Failure('newerDatabase')
   // The journal mode is written to the file, so it waits until the file is known to be ours to change.
-  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON').catch(explain)
+  if (version === 0) await connection.exec('PRAGMA auto_vacuum = INCREMENTAL').catch(explain)
+  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL').catch(explain)
   // Room for the indexes of a large library, which a bulk change would otherwise read and write over and over.
   await connection.exec('PRAGMA cache_size = -32000; PRAGMA wal_autocheckpoint = 4000')
+  // A migration may rebuild a table, whose rows must not take their dependants along.
+  await connection.exec('PRAGMA foreign_keys = OFF')
   for (let next = version; next < migrations.length; next++) {
     await atomically(() => connection.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`))
   }
+  await connection.exec('PRAGMA foreign_keys = ON')
 
   return {
     query: (sql, params) => lock.runExclusive(() => query(sql, params)),

@@ -1,186 +1,152 @@
-import { type Download, type DownloadType, PRIORITY, type Priority, type Problem } from '@/src/types/records'
+import { PRIORITY, type Priority } from '@/src/types/downloads'
 
+import { hasFile, LACKS_PARTS, TIME_TO_UNDO } from './conditions'
 import type { Db } from './database'
-import { IDS, queryIds, queryNumber, queryOne, TEXTS, updateRows } from './statements'
-import { deleteExtras } from './texts'
+import { IDS, queryIds, queryNumber } from './statements'
+import { forgetFullTexts } from './texts'
 
-/** An item has one job of its own, for its text or its episode, and one for each of its pictures. */
-export const OWN_JOB = "downloads.url = ''"
-/** An episode's own job is its audio, so any text that was downloaded for it is kept in a job with this in place of an address. */
-export const TEXT_ASIDE = "'text'"
-const PENDING = "state IN ('queued', 'active')"
-const CANCELLED = "state = 'cancelled', localPath = NULL, bytesDone = 0, error = NULL"
-const AFRESH = "state = 'queued', attempts = 0, error = NULL, retryAt = 0, localPath = NULL, bytesDone = 0"
+// A place is a serial number, lowered by this for each step of priority.
+const PLACES_PER_PRIORITY = 1e12
 
-/** Runs a change to some items' jobs, and brings their `cachedState` in line. A picture that has failed once holds nothing up. */
-export function changeJobs(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
+const hasTransfer = (condition: string): string =>
+  `(cancelledAt IS NULL AND EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = states.id AND ${condition}))`
+
+// The parts without which there is nothing to show. A saved link has no summary to fall back on.
+const IS_ESSENTIAL = "(part IN ('text', 'media') OR (part = 'page' AND states.feedId IS NULL))"
+
+// Any other part that has failed once is retried without holding the item up.
+const STATE = `(SELECT CASE
+  WHEN ${hasTransfer(`NOT failed AND part <> 'artwork' AND (attempts = 0 OR ${IS_ESSENTIAL})`)} THEN 'queued'
+  WHEN iif(kind = 'episode', ${hasFile('media')}, ${hasFile('text')}) THEN iif(${LACKS_PARTS}, 'incomplete', 'cached')
+  WHEN ${hasFile('text')} AND NOT ${hasTransfer("part = 'media'")} THEN 'textOnly'
+  WHEN ${hasTransfer(IS_ESSENTIAL)} THEN 'failed'
+  ELSE iif(cancelledAt IS NULL, 'summaryOnly', 'none') END FROM states WHERE states.id = downloads.itemId)`
+
+/** Runs a change to some items' files or transfers, and works out their state afresh. */
+export function changeDownloads(db: Db, itemIds: string[], change: (db: Db) => Promise<unknown>): Promise<void> {
   if (itemIds.length === 0) return Promise.resolve()
   return db.transaction(async (tx) => {
     await change(tx)
-    const wanted = `coalesce((
-      SELECT CASE state WHEN 'cancelled' THEN 'none' WHEN 'failed' THEN 'failed' ELSE iif(
-        state = 'done' AND NOT EXISTS (SELECT 1 FROM downloads WHERE itemId = items.id AND +${PENDING} AND attempts = 0), 'cached', 'queued') END
-      FROM downloads WHERE itemId = items.id AND ${OWN_JOB}), 'none')`
-    const changed = await tx.query(`UPDATE items SET cachedState = ${wanted} WHERE id IN ${IDS} AND cachedState <> ${wanted} RETURNING 1`, [
-      itemIds
-    ])
+    const changed = await tx.query(
+      `WITH fresh AS MATERIALIZED (SELECT itemId, ${STATE} AS state FROM downloads WHERE itemId IN ${IDS})
+       UPDATE downloads SET state = fresh.state FROM fresh WHERE downloads.itemId = fresh.itemId AND downloads.state <> fresh.state RETURNING 1`,
+      [itemIds]
+    )
     tx.announce('downloads')
     if (changed.length > 0) tx.announce('items')
   })
 }
 
-/** Queues items in the order given. An automatic request leaves alone any item that has had a job; others also retry what failed. */
-export function queueDownloads(db: Db, itemIds: string[], priority: Priority): Promise<void> {
-  return changeJobs(db, itemIds, async (tx) => {
-    const isAsked = priority !== PRIORITY.automatic
-    const outdated = `${OWN_JOB} AND +state IN ('failed', 'cancelled')`
-    if (isAsked) await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND ${outdated}`, [itemIds])
-    await tx.query(
-      `INSERT OR IGNORE INTO downloads (itemId, type, bytesTotal, priority)
-       SELECT items.id, iif(enclosureUrl IS NULL, 'article', 'episode'), enclosureBytes, ?
-       FROM json_each(?) CROSS JOIN items ON items.id = CAST(value AS INTEGER) ORDER BY key`,
-      [priority, itemIds]
+// A lesser request takes nothing from one that is under way or was granted in full.
+const KEEPS_TERMS = "priority > excluded.priority AND state IN ('queued', 'cached', 'incomplete')"
+
+export interface Request {
+  priority: Priority
+  now: number
+  /** Those of the items that are wanted without their audio or video. */
+  textOnlyIds?: string[]
+}
+
+/** Queues items in the order given. What the app queues by itself it queues only once; a user's request also retries what failed. */
+export function requestDownloads(db: Db, itemIds: string[], { priority, now, textOnlyIds = [] }: Request): Promise<void> {
+  if (itemIds.length === 0) return Promise.resolve()
+  return db.transaction(async (tx) => {
+    const ids = await queryIds(
+      tx,
+      `SELECT states.id FROM json_each(?) CROSS JOIN states ON states.id = CAST(value AS INTEGER) WHERE ? OR NOT (wasQueued OR muted) ORDER BY key`,
+      [itemIds, priority > PRIORITY.automatic]
     )
-    if (!isAsked) return
-    await tx.query(`UPDATE downloads SET ${AFRESH}, anyNetwork = 0 WHERE itemId IN ${IDS} AND +state = 'failed'`, [itemIds])
-    await tx.query(`UPDATE downloads SET priority = max(priority, ?), retryAt = 0 WHERE itemId IN ${IDS}`, [priority, itemIds])
+    await changeDownloads(tx, ids, async () => {
+      await dropUnfinished(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE itemId IN ${IDS} AND cancelledAt`, [ids]))
+      const lastPlace = await queryNumber(tx, 'SELECT max(place) FROM downloads WHERE priority = ?', [priority])
+      await tx.query(
+        `INSERT INTO downloads (itemId, priority, place, requestedAt) SELECT CAST(value AS INTEGER), ?, ? + key, ? FROM json_each(?) WHERE true
+         ON CONFLICT DO UPDATE SET requestedAt = excluded.requestedAt, anyNetwork = anyNetwork AND state = 'queued',
+           place = iif(${KEEPS_TERMS}, place, excluded.place), priority = iif(${KEEPS_TERMS}, priority, excluded.priority)`,
+        [priority, (lastPlace || -priority * PLACES_PER_PRIORITY) + 1, now, ids]
+      )
+      await tx.query(`UPDATE states SET wasQueued = 1 WHERE id IN ${IDS} AND NOT wasQueued`, [ids])
+      // The text's transfer finds the other missing parts again. An episode's stays, since it may have a partial file.
+      await tx.query(`DELETE FROM transfers WHERE itemId IN ${IDS} AND failed AND part <> 'media'`, [ids])
+      await tx.query(
+        `INSERT OR IGNORE INTO transfers (itemId, part, url, place)
+         SELECT itemId, 'text', '', place FROM downloads WHERE itemId IN ${IDS} AND +state <> 'cached'`,
+        [ids]
+      )
+      await tx.query(
+        `INSERT INTO transfers (itemId, part, url, place)
+         SELECT itemId, 'media', enclosureUrl, place FROM downloads CROSS JOIN states ON states.id = itemId CROSS JOIN items ON items.id = itemId
+         WHERE itemId IN ${IDS} AND itemId NOT IN ${IDS} AND kind = 'episode' AND NOT ${hasFile('media')}
+         ON CONFLICT DO UPDATE SET failed = 0, attempts = 0, error = NULL WHERE failed`,
+        [ids, textOnlyIds]
+      )
+      await tx.query(`UPDATE transfers SET retryAt = 0 WHERE itemId IN ${IDS} AND retryAt > 0`, [ids])
+      tx.announce('items')
+    })
   })
 }
 
-/** Cancels or deletes, whichever applies. The files go when the cache is next swept. */
-export function cancelDownloads(db: Db, itemIds: string[]): Promise<void> {
-  return changeJobs(db, itemIds, async (tx) => {
-    await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS} AND NOT ${OWN_JOB}`, [itemIds])
-    await tx.query(`UPDATE downloads SET ${CANCELLED} WHERE itemId IN ${IDS}`, [itemIds])
-    await deleteExtras(tx, itemIds)
-  })
-}
-
-/** The same, except that a text which was set aside stays, with its pictures. */
-export function cancelOwnJobs(db: Db, itemIds: string[]): Promise<void> {
-  return changeJobs(db, itemIds, async (tx) => {
-    const withText = await queryIds(tx, `SELECT itemId FROM downloads WHERE itemId IN ${IDS} AND url = ${TEXT_ASIDE}`, [itemIds])
-    const others = itemIds.filter((id) => !withText.includes(id))
-    await tx.query(`UPDATE downloads SET ${CANCELLED} WHERE itemId IN ${IDS} AND ${OWN_JOB}`, [withText])
-    await cancelDownloads(tx, others)
-  })
-}
-
-/** Cancels what has yet to arrive and keeps the rest, whose pictures then count as missing. Jobs of a higher priority go on. */
-export function stopDownloads(db: Db, itemIds: string[], priority: Priority): Promise<void> {
-  const unfinished = `itemId IN ${IDS} AND +${PENDING} AND priority <= ${priority}`
-  return changeJobs(db, itemIds, async (tx) => {
-    await cancelOwnJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE ${unfinished} AND ${OWN_JOB}`, [itemIds]))
-    await tx.query(`UPDATE downloads SET state = 'failed' WHERE ${unfinished}`, [itemIds])
-  })
-}
-
-/** The job for an item's text, queued by hand. Call inside a transaction. */
-export async function requestText(db: Db, itemId: string): Promise<Download | null> {
-  if (await queryNumber(db, 'SELECT enclosureUrl IS NOT NULL FROM items WHERE id = ?', [itemId])) {
-    const job = `?, 'article', ${TEXT_ASIDE}, ${PRIORITY.manual}`
-    await db.query(`INSERT OR IGNORE INTO downloads (itemId, type, url, priority) VALUES (${job})`, [itemId])
-  } else await queueDownloads(db, [itemId], PRIORITY.manual)
-  return jobFor(db, itemId, 'article')
-}
-
-/** Queues pictures on the same terms as a job, unless that has been cancelled. */
-export function queuePictures(db: Db, job: Download, urls: string[]): Promise<void> {
-  return changeJobs(db, urls.length > 0 ? [job.itemId] : [], (tx) =>
-    tx.query(
-      `INSERT OR IGNORE INTO downloads (itemId, type, url, priority, anyNetwork, anySize)
-       SELECT itemId, 'image', value, priority, anyNetwork, anySize FROM downloads, json_each(?)
-       WHERE downloads.id = ? AND state <> 'cancelled' ORDER BY key`,
-      [urls, job.id]
-    )
+/** Those of the items whose audio or video is neither stored nor asked for. */
+export function withoutMedia(db: Db, itemIds: string[]): Promise<string[]> {
+  return queryIds(
+    db,
+    `SELECT id FROM states WHERE id IN ${IDS} AND NOT ${hasFile('media')} AND id NOT IN (SELECT itemId FROM transfers WHERE part = 'media' AND itemId = states.id)`,
+    [itemIds]
   )
 }
 
-export interface Outcome {
-  path: string
-  /** The pictures to fetch next. */
-  imageUrls?: string[]
-  remark?: Problem
-}
-
-/** False when the job was cancelled meanwhile, or finished another way. */
-export async function finishDownload(db: Db, job: Download, { path, imageUrls = [], remark }: Outcome): Promise<boolean> {
-  let isWanted = false
-  await changeJobs(db, [job.itemId], async (tx) => {
-    const finished = await tx.query(
-      `UPDATE downloads SET state = 'done', localPath = path, bytesDone = bytes, bytesTotal = bytes, error = ?
-       FROM files WHERE path = ? AND id = ? AND state = ? RETURNING 1`,
-      [remark ?? null, path, job.id, job.state]
-    )
-    isWanted = finished.length > 0
-    if (!isWanted || job.type === 'image') return
-    await queuePictures(tx, job, imageUrls)
-    // An unread item is safe from eviction until it has been read.
-    if (!(await queryNumber(tx, 'SELECT read FROM items WHERE id = ?', [job.itemId]))) await allowEviction(tx, job.itemId)
+/** The files go when the cache is next swept. */
+export function removeDownloads(db: Db, itemIds: string[]): Promise<void> {
+  if (itemIds.length === 0) return Promise.resolve()
+  return db.transaction(async (tx) => {
+    await tx.query(`DELETE FROM downloads WHERE itemId IN ${IDS}`, [itemIds])
+    await forgetFullTexts(tx, itemIds)
+    tx.announce('downloads', 'items')
   })
-  return isWanted
 }
 
-/** Changes a job only if it is still in the state that the caller saw, and says whether it was. */
-export async function moveDownload(
-  db: Db,
-  job: Download,
-  fields: Partial<Pick<Download, 'state' | 'attempts' | 'error' | 'retryAt'>>
-): Promise<boolean> {
-  let isUnchanged = false
-  await changeJobs(db, [job.itemId], async (tx) => {
-    const ids = await queryIds(tx, 'SELECT id FROM downloads WHERE id = ? AND state = ?', [job.id, job.state])
-    isUnchanged = ids.length > 0
-    await updateRows(tx, 'downloads', ids, ['state', 'attempts', 'error', 'retryAt'], fields)
+/** Removes the downloads among these that hold neither a text nor an episode. */
+async function removeIfEmpty(db: Db, itemIds: string[]): Promise<void> {
+  const empty = `NOT ${hasFile('text')} AND NOT ${hasFile('media')}`
+  await removeDownloads(db, await queryIds(db, `SELECT id FROM states WHERE id IN ${IDS} AND ${empty}`, [itemIds]))
+}
+
+/** Removes episodes' own files. A downloaded text stays, with its pictures. */
+export function removeMedia(db: Db, itemIds: string[]): Promise<void> {
+  return changeDownloads(db, itemIds, async (tx) => {
+    await tx.query(`DELETE FROM item_files WHERE itemId IN ${IDS} AND role = 'media'`, [itemIds])
+    await tx.query(`DELETE FROM transfers WHERE itemId IN ${IDS} AND part IN ('media', 'chapters', 'transcript')`, [itemIds])
+    await removeIfEmpty(tx, itemIds)
   })
-  return isUnchanged
 }
 
-/** Lifts a restriction for some items' pending jobs, or with null for all that are pending now. */
+/** Gives up what has yet to arrive. A text or an episode that is there stays, and its other parts then count as missing. */
+export function dropUnfinished(db: Db, itemIds: string[]): Promise<void> {
+  return changeDownloads(db, itemIds, async (tx) => {
+    await removeIfEmpty(tx, itemIds)
+    await removeMedia(tx, await queryIds(tx, `SELECT itemId FROM transfers WHERE itemId IN ${IDS} AND part = 'media'`, [itemIds]))
+    await tx.query(`UPDATE transfers SET failed = 1 WHERE itemId IN ${IDS}`, [itemIds])
+    await tx.query(`UPDATE downloads SET cancelledAt = NULL WHERE itemId IN ${IDS}`, [itemIds])
+  })
+}
+
+/** With a time, cancels downloads in a way that changes nothing else about them. With null, takes that back. */
+export function setCancelled(db: Db, itemIds: string[], time: number | null): Promise<void> {
+  return changeDownloads(db, itemIds, (tx) => tx.query(`UPDATE downloads SET cancelledAt = ? WHERE itemId IN ${IDS}`, [time, itemIds]))
+}
+
+/** Completes the cancellations that can no longer be undone. */
+export async function finishCancellations(db: Db, now: number): Promise<void> {
+  const from = `FROM downloads WHERE cancelledAt IS NOT NULL AND abs(cancelledAt - ?) >= ${TIME_TO_UNDO}`
+  await dropUnfinished(db, await queryIds(db, `SELECT itemId ${from}`, [now]))
+}
+
+/** Lifts a restriction for some items' waiting downloads, or with null for all that wait now. */
 export async function allowDownloads(db: Db, itemIds: string[] | null, permission: 'anyNetwork' | 'anySize'): Promise<void> {
+  const waiting = 'EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = downloads.itemId AND NOT failed)'
   await db.query(
-    `UPDATE downloads SET ${permission} = 1 WHERE ${PENDING} ${itemIds ? `AND itemId IN ${IDS}` : ''}`,
+    `UPDATE downloads SET ${permission} = 1 WHERE ${waiting} ${itemIds ? `AND itemId IN ${IDS}` : ''}`,
     itemIds ? [itemIds] : []
   )
   db.announce('downloads')
-}
-
-/** Ends the leave that a download had to exceed the cache limit. */
-export async function allowEviction(db: Db, itemId: string): Promise<void> {
-  await db.query(`UPDATE downloads SET anySize = 0 WHERE itemId = ? AND ${OWN_JOB} AND +state = 'done'`, [itemId])
-}
-
-/** An item whose own file is gone is no longer downloaded; a picture that is gone counts as missing, and can be retried. */
-export function forgetFiles(db: Db, paths: string[]): Promise<void> {
-  return db.transaction(async (tx) => {
-    await cancelOwnJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS} AND +${OWN_JOB}`, [paths]))
-    await changeJobs(tx, await queryIds(tx, `SELECT itemId FROM downloads WHERE localPath IN ${TEXTS}`, [paths]), () =>
-      tx.query(`UPDATE downloads SET state = 'failed', localPath = NULL, bytesDone = 0 WHERE localPath IN ${TEXTS}`, [paths])
-    )
-  })
-}
-
-export type ContentType = Exclude<DownloadType, 'image'>
-
-/** A text that was set aside goes before an own job that was cancelled while the item was still an article. */
-export function jobFor(db: Db, itemId: string, type: ContentType): Promise<Download | null> {
-  return queryOne(db, `SELECT * FROM downloads WHERE itemId = ? AND url IN ('', ${TEXT_ASIDE}) AND type = ? ORDER BY url DESC`, [
-    itemId,
-    type
-  ])
-}
-
-export interface StoredImage {
-  url: string
-  path: string
-}
-
-/** Those of the pictures that any download has, in the order given. */
-export function storedImages(db: Db, urls: string[]): Promise<StoredImage[]> {
-  return db.query(
-    `SELECT url, path FROM (
-       SELECT key, value AS url, (SELECT localPath FROM downloads WHERE url = value AND localPath IS NOT NULL) AS path FROM json_each(?))
-     WHERE path IS NOT NULL ORDER BY key`,
-    [urls]
-  )
 }

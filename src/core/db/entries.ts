@@ -1,4 +1,6 @@
+import { IS_LISTED } from './conditions'
 import type { Db } from './database'
+import type { ItemState } from './states'
 import { insertRows, queryNumber, TEXTS } from './statements'
 
 /** A key that a feed has listed, whether or not its item is stored. */
@@ -10,14 +12,15 @@ export interface Entry {
   /** The date as the feed gave it. */
   publishedAt: number | null
   leftFeedAt: number | null
-  restoredAs: 'read' | 'played' | null
+  /** What a backup or an import says of an item that has yet to arrive. */
+  awaitedState: Partial<ItemState> | null
 }
 
 export interface StoredEntry extends Entry {
   itemId: string | null
 }
 
-const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'restoredAs'] as const
+const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'awaitedState'] as const
 const ITEM_ID = '(SELECT id FROM items WHERE items.feedId = entries.feedId AND items.guid = entries.guid)'
 
 /** The entries of the feed's last document. */
@@ -65,8 +68,19 @@ export async function forgetEntriesGoneSince(db: Db, time: number): Promise<void
 /** Read items, and pruned ones, which were read too. */
 export function readEntries(db: Db, feedId: string): Promise<(Pick<Entry, 'guid' | 'story' | 'publishedAt'> & { played: boolean })[]> {
   return db.query(
-    `SELECT guid, story, entries.publishedAt, coalesce(played, restoredAs = 'played', 0) AS played
-     FROM entries LEFT JOIN items USING (feedId, guid) WHERE feedId = ? AND read IS NOT 0`,
+    `SELECT guid, story, entries.publishedAt, coalesce(played, awaitedState ->> 'played', 0) AS played
+     FROM entries LEFT JOIN items USING (feedId, guid) LEFT JOIN states USING (id, feedId) WHERE feedId = ? AND read IS NOT 0`,
     [feedId]
   )
+}
+
+/** Whether most of what a feed lists are episodes. */
+export async function listsMostlyEpisodes(db: Db, feedId: string): Promise<boolean> {
+  const share = await queryNumber(
+    db,
+    `SELECT (SELECT total(1) FROM states WHERE feedId = ?1 AND kind = 'episode' AND ${IS_LISTED}) / count(*)
+     FROM entries WHERE feedId = ?1 AND leftFeedAt IS NULL`,
+    [feedId]
+  )
+  return share > 0.5
 }

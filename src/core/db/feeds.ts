@@ -2,6 +2,7 @@ import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
 
+import { IS_DOWNLOADED } from './conditions'
 import type { Db } from './database'
 import { forgetPrunedEntries } from './entries'
 import { rememberAddresses } from './formerAddresses'
@@ -19,6 +20,11 @@ const FRESH = {
   keepEpisodes: 0,
   deleteWhenPlayed: false,
   speed: 1,
+  skipStartSec: 0,
+  skipEndSec: 0,
+  opensFullArticle: false,
+  readBefore: null,
+  olderUrl: null,
   hasLogin: false,
   etag: null,
   lastModified: null,
@@ -38,7 +44,9 @@ const COLUMNS = [
   'description',
   'imageUrl',
   'language',
-  'kind'
+  'kind',
+  'isShow',
+  'isSerial'
 ] as const
 
 export interface StoredFeed extends Feed {
@@ -49,7 +57,7 @@ export interface StoredFeed extends Feed {
 export type FeedFields = Partial<Pick<StoredFeed, (typeof COLUMNS)[number]>>
 
 const SELECT_FEEDS = `
-  SELECT id, url, unread, createdAt, ${COLUMNS.filter((column) => column !== 'title').join()},
+  SELECT id, url, unread, unplayed, createdAt, ${COLUMNS.filter((column) => column !== 'title').join()},
     coalesce(customTitle, title) AS title, title AS ownTitle, ${storedPicture('feeds.imageUrl')} AS imagePath
   FROM feeds`
 
@@ -75,7 +83,7 @@ export function listStoredFeeds(db: Db): Promise<StoredFeed[]> {
   return db.query(SELECT_FEEDS)
 }
 
-export function getFeed(db: Db, id: string): Promise<StoredFeed | null> {
+export function getFeed(db: Db, id: string | null): Promise<StoredFeed | null> {
   return queryOne(db, `${SELECT_FEEDS} WHERE id = ?`, [id])
 }
 
@@ -132,8 +140,8 @@ export interface FeedContents {
 
 export async function feedContents(db: Db, id: string): Promise<FeedContents> {
   const [contents] = await db.query<FeedContents>(
-    `SELECT total(starred = 0) AS itemCount, total(starred = 0 AND cachedState = 'cached') AS downloadCount, total(starred) AS starredCount
-     FROM items WHERE feedId = ?`,
+    `SELECT total(starred = 0) AS itemCount, total(starred = 0 AND ${IS_DOWNLOADED}) AS downloadCount, total(starred) AS starredCount
+     FROM states LEFT JOIN downloads ON itemId = id WHERE feedId = ?`,
     [id]
   )
   return contents

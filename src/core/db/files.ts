@@ -1,70 +1,104 @@
-import type { DownloadType } from '@/src/types/records'
+import type { FileRole, Storage } from '@/src/types/downloads'
 
 import type { Db } from './database'
-import { OWN_JOB } from './downloads'
-import { IDS, queryIds, queryNumber, TEXTS } from './statements'
+import { changeDownloads, removeDownloads, removeMedia } from './downloads'
+import { IDS, queryIds, TEXTS } from './statements'
+import { forgetFullTexts } from './texts'
+import { IS_PICTURE } from './transfers'
 
 export interface StoredFile {
   path: string
-  type: DownloadType
+  role: FileRole
   bytes: number
-}
-
-export interface Storage {
-  /** Their text and every picture. */
-  articleBytes: number
-  episodeBytes: number
-  totalBytes: number
 }
 
 export async function storageUsed(db: Db): Promise<Storage> {
   const [storage] = await db.query<Storage>(
-    `SELECT sum(bytes * (type <> 'episode')) AS articleBytes, sum(bytes * (type = 'episode')) AS episodeBytes, sum(bytes) AS totalBytes
-     FROM storage`
+    "SELECT sum(bytes * (role <> 'media')) AS articleBytes, sum(bytes * (role = 'media')) AS episodeBytes, sum(bytes) AS totalBytes FROM storage"
   )
   return storage
 }
 
-export async function registerFile(db: Db, { path, type, bytes }: StoredFile): Promise<void> {
-  await db.query('INSERT INTO files (path, type, bytes) VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET bytes = excluded.bytes', [
+export async function registerFile(db: Db, { path, role, bytes }: StoredFile): Promise<void> {
+  await db.query('INSERT INTO files (path, role, bytes) VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET bytes = excluded.bytes', [
     path,
-    type,
+    role,
     bytes
   ])
 }
 
-export async function listFiles(db: Db, which: 'used' | 'unused'): Promise<string[]> {
-  const files = await db.query<StoredFile>(`SELECT path FROM files WHERE users ${which === 'used' ? '>' : '='} 0`)
-  return files.map(({ path }) => path)
+const pathsOf = async (files: Promise<{ path: string }[]>): Promise<string[]> => (await files).map(({ path }) => path)
+
+export function listFiles(db: Db, which: 'used' | 'unused'): Promise<string[]> {
+  return pathsOf(db.query(`SELECT path FROM files WHERE users ${which === 'used' ? '>' : '='} 0`))
+}
+
+/** The files that no other item uses, partial ones included. */
+export function filesOnlyOf(db: Db, itemIds: string[]): Promise<string[]> {
+  return pathsOf(
+    db.query(
+      `SELECT path FROM item_files CROSS JOIN files USING (path) WHERE itemId IN ${IDS} GROUP BY +path HAVING count(*) = max(users)
+       UNION ALL SELECT partialPath FROM transfers WHERE itemId IN ${IDS} AND partialPath IS NOT NULL`,
+      [itemIds, itemIds]
+    )
+  )
 }
 
 export async function unregisterFiles(db: Db, paths: string[]): Promise<void> {
-  await db.query(`DELETE FROM files WHERE path IN ${TEXTS}`, [paths])
+  await db.query(`DELETE FROM files WHERE path IN ${TEXTS} AND +users = 0`, [paths])
   db.announce('downloads')
 }
 
-// A read item that the user let past the limit would otherwise be evicted the moment that it arrived.
-const EVICTABLE = `FROM items INDEXED BY items_downloaded
-  WHERE cachedState = 'cached' AND read = 1 AND starred = 0 AND id NOT IN items_in_use
-    AND NOT EXISTS (SELECT 1 FROM downloads WHERE itemId = items.id AND ${OWN_JOB} AND anySize)`
-
-/** The oldest download that may go to make room. Episodes that were never played go last. */
-export async function nextToEvict(db: Db): Promise<string | null> {
-  const unplayed = 'enclosureUrl IS NOT NULL AND played = 0'
-  const [id] = await queryIds(
-    db,
-    `SELECT coalesce((SELECT id ${EVICTABLE} AND NOT (${unplayed}) ORDER BY id LIMIT 1), (SELECT id ${EVICTABLE} ORDER BY id LIMIT 1))`
-  )
-  return id ?? null
+/** Gives an item its text or its episode, in place of any that it had. Call inside `changeDownloads`. */
+export async function attachFile(db: Db, itemId: string, role: 'text' | 'media', path: string): Promise<void> {
+  await db.query('DELETE FROM item_files WHERE itemId = ? AND role = ?', [itemId, role])
+  await db.query("INSERT INTO item_files SELECT itemId, ?, '', ? FROM downloads WHERE itemId = ?", [role, path, itemId])
 }
 
-/** How much eviction could free. A picture counts only if every download that uses it could go. */
-export function evictableBytes(db: Db, sparedIds: string[]): Promise<number> {
-  return queryNumber(
-    db,
-    `SELECT sum(bytes) FROM (
-       SELECT localPath, count(*) AS leaving FROM downloads WHERE itemId IN (SELECT id ${EVICTABLE} AND id NOT IN ${IDS}) GROUP BY +localPath)
-     CROSS JOIN files ON path = localPath WHERE users = leaving`,
-    [sparedIds]
+/** Gives a picture to every item that waits for it. */
+export function attachPicture(db: Db, url: string, path: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const waiting = await tx.query<{ itemId: string }>(`DELETE FROM transfers WHERE url = ? AND ${IS_PICTURE} RETURNING itemId`, [url])
+    const ids = waiting.map(({ itemId }) => itemId)
+    await changeDownloads(tx, ids, () =>
+      tx.query(`INSERT OR IGNORE INTO item_files SELECT *, 'picture', ?, ? FROM ${IDS}`, [url, path, ids])
+    )
+  })
+}
+
+/** Stops waiting for an item's text, and for the pictures of an earlier one. Call inside `changeDownloads`. */
+export async function forgetTextTransfers(db: Db, itemId: string): Promise<void> {
+  await db.query("DELETE FROM transfers WHERE itemId = ? AND part IN ('text', 'page', 'picture')", [itemId])
+}
+
+export async function pathOf(db: Db, itemId: string, role: 'text' | 'media'): Promise<string | null> {
+  return (await pathsOf(db.query('SELECT path FROM item_files WHERE itemId = ? AND role = ?', [itemId, role]))).at(0) ?? null
+}
+
+/** Those of the pictures that any download has, in the order given. */
+export function storedPictures(db: Db, urls: string[]): Promise<{ url: string; path: string }[]> {
+  return db.query(
+    `SELECT url, path FROM (SELECT key, value AS url, (SELECT item_files.path FROM item_files WHERE url = value) AS path FROM json_each(?))
+     WHERE path IS NOT NULL ORDER BY key`,
+    [urls]
   )
+}
+
+/** For files that have vanished. An item whose own file is gone is no longer downloaded; a lesser part counts as missing. */
+export function forgetFiles(db: Db, paths: string[]): Promise<void> {
+  const owners = (tx: Db, condition: string): Promise<string[]> =>
+    queryIds(tx, `SELECT DISTINCT id FROM item_files CROSS JOIN states ON id = itemId WHERE path IN ${TEXTS} AND ${condition}`, [paths])
+  return db.transaction(async (tx) => {
+    await removeMedia(tx, await owners(tx, "role = 'media'"))
+    await removeDownloads(tx, await owners(tx, "role = 'text' AND id NOT IN (SELECT itemId FROM item_files WHERE role = 'media')"))
+    await forgetFullTexts(tx, await owners(tx, "role = 'text'"))
+    await changeDownloads(tx, await owners(tx, '1'), async () => {
+      await tx.query(
+        `INSERT OR IGNORE INTO transfers (itemId, part, url, place, failed)
+         SELECT itemId, role, url, place, 1 FROM item_files CROSS JOIN downloads USING (itemId) WHERE path IN ${TEXTS}`,
+        [paths]
+      )
+      await tx.query(`DELETE FROM item_files WHERE path IN ${TEXTS}`, [paths])
+    })
+  })
 }

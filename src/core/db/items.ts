@@ -1,12 +1,17 @@
+import { PRIORITY } from '@/src/types/downloads'
 import type { Item, ItemBody } from '@/src/types/records'
+import { siteName } from '@/src/utils/address'
+import { kindOf } from '@/src/utils/kindOf'
 
+import { hasFile } from './conditions'
 import type { Db } from './database'
 import type { IdSupply } from './itemIds'
-import { IDS, insertRows, queryNumber, storedPicture, updateRows } from './statements'
-import { addToIndex, BODY_COLUMNS, reindex } from './texts'
+import { IDS, insertRows, queryIds, queryNumber, queryOne, storedPicture, updateRows } from './statements'
+import { type ItemState, STATE_COLUMNS, UNTOUCHED } from './states'
+import { addToIndex, BODY_COLUMNS, reindex, wordsOf } from './texts'
 
 /** The columns that a feed supplies, and may change later. */
-const FEED_COLUMNS = [
+export const CONTENT_COLUMNS = [
   'guid',
   'title',
   'link',
@@ -19,39 +24,65 @@ const FEED_COLUMNS = [
   'season',
   'episode'
 ] as const
-const STATE_COLUMNS = ['read', 'starred', 'played', 'playPositionSec', 'readProgress', 'leftOffAt', 'fileDurationSec'] as const
 
-export type ItemContent = Pick<Item, (typeof FEED_COLUMNS)[number]> & ItemBody
-export type NewItem = ItemContent & Pick<Item, 'publishedAt' | 'read' | 'played'>
-export type ItemState = Pick<Item & { leftOffAt: number; fileDurationSec: number }, (typeof STATE_COLUMNS)[number]>
+/** A caller with many items works out their `words` for the search index beforehand, a few at a time. */
+export type ItemContent = Pick<Item, (typeof CONTENT_COLUMNS)[number]> & ItemBody & { words?: string }
+export type NewItem = ItemContent & Pick<Item, 'publishedAt'> & Partial<ItemState>
 
-const PICTURE = 'coalesce(items.imageUrl, iif(enclosureUrl IS NULL, NULL, feeds.imageUrl))'
+const PICTURE = "coalesce(items.imageUrl, iif(states.kind = 'episode', feeds.imageUrl, NULL))"
 
-/** Needs `items JOIN feeds`. */
+// Nobody asked for what is cached by being viewed, so a row speaks of it only once it is whole.
+const CACHED_STATE = `iif(downloads.state = 'cached' OR priority > ${PRIORITY.viewed}, downloads.state, 'none')`
+
+/** Follows `items` in a FROM clause. */
+export const ITEM_JOINS = `CROSS JOIN states ON states.id = items.id
+  LEFT JOIN feeds ON feeds.id = items.feedId LEFT JOIN downloads ON downloads.itemId = items.id`
+
+export const SOURCE_NAME = 'coalesce(customTitle, feeds.title, site)'
+
+// At 230 words a minute, of six characters each.
+export const READING_SEC = 'max(textLength, coalesce((SELECT octet_length(fullText) FROM extras WHERE extras.itemId = items.id), 0)) / 23'
+
 export const ITEM_FIELDS = `
-  items.id, feedId, coalesce(customTitle, feeds.title) AS sourceName, guid, items.title, link, author, publishedAt, fetchedAt,
-  read, starred, played, cachedState, playPositionSec, readProgress, titleRank, season, episode,
+  items.id, items.feedId, states.kind, ${SOURCE_NAME} AS sourceName, guid, items.title, link, author, publishedAt, fetchedAt, season, episode,
+  (SELECT summary FROM bodies WHERE bodies.itemId = items.id) AS summary,
+  read, starred, played, states.openedAt, playPositionSec, readProgress, readPlace, leftOffAt, ${READING_SEC} AS readingSec,
+  ${CACHED_STATE} AS cachedState, ${hasFile('media')} AS hasMedia,
   enclosureUrl, enclosureType, enclosureBytes, coalesce(fileDurationSec, durationSec) AS durationSec,
   ${PICTURE} AS imageUrl, ${storedPicture(PICTURE)} AS imagePath`
-export const SELECT_ITEMS = `SELECT ${ITEM_FIELDS} FROM items CROSS JOIN feeds ON feeds.id = feedId`
+
+export const SELECT_ITEMS = `SELECT ${ITEM_FIELDS} FROM items ${ITEM_JOINS}`
 
 export function getItems(db: Db, ids: string[]): Promise<Item[]> {
   return db.query(`${SELECT_ITEMS} WHERE items.id IN ${IDS}`, [ids])
 }
 
-export async function getItem(db: Db, id: string): Promise<Item | null> {
-  return (await getItems(db, [id]))[0] ?? null
+export function getItem(db: Db, id: string): Promise<Item | null> {
+  return queryOne(db, `${SELECT_ITEMS} WHERE items.id = ?`, [id])
+}
+
+export async function findSavedLink(db: Db, url: string): Promise<string | null> {
+  return (await queryIds(db, 'SELECT id FROM items WHERE feedId IS NULL AND guid = ?', [url]))[0] ?? null
+}
+
+function withDerived<Content extends ItemContent>(item: Content): Content & { words: string; textLength: number; kind: Item['kind'] } {
+  const words = item.words ?? wordsOf(item)
+  return { ...item, words, textLength: words.length, kind: kindOf(item) }
 }
 
 /** Call inside a transaction. Gives the new ids, in order. */
-export async function insertItems(db: Db, feedId: string, items: NewItem[], supplyIds: IdSupply, now: number): Promise<string[]> {
+export async function insertItems(db: Db, feedId: string | null, items: NewItem[], supplyIds: IdSupply, now: number): Promise<string[]> {
   if (items.length === 0) return []
   const dates = items.map(({ publishedAt }) => publishedAt)
   const ids = await supplyIds(db, dates)
   // Lists tell what is new to them by this, so it rises even when the clock stands still or is set back.
   const fetchedAt = Math.max(now, await queryNumber(db, 'SELECT max(fetchedAt) + 1 FROM items'))
-  const rows = items.map((item, index) => ({ ...item, id: ids[index], itemId: ids[index], feedId, fetchedAt }))
-  await insertRows(db, 'items', ['id', 'feedId', 'publishedAt', 'fetchedAt', 'read', 'played', ...FEED_COLUMNS], rows)
+  const rows = items.map((item, index) => {
+    const site = feedId ? null : siteName(item.link ?? item.baseUrl)
+    return { ...UNTOUCHED, ...withDerived(item), id: ids[index], itemId: ids[index], feedId, site, fetchedAt }
+  })
+  await insertRows(db, 'items', ['id', 'feedId', 'site', 'publishedAt', 'fetchedAt', 'textLength', ...CONTENT_COLUMNS], rows)
+  await insertRows(db, 'states', ['id', 'feedId', 'kind', ...STATE_COLUMNS], rows)
   await insertRows(db, 'bodies', ['itemId', ...BODY_COLUMNS], rows)
   await addToIndex(db, rows)
   db.announce('arrivals', 'unread')
@@ -61,44 +92,16 @@ export async function insertItems(db: Db, feedId: string, items: NewItem[], supp
 /** Call inside a transaction. The date stays as first seen, so that an edit never moves an item. */
 export async function updateContents(db: Db, items: (ItemContent & { id: string })[]): Promise<void> {
   if (items.length === 0) return
-  for (const item of items) {
-    await db.query('UPDATE items SET titleRank = NULL WHERE id = ? AND title <> ?', [item.id, item.title])
-    await updateRows(db, 'items', [item.id], FEED_COLUMNS, item)
+  for (const item of items.map(withDerived)) {
+    await db.query(
+      `UPDATE states SET kind = ?3, titleRank = iif(title = ?2, titleRank, NULL)
+       FROM items WHERE states.id = ?1 AND items.id = ?1 AND (title <> ?2 OR kind <> ?3)`,
+      [item.id, item.title, item.kind]
+    )
+    await updateRows(db, 'items', [item.id], [...CONTENT_COLUMNS, 'textLength'], item)
     await updateRows(db, 'bodies', [item.id], BODY_COLUMNS, item)
   }
   const ids = items.map(({ id }) => id)
   await reindex(db, ids)
   db.announce('items')
-}
-
-export async function setItemState(db: Db, ids: string[], state: Partial<ItemState>): Promise<void> {
-  await updateRows(db, 'items', ids, STATE_COLUMNS, state)
-  if (state.read !== undefined) db.announce('items', 'unread')
-  else db.announce(state.leftOffAt === undefined ? 'items' : 'positions')
-}
-
-export type Place = 'reader' | 'player'
-
-/** Records what a screen has open, so that it is spared and, for the player, comes back after a restart. */
-export async function setOpenItem(db: Db, place: Place, itemId: string | null): Promise<void> {
-  if (itemId) await db.query('INSERT OR REPLACE INTO open_items SELECT ?, id FROM items WHERE id = ?', [place, itemId])
-  else await db.query('DELETE FROM open_items WHERE place = ?', [place])
-}
-
-export async function getOpenItem(db: Db, place: Place): Promise<Item | null> {
-  return (await db.query<Item>(`${SELECT_ITEMS} WHERE items.id = (SELECT itemId FROM open_items WHERE place = ?)`, [place]))[0] ?? null
-}
-
-export type KeptItem = NewItem & Omit<ItemState, 'fileDurationSec'> & { id: string; upNextPosition: number | null }
-
-/** The items that hold something of the user's beyond a read mark, whole. */
-export function keptItems(db: Db, feedId: string): Promise<KeptItem[]> {
-  return db.query(
-    `SELECT id, publishedAt, ${[...FEED_COLUMNS, ...BODY_COLUMNS].join()},
-       read, starred, played, playPositionSec, readProgress, leftOffAt, position AS upNextPosition
-     FROM items LEFT JOIN up_next ON up_next.itemId = id CROSS JOIN bodies ON bodies.itemId = id
-     WHERE feedId = ? AND (starred = 1 OR playPositionSec > 0 OR readProgress > 0 OR position IS NOT NULL)
-     ORDER BY id DESC`,
-    [feedId]
-  )
 }

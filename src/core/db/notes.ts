@@ -1,3 +1,5 @@
+import type { PackTerms } from '@/src/types/downloads'
+
 import type { Db } from './database'
 import { queryOne } from './statements'
 
@@ -6,6 +8,11 @@ const DEFAULTS = {
   catalogVersion: '',
   titleOrderLanguage: '',
   prunedAt: 0,
+  /** The device's clock when it was last read, and the time that it was taken to be. */
+  clock: null as { shown: number; trusted: number } | null,
+  /** Deleted items whose words are still in the search index. */
+  deletedFromIndex: 0,
+  pack: null as PackTerms | null,
   downloadsPaused: false,
   /** Addresses that feeds have left, by their keys. A backup may know a feed by no other. */
   formerAddresses: {} as Record<string, { url: string; feedId: string }>,

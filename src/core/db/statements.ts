@@ -59,5 +59,5 @@ export async function updateRows<Column extends string>(
 
 /** Where the picture at an address is stored, if any download has it. */
 export function storedPicture(urlExpression: string): string {
-  return `(SELECT localPath FROM downloads WHERE url = ${urlExpression} AND localPath IS NOT NULL)`
+  return `(SELECT path FROM item_files WHERE item_files.url = ${urlExpression})`
 }

@@ -5,7 +5,16 @@ import type { Db } from './database'
 import { indexedForm } from './searchTerms'
 import { IDS, insertRows, queryNumber, queryOne, updateRows } from './statements'
 
-export const BODY_COLUMNS = ['baseUrl', 'chaptersUrl', 'transcriptUrl', 'chapters', 'summary', 'contentHtml'] as const
+export const BODY_COLUMNS = [
+  'baseUrl',
+  'chaptersUrl',
+  'transcriptUrl',
+  'chapters',
+  'summary',
+  'contentHtml',
+  'subtitle',
+  'commentsUrl'
+] as const
 
 /** What was fetched from outside the feed; null until it has been. */
 export interface Extras {
@@ -28,7 +37,7 @@ export function getBody(db: Db, itemId: string): Promise<ItemBody | null> {
 export function textBytes(db: Db, itemId: string): Promise<number> {
   return queryNumber(
     db,
-    `SELECT total(octet_length(contentHtml)) + (SELECT total(bytesDone) FROM downloads WHERE itemId = ?1 AND type = 'article')
+    `SELECT total(octet_length(contentHtml)) + (SELECT total(bytes) FROM item_files JOIN files USING (path, role) WHERE itemId = ?1 AND role = 'text')
      FROM bodies WHERE itemId = ?1`,
     [itemId]
   )
@@ -46,9 +55,13 @@ export function saveExtras(db: Db, itemId: string, extras: Partial<Extras>): Pro
   })
 }
 
-export async function deleteExtras(db: Db, itemIds: string[]): Promise<void> {
-  const deleted = await db.query<{ itemId: string }>(`DELETE FROM extras WHERE itemId IN ${IDS} RETURNING itemId`, [itemIds])
-  const ids = deleted.map(({ itemId }) => itemId)
+/** Search stops finding the words of a page whose download is gone. */
+export async function forgetFullTexts(db: Db, itemIds: string[]): Promise<void> {
+  const changed = await db.query<{ itemId: string }>(
+    `UPDATE extras SET fullText = NULL WHERE itemId IN ${IDS} AND fullText IS NOT NULL RETURNING itemId`,
+    [itemIds]
+  )
+  const ids = changed.map(({ itemId }) => itemId)
   await reindex(db, ids)
 }
 

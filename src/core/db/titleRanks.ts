@@ -1,10 +1,15 @@
 import type { ListQuery } from '@/src/types/lists'
 
 import type { Db } from './database'
-import { itemsOf } from './lists'
+import { itemsOf } from './listQuery'
 
 /** Ranks lie between 0 and this, with gaps for the titles to come. */
 export const RANK_LIMIT = 2 ** 52
+
+// The index holds titles in order only within each of these.
+const INDEX_GROUPS = [0, 1].flatMap((muted) =>
+  [0, 1].flatMap((read) => ['article', 'episode'].map((kind) => `muted = ${muted} AND read = ${read} AND kind = '${kind}'`))
+)
 
 export interface Titled {
   id: string
@@ -13,7 +18,7 @@ export interface Titled {
 
 export function unrankedTitles(db: Db, list: ListQuery): Promise<Titled[]> {
   const { from, params } = itemsOf(list)
-  return db.query(`SELECT id, title ${from} AND titleRank IS NULL ORDER BY id`, params)
+  return db.query(`SELECT id, title FROM items WHERE id IN (SELECT states.id ${from} AND titleRank IS NULL) ORDER BY id`, params)
 }
 
 /** For each pair of ranks, a title that is ranked strictly between them, near the middle; both fields are null where there is none. */
@@ -23,23 +28,23 @@ export function titlesBetween(
 ): Promise<{ title: string | null; titleRank: number | null }[]> {
   return db.query(
     `WITH ranges AS MATERIALIZED (SELECT key, value ->> 0 AS low, value ->> 1 AS high, ((value ->> 0) + (value ->> 1)) / 2 AS middle FROM json_each(?))
-     SELECT title, titleRank FROM ranges LEFT JOIN items ON id = coalesce(
-       ${[0, 1].map((read) => nearest(read, 'titleRank > middle AND titleRank < high ORDER BY titleRank')).join()},
-       ${[0, 1].map((read) => nearest(read, 'titleRank <= middle AND titleRank > low ORDER BY titleRank DESC')).join()})
-     ORDER BY key`,
+     SELECT title, titleRank FROM ranges LEFT JOIN states ON states.id = coalesce(
+       ${INDEX_GROUPS.map((group) => nearest(group, 'titleRank > middle AND titleRank < high ORDER BY titleRank')).join()},
+       ${INDEX_GROUPS.map((group) => nearest(group, 'titleRank <= middle AND titleRank > low ORDER BY titleRank DESC')).join()})
+     LEFT JOIN items ON items.id = states.id ORDER BY key`,
     [ranges]
   )
 }
 
-function nearest(read: number, range: string): string {
-  return `(SELECT id FROM items INDEXED BY items_by_title WHERE read = ${read} AND ${range} LIMIT 1)`
+function nearest(group: string, range: string): string {
+  return `(SELECT id FROM states INDEXED BY states_by_title WHERE ${group} AND ${range} LIMIT 1)`
 }
 
 /** Passes over an item whose title has been edited since it was read. */
 export async function saveRanks(db: Db, titles: Titled[], ranks: ReadonlyMap<Titled, number>): Promise<void> {
   await db.query(
-    `UPDATE items SET titleRank = value ->> 'rank' FROM json_each(?)
-     WHERE items.id = CAST(value ->> 'id' AS INTEGER) AND title = value ->> 'title'`,
+    `UPDATE states SET titleRank = value ->> 'rank' FROM json_each(?)
+     WHERE states.id = CAST(value ->> 'id' AS INTEGER) AND (SELECT title FROM items WHERE items.id = states.id) = value ->> 'title'`,
     [titles.map((titled) => ({ ...titled, rank: ranks.get(titled) }))]
   )
 }
@@ -47,12 +52,12 @@ export async function saveRanks(db: Db, titles: Titled[], ranks: ReadonlyMap<Tit
 /** Makes all gaps equally wide, keeping the order. */
 export async function spreadRanks(db: Db): Promise<void> {
   await db.query(
-    `UPDATE items SET titleRank = place * (${RANK_LIMIT} / (total + 1))
-     FROM (SELECT id, dense_rank() OVER (ORDER BY titleRank) AS place, count(*) OVER () AS total FROM items WHERE titleRank IS NOT NULL) AS ranked
-     WHERE items.id = ranked.id`
+    `UPDATE states SET titleRank = place * (${RANK_LIMIT} / (total + 1))
+     FROM (SELECT id, dense_rank() OVER (ORDER BY titleRank) AS place, count(*) OVER () AS total FROM states WHERE titleRank IS NOT NULL) AS ranked
+     WHERE states.id = ranked.id`
   )
 }
 
 export async function clearRanks(db: Db): Promise<void> {
-  await db.query('UPDATE items INDEXED BY items_by_title SET titleRank = NULL WHERE read IN (0, 1) AND titleRank > 0')
+  await db.query('UPDATE states SET titleRank = NULL WHERE titleRank > 0')
 }

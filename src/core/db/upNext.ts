@@ -1,12 +1,10 @@
 import type { Item } from '@/src/types/records'
 
 import type { Db } from './database'
-import { ITEM_FIELDS } from './items'
+import { ITEM_FIELDS, ITEM_JOINS } from './items'
 
 export function listUpNext(db: Db): Promise<Item[]> {
-  return db.query(
-    `SELECT ${ITEM_FIELDS} FROM up_next CROSS JOIN items ON items.id = itemId CROSS JOIN feeds ON feeds.id = feedId ORDER BY position`
-  )
+  return db.query(`SELECT ${ITEM_FIELDS} FROM up_next CROSS JOIN items ON items.id = up_next.itemId ${ITEM_JOINS} ORDER BY position`)
 }
 
 /** An episode that is queued already moves. */

@@ -1,7 +1,7 @@
 import type { Db } from '@/src/core/db/database'
 import { forgetPrunedEntries } from '@/src/core/db/entries'
 import { findFeed, getFeed, insertFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/core/db/feeds'
-import { queueLatest, trimEpisodes } from '@/src/core/offline/automatic'
+import { followShowOptions, queueLatest } from '@/src/core/offline/automatic'
 import type { Http } from '@/src/core/http/client'
 import { oneLine } from '@/src/core/parsing/text'
 import type { Logins } from '@/src/core/settings/logins'
@@ -14,7 +14,19 @@ import type { Ingest } from './ingest'
 import { type Preview, previewFeed, type Target, targetOf } from './preview'
 
 export type FeedOptions = Partial<
-  Pick<Feed, 'customTitle' | 'folderId' | 'hidden' | 'notify' | 'autoDownload' | 'keepEpisodes' | 'deleteWhenPlayed'>
+  Pick<
+    Feed,
+    | 'customTitle'
+    | 'folderId'
+    | 'hidden'
+    | 'notify'
+    | 'autoDownload'
+    | 'keepEpisodes'
+    | 'deleteWhenPlayed'
+    | 'opensFullArticle'
+    | 'skipStartSec'
+    | 'skipEndSec'
+  >
 >
 
 export interface Subscriptions {
@@ -72,8 +84,8 @@ export function createSubscriptions(parts: Parts): Subscriptions {
       db.transaction(async (tx) => {
         const customTitle = typeof options.customTitle === 'string' ? oneLine(options.customTitle) || null : options.customTitle
         await updateFeeds(tx, feedIds, { ...options, customTitle })
-        if (options.autoDownload) for (const id of feedIds) await queueLatest(tx, id, options.autoDownload)
-        if (options.keepEpisodes) await trimEpisodes(tx)
+        if (options.autoDownload) for (const id of feedIds) await queueLatest(tx, id, options.autoDownload, clock.now())
+        if (options.keepEpisodes) await followShowOptions(tx, clock.now())
       }),
 
     async reconnect(feedId, address, login) {

@@ -24,7 +24,15 @@ export { AskedToWait, Refusal, retryWithoutBlame } from './failures'
 export type { Validators } from './headers'
 export { requestFor } from './request'
 
-const WRONG_CONTENT: ProblemCode[] = ['notFeed', 'notOpml', 'noArticle', 'wrongFileType', 'tooManyRedirects']
+export const WRONG_CONTENT: ProblemCode[] = [
+  'notFeed',
+  'notOpml',
+  'noArticle',
+  'otherPage',
+  'lockedPage',
+  'wrongFileType',
+  'tooManyRedirects'
+]
 
 export interface Reply extends RawDocument, Validators {
   notModified: boolean
@@ -62,7 +70,7 @@ export interface Http {
   /** Offline also on a network that has no internet. */
   network: Network
   /** Calls back with the time by each answering server's clock. */
-  onServerTime(listener: (time: number) => void): Unsubscribe
+  onServerTime(listener: (reading: { url: string; time: number }) => void): Unsubscribe
 }
 
 /** What the client needs from the library. */
@@ -80,7 +88,7 @@ export function createHttp(device: Parts, sites = NO_SITES): Http {
   const send = createSend(device.fetch)
   const withHostSlot = createHostLimit()
   const retryAfter = createRetryAfter(clock, sites.retryAfter)
-  const serverTimes = createEmitter<number>()
+  const serverTimes = createEmitter<{ url: string; time: number }>()
   const connectivity = createConnectivity({
     ...device,
     workingAddresses: async () => (await sites.workingAddresses()).filter((url) => !retryAfter.of(url)),
@@ -109,7 +117,7 @@ export function createHttp(device: Parts, sites = NO_SITES): Http {
         const { status, headers } = response
         if (url.startsWith('https:') && first.startsWith('https:')) connectivity.confirm(url)
         const serverTime = serverTimeIn(headers)
-        if (serverTime) serverTimes.emit(serverTime)
+        if (serverTime) serverTimes.emit({ url, time: serverTime })
 
         if ((response.ok || (status === 304 && options.validators)) && !hasChallengeHeader(headers)) {
           return { result: await read({ url, permanentUrl: chain.permanentUrl, status, headers, next: bodyReader(response, watch) }) }

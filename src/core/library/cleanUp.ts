@@ -1,24 +1,28 @@
 import type { Db } from '@/src/core/db/database'
+import { finishCancellations, removeDownloads } from '@/src/core/db/downloads'
 import { forgetEntriesGoneSince } from '@/src/core/db/entries'
 import { dropEmptyDeletedFeeds, updateFeeds } from '@/src/core/db/feeds'
 import { getItem } from '@/src/core/db/items'
 import { readNote, writeNote } from '@/src/core/db/notes'
-import { deleteItemsOfDeletedFeeds, deleteReadItems, releaseItemsOf } from '@/src/core/db/retention'
+import { deleteItemsWithoutFeed, deleteReadItems, deleteUnreadArticles, oldPlayedDownloads, releaseItemsOf } from '@/src/core/db/retention'
+import { shrinkDatabase } from '@/src/core/db/space'
+import { clampTimes } from '@/src/core/db/states'
+import { followShowOptions } from '@/src/core/offline/automatic'
 import type { Cache } from '@/src/core/offline/cache'
-import type { Library } from './library'
 import type { Playback } from '@/src/core/playback/playback'
 import type { Logins } from '@/src/core/settings/logins'
 import type { SettingsService } from '@/src/core/settings/settings'
-import type { Clock } from '@/src/types/device'
+import type { CheckedClock } from '@/src/types/clock'
 import { coalesce } from '@/src/utils/coalesce'
-import { DAY, MINUTE } from '@/src/utils/time'
+import { DAY } from '@/src/utils/time'
 
 const PRUNED_KEYS_LAST = 180 * DAY
-const TIME_TO_UNDO = MINUTE
 
 export interface CleanUp {
-  /** Deletes old read items with their files, at most once a day. */
+  /** Completes the changes that can no longer be undone, and once a day prunes. */
   pruneIfDue(): Promise<void>
+  /** Deletes the items and downloads that the settings no longer keep, and gives their space back. */
+  prune(): Promise<void>
   /** Starred items stay, with their files and the feed's name. */
   deleteFeed(feedId: string): Promise<void>
   /** Completes a deletion that the app was killed in the middle of. */
@@ -29,32 +33,41 @@ interface Parts {
   db: Db
   settings: SettingsService
   cache: Cache
-  library: Library
   playback: Playback
   logins: Logins
-  clock: Clock
+  clock: CheckedClock
 }
 
-export function createCleanUp({ db, settings, cache, library, playback, logins, clock }: Parts): CleanUp {
-  async function finishDeletions(): Promise<void> {
-    await deleteItemsOfDeletedFeeds(db, clock.yieldToScreen)
+export function createCleanUp({ db, settings, cache, playback, logins, clock }: Parts): CleanUp {
+  const finishDeletions = coalesce(async () => {
+    await deleteItemsWithoutFeed(db, clock.now(), clock.yieldToScreen)
     await dropEmptyDeletedFeeds(db)
     await cache.sweep()
-  }
+    await shrinkDatabase(db, clock.yieldToScreen)
+  })
 
-  async function pruneIfDue(): Promise<void> {
-    const now = clock.now()
-    const mayStillUndo = Math.abs(now - library.lastMarkedAt()) < TIME_TO_UNDO
-    if (mayStillUndo || Math.abs(now - (await readNote(db, 'prunedAt'))) < DAY) return
-    await deleteReadItems(db, now - settings.get().keepReadDays * DAY, clock.yieldToScreen)
+  const prune = coalesce(async () => {
+    const now = clock.trustedNow()
+    const { keepReadDays, keepUnreadDays } = settings.get()
+    await clampTimes(db, now)
+    await deleteReadItems(db, now - keepReadDays * DAY, now, clock.yieldToScreen)
+    if (keepUnreadDays > 0) await deleteUnreadArticles(db, now - keepUnreadDays * DAY, now, clock.yieldToScreen)
+    await db.transaction(async (tx) => removeDownloads(tx, await oldPlayedDownloads(tx, now - keepReadDays * DAY, now)))
     await forgetEntriesGoneSince(db, now - PRUNED_KEYS_LAST)
-    await finishDeletions()
     await writeNote(db, 'prunedAt', now)
-  }
+    await finishDeletions()
+  })
 
   return {
+    prune,
     finishDeletions,
-    pruneIfDue: coalesce(pruneIfDue),
+
+    pruneIfDue: coalesce(async () => {
+      await clock.save()
+      await finishCancellations(db, clock.now())
+      await followShowOptions(db, clock.trustedNow())
+      if (Math.abs(clock.trustedNow() - (await readNote(db, 'prunedAt'))) >= DAY) await prune()
+    }),
 
     async deleteFeed(feedId) {
       const playing = playback.get()

@@ -1,12 +1,14 @@
 import type { Db } from '@/src/core/db/database'
-import { queueDownloads } from '@/src/core/db/downloads'
-import { getItems, setItemState } from '@/src/core/db/items'
-import { listPage, listUnfinished, searchPage, unreadIds } from '@/src/core/db/lists'
+import { requestDownloads } from '@/src/core/db/downloads'
+import { articlesAmong } from '@/src/core/db/enclosures'
+import { listPage, unreadIds } from '@/src/core/db/lists'
 import { termPatterns } from '@/src/core/db/searchTerms'
+import { holdForUndo, type Mark, setItemState, setMark } from '@/src/core/db/states'
 import { searchableItems } from '@/src/core/db/texts'
 import type { Clock } from '@/src/types/device'
-import type { Cursor, ItemPage, ItemSource, ListQuery } from '@/src/types/lists'
-import { type Item, PRIORITY } from '@/src/types/records'
+import { PRIORITY } from '@/src/types/downloads'
+import type { Cursor, ItemPage, ListQuery } from '@/src/types/lists'
+import type { Item } from '@/src/types/records'
 import { chunks } from '@/src/utils/chunks'
 import { DAY } from '@/src/utils/time'
 
@@ -17,67 +19,65 @@ import { createTitleOrder } from './titleOrder'
 const MARKS_PER_WRITE = 10_000
 
 export interface Marked {
+  /** How many items changed. */
   count: number
-  undo(): Promise<void>
+  undo(): Promise<unknown>
 }
 
 export interface Library {
-  page(source: ItemSource, cursor?: Cursor | null): Promise<ItemPage>
-  /** An episode that is marked unread counts as unplayed again. */
-  setRead(itemIds: string[], read: boolean): Promise<void>
+  page(list: ListQuery, cursor?: Cursor | null): Promise<ItemPage>
+  setRead(itemIds: string[], read: boolean): Promise<Marked>
+  setPlayed(itemIds: string[], played: boolean): Promise<Marked>
   /** A starred article is also queued for download. */
-  setStarred(item: Item, starred: boolean): Promise<void>
-  /** Marks those of the items that are unread. */
-  markRead(itemIds: string[]): Promise<Marked>
+  setStarred(itemIds: string[], starred: boolean): Promise<Marked>
   /** Marks a list's items, leaving alone those that arrived after `arrivedBy`, which the user has not seen. */
   markListRead(list: ListQuery, arrivedBy: number, olderThanDays?: number): Promise<Marked>
-  /** When items were last marked in bulk. */
-  lastMarkedAt(): number
+  /** Takes an item out of Continue. */
+  forgetPlace(item: Item): Promise<Marked>
 }
 
 export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library {
   const rankTitles = createTitleOrder(db, clock)
-  let lastMarkedAt = -Infinity
 
-  async function search(typed: string, cursor: Cursor | null): Promise<ItemPage> {
-    const { items, next } = await searchPage(db, typed, cursor)
+  async function withExcerpts({ items, next }: ItemPage, typed: string): Promise<ItemPage> {
     const patterns = termPatterns(typed)
     const ids = items.map(({ id }) => id)
     const excerpts = new Map((await searchableItems(db, ids)).map((texts) => [texts.id, excerptOf(texts, patterns)]))
     return { items: items.map((item) => ({ ...item, excerpt: excerpts.get(item.id) })), next }
   }
 
-  async function setRead(itemIds: string[], read: boolean): Promise<void> {
-    for (const part of chunks(itemIds, MARKS_PER_WRITE)) await setItemState(db, part, read ? { read } : { read, played: false })
-  }
-
-  async function markUnreadItems(ids: string[]): Promise<Marked> {
-    lastMarkedAt = clock.now()
-    await setRead(ids, true)
-    return { count: ids.length, undo: () => setRead(ids, false) }
+  async function mark(itemIds: string[], name: Mark, value: boolean): Promise<Marked> {
+    let changed: string[] = []
+    for (const part of chunks(itemIds, MARKS_PER_WRITE)) {
+      await db.transaction(async (tx) => {
+        const now = clock.now()
+        const ids = await setMark(tx, part, name, value, now)
+        if (name === 'starred' && value) await requestDownloads(tx, await articlesAmong(tx, ids), { priority: PRIORITY.starred, now })
+        changed = changed.concat(ids)
+      })
+    }
+    return { count: changed.length, undo: () => mark(changed, name, !value) }
   }
 
   return {
-    setRead,
-    lastMarkedAt: () => lastMarkedAt,
-
-    async page(source, cursor = null) {
-      if ('search' in source) return search(source.search, cursor)
-      if ('unfinished' in source) return { items: await listUnfinished(db), next: null }
-      // Ranking for a later page could move the ranks under its cursor.
-      if (source.list.sort === 'title' && !cursor) await rankTitles(source.list)
-      return listPage(db, source.list, cursor)
-    },
-
-    setStarred: (item, starred) =>
-      db.transaction(async (tx) => {
-        await setItemState(tx, [item.id], { starred })
-        if (starred && !item.enclosureUrl) await queueDownloads(tx, [item.id], PRIORITY.automatic)
-      }),
-
-    markRead: async (itemIds) => markUnreadItems((await getItems(db, itemIds)).filter(({ read }) => !read).map(({ id }) => id)),
+    setRead: (itemIds, read) => mark(itemIds, 'read', read),
+    setPlayed: (itemIds, played) => mark(itemIds, 'played', played),
+    setStarred: (itemIds, starred) => mark(itemIds, 'starred', starred),
 
     markListRead: async (list, arrivedBy, olderThanDays) =>
-      markUnreadItems(await unreadIds(db, list, arrivedBy, olderThanDays ? clock.now() - olderThanDays * DAY : Infinity))
+      mark(await unreadIds(db, list, arrivedBy, olderThanDays ? clock.now() - olderThanDays * DAY : Infinity), 'read', true),
+
+    async page(list, cursor = null) {
+      if (list.text !== undefined) return withExcerpts(await listPage(db, list, cursor), list.text)
+      // Ranking for a later page could move the ranks under its cursor.
+      if (list.sort === 'title' && !cursor) await rankTitles(list)
+      return listPage(db, list, cursor)
+    },
+
+    async forgetPlace({ id, playPositionSec, readProgress, readPlace }) {
+      await holdForUndo(db, [id], clock.now())
+      await setItemState(db, [id], { playPositionSec: 0, readProgress: 0, readPlace: 0 })
+      return { count: 1, undo: () => setItemState(db, [id], { playPositionSec, readProgress, readPlace }) }
+    }
   }
 }

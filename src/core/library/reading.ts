@@ -1,14 +1,18 @@
 import { type Article, sanitizeArticle } from '@/src/core/articles/sanitize'
 import { isRicher, isTeaser } from '@/src/core/articles/teaser'
 import type { Db } from '@/src/core/db/database'
-import { allowEviction, forgetFiles, queueDownloads, storedImages } from '@/src/core/db/downloads'
+import { requestDownloads } from '@/src/core/db/downloads'
 import { getFeed } from '@/src/core/db/feeds'
-import { getItem, setItemState, setOpenItem } from '@/src/core/db/items'
+import { forgetFiles, storedPictures } from '@/src/core/db/files'
+import { getItem } from '@/src/core/db/items'
+import { setOpenItem } from '@/src/core/db/openItems'
+import { recordOpened, setItemState, setMark } from '@/src/core/db/states'
 import { getBody, getExtras } from '@/src/core/db/texts'
 import { escapeHtml } from '@/src/core/parsing/text'
 import { presentFile } from '@/src/core/playback/sources'
 import type { Device } from '@/src/types/device'
-import { type Item, PRIORITY } from '@/src/types/records'
+import { PRIORITY } from '@/src/types/downloads'
+import type { Item } from '@/src/types/records'
 import { MEGABYTE } from '@/src/utils/limits'
 
 // A page given to an iPhone as a string cannot load files, so pictures go into it as data, up to what a page can bear.
@@ -42,7 +46,7 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
   async function inlineImages(urls: string[]): Promise<Map<string, string>> {
     const inlined = new Map<string, string>()
     let budget = INLINE_BUDGET
-    for (const { url, path } of await storedImages(db, [...new Set(urls)])) {
+    for (const { url, path } of await storedPictures(db, [...new Set(urls)])) {
       const bytes = await files.size(path)
       if (bytes === null) await forgetFiles(db, [path])
       if (bytes === null || bytes > budget) continue
@@ -57,8 +61,8 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
 
   return {
     async contentOf(itemId) {
-      const path = await presentFile({ db, files }, itemId, 'article')
-      const isDownloaded = !!(path ?? (await presentFile({ db, files }, itemId, 'episode')))
+      const path = await presentFile({ db, files }, itemId, 'text')
+      const isDownloaded = !!(path ?? (await presentFile({ db, files }, itemId, 'media')))
       const [item, body] = await Promise.all([getItem(db, itemId), getBody(db, itemId)])
       if (!item || !body) return null
       const feedText = sanitizeArticle(body.contentHtml ?? escapeHtml(body.summary), body.baseUrl)
@@ -79,14 +83,14 @@ export function createReader({ db, files, clock }: { db: Db } & Pick<Device, 'fi
     open: (itemId) =>
       db.transaction(async (tx) => {
         await setOpenItem(tx, 'reader', itemId)
-        await setItemState(tx, [itemId], { read: true })
-        if (!(await getItem(tx, itemId))?.enclosureUrl) await allowEviction(tx, itemId)
+        await setMark(tx, [itemId], 'read', true, clock.now())
+        await recordOpened(tx, itemId, clock.now())
       }),
 
-    // A job may be waiting for the item's room.
-    close: () => setOpenItem(db, 'reader', null).then(() => db.announce('downloads')),
+    close: () => setOpenItem(db, 'reader', null),
 
-    keep: async ({ id, enclosureUrl }) => (enclosureUrl ? undefined : queueDownloads(db, [id], PRIORITY.automatic)),
+    keep: async ({ id, kind }) =>
+      kind === 'article' ? requestDownloads(db, [id], { priority: PRIORITY.viewed, now: clock.now() }) : undefined,
 
     saveProgress: (itemId, progress) =>
       setItemState(db, [itemId], {

@@ -1,17 +1,21 @@
 import { Mutex } from 'async-mutex'
 
-import { extractArticle } from '@/src/core/articles/extract'
 import { type Article, sanitizeArticle } from '@/src/core/articles/sanitize'
-import { isCutOff, isRicher, isSameStory, isTeaser } from '@/src/core/articles/teaser'
+import { fetchStory, type Post, shapeOf } from '@/src/core/articles/story'
+import { isReadable } from '@/src/core/db/candidates'
 import type { Db } from '@/src/core/db/database'
-import { finishDownload, type Outcome, queuePictures, requestText } from '@/src/core/db/downloads'
+import { changeDownloads, requestDownloads, withoutMedia } from '@/src/core/db/downloads'
 import { getFeed } from '@/src/core/db/feeds'
+import { attachFile, forgetTextTransfers, pathOf } from '@/src/core/db/files'
 import { getBody, saveExtras } from '@/src/core/db/texts'
+import { addParts, finishTransfer, type WantedPart } from '@/src/core/db/transfers'
 import type { Http } from '@/src/core/http/client'
+import { PAGE_REQUEST } from '@/src/core/http/documents'
 import { htmlToText } from '@/src/core/parsing/text'
 import type { Logins } from '@/src/core/settings/logins'
-import type { Files } from '@/src/types/device'
-import type { Download, Item } from '@/src/types/records'
+import type { Device } from '@/src/types/device'
+import { PRIORITY, type Transfer } from '@/src/types/downloads'
+import type { Item, ItemBody } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
 import type { Gestures } from '@/src/utils/gestures'
 import { hashText } from '@/src/utils/hash'
@@ -20,82 +24,133 @@ import { LIMITS } from '@/src/utils/limits'
 import type { Cache } from './cache'
 
 export interface ArticleDownloads {
-  /** Saves the feed's text if it is whole, and otherwise the page's. */
-  run(job: Download, item: Item, signal: AbortSignal): Promise<void>
+  /** Stores the feed's text if it is whole, and queues the item's other parts. */
+  runText(transfer: Transfer, item: Item): Promise<void>
+  runPage(transfer: Transfer, item: Item, signal: AbortSignal): Promise<void>
   /** Fetches and saves the page's text at once, for someone who is waiting to read it. Its pictures join the queue. */
   loadFullText(item: Item): Promise<void>
   saveFullText(item: Item, article: Article): Promise<void>
 }
 
-interface Parts {
+interface Parts extends Pick<Device, 'files' | 'clock'> {
   db: Db
   http: Http
   logins: Logins
-  files: Files
   cache: Cache
   gestures: Gestures
 }
 
-/** The pictures that an item needs offline: those in its text, its row's, and its feed's artwork. */
-export async function picturesFor(db: Db, item: Item, { imageUrls }: Article): Promise<Omit<Outcome, 'path'>> {
-  const artwork = (await getFeed(db, item.feedId))?.imageUrl
-  return {
-    imageUrls: [item.imageUrl, ...imageUrls.slice(0, LIMITS.imagesPerArticle), artwork].flatMap((url) => url ?? []),
-    remark: imageUrls.length > LIMITS.imagesPerArticle ? { code: 'tooManyImages', value: LIMITS.imagesPerArticle } : undefined
-  }
+const feedTextOf = ({ contentHtml, baseUrl }: ItemBody): Article => sanitizeArticle(contentHtml ?? '', baseUrl)
+
+/** The page that an item's text has to come from, if the feed's is not whole. */
+function pageOf(post: Post, { priority }: Transfer): WantedPart | null {
+  const { kind, pageUrl } = shapeOf(post)
+  if (!pageUrl) return kind === 'teaser' ? { part: 'page', url: '', error: { code: 'noPage' } } : null
+  if (kind === 'video') return { part: 'page', url: pageUrl, error: { code: 'videoElsewhere' } }
+  // Reading a summary is not asking for its page.
+  return { part: 'page', url: pageUrl, error: priority === PRIORITY.viewed ? { code: 'noPage' } : undefined }
 }
 
-export function createArticleDownloads({ db, http, logins, files, cache, gestures }: Parts): ArticleDownloads {
-  const extracting = new Mutex()
+/** The pictures that an item needs offline: its row's, those in its text, and its feed's artwork. */
+async function picturesOf(db: Db, item: Item, { imageUrls }: Article): Promise<WantedPart[]> {
+  const artwork = (await getFeed(db, item.feedId))?.imageUrl
+  const limit = LIMITS.imagesPerArticle
+  const parts: (WantedPart | false)[] = [
+    !!item.imageUrl && item.imageUrl !== artwork && { part: 'picture', url: item.imageUrl },
+    ...imageUrls.slice(0, limit).map((url): WantedPart => ({ part: 'picture', url })),
+    imageUrls.length > limit && { part: 'picture', url: imageUrls[limit], error: { code: 'tooManyImages', value: limit } },
+    !!artwork && { part: 'artwork', url: artwork }
+  ]
+  return parts.filter((part) => !!part)
+}
 
-  /** Null when the feed's text is all there is. Fails when there should be more, and the page does not give it. */
-  async function fetchFullText(item: Item, feedHtml: string | null, signal?: AbortSignal): Promise<Article | null> {
-    if (!item.link) return null
-    const page = await http.get(item.link, { limitMb: LIMITS.pageMb, login: await logins.of(item.feedId), signal })
-    // Readability cannot yield, so it waits until no finger would feel it.
-    const article = await extracting.runExclusive(() => gestures.whenStill().then(() => extractArticle(page)))
-    if (article && isRicher(article.html, feedHtml)) return article
-    if (isCutOff(feedHtml) && !(article && isSameStory(article.html, feedHtml))) throw new Failure('noArticle')
-    return null
+function guidesOf({ chaptersUrl, transcriptUrl }: ItemBody): WantedPart[] {
+  const parts: (WantedPart | false)[] = [
+    !!chaptersUrl && { part: 'chapters', url: chaptersUrl },
+    !!transcriptUrl && { part: 'transcript', url: transcriptUrl }
+  ]
+  return parts.filter((part) => !!part)
+}
+
+export function createArticleDownloads({ db, http, logins, files, clock, cache, gestures }: Parts): ArticleDownloads {
+  const blocking = new Mutex()
+
+  /** Extracting and sanitizing cannot yield, so they go one at a time, when no finger would feel it. */
+  function whenIdle<Result>(work: () => Result): Promise<Result> {
+    return blocking.runExclusive(() => clock.yieldToScreen().then(gestures.whenStill).then(work))
   }
 
-  function save(item: Item, article: Article, isExtracted: boolean, findJob: (tx: Db) => Promise<Download | null>): Promise<void> {
-    return cache.add(
-      'article',
-      (partialPath) => files.writeText(partialPath, article.html).then(() => `${item.id}-${hashText(article.html)}.html`),
-      (path) =>
-        db.transaction(async (tx) => {
-          const job = await findJob(tx)
-          const isKept = job && (await finishDownload(tx, job, { path, ...(await picturesFor(tx, item, article)) }))
-          if (isKept && isExtracted) await saveExtras(tx, item.id, { fullText: htmlToText(article.html) })
-        })
+  async function storyOf(item: Item, body: ItemBody, pageUrl: string, signal?: AbortSignal): Promise<Article | null> {
+    const login = await logins.of(item.feedId)
+    return fetchStory({ ...item, ...body }, pageUrl, { whenIdle, get: (url) => http.get(url, { ...PAGE_REQUEST, login, signal }) })
+  }
+
+  /** `ifWanted` runs the step that gives the text to the item, unless its download was cancelled meanwhile. */
+  function save(
+    item: Item,
+    article: Article,
+    isFromPage: boolean,
+    ifWanted: (db: Db, attach: () => Promise<void>) => Promise<void>
+  ): Promise<void> {
+    const content = new TextEncoder().encode(article.html)
+    const name = `${item.id}-${hashText(article.html)}.html`
+    return cache.add({ role: 'text', name, bytes: content.length, write: (path) => files.write(path, content) }, (tx, path) =>
+      ifWanted(tx, async () => {
+        await attachFile(tx, item.id, 'text', path)
+        await forgetTextTransfers(tx, item.id)
+        await addParts(tx, item.id, await picturesOf(tx, item, article))
+        if (isFromPage) await saveExtras(tx, item.id, { fullText: htmlToText(article.html) })
+      })
     )
   }
 
   function saveFullText(item: Item, article: Article): Promise<void> {
-    return save(item, article, true, (tx) => requestText(tx, item.id))
+    return save(item, article, true, async (tx, attach) => {
+      await requestDownloads(tx, [item.id], { priority: PRIORITY.manual, now: clock.now(), textOnlyIds: [item.id] })
+      await changeDownloads(tx, [item.id], attach)
+    })
   }
 
   return {
     saveFullText,
 
-    async run(job, item, signal) {
+    async runText(transfer, item) {
       const body = await getBody(db, item.id)
       if (!body) return
-      const feedText = sanitizeArticle(body.contentHtml ?? '', body.baseUrl)
-      let extracted: Article | null = null
+      const storedPath = await pathOf(db, item.id, 'text')
+      const stored = storedPath && (await files.readText(storedPath).catch(() => null))
+      // An episode's notes are read from the library, so only a post's text becomes a file.
+      const needsText = stored === null && (item.kind === 'article' || (await isReadable(db, item.id)))
+      const page = needsText ? pageOf({ ...item, ...body }, transfer) : null
+      // The page's own text will say which pictures are needed.
+      const text = page && !page.error ? null : await whenIdle(() => feedTextOf({ ...body, contentHtml: stored ?? body.contentHtml }))
+      const guides = item.kind === 'episode' && (await withoutMedia(db, [item.id])).length === 0 ? guidesOf(body) : []
+      const finish = (tx: Db, record: (db: Db) => Promise<void>): Promise<void> =>
+        finishTransfer(tx, transfer, (inner) => record(inner).then(() => addParts(inner, item.id, guides)))
+
+      if (text && needsText && !page) return save(item, text, false, finish)
+      const parts = [page ?? [], text ? await picturesOf(db, item, text) : []].flat()
+      await finish(db, (tx) => addParts(tx, item.id, parts))
+    },
+
+    async runPage(transfer, item, signal) {
+      const body = await getBody(db, item.id)
+      if (!body) return
       try {
-        if (isTeaser(body.contentHtml)) extracted = await fetchFullText(item, body.contentHtml, signal)
+        const story = await storyOf(item, body, transfer.url, signal)
+        await save(item, story ?? feedTextOf(body), !!story, (tx, attach) => finishTransfer(tx, transfer, attach))
       } catch (error) {
-        // The feed's text may be all there is, as with a comic, so its pictures do not wait for the page.
-        if (!signal.aborted) await queuePictures(db, job, feedText.imageUrls.slice(0, LIMITS.imagesPerArticle))
+        // The summary is still worth its pictures.
+        const pictures = signal.aborted ? [] : await picturesOf(db, item, feedTextOf(body))
+        await changeDownloads(db, [item.id], (tx) => addParts(tx, item.id, pictures))
         throw error
       }
-      await save(item, extracted ?? feedText, !!extracted, async () => job)
     },
 
     async loadFullText(item) {
-      const article = await fetchFullText(item, (await getBody(db, item.id))?.contentHtml ?? null)
+      const body = await getBody(db, item.id)
+      const pageUrl = body && (shapeOf({ ...item, ...body }).pageUrl ?? item.link)
+      const article = body && pageUrl && (await storyOf(item, body, pageUrl))
       if (!article) throw new Failure('noArticle')
       await saveFullText(item, article)
     }

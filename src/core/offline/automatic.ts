@@ -1,23 +1,38 @@
+import { type Candidate, newestUnplayedEpisodes, newestUnreadArticles, nextOfSerials, serialsToDownload } from '@/src/core/db/candidates'
 import type { Db } from '@/src/core/db/database'
-import { newestUnplayedEpisodes, newestUnreadArticles, surplusEpisodes } from '@/src/core/db/downloadChoices'
-import { cancelOwnJobs, queueDownloads } from '@/src/core/db/downloads'
-import { type AutoDownload, type Item, PRIORITY } from '@/src/types/records'
+import { removeMedia, requestDownloads } from '@/src/core/db/downloads'
+import { unwantedEpisodes } from '@/src/core/db/retention'
+import { PRIORITY } from '@/src/types/downloads'
+import type { AutoDownload, Feed, ItemKind } from '@/src/types/records'
 
 const ARTICLES_TO_START_WITH = 20
 
-export function isWanted(choice: AutoDownload, { enclosureUrl }: Pick<Item, 'enclosureUrl'>): boolean {
-  return choice === 'both' || choice === (enclosureUrl ? 'episodes' : 'articles')
+const covers = (choice: AutoDownload, kind: ItemKind): boolean => choice === 'both' || choice === `${kind}s`
+
+/** Whether a feed's new item is downloaded as it arrives. A serial's episodes come in order instead. */
+export function isWantedOnArrival({ autoDownload, isSerial }: Feed, kind: ItemKind): boolean {
+  return covers(autoDownload, kind) && !(isSerial && kind === 'episode')
 }
 
-/** Auto-download starts with a feed's latest items, and leaves its archive alone. */
-export async function queueLatest(db: Db, feedId: string, choice: AutoDownload): Promise<void> {
-  if (choice === 'off') return
+export function queueAutomatically(db: Db, items: Pick<Candidate, 'id'>[], now: number): Promise<void> {
+  const ids = items.map(({ id }) => id)
+  return requestDownloads(db, ids, { priority: PRIORITY.automatic, now })
+}
+
+/** Auto-download starts with a feed's latest items, or a serial's next, and leaves its archive alone. */
+export async function queueLatest(db: Db, feedId: string, choice: AutoDownload, now: number): Promise<void> {
   const scope = { kind: 'feed', id: feedId } as const
-  const latest = [...(await newestUnreadArticles(db, scope, ARTICLES_TO_START_WITH)), ...(await newestUnplayedEpisodes(db, scope))]
-  const ids = latest.filter((item) => isWanted(choice, item)).map(({ id }) => id)
-  await queueDownloads(db, ids, PRIORITY.automatic)
+  if (covers(choice, 'article')) await queueAutomatically(db, await newestUnreadArticles(db, scope, ARTICLES_TO_START_WITH), now)
+  if (!covers(choice, 'episode')) return
+  await queueAutomatically(db, [...(await newestUnplayedEpisodes(db, scope, 1)), ...(await nextOfSerials(db, scope, 1))], now)
 }
 
-export function trimEpisodes(db: Db): Promise<void> {
-  return db.transaction(async (tx) => cancelOwnJobs(tx, await surplusEpisodes(tx)))
+/** Applies Episodes to keep and Delete when played, and has each serial's next episodes downloaded. */
+export function followShowOptions(db: Db, now: number): Promise<void> {
+  return db.transaction(async (tx) => {
+    await removeMedia(tx, await unwantedEpisodes(tx, now))
+    for (const { id, keepEpisodes } of await serialsToDownload(tx)) {
+      await queueAutomatically(tx, await nextOfSerials(tx, { kind: 'feed', id }, keepEpisodes || 1), now)
+    }
+  })
 }

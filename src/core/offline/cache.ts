@@ -1,46 +1,65 @@
 import { Mutex } from 'async-mutex'
 
 import type { Db } from '@/src/core/db/database'
-import { cancelDownloads, forgetFiles } from '@/src/core/db/downloads'
-import { evictableBytes, listFiles, nextToEvict, registerFile, storageUsed, unregisterFiles } from '@/src/core/db/files'
+import { removeDownloads } from '@/src/core/db/downloads'
+import { filesOnlyOf, forgetFiles, listFiles, registerFile, storageUsed, unregisterFiles } from '@/src/core/db/files'
+import { evictableBytes, nextToEvict } from '@/src/core/db/retention'
 import type { SettingsService } from '@/src/core/settings/settings'
+import type { CheckedClock } from '@/src/types/clock'
 import type { Files } from '@/src/types/device'
-import type { DownloadType } from '@/src/types/records'
+import type { FileRole } from '@/src/types/downloads'
 import { chunks } from '@/src/utils/chunks'
+import { problemOf } from '@/src/utils/failure'
 import { MEGABYTE } from '@/src/utils/limits'
 
-const FOLDERS: Record<DownloadType, string> = { article: 'articles', episode: 'episodes', image: 'images' }
-const PARTIAL_FOLDER = 'partial'
+const FOLDERS: Record<FileRole, string> = { text: 'articles', media: 'episodes', picture: 'images' }
+export const PARTIAL_FOLDER = 'partial'
 const FILES_PER_STEP = 50
 
+export interface NewFile {
+  role: FileRole
+  name: string
+  bytes: number
+  /** Puts the whole file at its path. */
+  write(path: string): Promise<void>
+}
+
 export interface Cache {
-  /**
-   * Adds a file. `write` fills a temporary file and gives its final name; only then is the file moved into place,
-   * and `claim` called to attach it to a download. A file that nothing claims goes in the next sweep.
-   */
-  add(type: DownloadType, write: (partialPath: string) => Promise<string>, claim: (path: string) => Promise<void>): Promise<void>
+  /** Adds a file, and has `attach` give it to a download. One that is given to none goes in the next sweep. */
+  add(file: NewFile, attach: (db: Db, path: string) => Promise<void>): Promise<void>
+  /** Deletes items' downloads, on a full disk too. */
+  remove(itemIds: string[]): Promise<void>
   /** Deletes the files that no download uses. */
   sweep(): Promise<void>
-  /** Compares the disk with the database, for files that vanished or that a killed app left half written. */
+  /** Compares the disk with the database, for files that vanished or that a killed app left unrecorded. */
   reconcile(): Promise<void>
   /** Negative when the cache is over its limit. */
   freeBytes(): Promise<number>
   /** The room that there would be after evicting all that may go, these items apart. */
   reachableBytes(sparedIds?: string[]): Promise<number>
-  /** Evicts the oldest read, unstarred downloads until this much is free. False when too little may go. */
+  /** Evicts the oldest read downloads that are not held until this much is free. False when too little may go. */
   makeRoom(bytes: number): Promise<boolean>
 }
 
-export function createCache({ db, files, settings }: { db: Db; files: Files; settings: SettingsService }): Cache {
-  // Keeps a sweep from taking a file that has been moved into place but not yet claimed.
+interface Parts {
+  db: Db
+  files: Files
+  settings: SettingsService
+  clock: CheckedClock
+}
+
+export function createCache({ db, files, settings, clock }: Parts): Cache {
+  // Keeps a sweep from taking a file that has been written but not yet attached.
   const disk = new Mutex()
-  const beingWritten = new Set<string>()
-  let partialCount = 0
+  /** Files that are gone, though their rows may not be. */
+  let unrecorded: string[] = []
 
   const freeBytes = async (): Promise<number> => settings.get().cacheLimitMb * MEGABYTE - (await storageUsed(db)).totalBytes
 
-  function sweep(): Promise<void> {
-    return disk.runExclusive(async () => {
+  async function sweep(): Promise<void> {
+    if (unrecorded.length > 0) await forgetFiles(db, unrecorded).then(() => (unrecorded = []))
+    if ((await listFiles(db, 'unused')).length === 0) return
+    await disk.runExclusive(async () => {
       for (const paths of chunks(await listFiles(db, 'unused'), FILES_PER_STEP)) {
         for (const path of paths) await files.remove(path)
         await unregisterFiles(db, paths)
@@ -51,30 +70,36 @@ export function createCache({ db, files, settings }: { db: Db; files: Files; set
   return {
     sweep,
     freeBytes,
-    reachableBytes: async (sparedIds = []) => (await freeBytes()) + (await evictableBytes(db, sparedIds)),
+    reachableBytes: async (sparedIds = []) => (await freeBytes()) + (await evictableBytes(db, clock.trustedNow(), sparedIds)),
 
-    async add(type, write, claim) {
-      const partialPath = `${PARTIAL_FOLDER}/${++partialCount}`
-      beingWritten.add(partialPath)
-      try {
-        await files.remove(partialPath)
-        const path = `${FOLDERS[type]}/${await write(partialPath)}`
-        await disk.runExclusive(async () => {
-          await registerFile(db, { path, type, bytes: (await files.size(partialPath)) ?? 0 })
-          await files.move(partialPath, path)
-          await claim(path)
-        })
-      } finally {
-        await files.remove(partialPath)
-        beingWritten.delete(partialPath)
-      }
+    add: ({ role, name, bytes, write }, attach) =>
+      disk.runExclusive(async () => {
+        const path = `${FOLDERS[role]}/${name}`
+        // A text or a picture is named by its content or address, and another download may be using it.
+        if (role === 'media' || (await files.size(path)) !== bytes)
+          await write(path).catch((error) => files.remove(path).then(() => Promise.reject(error)))
+        await db.transaction((tx) => registerFile(tx, { path, role, bytes }).then(() => attach(tx, path)))
+      }),
+
+    async remove(itemIds) {
+      await removeDownloads(db, itemIds).catch(async (error) => {
+        if (problemOf(error).code !== 'diskFull') throw error
+        // The database cannot be written until the files have made room.
+        unrecorded = unrecorded.concat(await filesOnlyOf(db, itemIds))
+        for (const path of unrecorded) await files.remove(path)
+        await removeDownloads(db, itemIds)
+      })
+      await sweep()
     },
 
     reconcile: () =>
       disk.runExclusive(async () => {
+        const partials = await files.list(PARTIAL_FOLDER)
+        const onDisk = new Set([partials, ...(await Promise.all(Object.values(FOLDERS).map((folder) => files.list(folder))))].flat())
         const used = new Set(await listFiles(db, 'used'))
-        const onDisk = new Set((await Promise.all([PARTIAL_FOLDER, ...Object.values(FOLDERS)].map((folder) => files.list(folder)))).flat())
-        for (const path of onDisk) if (!used.has(path) && !beingWritten.has(path)) await files.remove(path)
+        for (const path of onDisk) if (!used.has(path)) await files.remove(path)
+        for (const path of partials)
+          if (used.has(path)) await registerFile(db, { path, role: 'media', bytes: (await files.size(path)) ?? 0 })
         const vanished = [...used].filter((path) => !onDisk.has(path))
         await forgetFiles(db, vanished)
       }),
@@ -82,8 +107,8 @@ export function createCache({ db, files, settings }: { db: Db; files: Files; set
     async makeRoom(bytes) {
       while ((await freeBytes()) < bytes) {
         const evicted = await db.transaction(async (tx) => {
-          const itemId = await nextToEvict(tx)
-          if (itemId) await cancelDownloads(tx, [itemId])
+          const itemId = await nextToEvict(tx, clock.trustedNow())
+          if (itemId) await removeDownloads(tx, [itemId])
           return itemId
         })
         if (!evicted) return false

@@ -1,62 +1,67 @@
+import { Mutex } from 'async-mutex'
+
 import type { Db } from '@/src/core/db/database'
-import { allowDownloads, cancelDownloads, queueDownloads, stopDownloads } from '@/src/core/db/downloads'
+import { allowDownloads, requestDownloads, setCancelled, withoutMedia } from '@/src/core/db/downloads'
 import { readNote, writeNote } from '@/src/core/db/notes'
 import type { SettingsService } from '@/src/core/settings/settings'
-import type { Network } from '@/src/types/device'
-import { type Item, PRIORITY } from '@/src/types/records'
+import type { Device } from '@/src/types/device'
+import { PRIORITY, type WaitReason } from '@/src/types/downloads'
 
 import type { Cache } from './cache'
 import type { Queue } from './queue'
-import { networkWait, type WaitReason } from './rules'
+import { networkWait } from './rules'
 
 /** What the user can ask of the download queue. */
-export interface Downloads extends Pick<Queue, 'waitingFor' | 'progress' | 'whenIdle'> {
-  /** False when the item would take the cache over its limit even after eviction, so that the user has to be asked. */
-  hasRoomFor(item: Item): Promise<boolean>
-  /** Downloads items by hand, or retries what failed of them. */
-  request(itemIds: string[], options?: { overLimit: boolean }): Promise<void>
+export interface Downloads extends Pick<Queue, 'waitingFor' | 'progress' | 'activeIds' | 'onNoRoom' | 'whenIdle'> {
+  /** Downloads items by hand. */
+  request(itemIds: string[], options?: { anyNetwork: boolean }): Promise<void>
+  /** Asks again for the parts that downloads lack. */
+  retry(itemIds: string[]): Promise<void>
   /** What a new request would have to wait for. */
   holdUp(): Promise<WaitReason | null>
-  /** Cancels jobs, and deletes what they have downloaded. */
+  /** Cancels what has yet to arrive, and keeps the rest. Gives the function that undoes it. */
+  cancel(itemIds: string[]): Promise<() => Promise<void>>
+  /** Deletes downloads, whole or not. */
   remove(itemIds: string[]): Promise<void>
-  /** Cancels what has yet to arrive, and keeps the rest. */
-  stop(itemIds: string[]): Promise<void>
-  /** Lets these jobs, or with null all that are waiting, use the present network. For an unidentified one the answer is remembered. */
+  /** Lets these downloads, or with null all that wait now, use the present network. For an unidentified one the answer is remembered. */
   allowNetwork(itemIds: string[] | null): Promise<void>
   allowOverLimit(itemIds: string[] | null): Promise<void>
   setPaused(paused: boolean): Promise<void>
 }
 
-interface Parts {
+interface Parts extends Pick<Device, 'network' | 'clock'> {
   db: Db
   queue: Queue
   cache: Cache
   settings: SettingsService
-  network: Network
 }
 
-export function createDownloads({ db, queue, cache, settings, network }: Parts): Downloads {
+export function createDownloads({ db, queue, cache, settings, network, clock }: Parts): Downloads {
+  const { waitingFor, progress, activeIds, onNoRoom, whenIdle } = queue
+  // Deleting takes several steps, and must not take along what is asked for meanwhile.
+  const deleting = new Mutex()
   return {
-    waitingFor: queue.waitingFor,
-    progress: queue.progress,
-    whenIdle: queue.whenIdle,
+    ...{ waitingFor, progress, activeIds, onNoRoom, whenIdle },
 
-    async hasRoomFor({ enclosureBytes }) {
-      const bytes = enclosureBytes ?? 0
-      return bytes < (await cache.freeBytes()) || bytes < (await cache.reachableBytes())
+    async request(itemIds, options) {
+      await deleting.waitForUnlock()
+      await db.transaction(async (tx) => {
+        await requestDownloads(tx, itemIds, { priority: PRIORITY.manual, now: clock.now() })
+        if (options?.anyNetwork) await allowDownloads(tx, itemIds, 'anyNetwork')
+      })
     },
 
-    request: (itemIds, options) =>
-      db.transaction(async (tx) => {
-        await queueDownloads(tx, itemIds, PRIORITY.manual)
-        if (options?.overLimit) await allowDownloads(tx, itemIds, 'anySize')
-      }),
+    retry: async (itemIds) =>
+      requestDownloads(db, itemIds, { priority: PRIORITY.manual, now: clock.now(), textOnlyIds: await withoutMedia(db, itemIds) }),
 
     holdUp: async () => ((await readNote(db, 'downloadsPaused')) ? 'paused' : networkWait(network.get(), settings.get())),
 
-    remove: (itemIds) => cancelDownloads(db, itemIds),
+    async cancel(itemIds) {
+      await setCancelled(db, itemIds, clock.now())
+      return () => setCancelled(db, itemIds, null)
+    },
 
-    stop: (itemIds) => stopDownloads(db, itemIds, PRIORITY.manual),
+    remove: (itemIds) => deleting.runExclusive(() => cache.remove(itemIds)),
 
     allowNetwork: (itemIds) =>
       network.get() === 'unknown' ? settings.update({ trustUnknownNetwork: true }) : allowDownloads(db, itemIds, 'anyNetwork'),

@@ -1,40 +1,37 @@
+import { Mutex } from 'async-mutex'
+
 import type { Database, Topic } from '@/src/core/db/database'
-import { moveDownload } from '@/src/core/db/downloads'
-import { getItem } from '@/src/core/db/items'
+import { hasQueuedDownloads } from '@/src/core/db/downloadLists'
 import { readNote } from '@/src/core/db/notes'
-import { activeJobs, type Conditions, hasQueuedJobs, nextJob, nextRetryAt } from '@/src/core/db/queue'
+import { type Conditions, nextRetryAt, nextTransfers, waitingTransfers } from '@/src/core/db/transfers'
 import type { SettingsService } from '@/src/core/settings/settings'
 import type { Device, Observable, Unsubscribe } from '@/src/types/device'
-import type { Download } from '@/src/types/records'
+import { type NetworkWait, PRIORITY, type Transfer, type TransferProgress, type WaitReason } from '@/src/types/downloads'
 import { coalesce } from '@/src/utils/coalesce'
-import { problemOf } from '@/src/utils/failure'
-import { createStore } from '@/src/utils/observable'
+import { Failure } from '@/src/utils/failure'
+import { createEmitter, createStore } from '@/src/utils/observable'
 
-import type { ArticleDownloads } from './articles'
 import type { Cache } from './cache'
-import type { MediaDownloads } from './media'
-import { afterFailure, isHeldBy, networkWait, type NetworkWait, type WaitReason } from './rules'
+import type { FetchPart } from './parts'
+import { mustWait, networkWait, NoRoom } from './rules'
+import { createSetbacks } from './setbacks'
+import { AT_ONCE, hasSlot, PER_SITE, takenSlots } from './slots'
 
-const JOBS_AT_ONCE = 3
 const PROGRESS_EVERY_MS = 200
-const UNLIMITED = Number.MAX_SAFE_INTEGER
-
-export interface EpisodeProgress {
-  itemId: string
-  bytesDone: number
-  bytesTotal: number | null
-}
 
 export interface Queue {
-  /** Why jobs are queued with none running. */
+  /** Why downloads are queued with none running. */
   waitingFor: Observable<WaitReason | null>
-  /** Of the one episode that is downloading. It is not stored, since an interrupted download starts again from zero. */
-  progress: Observable<EpisodeProgress | null>
-  /** The queue starts no job before `open` or after `close`; those that are running go on. */
+  /** Of each episode that is arriving, by its item's id. */
+  progress: Observable<ReadonlyMap<string, TransferProgress>>
+  activeIds(): string[]
+  /** Tells once of items that the user asked for and the cache limit has no room for. */
+  onNoRoom(listener: (itemIds: string[]) => void): Unsubscribe
+  /** The queue starts nothing before `open` or after `close`; what is running goes on. */
   open(): void
   close(): void
-  /** Resolves once the queue has acted on every change so far, however busy later ones keep it. */
-  advance(): Promise<void>
+  /** Looks again for what may start or be evicted, since time alone can change that. */
+  wake(): void
   /** Resolves when nothing is running or can start. */
   whenIdle(): Promise<void>
 }
@@ -43,96 +40,159 @@ interface Parts extends Pick<Device, 'network' | 'clock'> {
   db: Database
   settings: SettingsService
   cache: Cache
-  articles: ArticleDownloads
-  media: MediaDownloads
+  fetchPart: FetchPart
   report(error: unknown): void
 }
 
-/** The stored rows say what should happen, and the queue follows them: to add or cancel a job, change its row. */
-export function createQueue({ db, settings, cache, articles, media, network, clock, report }: Parts): Queue {
+interface Running {
+  transfer: Transfer
+  controller: AbortController
+  allowsCellular: boolean
+  reservedBytes: number
+  takesSlot: boolean
+  ended?: Promise<void>
+}
+
+/** The stored transfers say what should happen, and the queue follows them: to add or cancel one, change its row. */
+export function createQueue({ db, settings, cache, fetchPart, network, clock, report }: Parts): Queue {
   const waitingFor = createStore<WaitReason | null>(null)
-  const progress = createStore<EpisodeProgress | null>(null)
-  const running = new Map<string, { job: Download; controller: AbortController; ended: Promise<void> }>()
-  const currentWait = (): NetworkWait | null => networkWait(network.get(), settings.get())
-  const awaitingStep: (() => void)[] = []
+  const progress = createStore<ReadonlyMap<string, TransferProgress>>(new Map())
+  const noRoom = createEmitter<string[]>()
+  const setbacks = createSetbacks(db, clock)
+  const running = new Set<Running>()
+  const toldOfNoRoom = new Set<string>()
+  const reserving = new Mutex()
   let isOpen = false
   let isOverLimit = false
   let retryAt = 0
   let cancelRetryTimer: Unsubscribe | undefined
 
-  async function perform(job: Download, signal: AbortSignal): Promise<void> {
-    const item = await getItem(db, job.itemId)
-    if (!item) return
-    if (job.type === 'article') return articles.run(job, item, signal)
-    if (job.type === 'image') return media.runImage(job, item, signal)
-    let shownAt = -Infinity
-    return media.runEpisode(job, item, signal, (bytesDone, bytesTotal) => {
-      if (signal.aborted || Math.abs(clock.now() - shownAt) < PROGRESS_EVERY_MS) return
-      shownAt = clock.now()
-      progress.set({ itemId: item.id, bytesDone, bytesTotal })
-    })
+  const currentWait = (): NetworkWait | null => networkWait(network.get(), settings.get())
+  const allowsCellular = ({ anyNetwork }: Transfer): boolean => anyNetwork || !settings.get().wifiOnly
+  const reservedBytes = (): number => [...running].reduce((sum, each) => sum + each.reservedBytes, 0)
+  const inSlots = (): Transfer[] => [...running].flatMap(({ transfer, takesSlot }) => (takesSlot ? transfer : []))
+
+  function tellOfNoRoom(transfers: Transfer[]): void {
+    const untold = transfers.filter(({ id, priority }) => priority === PRIORITY.manual && !toldOfNoRoom.has(id))
+    untold.forEach(({ id }) => toldOfNoRoom.add(id))
+    if (untold.length > 0) noRoom.emit([...new Set(untold.map(({ itemId }) => itemId))])
   }
 
-  async function run(job: Download, controller: AbortController): Promise<void> {
+  async function reserve(own: Running, bytes: number): Promise<boolean> {
+    const needed = reservedBytes() - own.reservedBytes + bytes
+    const fits = needed <= (await cache.freeBytes()) || (needed <= (await cache.reachableBytes()) && (await cache.makeRoom(needed)))
+    if (fits || own.transfer.anySize) own.reservedBytes = bytes
+    return fits || own.transfer.anySize
+  }
+
+  async function run(own: Running): Promise<void> {
+    const { transfer, controller } = own
+    let [gainedBytes, shownAt, reasonToGiveUp]: [number, number, unknown] = [0, -Infinity, undefined]
     try {
-      await perform(job, controller.signal)
-    } catch (error) {
-      // A job that was stopped, or that lost its network, is left active and so is queued again at no cost.
-      await network.check().catch(report)
-      const wasInterrupted = controller.signal.aborted || isHeldBy(currentWait(), job)
-      if (!wasInterrupted) await moveDownload(db, job, afterFailure(job, problemOf(error), clock.now()))
+      await fetchPart(transfer, {
+        signal: controller.signal,
+        allowsCellular: own.allowsCellular,
+        reserve: (bytes) => reserving.runExclusive(() => reserve(own, bytes)),
+        onGain: (bytes) => (gainedBytes = bytes),
+        giveUp(reason) {
+          if (!controller.signal.aborted) reasonToGiveUp = reason
+          controller.abort()
+        },
+        onProgress(now) {
+          if (controller.signal.aborted || Math.abs(clock.now() - shownAt) < PROGRESS_EVERY_MS) return
+          shownAt = clock.now()
+          progress.set(new Map(progress.get()).set(transfer.itemId, now))
+        },
+        onHandedOver() {
+          own.takesSlot = false
+          void advance()
+        }
+      })
+      setbacks.recordSuccess(transfer)
+    } catch (thrown) {
+      const error = reasonToGiveUp ?? thrown
+      // What the user or the network stopped stays queued at no cost.
+      const wasStopped = (controller.signal.aborted && !reasonToGiveUp) || mustWait(currentWait(), own.transfer)
+      if (error instanceof NoRoom) tellOfNoRoom([own.transfer])
+      else if (!wasStopped) await setbacks.recordFailure(transfer, error, gainedBytes)
+      if (!wasStopped && !(error instanceof Failure || error instanceof NoRoom)) report(error)
     } finally {
       controller.abort()
-      running.delete(job.id)
-      if (job.type === 'episode') progress.set(null)
+      running.delete(own)
+      if (transfer.part === 'media') progress.set(new Map([...progress.get()].filter(([itemId]) => itemId !== transfer.itemId)))
+      db.announce('transfers')
     }
     void advance()
   }
 
-  /** Stops what may no longer run, and queues again what is marked active but is not, as after a restart. */
+  /** Stops what may no longer run. */
   async function followRows(isPaused: boolean): Promise<void> {
-    const active = await activeJobs(db)
-    for (const [id, { controller }] of running) {
-      const row = active.find((job) => job.id === id)
-      if (!row || isPaused || isHeldBy(currentWait(), row)) controller.abort()
+    const started = [...running]
+    const rows =
+      started.length > 0 && !isPaused
+        ? await waitingTransfers(
+            db,
+            started.map(({ transfer }) => transfer.id)
+          )
+        : []
+    for (const own of started) {
+      const row = rows.find(({ id }) => id === own.transfer.id)
+      own.transfer = row ?? own.transfer
+      // The system keeps to the terms on which it was handed a transfer.
+      const hasNewTerms = !own.takesSlot && own.allowsCellular !== allowsCellular(own.transfer)
+      if (!row || hasNewTerms || mustWait(currentWait(), row)) own.controller.abort()
     }
-    for (const job of active) if (!running.has(job.id)) await moveDownload(db, job, { state: 'queued' })
   }
 
-  function conditions(roomBytes: number): Conditions {
-    const episodesAllowed = [...running.values()].every(({ job }) => job.type !== 'episode')
-    return { now: clock.now(), networkAllowed: currentWait() === null, episodesAllowed, roomBytes }
+  function startable(more: Pick<Conditions, 'now' | 'roomBytes'>): Promise<Transfer[]> {
+    const wait = currentWait()
+    const conditions: Conditions = {
+      network: wait === null ? 'free' : wait === 'offline' ? 'none' : 'allowed',
+      running: [...running].map(({ transfer }) => transfer),
+      ...takenSlots(inSlots()),
+      now: clock.now(),
+      ...more
+    }
+    return nextTransfers(db, conditions, PER_SITE, AT_ONCE)
   }
 
-  /** The next job that may run, with room made for it. */
-  async function takeNext(): Promise<Download | null> {
-    const reserved = [...running.values()].reduce((sum, { job }) => sum + (job.bytesTotal ?? 0), 0)
-    const needs = (job: Download): number => reserved + (job.bytesTotal ?? 0) + 1
-    const first = await nextJob(db, conditions(UNLIMITED))
-    if (!first || needs(first) <= (await cache.freeBytes())) return first
-    const reachable = await cache.reachableBytes()
-    const fitting = await nextJob(db, conditions(reachable - reserved))
-    if (fitting && needs(fitting) <= reachable) await cache.makeRoom(needs(fitting))
-    return fitting
+  /** Weighing what could be evicted is slow, so an episode that needs it waits until nothing else is running. */
+  async function startableWithinLimit(): Promise<Transfer[]> {
+    const roomBytes = (await cache.freeBytes()) - reservedBytes()
+    const small = await startable({ roomBytes: Math.max(roomBytes, 1) })
+    if (small.length > 0) return roomBytes > 0 || (await cache.makeRoom(reservedBytes() + 1)) ? small : startable({ roomBytes: 0 })
+    return running.size > 0 || (await startable({})).length === 0 ? [] : startable({ roomBytes: await cache.reachableBytes() })
   }
 
-  async function start(queued: Download): Promise<void> {
+  async function startMore(): Promise<void> {
+    const transfers = await startableWithinLimit()
     // A change of network is missed while the app is suspended.
-    await network.check().catch(report)
-    if (!(await moveDownload(db, queued, { state: 'active' })) || !isOpen || isHeldBy(currentWait(), queued)) return
-    const job: Download = { ...queued, state: 'active' }
-    const controller = new AbortController()
-    running.set(job.id, { job, controller, ended: run(job, controller).catch(report) })
+    if (transfers.length > 0) await network.check().catch(report)
+    for (const transfer of transfers) {
+      const isTwin = transfer.url !== '' && [...running].some((other) => other.transfer.url === transfer.url)
+      if (!isOpen || isTwin || mustWait(currentWait(), transfer) || !hasSlot(transfer, inSlots())) continue
+      const own: Running = {
+        transfer,
+        controller: new AbortController(),
+        allowsCellular: allowsCellular(transfer),
+        reservedBytes: 0,
+        takesSlot: true
+      }
+      running.add(own)
+      own.ended = run(own).catch(report)
+    }
+    if (transfers.length > 0) db.announce('transfers')
   }
 
   async function whyWaiting(isPaused: boolean): Promise<WaitReason | null> {
-    if (running.size > 0 || !(await hasQueuedJobs(db))) return null
+    if (running.size > 0 || !(await hasQueuedDownloads(db))) return null
     if (isPaused) return 'paused'
-    const inTime = (roomBytes: number): Promise<Download | null> => nextJob(db, { ...conditions(roomBytes), now: UNLIMITED })
-    if (network.get() === 'offline' || !(await inTime(UNLIMITED))) return currentWait()
-    const fitting = await inTime(await cache.reachableBytes())
-    if (!fitting) return 'space'
-    return fitting.retryAt > 0 ? 'retry' : null
+    if ((await startable({ now: undefined })).length === 0) return currentWait()
+    const due = isOpen ? await startable({}) : []
+    if (due.length === 0) return 'retry'
+    if ((await startable({ roomBytes: await cache.reachableBytes() })).length > 0) return null
+    tellOfNoRoom(due)
+    return 'space'
   }
 
   async function step(): Promise<void> {
@@ -140,29 +200,20 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     await followRows(isPaused)
     await cache.sweep()
     isOverLimit = !(await cache.makeRoom(0))
-    // Read before jobs are chosen, or a retry that fell due in between would be neither started nor waited for.
+    // Read before transfers are chosen, or a retry that fell due in between would be neither started nor waited for.
     retryAt = await nextRetryAt(db, clock.now())
     cancelRetryTimer?.()
-    cancelRetryTimer = isOpen && retryAt > 0 ? clock.after(retryAt - clock.now(), () => void advance()) : undefined
-
-    // A place that comes free meanwhile is left to the next step, so that quick jobs cannot keep this one from ending.
-    for (let places = JOBS_AT_ONCE - running.size; places > 0 && isOpen && !isPaused && network.get() !== 'offline'; places--) {
-      const queued = await takeNext()
-      if (!queued) break
-      await start(queued)
-    }
+    cancelRetryTimer = isOpen && retryAt > 0 ? clock.after(retryAt - clock.now(), wake) : undefined
+    if (isOpen && !isPaused) await startMore()
     waitingFor.set(await whyWaiting(isPaused))
   }
 
-  const advance = coalesce(async () => {
-    const answered = awaitingStep.splice(0)
-    await step().catch(report)
-    answered.forEach((resolve) => resolve())
-  })
+  const advance = coalesce(() => step().catch(report))
+  const wake = (): void => void advance()
 
-  function stopHeldJobs(): void {
-    for (const { job, controller } of running.values()) if (isHeldBy(currentWait(), job)) controller.abort()
-    void advance()
+  function followNetwork(): void {
+    for (const { transfer, controller } of running) if (mustWait(currentWait(), transfer)) controller.abort()
+    wake()
   }
 
   function concernsQueue(topic: Topic): boolean {
@@ -172,20 +223,19 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     return (isOverLimit || waitingFor.get() === 'space') && (topic === 'items' || topic === 'upNext')
   }
 
-  db.onChange((topics) => topics.some(concernsQueue) && void advance())
-  network.subscribe(stopHeldJobs)
-  settings.subscribe(stopHeldJobs)
+  db.onChange((topics) => topics.some(concernsQueue) && wake())
+  network.subscribe(followNetwork)
+  settings.subscribe(followNetwork)
 
   return {
     waitingFor,
     progress,
-    advance() {
-      void advance()
-      return new Promise((resolve) => awaitingStep.push(resolve))
-    },
+    wake,
+    onNoRoom: noRoom.subscribe,
+    activeIds: () => [...running].map(({ transfer }) => transfer.itemId),
     open() {
       isOpen = true
-      void advance()
+      wake()
     },
     close() {
       isOpen = false
@@ -193,7 +243,7 @@ export function createQueue({ db, settings, cache, articles, media, network, clo
     async whenIdle() {
       await advance()
       while (running.size > 0) {
-        await Promise.race([...running.values()].map(({ ended }) => ended))
+        await Promise.race([...running].map(({ ended }) => ended))
         await advance()
       }
     }

@@ -1,13 +1,18 @@
+import { PAGE_REFUSALS } from '@/src/core/articles/story'
+import type { Setback } from '@/src/core/db/transfers'
 import type { Connection } from '@/src/types/device'
-import type { Download, Problem } from '@/src/types/records'
+import type { NetworkWait, Transfer } from '@/src/types/downloads'
+import type { Problem } from '@/src/types/records'
 import type { Settings } from '@/src/types/settings'
 import { SECOND } from '@/src/utils/time'
 
-const RETRY_WAITS = [5 * SECOND, 20 * SECOND, 60 * SECOND]
-const FINAL_PROBLEMS: Problem['code'][] = ['tooLarge', 'badAddress', 'diskFull', 'noArticle']
+export const RETRY_WAITS = [5 * SECOND, 20 * SECOND, 60 * SECOND]
+const FINAL_PROBLEMS: Problem['code'][] = ['tooLarge', 'badAddress', 'diskFull', ...PAGE_REFUSALS]
+// Less than this proves little: a host that sends a few bytes and falls silent would be asked for ever.
+const SMALLEST_GAIN = 64 * 1024
 
-export type NetworkWait = 'offline' | 'cellular' | 'unknownNetwork'
-export type WaitReason = NetworkWait | 'paused' | 'space' | 'retry'
+/** A transfer stopped because the cache limit has no room for it. It stays queued. */
+export class NoRoom extends Error {}
 
 /** Why a connection may not be used for downloads, if it may not. */
 export function networkWait(connection: Connection, { wifiOnly, trustUnknownNetwork }: Settings): NetworkWait | null {
@@ -17,11 +22,14 @@ export function networkWait(connection: Connection, { wifiOnly, trustUnknownNetw
   return trustUnknownNetwork ? null : 'unknownNetwork'
 }
 
-export function isHeldBy(wait: NetworkWait | null, job: Download): boolean {
-  return wait === 'offline' || (wait !== null && !job.anyNetwork)
+export function mustWait(wait: NetworkWait | null, { url, anyNetwork }: Transfer): boolean {
+  return url !== '' && (wait === 'offline' || (wait !== null && !anyNetwork))
 }
 
-export function afterFailure(job: Download, error: Problem, now: number): Pick<Download, 'state' | 'attempts' | 'error' | 'retryAt'> {
-  const wait = FINAL_PROBLEMS.includes(error.code) ? undefined : RETRY_WAITS.at(job.attempts)
-  return { attempts: job.attempts + 1, error, state: wait ? 'queued' : 'failed', retryAt: wait ? now + wait : 0 }
+/** An attempt that brought the end nearer is not counted, and the next follows at once. */
+export function afterFailure({ attempts }: Transfer, error: Problem, gainedBytes: number, now: number): Setback {
+  const isFinal = FINAL_PROBLEMS.includes(error.code)
+  if (!isFinal && error.code !== 'trickle' && gainedBytes >= SMALLEST_GAIN) return { failed: false, attempts: 0, error: null, retryAt: 0 }
+  const wait = isFinal ? undefined : RETRY_WAITS.at(attempts)
+  return { failed: !wait, attempts: attempts + 1, error, retryAt: wait ? now + wait : 0 }
 }

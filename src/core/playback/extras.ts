@@ -4,8 +4,8 @@ import type { Http } from '@/src/core/http/client'
 import { parseChapters } from '@/src/core/parsing/chapters'
 import { parseTranscript } from '@/src/core/parsing/transcript'
 import type { Logins } from '@/src/core/settings/logins'
-import type { RawDocument } from '@/src/types/parsed'
 import type { Chapter, Cue, Item } from '@/src/types/records'
+import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
 
 export interface EpisodeGuide {
@@ -16,28 +16,29 @@ export interface EpisodeGuide {
 export interface EpisodeExtras {
   /** An episode's chapters and transcript, fetched and stored if they are not yet. One that is broken or out of reach is left empty. */
   load(item: Pick<Item, 'id' | 'feedId'>, signal?: AbortSignal): Promise<EpisodeGuide>
+  /** Fetches and stores one of them for a download, unless it is stored. Fails when it cannot be had. */
+  download(item: Pick<Item, 'id' | 'feedId'>, part: 'chapters' | 'transcript', signal?: AbortSignal): Promise<void>
 }
 
 export function createEpisodeExtras({ db, http, logins }: { db: Db; http: Http; logins: Logins }): EpisodeExtras {
-  return {
-    async load({ id, feedId }, signal) {
-      async function fetchList<Entry>(url: string | null, parse: (document: RawDocument) => Entry[]): Promise<Entry[] | undefined> {
-        try {
-          const entries = url ? parse(await http.get(url, { limitMb: LIMITS.pageMb, login: await logins.of(feedId), signal })) : []
-          return entries.length > 0 ? entries : undefined
-        } catch {
-          return undefined
-        }
-      }
+  const download: EpisodeExtras['download'] = async ({ id, feedId }, part, signal) => {
+    const [body, stored] = await Promise.all([getBody(db, id), getExtras(db, id)])
+    const [field, url, parse] =
+      part === 'chapters'
+        ? (['chapters', body?.chaptersUrl, parseChapters] as const)
+        : (['cues', body?.transcriptUrl, parseTranscript] as const)
+    if (!url || stored?.[field]) return
+    const entries = parse(await http.get(url, { limitMb: LIMITS.pageMb, login: await logins.of(feedId), signal }))
+    if (entries.length === 0) throw new Failure('wrongFileType')
+    await saveExtras(db, id, { [field]: entries })
+  }
 
-      const [body, stored] = await Promise.all([getBody(db, id), getExtras(db, id)])
-      if (!body) return { chapters: [], cues: [] }
-      const [chapters, cues] = await Promise.all([
-        fetchList(stored?.chapters ? null : body.chaptersUrl, parseChapters),
-        fetchList(stored?.cues ? null : body.transcriptUrl, parseTranscript)
-      ])
-      if (chapters || cues) await saveExtras(db, id, { chapters, cues })
-      return { chapters: chapters ?? stored?.chapters ?? body.chapters, cues: cues ?? stored?.cues ?? [] }
+  return {
+    download,
+    async load(item, signal) {
+      await Promise.allSettled([download(item, 'chapters', signal), download(item, 'transcript', signal)])
+      const [body, stored] = await Promise.all([getBody(db, item.id), getExtras(db, item.id)])
+      return { chapters: stored?.chapters ?? body?.chapters ?? [], cues: stored?.cues ?? [] }
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { Db } from '@/src/core/db/database'
-import { setItemState } from '@/src/core/db/items'
+import { setItemState } from '@/src/core/db/states'
 import type { Clock, Observable, PlayerStatus } from '@/src/types/device'
 import type { Item } from '@/src/types/records'
 import { createStore } from '@/src/utils/observable'
@@ -8,7 +8,7 @@ const SAVE_EVERY_SEC = 3
 
 export interface NowPlaying {
   itemId: string
-  feedId: string
+  feedId: string | null
   /** `waiting` is between asking to play and hearing it, and while a stream buffers. */
   state: 'paused' | 'waiting' | 'playing' | 'failed'
   positionSec: number

@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex'
 
 import { getFeed, updateFeeds } from '@/src/core/db/feeds'
-import { getItem, getOpenItem, setOpenItem } from '@/src/core/db/items'
+import { getItem } from '@/src/core/db/items'
+import { getOpenItem, setOpenItem } from '@/src/core/db/openItems'
+import { recordOpened } from '@/src/core/db/states'
 import { listUpNext, removeFromUpNext } from '@/src/core/db/upNext'
 import type { Device, Observable, PlayerStatus } from '@/src/types/device'
 import type { Item } from '@/src/types/records'
@@ -24,7 +26,7 @@ export interface Playback extends Observable<NowPlaying | null> {
   /** Moves the position of any episode, in the player or not. */
   seek(item: Item, positionSec: number): Promise<void>
   skip(item: Item, seconds: number): Promise<void>
-  setSpeed(feedId: string, speed: number): Promise<void>
+  setSpeed(feedId: string | null, speed: number): Promise<void>
   /** Empties the player, keeping the position. */
   close(): Promise<void>
 }
@@ -86,7 +88,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   async function advance(finishedId: string): Promise<void> {
     session = null
     now.update({ state: 'paused', positionSec: 0 })
-    await recordFinished(db, finishedId)
+    await recordFinished(db, finishedId, clock.now())
     if (sleepTimer.get() === 'endOfEpisode') sleepTimer.set(null)
     else if (!sleepTimer.dropIfOver()) for (const next of await listUpNext(db)) if (await sourceOf(parts, next)) return play(next.id)
     now.show(null)
@@ -114,6 +116,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     if (session?.isLocal === source.isLocal) session.setPlaying(true)
     else await open(item, source)
     await db.transaction((tx) => setOpenItem(tx, 'player', itemId).then(() => removeFromUpNext(tx, itemId)))
+    await recordOpened(db, itemId, clock.now())
   }
 
   async function pause(): Promise<void> {
@@ -139,10 +142,10 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     await seek(itemId, Math.min(fromSec + seconds, lastSec))
   }
 
-  async function setSpeed(feedId: string, wanted: number): Promise<void> {
+  async function setSpeed(feedId: string | null, wanted: number): Promise<void> {
     const speed = Math.max(SPEEDS[0], Math.min(wanted, Math.max(...SPEEDS)))
     if (now.get()?.feedId === feedId) session?.setRate(speed)
-    await updateFeeds(db, [feedId], { speed })
+    if (feedId) await updateFeeds(db, [feedId], { speed })
   }
 
   async function close(): Promise<void> {
@@ -150,8 +153,6 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     now.show(null)
     sleepTimer.set(null)
     await setOpenItem(db, 'player', null)
-    // A job may be waiting for the episode's room.
-    db.announce('downloads')
   }
 
   network.subscribe(() => react(switchToFile))

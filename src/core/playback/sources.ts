@@ -1,5 +1,5 @@
 import type { Db } from '@/src/core/db/database'
-import { type ContentType, forgetFiles, jobFor } from '@/src/core/db/downloads'
+import { forgetFiles, pathOf } from '@/src/core/db/files'
 import { requestFor } from '@/src/core/http/client'
 import type { Logins } from '@/src/core/settings/logins'
 import type { Device, MediaSource } from '@/src/types/device'
@@ -18,9 +18,9 @@ export interface SourceParts extends Pick<Device, 'files' | 'network'> {
 export async function presentFile(
   { db, files }: Pick<SourceParts, 'db' | 'files'>,
   itemId: string,
-  type: ContentType
+  role: 'text' | 'media'
 ): Promise<string | null> {
-  const path = (await jobFor(db, itemId, type))?.localPath ?? null
+  const path = await pathOf(db, itemId, role)
   if (!path || (await files.size(path)) !== null) return path
   await forgetFiles(db, [path])
   return null
@@ -34,7 +34,7 @@ export async function sourceOf(parts: SourceParts, item: Item): Promise<Source |
   const artworkUri = item.imagePath ? await files.uri(item.imagePath).catch(() => remoteArtwork) : remoteArtwork
   const labels = { title: item.title, artist: item.sourceName, artworkUri }
 
-  const path = await presentFile(parts, item.id, 'episode')
+  const path = await presentFile(parts, item.id, 'media')
   if (path) return { ...labels, uri: await files.uri(path), headers: {}, isLocal: true }
   if (!isOnline || !item.enclosureUrl) return null
   const { url, headers } = requestFor(item.enclosureUrl, await logins.of(item.feedId))

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@/src/types/device'
 import type { SiteLogin } from '@/src/types/records'
 
 export interface Logins {
-  of(feedId: string): Promise<SiteLogin | null>
+  of(feedId: string | null): Promise<SiteLogin | null>
   save(feedId: string, login: SiteLogin): Promise<void>
   remove(feedId: string): Promise<void>
 }
@@ -15,7 +15,7 @@ export function createLogins(db: Db, secrets: KeyValueStore): Logins {
   return {
     async of(feedId) {
       // A login that cannot be read counts as none, so that the site's refusal leads to asking for it again.
-      const stored = (await getFeed(db, feedId))?.hasLogin ? await secrets.get(keyOf(feedId)).catch(() => null) : null
+      const stored = feedId && (await getFeed(db, feedId))?.hasLogin ? await secrets.get(keyOf(feedId)).catch(() => null) : null
       return stored ? JSON.parse(stored) : null
     },
     async save(feedId, login) {

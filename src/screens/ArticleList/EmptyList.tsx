@@ -26,9 +26,9 @@ export function EmptyList({ options: { query, hideRead, downloadedOnly }, refres
     )
   }
 
-  const [icon, title, hint, action] = query.downloadedOnly
+  const [icon, title, hint, action] = query.state?.downloaded
     ? (['arrow-down-circle-outline', 'list.empty', 'list.noDownloadsHint', downloadedOnly] as const)
-    : query.hideRead && feed?.lastFetchedAt !== null
+    : query.state?.unread && feed?.lastFetchedAt !== null
       ? (['check-all', 'list.caughtUp', 'list.caughtUpHint', hideRead] as const)
       : (['inbox-outline', 'list.empty', 'list.emptyHint', refresh] as const)
   return (

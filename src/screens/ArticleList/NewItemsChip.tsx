@@ -18,7 +18,7 @@ export function NewItemsChip({ list, isAtTop }: { list: ItemListState; isAtTop: 
   const { key, source, items, arrivedBy } = list
   const arrived = useStored(['arrived', key, !!items], ['arrivals'], async (db) => ({
     key,
-    count: items && 'list' in source ? await countArrivedAfter(db, source.list, arrivedBy) : 0
+    count: items ? await countArrivedAfter(db, source, arrivedBy) : 0
   }))
   const count = arrived?.key === key && !list.isOutdated ? arrived.count : 0
 

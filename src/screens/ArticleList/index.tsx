@@ -15,7 +15,7 @@ import { useFeeds, useFolders } from '@/src/hooks/feeds'
 import { useItemList } from '@/src/hooks/useItemList'
 import { useMarkRead } from '@/src/hooks/useMarkRead'
 import { useFeedSettingsAction } from '@/src/navigation/FeedSheet'
-import { usePackAction } from '@/src/navigation/PackSheet'
+import { usePackAction } from '@/src/components/pack/PackSheet'
 import { GoHome } from '@/src/navigation/stacks'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed, Item } from '@/src/types/records'
@@ -58,11 +58,11 @@ export function ArticleListScreen(): ReactNode {
   useOpening(feed)
 
   const options = useListOptions(scope)
-  const list = useItemList({ list: options.query })
+  const list = useItemList(options.query)
   const [isAtTop, setAtTop] = useState(true)
   const refresh = useRefresh(scope, () => isAtTop && list.restart())
   // Where read rows stay in the list, so does the reader's place.
-  const { markRead, isMarking } = useMarkRead(options.query.hideRead ? list.restart : undefined)
+  const { markRead, isMarking } = useMarkRead(options.query.state?.unread ? list.restart : undefined)
   const feedSettings = useFeedSettingsAction(params.feed ?? '')
   const title = scope.kind === 'all' ? t('feeds.allItems') : (feed?.title ?? folder?.name ?? '')
 
@@ -81,7 +81,9 @@ export function ArticleListScreen(): ReactNode {
   function markAbove(item: Item): Actions {
     const ids = list.items?.map(({ id }) => id) ?? []
     const above = ids.slice(0, ids.indexOf(item.id))
-    return [above.length > 0 && { icon: 'arrow-collapse-up', label: t('list.markAbove'), onPress: () => markRead(library.markRead(above)) }]
+    return [
+      above.length > 0 && { icon: 'arrow-collapse-up', label: t('list.markAbove'), onPress: () => markRead(library.setRead(above, true)) }
+    ]
   }
 
   if (feeds && folders && scope.kind !== 'all' && !feed && !folder) return <GoHome />

@@ -7,22 +7,22 @@ import { ConfirmDialog } from '@/src/components/overlays/dialogs'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { type Notice, showNotice, showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { itemsInGroup, type JobGroup } from '@/src/core/db/queue'
+import { useDownloadCommands } from '@/src/hooks/downloads'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { factLine } from '@/src/locales/format'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
+import type { DownloadGroup } from '@/src/types/downloads'
 
-export function GroupHeading({ group, count }: { group: JobGroup; count: number }): ReactNode {
+export function GroupHeading({ group, count }: { group: DownloadGroup; count: number }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const { db, downloads } = useServices()
+  const downloads = useDownloadCommands()
   const attempt = useAttempt()
-  const forAll = (work: (itemIds: string[]) => Promise<void>) => (): void => attempt(itemsInGroup(db, group).then(work))
+  const forAll = (work: (itemIds: string[]) => Promise<void>) => (): void => attempt(downloads.itemsIn(group).then(work))
 
   async function cancel(itemIds: string[]): Promise<void> {
-    await downloads.stop(itemIds)
-    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(downloads.request(itemIds)) })
+    const undo = await downloads.cancel(itemIds)
+    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(undo()) })
   }
 
   const confirmDelete = (
@@ -33,11 +33,13 @@ export function GroupHeading({ group, count }: { group: JobGroup; count: number 
       onConfirm={forAll(downloads.remove)}
     />
   )
-  const actions: Record<JobGroup, Notice['action']> = {
+  const deleteAll = { label: t('downloads.deleteAll'), onPress: () => showOverlay(confirmDelete) }
+  const actions: Record<DownloadGroup, Notice['action']> = {
     active: undefined,
-    failed: { label: t('downloads.retryAll'), onPress: forAll(downloads.request) },
+    failed: { label: t('downloads.retryAll'), onPress: forAll(downloads.retry) },
     queued: { label: t('downloads.cancelAll'), onPress: forAll(cancel) },
-    done: { label: t('downloads.deleteAll'), onPress: () => showOverlay(confirmDelete) }
+    done: deleteAll,
+    summaryOnly: deleteAll
   }
 
   return (

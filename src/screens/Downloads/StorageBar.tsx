@@ -3,21 +3,24 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
+import { KeepUnreadRow } from '@/src/components/settings/KeepUnreadRow'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
-import { storageUsed } from '@/src/core/db/files'
+import { useLibraryBytes, useStorageUsed } from '@/src/hooks/downloads'
 import { useSettings } from '@/src/hooks/observed'
-import { useStored } from '@/src/hooks/useStored'
 import { factLine } from '@/src/locales/format'
 import { layout } from '@/src/theme/layout'
 import { MEGABYTE } from '@/src/utils/limits'
+
+const LARGE_LIBRARY = 200 * MEGABYTE
 
 export function StorageBar(): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const format = useFormat()
   const [{ cacheLimitMb }] = useSettings()
-  const { articleBytes = 0, episodeBytes = 0, totalBytes = 0 } = useStored(['storage'], ['downloads'], storageUsed) ?? {}
+  const { articleBytes = 0, episodeBytes = 0, totalBytes = 0 } = useStorageUsed() ?? {}
+  const libraryBytes = useLibraryBytes() ?? 0
   const limit = cacheLimitMb * MEGABYTE
   const parts = [
     { label: t('downloads.articles'), bytes: articleBytes, backgroundColor: colors.primary },
@@ -45,16 +48,23 @@ export function StorageBar(): ReactNode {
             <Text tone="onSurfaceVariant">{factLine(label, format.bytes(bytes))}</Text>
           </View>
         ))}
+        <Text tone="onSurfaceVariant">{factLine(t('downloads.library'), format.bytes(libraryBytes))}</Text>
       </View>
+      {libraryBytes > LARGE_LIBRARY && (
+        <View style={styles.offer}>
+          <KeepUnreadRow />
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 20, padding: 16, gap: 12 },
+  card: { borderRadius: 24, padding: 16, gap: 12 },
   bar: { flexDirection: 'row', height: 10, borderRadius: 5, overflow: 'hidden', gap: 2 },
   part: { minWidth: 6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 4 },
+  offer: { marginHorizontal: -16, marginBottom: -8 },
   entry: { gap: 8 },
   dot: { width: 10, height: 10, borderRadius: 5 }
 })

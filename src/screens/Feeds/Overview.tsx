@@ -3,45 +3,27 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Callout } from '@/src/components/Callout'
+import { ReadyCard } from '@/src/components/pack/ReadyCard'
 import { RefreshProgress } from '@/src/components/Progress'
 import { RoundIcon } from '@/src/components/RoundIcon'
 import { Heading } from '@/src/components/settings/rows'
 import { Text } from '@/src/components/Text'
 import { type IconName, useFormat } from '@/src/context/Interface'
-import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { countStarred, countUnfinished } from '@/src/core/db/lists'
-import { useUpNext } from '@/src/hooks/items'
-import { useObservedPart } from '@/src/hooks/observed'
+import { useItemCount, useUpNext } from '@/src/hooks/items'
 import { useNow } from '@/src/hooks/useNow'
-import { useStored } from '@/src/hooks/useStored'
-import { PackSheet, packStatus } from '@/src/navigation/PackSheet'
 import type { Feed } from '@/src/types/records'
 import { MINUTE } from '@/src/utils/time'
 
 import { unreadIn } from './outline'
 import { CountedRow } from './rows'
 
-function PackCallout(): ReactNode {
-  const { t } = useTranslation()
-  const status = useObservedPart(useServices().packer, (run) => run && packStatus(run))
-  if (!status) return null
-  const details = { label: t('pack.details'), onPress: () => showOverlay(<PackSheet scope={{ kind: 'all' }} />) }
-  return (
-    <View style={styles.callout}>
-      <Callout icon="bag-personal-outline" text={t(status)} action={details} />
-    </View>
-  )
-}
-
 /** The top of the home screen: how fresh the library is, and the lists that span feeds. */
 export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const now = useNow()
-  const starred = useStored(['starredCount'], ['items', 'removals'], countStarred) ?? 0
-  const unfinished = useStored(['unfinishedCount'], ['items', 'positions', 'removals'], countUnfinished) ?? 0
+  const starred = useItemCount({ scope: { kind: 'starred' }, sort: 'dateDesc' }) ?? 0
+  const unfinished = useItemCount({ scope: { kind: 'continue' }, sort: 'dateDesc' }) ?? 0
   const upNext = useUpNext()?.length ?? 0
   const updatedAt = feeds.reduce((latest, { lastFetchedAt }) => Math.max(latest, lastFetchedAt ?? 0), 0)
   const freshness = now - updatedAt < MINUTE ? t('feeds.updatedJustNow') : t('feeds.updated', { time: format.ago(updatedAt, now) })
@@ -61,7 +43,9 @@ export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
       <View style={styles.status}>
         <RefreshProgress>{updatedAt > 0 && <Text tone="onSurfaceVariant">{freshness}</Text>}</RefreshProgress>
       </View>
-      <PackCallout />
+      <View style={styles.card}>
+        <ReadyCard />
+      </View>
       {shortcut('inbox-full-outline', t('feeds.allItems'), unreadIn(feeds), '/list')}
       {shortcut('star-outline', t('starred.title'), starred, '/starred')}
       {unfinished > 0 && shortcut('history', t('continue.title'), unfinished, '/continue')}
@@ -73,5 +57,5 @@ export function Overview({ feeds }: { feeds: Feed[] }): ReactNode {
 
 const styles = StyleSheet.create({
   status: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 16 },
-  callout: { paddingHorizontal: 16, paddingVertical: 4 }
+  card: { paddingHorizontal: 16, paddingBottom: 8 }
 })

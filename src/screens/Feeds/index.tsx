@@ -19,7 +19,6 @@ import { useServices } from '@/src/context/Services'
 import { nameFolder } from '@/src/core/feeds/folders'
 import { useFeeds, useFolders } from '@/src/hooks/feeds'
 import { useSettings } from '@/src/hooks/observed'
-import { usePackAction } from '@/src/navigation/PackSheet'
 
 import { NoFeeds } from './NoFeeds'
 import { isCaughtUp, outlineOf } from './outline'
@@ -36,7 +35,6 @@ export function FeedsScreen(): ReactNode {
   const [{ hideRead }] = useSettings()
   const [showsRead, setShowsRead] = useState(false)
   const refresh = useRefresh(ALL)
-  const pack = usePackAction(ALL)
 
   const add: Action = { icon: 'plus', label: t('add.title'), onPress: () => router.navigate('/add') }
   const importFeeds: Action = { icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }
@@ -65,7 +63,7 @@ export function FeedsScreen(): ReactNode {
     <Screen
       isTab
       title={config.expo.name}
-      actions={[refresh.action, pack, more]}
+      actions={[refresh.action, more]}
       floating={
         <FAB
           icon={add.icon}

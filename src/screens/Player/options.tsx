@@ -33,7 +33,7 @@ function SheetChips<Value>({ onSelect, ...group }: ComponentProps<typeof ChipGro
   )
 }
 
-export function SpeedButton({ feedId }: { feedId: string }): ReactNode {
+export function SpeedButton({ feedId }: { feedId: string | null }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const { playback } = useServices()

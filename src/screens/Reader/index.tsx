@@ -49,7 +49,7 @@ function useVisit(itemId: string): void {
 export function ReaderScreen(): ReactNode {
   const { t } = useTranslation()
   const { gestures } = useServices()
-  const [{ keepScreenOn }] = useSettings()
+  const [{ stayAwake }] = useSettings()
   const isFocused = useIsFocused()
   const { id: openedId } = useLocalSearchParams<{ id: string }>()
   const [currentId, setCurrentId] = useState(openedId)
@@ -70,7 +70,7 @@ export function ReaderScreen(): ReactNode {
 
   return (
     <SafeAreaView edges={isFullScreen ? ['top', 'bottom'] : []} style={layout.fill}>
-      {keepScreenOn && isFocused && <KeepAwake />}
+      {stayAwake && isFocused && <KeepAwake />}
       {isFullScreen ? (
         <StatusBar hidden={isFocused} />
       ) : item ? (

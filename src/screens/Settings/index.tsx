@@ -8,6 +8,7 @@ import { Row } from '@/src/components/controls/Row'
 import { useSortChoices } from '@/src/components/items/useListOptions'
 import { Screen } from '@/src/components/Screen'
 import { ChoiceRow, Section, SwitchRow } from '@/src/components/settings/rows'
+import { KeepUnreadRow } from '@/src/components/settings/KeepUnreadRow'
 import { NotificationPrompt } from '@/src/components/settings/NotificationPrompt'
 import { TextOptions } from '@/src/components/settings/TextOptions'
 import { useFormat } from '@/src/context/Interface'
@@ -49,7 +50,7 @@ export function SettingsScreen(): ReactNode {
         <Section title={t('settings.reading')}>
           <ChoiceRow {...bind('defaultSort')} title={t('settings.defaultSort')} choices={useSortChoices()} />
           <SwitchRow {...bind('hideRead')} label={t('list.hideRead')} description={t('settings.hideReadHint')} />
-          <SwitchRow {...bind('keepScreenOn')} label={t('settings.keepScreenOn')} description={t('settings.keepScreenOnHint')} />
+          <SwitchRow {...bind('stayAwake')} label={t('settings.stayAwake')} description={t('settings.stayAwakeHint')} />
           <TextOptions />
         </Section>
         <Section title={t('settings.updates')}>
@@ -65,6 +66,7 @@ export function SettingsScreen(): ReactNode {
             message={t('settings.keepReadHint')}
             choices={KEEP_READ_DAYS.map((count) => ({ value: count, label: t('units.days', { count }) }))}
           />
+          <KeepUnreadRow />
           <NotificationPrompt />
         </Section>
         <Section title={t('downloads.title')}>

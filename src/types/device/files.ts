@@ -6,8 +6,11 @@ export interface Files {
   list(folder: string): Promise<string[]>
   readText(path: string): Promise<string>
   readBase64(path: string): Promise<string>
-  readFirstBytes(path: string, count: number): Promise<Uint8Array>
-  writeText(path: string, text: string): Promise<void>
+  /** Gives fewer where the file ends. */
+  readBytes(path: string, start: number, count: number): Promise<Uint8Array>
+  write(path: string, bytes: Uint8Array): Promise<void>
+  /** Makes the file if there is none. */
+  append(path: string, bytes: Uint8Array): Promise<void>
   /** Replaces any file at the destination. */
   move(from: string, to: string): Promise<void>
   /** Does nothing when there is no such file. */
@@ -16,18 +19,22 @@ export interface Files {
   uri(path: string): Promise<string>
 }
 
-export interface Transfer {
+export interface DownloadRequest {
   url: string
   headers: Record<string, string>
   path: string
   signal: AbortSignal
+  /** Whether the system may carry on over mobile data while the app is suspended. */
+  allowsCellular: boolean
   onProgress(bytesDone: number, bytesTotal: number | null): void
 }
 
 export interface Downloader {
+  /** The system schedules these downloads itself, and starts no new one for a suspended app, so all are handed over early. */
+  runsWhileSuspended: boolean
   /**
    * Streams to a file, following redirects. Rejects as soon as the signal aborts, and with a `status`, `diskFull` or
-   * `unreachable` Failure otherwise. The caller removes any partial file.
+   * `unreachable` Failure otherwise. It may leave a partial file.
    */
-  download(transfer: Transfer): Promise<void>
+  download(request: DownloadRequest): Promise<void>
 }

@@ -1,4 +1,4 @@
-// After adding a migration, store its version for later ones to be tested from: npx tsx test/db/versions/dump.ts
+// Before adding a migration, store the present version for it to be tested from: npx tsx test/db/versions/dump.ts
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 

@@ -1,8 +1,6 @@
-import { queueDownloads } from '@/src/core/db/downloads'
-import { setItemState } from '@/src/core/db/items'
+import { setItemState } from '@/src/core/db/states'
 import { addToUpNext } from '@/src/core/db/upNext'
 import { ensureFolder } from '@/src/core/feeds/folders'
-import { PRIORITY } from '@/src/types/records'
 
 import { mp3 } from '../../support/samples'
 
@@ -25,6 +23,6 @@ export async function fillSample(app) {
   await setItemState(app.db, [episode], { playPositionSec: 90 })
   await addToUpNext(app.db, episode, 'last')
   app.device.downloader.complete(AUDIO_URL, mp3(2000))
-  await queueDownloads(app.db, [episode], PRIORITY.manual)
+  await app.downloads.request([episode])
   await app.scheduler.runInBackground()
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { isFolderName } from '@/src/core/feeds/folders'
 import { decodeText } from '@/src/core/parsing/decode'
-import { SettingsSchema } from '@/src/core/settings/settings'
+import { SettingsSchema, upgradeSettings } from '@/src/core/settings/settings'
 import { AUTO_DOWNLOAD_CHOICES } from '@/src/types/records'
 import { splitLogin, webAddress } from '@/src/utils/address'
 import { chunks } from '@/src/utils/chunks'
@@ -81,7 +81,7 @@ export const FeedSchema = v.object({
 
 const BackupSchema = v.object({
   version: v.literal(BACKUP_HEADER.version),
-  settings: SettingsSchema,
+  settings: v.pipe(v.looseObject({}), v.transform(upgradeSettings), SettingsSchema),
   folders: v.array(FolderName),
   feeds: v.array(v.unknown())
 })

@@ -23,6 +23,6 @@ export async function entriesFor(db: Db, feedId: string, keys: Key[]): Promise<(
 }
 
 /** An entry for what the feed has yet to be seen listing. */
-export function unlistedEntry({ guid, story, publishedAt }: Key, restoredAs: Entry['restoredAs'], now: number): Entry {
-  return { guid, story, publishedAt, restoredAs, fingerprint: '', leftFeedAt: now }
+export function unlistedEntry({ guid, story, publishedAt }: Key, awaitedState: Entry['awaitedState'], now: number): Entry {
+  return { guid, story, publishedAt, awaitedState, fingerprint: '', leftFeedAt: now }
 }

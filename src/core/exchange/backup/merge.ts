@@ -43,7 +43,7 @@ async function mergeItems(db: Db, feedId: string, listed: BackupItem[], now: num
     if (!entry) await insertEntries(db, feedId, [unlistedEntry(keys[index], null, now)])
     // An entry with no item stands for one that has been read.
     const read = saved.read || (!!entry && !entry.itemId)
-    const item = { ...saved, guid: entry?.guid ?? saved.guid, read, played: saved.played || entry?.restoredAs === 'played' }
+    const item = { ...saved, guid: entry?.guid ?? saved.guid, read, played: saved.played || !!entry?.awaitedState?.played }
     const id = entry?.itemId ?? (await insertItems(db, feedId, [item], supplyIds, now))[0]
     const isFinishedSince = saved.upNextPosition !== null && !saved.played && (await getItem(db, id))?.played
     await mergePlace(db, id, saved)
@@ -64,7 +64,7 @@ async function mergeReadMarks(db: Db, feedId: string, read: BackupFeed['read'], 
   const [readIds, playedIds] = [idsOf(() => true), idsOf((played) => played)]
   await addMark(db, readIds, 'read')
   await addMark(db, playedIds, 'played')
-  const awaited = keys.filter((_, index) => !entries[index]).map((key) => unlistedEntry(key, key.played ? 'played' : 'read', now))
+  const awaited = keys.filter((_, index) => !entries[index]).map((key) => unlistedEntry(key, { read: true, played: key.played }, now))
   await insertEntries(db, feedId, awaited)
 }
 

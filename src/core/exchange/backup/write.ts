@@ -1,13 +1,13 @@
 import { parse } from 'valibot'
 
 import { isRicher } from '@/src/core/articles/teaser'
+import { type KeptItem, keptItems } from '@/src/core/db/backups'
 import type { Db } from '@/src/core/db/database'
-import { jobFor } from '@/src/core/db/downloads'
 import { findEntries, readEntries } from '@/src/core/db/entries'
 import { listStoredFeeds, type StoredFeed } from '@/src/core/db/feeds'
+import { pathOf } from '@/src/core/db/files'
 import { listFolders } from '@/src/core/db/folders'
 import { formerAddresses } from '@/src/core/db/formerAddresses'
-import { type KeptItem, keptItems } from '@/src/core/db/items'
 import { getExtras } from '@/src/core/db/texts'
 import { storyOf } from '@/src/core/feeds/identity'
 import type { Files } from '@/src/types/device'
@@ -21,7 +21,7 @@ interface Parts {
 }
 
 async function fullHtmlOf(parts: Parts, { id, contentHtml }: KeptItem): Promise<string | null> {
-  const path = (await jobFor(parts.db, id, 'article'))?.localPath
+  const path = await pathOf(parts.db, id, 'text')
   // A file can have vanished, or be evicted while the backup is written.
   const saved = path ? await parts.files.readText(path).catch(() => null) : null
   return saved && ((await getExtras(parts.db, id))?.fullText || isRicher(saved, contentHtml)) ? saved : null

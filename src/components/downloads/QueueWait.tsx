@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { Callout } from '@/src/components/Callout'
 import type { IconName } from '@/src/context/Interface'
 import type { Notice } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import type { WaitReason } from '@/src/core/offline/rules'
-import { useObserved } from '@/src/hooks/observed'
+import { useDownloadCommands, useWaitReason } from '@/src/hooks/downloads'
 import { useAttempt } from '@/src/hooks/useAttempt'
-
-import { Callout } from '../Callout'
+import type { WaitReason } from '@/src/types/downloads'
 
 const ICONS: Record<WaitReason, IconName> = {
   paused: 'pause-circle-outline',
@@ -19,23 +17,26 @@ const ICONS: Record<WaitReason, IconName> = {
   retry: 'timer-sand'
 }
 
-/** Gives the words for why downloads wait, with the way to go ahead: for some items, or with null for all. */
-export function useWaitNotice(itemIds: string[] | null): (reason: WaitReason) => Notice {
+/** The items that the user may let go ahead, or null for all that wait. */
+type WhichItems = () => Promise<string[] | null>
+
+/** Gives the words for why downloads wait, with the way to go ahead. */
+export function useWaitNotice(itemIds: WhichItems): (reason: WaitReason) => Notice {
   const { t } = useTranslation()
-  const { downloads } = useServices()
+  const downloads = useDownloadCommands()
   const attempt = useAttempt()
-  const downloadNow = { label: t('downloads.now'), onPress: () => attempt(downloads.allowNetwork(itemIds)) }
+  const downloadNow = { label: t('downloads.now'), onPress: () => attempt(itemIds().then(downloads.allowNetwork)) }
   const remedies: Partial<Record<WaitReason, Notice['action']>> = {
     cellular: downloadNow,
     unknownNetwork: downloadNow,
     paused: { label: t('downloads.resume'), onPress: () => attempt(downloads.setPaused(false)) },
-    space: { label: t('downloads.anyway'), onPress: () => attempt(downloads.allowOverLimit(itemIds)) }
+    space: { label: t('downloads.anyway'), onPress: () => attempt(itemIds().then(downloads.allowOverLimit)) }
   }
   return (reason) => ({ text: t(`downloads.waiting.${reason}`), action: remedies[reason] })
 }
 
-export function QueueWait(): ReactNode {
-  const reason = useObserved(useServices().downloads.waitingFor)
-  const noticeFor = useWaitNotice(null)
+export function QueueWait({ itemIds }: { itemIds: WhichItems }): ReactNode {
+  const reason = useWaitReason()
+  const noticeFor = useWaitNotice(itemIds)
   return reason && <Callout icon={ICONS[reason]} {...noticeFor(reason)} />
 }

@@ -1,6 +1,5 @@
-/** Each entry takes the database to the next version. Add to the end, and never change one that has been released. */
-export const MIGRATIONS: readonly string[] = [
-  `
+/** Released, so never edited. */
+export const VERSION_1 = `
   CREATE TABLE folders (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 40),
@@ -193,4 +192,3 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE notes (name TEXT PRIMARY KEY, note TEXT NOT NULL) WITHOUT ROWID;
   `
-]

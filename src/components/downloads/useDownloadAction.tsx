@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next'
+
+import type { Action } from '@/src/components/controls/action'
+import { ConfirmDialog } from '@/src/components/overlays/dialogs'
+import { showNotice, showOverlay } from '@/src/context/overlays'
+import { useDownloadCommands } from '@/src/hooks/downloads'
+import { useAttempt } from '@/src/hooks/useAttempt'
+import type { CachedState } from '@/src/types/downloads'
+import type { Item } from '@/src/types/records'
+
+import { useWaitNotice } from './QueueWait'
+
+export function useDownloadActions(itemIds: string[]): Record<'download' | 'retry' | 'cancel' | 'remove', Action> {
+  const { t } = useTranslation()
+  const downloads = useDownloadCommands()
+  const attempt = useAttempt()
+  const waitNotice = useWaitNotice(async () => itemIds)
+
+  async function explainAnyWait(): Promise<void> {
+    const reason = await downloads.holdUp()
+    if (reason) showNotice(waitNotice(reason).text, waitNotice(reason).action)
+  }
+
+  async function cancel(): Promise<void> {
+    const undo = await downloads.cancel(itemIds)
+    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(undo()) })
+  }
+
+  const confirmation = (
+    <ConfirmDialog
+      title={t('downloads.deleteTitle')}
+      message={t('downloads.deleteHint')}
+      label={t('common.delete')}
+      onConfirm={() => attempt(downloads.remove(itemIds))}
+    />
+  )
+
+  return {
+    download: {
+      icon: 'arrow-down-circle-outline',
+      label: t('downloads.download'),
+      onPress: () => attempt(downloads.request(itemIds).then(explainAnyWait))
+    },
+    retry: { icon: 'reload-alert', label: t('downloads.retry'), onPress: () => attempt(downloads.retry(itemIds).then(explainAnyWait)) },
+    cancel: { icon: 'progress-close', label: t('downloads.cancel'), onPress: () => attempt(cancel()) },
+    remove: { icon: 'check-circle', label: t('downloads.delete'), onPress: () => showOverlay(confirmation) }
+  }
+}
+
+/** Downloads, cancels, retries or deletes, according to the item's state. */
+export function useDownloadAction({ id, cachedState }: Item): Action {
+  const { download, retry, cancel, remove } = useDownloadActions([id])
+  const actions: Record<CachedState, Action> = {
+    none: download,
+    textOnly: download,
+    queued: cancel,
+    failed: retry,
+    summaryOnly: retry,
+    incomplete: { ...remove, icon: 'check-circle-outline' },
+    cached: remove
+  }
+  return actions[cachedState]
+}

@@ -1,0 +1,57 @@
+import type { FileRole } from '@/src/types/downloads'
+import { DAY, MINUTE } from '@/src/utils/time'
+
+// Conditions that several queries share. Each needs the `states` table, and names any other that it needs.
+
+const LATELY = 30 * DAY
+export const TIME_TO_UNDO = MINUTE
+// About 800 words, which show notes seldom reach.
+const LENGTH_OF_A_POST = 5000
+const LENGTH_OF_A_NOTE = 500
+
+export const IS_BEGUN = 'playPositionSec + readProgress > 0'
+
+/** There is nothing left of it to read or play. */
+export const IS_FINISHED = `(iif(states.kind = 'episode', played, read) AND NOT ${IS_BEGUN})`
+
+/** Needs `pack`. An episode that was packed for its text alone is finished once it is read. */
+export const IS_PACKED_AND_UNFINISHED = `NOT (${IS_FINISHED} OR (NOT withMedia AND read AND NOT ${IS_BEGUN}))`
+
+/** Its feed still offers it. */
+export const IS_LISTED = `EXISTS (
+  SELECT 1 FROM items AS own JOIN entries AS listed USING (feedId, guid) WHERE own.id = states.id AND listed.leftFeedAt IS NULL)`
+
+/** It belongs to no subscription: its feed was deleted, or it is a saved link. */
+export const HAS_NO_FEED = '(states.feedId IS NULL OR states.feedId IN (SELECT id FROM feeds WHERE deleted = 1))'
+
+/** Needs `downloads`. */
+export const IS_DOWNLOADED = "downloads.state IN ('cached', 'incomplete', 'textOnly')"
+
+/** Needs `downloads`. It is on the device, and has yet to be read or played. */
+export const IS_READY = `${IS_DOWNLOADED} AND NOT ${IS_FINISHED} AND (downloads.state <> 'textOnly' OR NOT read OR readProgress > 0)`
+
+/** Needs `downloads`. The feed's artwork is not part of the item. */
+export const LACKS_PARTS = "EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = downloads.itemId AND part <> 'artwork')"
+
+/** Needs `items` and `feeds`. It is an article, or a post that comes with audio. */
+export const IS_READABLE = `(states.kind = 'article' OR (isShow IS 0 AND (link IS NOT NULL OR textLength > ${LENGTH_OF_A_NOTE})) OR textLength > ${LENGTH_OF_A_POST})`
+
+export function hasFile(role: FileRole): string {
+  return `EXISTS (SELECT 1 FROM item_files WHERE item_files.itemId = states.id AND role = '${role}')`
+}
+
+/** The one definition of what the user cares about. Nothing removes such an item or its files unasked, and a backup holds it whole. */
+export function isHeld(now: number): string {
+  return `(starred = 1
+    OR (${IS_BEGUN} AND leftOffAt > ${now - LATELY})
+    OR states.id IN (SELECT itemId FROM open_items)
+    OR states.id IN (SELECT itemId FROM up_next)
+    OR states.id IN (SELECT itemId FROM highlights)
+    OR EXISTS (SELECT 1 FROM pack WHERE pack.itemId = states.id AND ${IS_PACKED_AND_UNFINISHED})
+    OR EXISTS (SELECT 1 FROM downloads AS allowed WHERE allowed.itemId = states.id AND allowed.anySize))`
+}
+
+/** Neither held, nor changed so lately that the user may still undo it. */
+export function isRemovable(now: number): string {
+  return `(NOT ${isHeld(now)} AND changedAt <= ${now - TIME_TO_UNDO})`
+}

@@ -1,0 +1,69 @@
+import type { ListQuery, Scope } from '@/src/types/lists'
+
+import { HAS_NO_FEED, IS_BEGUN, IS_DOWNLOADED, IS_READY } from './conditions'
+import { feedsIn } from './feeds'
+import { matchExpression } from './searchTerms'
+import type { Param } from './values'
+
+export interface ListSql {
+  /** The FROM and WHERE clauses, which always include `states`. */
+  from: string
+  params: Param[]
+  /** The items' ids, as the table that is read first has them in order. */
+  id: string
+}
+
+const OWN_LISTS: Partial<Record<Scope['kind'], { condition: string; index?: string }>> = {
+  starred: { condition: 'starred = 1', index: 'states_starred' },
+  history: { condition: 'states.openedAt > 0', index: 'states_opened' },
+  continue: { condition: IS_BEGUN, index: 'states_begun' },
+  ready: { condition: `+${IS_READY}` }
+}
+
+function feedsOf(scope: Scope): { where: string; params: Param[] } | null {
+  if (scope.kind === 'shows') return { where: `${feedsIn({ kind: 'all' }).where} AND isShow`, params: [] }
+  return scope.kind === 'all' || scope.kind === 'feed' || scope.kind === 'folder' ? feedsIn(scope) : null
+}
+
+/** Left to itself the planner sorts whole scopes, so each list names the table or index that has its page at one end. */
+function startOf({ scope, sort, text, state = {} }: ListQuery): { table: string; id: string } | string {
+  if (text !== undefined) return { table: 'search', id: 'search.rowid' }
+  const own = OWN_LISTS[scope.kind]?.index
+  if (own) return own
+  if (state.downloaded || scope.kind === 'ready') return { table: 'downloads', id: 'downloads.itemId' }
+  if (state.unplayed) return 'states_unplayed'
+  if (scope.kind === 'all' || scope.kind === 'library') return sort === 'title' ? 'states_by_title' : 'states_by_date'
+  return sort === 'title' ? 'states_by_feed_title' : 'states_by_feed'
+}
+
+export function itemsOf(list: ListQuery, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
+  const { scope, kind, text, state = {} } = list
+  const feeds = feedsOf(scope)
+  const isIndex = typeof start === 'string'
+  // The plus keeps feedId a filter, where it is not what the index is entered by.
+  const feedId = isIndex && /feed|unplayed/.test(start) ? 'states.feedId' : '+states.feedId'
+  const joinsDownloads = (state.downloaded || scope.kind === 'ready') && (isIndex || start.table !== 'downloads')
+
+  const tables = [
+    isIndex ? `states INDEXED BY ${start}` : `${start.table} CROSS JOIN states ON states.id = ${start.id}`,
+    joinsDownloads && 'downloads ON downloads.itemId = states.id',
+    text !== undefined && (isIndex || start.table !== 'search') && 'search ON search.rowid = states.id'
+  ]
+  const conditions = [
+    // Naming every value lets SQLite enter an index past these columns.
+    `muted IN (${feeds && !state.withMuted ? '0' : '0, 1'})`,
+    `read IN (${readStates.join()})`,
+    `states.kind IN (${kind ? `'${kind}'` : "'article', 'episode'"})`,
+    feeds ? `${feedId} IN (SELECT id FROM feeds WHERE ${feeds.where})` : `(starred = 1 OR NOT ${HAS_NO_FEED})`,
+    OWN_LISTS[scope.kind]?.condition,
+    state.unplayed && "states.kind = 'episode' AND played = 0",
+    state.downloaded && `+${IS_DOWNLOADED}`,
+    text !== undefined && 'search MATCH ?'
+  ]
+  return {
+    from: `FROM ${tables.filter(Boolean).join(' CROSS JOIN ')} WHERE ${conditions.filter(Boolean).join(' AND ')}`,
+    // An empty phrase matches nothing.
+    params: [...(feeds?.params ?? []), ...(text === undefined ? [] : [matchExpression(text) ?? '""'])],
+    id: isIndex ? 'states.id' : start.id
+  }
+}

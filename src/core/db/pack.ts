@@ -1,0 +1,84 @@
+import { type PackTerms, PRIORITY } from '@/src/types/downloads'
+import type { FeedScope } from '@/src/types/lists'
+
+import { hasFile, IS_PACKED_AND_UNFINISHED, LACKS_PARTS } from './conditions'
+import type { Db } from './database'
+import { dropUnfinished } from './downloads'
+import { feedsIn } from './feeds'
+import { readNote } from './notes'
+import { IDS, insertRows, queryIds } from './statements'
+
+export interface PackedItem {
+  itemId: string
+  withMedia: boolean
+}
+
+/** How a packed item stands now. `absent` has been cancelled or deleted since. */
+export type PackStanding = 'ready' | 'pending' | 'incomplete' | 'summaryOnly' | 'failed' | 'absent'
+
+const STANDINGS = `
+  SELECT states.id, place, withMedia, CASE
+    WHEN state = 'queued' THEN 'pending'
+    WHEN iif(withMedia, ${hasFile('media')}, ${hasFile('text')}) THEN iif(${LACKS_PARTS}, 'incomplete', 'ready')
+    WHEN state IN ('summaryOnly', 'failed') THEN state
+    ELSE 'absent' END AS standing
+  FROM pack CROSS JOIN states ON states.id = pack.itemId LEFT JOIN downloads USING (itemId) WHERE ${IS_PACKED_AND_UNFINISHED}`
+
+/** Counts of the pack's items that have yet to be read or played. */
+export interface PackStatus extends Omit<PackTerms, 'untickedIds'> {
+  phase: 'packing' | 'ready' | 'partly'
+  total: number
+  pending: number
+  /** Those that are on the device whole. */
+  articles: number
+  episodes: number
+  /** Those that did not arrive whole, and those that have been cancelled or deleted. */
+  lacking: number
+  absent: number
+}
+
+export async function packStatus(db: Db): Promise<PackStatus | null> {
+  const terms = await readNote(db, 'pack')
+  const [counts] = await db.query<Omit<PackStatus, keyof PackTerms | 'phase'>>(
+    `SELECT count(*) AS total, total(standing = 'pending') AS pending, total(standing = 'absent') AS absent,
+       total(standing = 'ready' AND NOT withMedia) AS articles, total(standing = 'ready' AND withMedia) AS episodes,
+       total(standing IN ('incomplete', 'summaryOnly', 'failed')) AS lacking
+     FROM (${STANDINGS} LIMIT -1)`
+  )
+  if (!terms || counts.total === 0) return null
+  const isWhole = counts.lacking + counts.absent + terms.leftOut + terms.staleFeeds.length === 0
+  return { ...terms, ...counts, phase: counts.pending > 0 ? 'packing' : isWhole ? 'ready' : 'partly' }
+}
+
+export function packedIds(db: Db, standings: PackStanding[]): Promise<string[]> {
+  return queryIds(db, `SELECT id FROM (${STANDINGS}) WHERE standing IN (SELECT value FROM json_each(?)) ORDER BY place`, [standings])
+}
+
+export function textOnlyIdsOfPack(db: Db): Promise<string[]> {
+  return queryIds(db, 'SELECT itemId FROM pack WHERE NOT withMedia')
+}
+
+export async function addToPack(db: Db, items: PackedItem[]): Promise<void> {
+  await insertRows(db, 'pack', ['itemId', 'withMedia'], items, 'ON CONFLICT DO UPDATE SET withMedia = withMedia OR excluded.withMedia')
+  db.announce('downloads', 'items')
+}
+
+export async function unpack(db: Db, itemIds: string[]): Promise<void> {
+  await db.query(`DELETE FROM pack WHERE itemId IN ${IDS}`, [itemIds])
+  db.announce('downloads', 'items')
+}
+
+/** Takes a scope's items out of the pack. Their downloads stay. */
+export async function emptyPack(db: Db, scope: FeedScope): Promise<void> {
+  const { where, params } = feedsIn(scope)
+  if (scope.kind === 'all') await db.query('DELETE FROM pack')
+  else
+    await db.query(`DELETE FROM pack WHERE (SELECT feedId FROM states WHERE id = itemId) IN (SELECT id FROM feeds WHERE ${where})`, params)
+  db.announce('downloads', 'items')
+}
+
+/** Gives up what only a pack asked for and has yet to arrive: all of it, or only what has left the pack. */
+export async function stopPacking(db: Db, which: 'all' | 'unpacked'): Promise<void> {
+  const pending = `state = 'queued' AND priority = ${PRIORITY.pack} ${which === 'all' ? '' : 'AND itemId NOT IN (SELECT itemId FROM pack)'}`
+  await dropUnfinished(db, await queryIds(db, `SELECT itemId FROM downloads WHERE ${pending}`))
+}

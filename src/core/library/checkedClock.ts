@@ -1,0 +1,45 @@
+import type { Db } from '@/src/core/db/database'
+import { readNote, writeNote } from '@/src/core/db/notes'
+import type { CheckedClock } from '@/src/types/clock'
+import type { Clock } from '@/src/types/device'
+import { hostOf } from '@/src/utils/address'
+import { DAY, HOUR } from '@/src/utils/time'
+
+const isPlausibleStep = (ms: number): boolean => ms > -DAY && ms < 3 * DAY
+
+export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedClock> {
+  let saved = await readNote(db, 'clock')
+  let { shown, trusted } = saved ?? { shown: clock.now(), trusted: clock.now() }
+  let dissenter: { host: string; offset: number } | undefined
+
+  function trustedNow(): number {
+    const step = clock.now() - shown
+    shown += step
+    if (isPlausibleStep(step)) trusted += step
+    if (Math.abs(shown - trusted) < DAY) trusted = shown
+    return trusted
+  }
+
+  return {
+    after: (ms, callback) => clock.after(ms, callback),
+    yieldToScreen: () => clock.yieldToScreen(),
+    trustedNow,
+    now: () => Math.max(trustedNow(), shown),
+
+    compareWith(url, time) {
+      if (Math.abs(time - trustedNow()) < DAY) return
+      const offset = time - shown
+      if (Math.abs(offset) < DAY) return void (trusted = shown)
+      // A server's clock can be wrong too, so it takes two to overrule the device.
+      if (dissenter && dissenter.host !== hostOf(url) && Math.abs(offset - dissenter.offset) < HOUR) trusted = time
+      dissenter = { host: hostOf(url), offset }
+    },
+
+    async save() {
+      const reading = { trusted: trustedNow(), shown }
+      if (saved && Math.abs(reading.trusted - saved.trusted) + Math.abs(shown - saved.shown) < HOUR) return
+      await writeNote(db, 'clock', reading)
+      saved = reading
+    }
+  }
+}

@@ -1,0 +1,183 @@
+import { Mutex } from 'async-mutex'
+
+import { shapeOf } from '@/src/core/articles/story'
+import * as candidates from '@/src/core/db/candidates'
+import type { Db } from '@/src/core/db/database'
+import { requestDownloads } from '@/src/core/db/downloads'
+import { listFeeds } from '@/src/core/db/feeds'
+import { readNote, writeNote } from '@/src/core/db/notes'
+import { addToPack, emptyPack, packedIds, stopPacking, textOnlyIdsOfPack, unpack } from '@/src/core/db/pack'
+import type { SettingsService } from '@/src/core/settings/settings'
+import type { Device } from '@/src/types/device'
+import { type PackPick, type PackPlan, type PackTerms, PRIORITY } from '@/src/types/downloads'
+import type { FeedScope } from '@/src/types/lists'
+import { DAY, MINUTE } from '@/src/utils/time'
+
+import type { Cache } from './cache'
+import { type PackCandidates, pickForTrip, withinRoom } from './packPicks'
+import { networkWait } from './rules'
+
+const RECENT = 30 * DAY
+const TOP_UP_EVERY = 15 * MINUTE
+// Enough to fill the longest trip, however few feeds there are.
+const CANDIDATES = { articles: 1200, episodes: 120, leastPerFeed: 6 }
+
+export interface Packer {
+  /** Refreshes a scope for packing. A plan names the feeds that this did not reach. */
+  refresh(scope: FeedScope): Promise<void>
+  /** Works out a pack from what is stored, for the length and contents in the settings. */
+  plan(scope: FeedScope): Promise<PackPlan>
+  /** Packs the plan, less the picks that the user unticked. If the refresh is still running, what it brings is packed too. */
+  start(scope: FeedScope, untickedIds?: string[]): Promise<void>
+  /** Asks again for whatever the pack lacks. */
+  retry(): Promise<void>
+  /** Gives up what has yet to arrive, and keeps the rest. */
+  stop(): Promise<void>
+  /** Takes what did not arrive out of the pack, once the user has seen it. */
+  dismissReport(): Promise<void>
+  /** With Keep packed on, replaces what has been read or played. */
+  topUp(): Promise<void>
+}
+
+interface Parts extends Pick<Device, 'clock' | 'network'> {
+  db: Db
+  settings: SettingsService
+  cache: Cache
+  refreshFeeds(scope: FeedScope): Promise<unknown>
+  report(error: unknown): void
+}
+
+function playsElsewhere({ kind, title, link }: candidates.Candidate): boolean {
+  return (
+    kind === 'article' &&
+    !!link &&
+    shapeOf({ title, link, baseUrl: link, summary: '', contentHtml: null, commentsUrl: null }).kind === 'video'
+  )
+}
+
+export function createPacker({ db, settings, cache, clock, network, refreshFeeds, report }: Parts): Packer {
+  const commands = new Mutex()
+  let refreshStartedAt = 0
+  let refreshing: Promise<unknown> | null = null
+  let latestStart: object | null = null
+  let toppedUpAt = -Infinity
+
+  async function gather(
+    scope: FeedScope,
+    packed: candidates.Candidate[],
+    isWanted: (item: candidates.Candidate) => boolean
+  ): Promise<PackCandidates> {
+    const recentSince = clock.now() - RECENT
+    const since = settings.get().packHours === 0 ? recentSince : Infinity
+    const feeds = await listFeeds(db, scope)
+    const perFeed = (count: number, among: number): number => Math.max(CANDIDATES.leastPerFeed, Math.ceil(count / (among || 1)))
+    const articles = perFeed(CANDIDATES.articles, feeds.filter(({ unread, isShow }) => unread > 0 && !isShow).length)
+    const episodes = perFeed(CANDIDATES.episodes, feeds.filter(({ unplayed }) => unplayed > 0).length)
+    const wanted = (...lists: candidates.Candidate[][]): candidates.Candidate[] =>
+      lists.flat().filter((item) => isWanted(item) && !playsElsewhere(item))
+    const newest = wanted(
+      await candidates.newestUnreadArticles(db, scope, articles, since),
+      await candidates.newestUnplayedEpisodes(db, scope, episodes, since)
+    )
+    return {
+      chosen: wanted(await candidates.upNextIn(db, scope), await candidates.begunIn(db, scope, recentSince), packed),
+      stars: wanted(await candidates.unfinishedStarsIn(db, scope)),
+      serials: wanted(await candidates.nextOfSerials(db, scope, episodes)),
+      newest: newest.sort((one, other) => other.publishedAt - one.publishedAt),
+      recentSince
+    }
+  }
+
+  async function planFrom(scope: FeedScope, found: PackCandidates): Promise<PackPlan> {
+    const wished = pickForTrip(found, settings.get())
+    const picks = withinRoom(wished, await cache.reachableBytes(wished.map(({ id }) => id)))
+    const stale = refreshing
+      ? []
+      : (await listFeeds(db, scope)).filter((feed) => feed.lastError || (feed.lastFetchedAt ?? 0) < refreshStartedAt)
+    const staleFeeds = stale.map(({ id, title, lastError }) => ({ id, title, error: lastError }))
+    return { scope, picks, leftOut: wished.length - picks.length, staleFeeds }
+  }
+
+  const plan = async (scope: FeedScope): Promise<PackPlan> => planFrom(scope, await gather(scope, [], () => true))
+
+  async function request(tx: Db, itemIds: string[]): Promise<void> {
+    await requestDownloads(tx, itemIds, { priority: PRIORITY.pack, now: clock.now(), textOnlyIds: await textOnlyIdsOfPack(tx) })
+  }
+
+  function pack(picks: PackPick[], toRequest: PackPick[], terms: PackTerms): Promise<void> {
+    return db.transaction(async (tx) => {
+      await emptyPack(tx, terms.scope)
+      await addToPack(
+        tx,
+        picks.map(({ id, withMedia }) => ({ itemId: id, withMedia }))
+      )
+      await stopPacking(tx, 'unpacked')
+      await request(
+        tx,
+        toRequest.map(({ id }) => id)
+      )
+      await writeNote(tx, 'pack', terms)
+    })
+  }
+
+  async function packPlan(scope: FeedScope, untickedIds: string[]): Promise<void> {
+    const { picks: offered, ...terms } = await plan(scope)
+    const unticked = new Set(untickedIds)
+    const picks = offered.filter(({ id }) => !unticked.has(id))
+    toppedUpAt = clock.now()
+    return pack(picks, picks, { ...terms, untickedIds })
+  }
+
+  function dismissReport(tx: Db): Promise<void> {
+    return tx.transaction(async (inner) => {
+      const terms = await readNote(inner, 'pack')
+      await unpack(inner, await packedIds(inner, ['pending', 'summaryOnly', 'failed', 'absent']))
+      if (terms) await writeNote(inner, 'pack', { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
+    })
+  }
+
+  async function topUp(): Promise<void> {
+    const isOnWifi = networkWait(network.get(), { ...settings.get(), wifiOnly: true }) === null
+    if (!settings.get().keepPacked || !isOnWifi || Math.abs(clock.now() - toppedUpAt) < TOP_UP_EVERY) return
+    const terms = await readNote(db, 'pack')
+    if (!terms) return
+    toppedUpAt = clock.now()
+    const unticked = new Set(terms.untickedIds)
+    // As with auto-download, what was deleted or could not be had is not asked for again unasked.
+    const isWanted = ({ id, wasQueued, cachedState }: candidates.Candidate): boolean =>
+      !unticked.has(id) && !(wasQueued && ['none', 'summaryOnly', 'failed'].includes(cachedState))
+    const { picks } = await planFrom(terms.scope, await gather(terms.scope, await candidates.stillPackedIn(db, terms.scope), isWanted))
+    const missing = picks.filter(({ cachedState, withMedia }) => cachedState === 'none' || (withMedia && cachedState === 'textOnly'))
+    if (missing.length > 0) await pack(picks, missing, { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
+  }
+
+  return {
+    plan,
+
+    async refresh(scope) {
+      refreshStartedAt = clock.now()
+      const own = (refreshing = refreshFeeds(scope).catch(report))
+      await own
+      if (refreshing === own) refreshing = null
+    },
+
+    start(scope, untickedIds = []) {
+      const run = (): Promise<void> => commands.runExclusive(() => packPlan(scope, untickedIds))
+      latestStart = run
+      refreshing?.then(() => (latestStart === run ? run() : undefined)).catch(report)
+      return run()
+    },
+
+    retry: () => commands.runExclusive(async () => request(db, await packedIds(db, ['incomplete', 'summaryOnly', 'failed', 'absent']))),
+
+    async stop() {
+      latestStart = null
+      // Topping up would start again what the user has just stopped.
+      await settings.update({ keepPacked: false })
+      await commands.runExclusive(() => db.transaction((tx) => stopPacking(tx, 'all').then(() => dismissReport(tx))))
+    },
+
+    dismissReport: () => commands.runExclusive(() => dismissReport(db)),
+    topUp: () => commands.runExclusive(topUp)
+  }
+}

@@ -1,0 +1,69 @@
+import { DAY, HOUR, SECOND } from '@/src/utils/time'
+
+import { settle } from '../fakes/clock'
+import { createFakeDevice } from '../fakes/device'
+import { article, at, episode, launch, launchWith } from '../support/offline'
+
+const YEAR = 365 * DAY
+
+let app
+
+async function runWithClockOffBy(ms) {
+  app.device.clock.setError(ms)
+  app = await app.restart()
+  await app.scheduler.runInBackground()
+}
+
+test.each([
+  ['ahead', YEAR, 'wifi'],
+  ['ahead and there is no network', YEAR, 'offline'],
+  ['behind', -YEAR, 'wifi']
+])('nothing is deleted when the clock is a year %s, and pruning goes on once it is right', async (_, error, connection) => {
+  app = await launchWith([article('marked'), article('opened')])
+  await app.download('marked')
+  await app.markRead('marked')
+  await app.connect(connection)
+  await runWithClockOffBy(error)
+  await app.reader.open(await app.id('opened')).then(app.reader.close)
+  expect([await app.titles(), await app.inState('cached')]).toEqual([['Story marked', 'Story opened'], ['marked']])
+
+  await app.connect('wifi')
+  for (const [days, left] of [
+    [2, 2],
+    [31, 0]
+  ]) {
+    app.device.clock.jump(days * DAY)
+    await runWithClockOffBy(0)
+    expect(await app.titles()).toHaveLength(left)
+  }
+})
+
+test.each([YEAR, -YEAR])('items that arrive while the clock is %i ms off get their true dates', async (error) => {
+  app = await launchWith([])
+  const now = app.device.clock.now()
+  await runWithClockOffBy(error)
+  await app.publish([{ guid: 'undated' }, { guid: 'dated', date: now - HOUR }])
+  expect((await app.items()).map(({ publishedAt }) => publishedAt)).toEqual([now, now - HOUR])
+})
+
+test('a retry that was set while the clock was ahead does not wait for that day', async () => {
+  app = await launchWith([episode('one')])
+  await runWithClockOffBy(30 * DAY)
+  app.device.downloader.fail(at('one.mp3'))
+  await app.download('one').then(app.scheduler.runInBackground)
+  app.offer([episode('one')])
+  app.device.clock.jump(10 * SECOND)
+  await runWithClockOffBy(0)
+  expect(await app.inState('cached')).toEqual(['one'])
+})
+
+test('two sites that agree overrule a clock that was wrong from the first run, and one does not', async () => {
+  const device = createFakeDevice()
+  const now = device.clock.now()
+  device.clock.setError(YEAR)
+  app = await launch(device)
+  await app.subscribe([])
+  expect(app.clock.trustedNow()).toBe(now + YEAR)
+  await app.subscribe([], { url: 'https://other.example/feed.xml' }).then(settle)
+  expect(app.clock.trustedNow()).toBe(now)
+})
