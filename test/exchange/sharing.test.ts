@@ -21,6 +21,41 @@ test.each([
   expect(await app.sharer.describe(await app.item('a'))).toEqual({ title: 'Tides', link: sharedLink })
 })
 
+const TOKEN = 'k9Xq2mT7vB4nR8sW'
+const at = (path) => `https://site.example/${path}`
+
+test.each([
+  ['its audio less a parameter', at('feed'), at(`1.mp3?t=${TOKEN}&from=rss`), at(`1.mp3?t=${TOKEN}`), at('')],
+  ['its audio less a parameter, with a short token', at('feed'), at('1.mp3?u=77&from=rss'), at('1.mp3?u=77'), at('')],
+  ['its audio with the token in the path', at('feed'), at('m/abc/1.mp3?from=rss'), at('m/abc/1.mp3'), at('')],
+  ['its audio without a prefix', at('feed'), 'https://count.example/site.example/abc/1.mp3', at('abc/1.mp3'), at('')],
+  ['a page with the token as a parameter', at(`feed?u=${TOKEN}`), undefined, at(`a?page=2&member=${TOKEN}#end`), at('a?page=2#end')],
+  ['a page with the token in its path', at(`${TOKEN}/feed`), undefined, at(`${TOKEN}/a`), at('')],
+  ['a page with a token of its own', at(`${TOKEN}/feed`), undefined, at('a?access_token=other'), at('a')],
+  ['a page at the path of a public feed', at('?feed=rss2'), undefined, at('?p=12'), at('?p=12')],
+  [
+    'a page with a public feed’s parameter',
+    at('i.php?part=news&as=feed'),
+    undefined,
+    at('i.php?part=news&key=1234'),
+    at('i.php?part=news&key=1234')
+  ],
+  ['a page with its audio’s id', at('feed'), at(`audio/${TOKEN}.mp3`), at(`episodes/${TOKEN}`), at(`episodes/${TOKEN}`)]
+])('a link to %s gives away no token, and loses nothing else', async (_, url, audio, link, shared) => {
+  await app.subscribe([{ guid: 'a', link, audio }], { url })
+  expect((await app.sharer.describe(await app.item('a'))).link).toBe(shared)
+})
+
+test('an address that the feed has left is shared neither as the item’s link nor as the site’s', async () => {
+  const [former, current] = [at('members/ann'), at('feeds/ann')]
+  const document = `<rss><channel><link>${former}</link><item><guid>a</guid><title>Tides</title><link>${former}#a</link></item></channel></rss>`
+  await app.subscribe([], { url: former })
+  app.device.web.serve(former, { status: 301, headers: { location: current } })
+  app.device.web.serve(current, document)
+  await app.scheduler.refresh({ kind: 'all' })
+  expect(await app.sharer.describe(await app.item('a'))).toEqual({ title: 'Tides', link: null })
+})
+
 test("only the title is shared when the site's address is the feed's", async () => {
   await app.subscribe([{ guid: 'a', title: 'Tides' }], { url: 'https://site.example/' })
   expect(await app.sharer.describe(await app.item('a'))).toEqual({ title: 'Tides', link: null })

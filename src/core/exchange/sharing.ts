@@ -1,8 +1,11 @@
 import type { Db } from '@/src/core/db/database'
 import { getFeed } from '@/src/core/db/feeds'
+import { formerAddresses } from '@/src/core/db/formerAddresses'
 import type { Sharing } from '@/src/types/device'
 import type { Item } from '@/src/types/records'
-import { addressKey, splitLogin, webAddress } from '@/src/utils/address'
+import { webAddress } from '@/src/utils/address'
+
+import { publicLink } from './publicLink'
 
 const BLUESKY_LENGTH = 300
 
@@ -46,9 +49,8 @@ export function createSharer(db: Db, sharing: Sharing): Sharer {
   return {
     async describe({ feedId, title, link, enclosureUrl }) {
       const feed = await getFeed(db, feedId)
-      const secret = [feed?.url, enclosureUrl].flatMap((url) => (url ? addressKey(url) : []))
-      const open = [link, feed?.siteUrl].find((url) => url && !secret.includes(addressKey(url)))
-      return { title, link: open ? splitLogin(open).url : null }
+      const own = { feeds: feed ? [feed.url, ...(await formerAddresses(db, feed.id))] : [], media: enclosureUrl }
+      return { title, link: [link, feed?.siteUrl].map((url) => url && publicLink(url, own)).find(Boolean) ?? null }
     },
     post: (network, shared) => sharing.open(composeLink(network, shared)),
     mail: (shared) => sharing.composeMail({ subject: shared.title, body: asText(shared) }),
