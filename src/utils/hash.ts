@@ -5,7 +5,10 @@ const encoder = new TextEncoder()
 const sharedBytes = new Uint8Array(256 * 1024)
 const sharedWords = new Int32Array(sharedBytes.buffer)
 
-/** A 64-bit hash for telling texts apart, not for security. It reads four 32-bit words a turn, since Hermes is slow at loops. */
+/**
+ * A 64-bit hash for telling texts apart, not for security. Stored keys hold its results, so they must never change.
+ * It reads four 32-bit words a turn, since Hermes is slow at loops.
+ */
 export function hashText(text: string): string {
   const room = text.length * MOST_BYTES_PER_CHARACTER + BLOCK_BYTES
   const words = room <= sharedBytes.length ? sharedWords : new Int32Array(Math.ceil(room / 4))
@@ -14,13 +17,15 @@ export function hashText(text: string): string {
   bytes.fill(0, written, written + BLOCK_BYTES)
 
   const { imul } = Math
+  const highFactor = 0x1e3779b1
+  const lowFactor = 0x45ebca77
   let high = 0x243f6a88 ^ written
   let low = 0x13198a2e
   for (let index = 0, end = (written + 3) >> 2; index < end; index += 4) {
-    high = imul((low >>> 15) ^ words[index] ^ high, 0x1e3779b1)
-    low = imul((high >>> 13) ^ words[index + 1] ^ low, 0x45ebca77)
-    high = imul((low >>> 15) ^ words[index + 2] ^ high, 0x1e3779b1)
-    low = imul((high >>> 13) ^ words[index + 3] ^ low, 0x45ebca77)
+    high = imul(high ^ (words[index] ^ (low >>> 15)), highFactor)
+    low = imul(low ^ (words[index + 1] ^ (high >>> 13)), lowFactor)
+    high = imul(high ^ (words[index + 2] ^ (low >>> 15)), highFactor)
+    low = imul(low ^ (words[index + 3] ^ (high >>> 13)), lowFactor)
   }
   return (high >>> 0).toString(36).padStart(7, '0') + (low >>> 0).toString(36).padStart(7, '0')
 }
