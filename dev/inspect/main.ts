@@ -42,7 +42,7 @@ function readArguments(): { positionals: string[]; values: { url?: string; chars
 
 function explain({ code, value }: Problem): string {
   const reasons: Partial<Record<Problem['code'], string>> = {
-    notFeed: 'Not a valid feed: the file is not RSS, Atom or JSON Feed.',
+    notFeed: 'Not a valid feed: the file is empty, or is not RSS, Atom or a JSON Feed in valid JSON.',
     cutShort: 'The feed is cut short: its end is missing.',
     tooLarge: `The file is over the limit of ${value} MB.`,
     noArticle: 'No article was found on the page.'
