@@ -4,7 +4,7 @@ import { feedOf } from './support/site'
 
 test('Acceptance 9: keyword search', async ({ app, dev }) => {
   await dev.subscribe()
-  await app.tab('Search').tap()
+  await app.button('Search').tap()
   await app.field('Search your items').pressSequentially('harbour')
   await expect(app.text('harbour')).toBeVisible()
   await expect(app.rows).toHaveCount(1)
@@ -13,7 +13,7 @@ test('Acceptance 9: keyword search', async ({ app, dev }) => {
 
 test('a search that finds nothing says so, whatever is typed', async ({ app, dev }) => {
   await dev.subscribe('news')
-  await app.tab('Search').tap()
+  await app.button('Search').tap()
   await app.field('Search your items').fill('"zebra AND (%')
   await expect(app.text('Nothing found')).toBeVisible()
   await app.button('Clear').tap()
@@ -22,7 +22,7 @@ test('a search that finds nothing says so, whatever is typed', async ({ app, dev
 
 test('results open the Reader, which swipes through them alone, newest first', async ({ app, dev, page, site, touch }) => {
   await dev.subscribeAt(site.serve('/feed', feedOf('Canal Post', ['Upper lock', 'Weir', 'Middle lock', 'Lower lock'])))
-  await app.tab('Search').tap()
+  await app.button('Search').tap()
   await app.field('Search your items').fill('lock')
   await app.item('Upper lock').tap()
   await expect(app.button('Previous item')).toBeDisabled()
@@ -32,7 +32,7 @@ test('results open the Reader, which swipes through them alone, newest first', a
   await app.button('Back').tap()
   await expect(app.rows).toHaveCount(3)
   await expect(app.item(/Unread/)).toHaveAccessibleName(/^Lower lock/)
-  await app.tab('Feeds').tap()
+  await app.button('Back').tap()
   await app.openList('Canal Post')
   await expect.poll(() => labelsInOrder(app.item(/Unread/))).toEqual([expect.stringMatching(/^Weir/), expect.stringMatching(/^Lower lock/)])
 })

@@ -53,7 +53,9 @@ test('offline, the transcript seeks on a tap and follows what is said', async ({
 })
 
 test('offline, a search finds what was said and plays from that moment', async ({ page, app, sound }) => {
-  await app.tab('Search').tap()
+  await app.tab('Feeds').tap()
+  await expect(page.getByRole('heading', { name: 'Haversack' })).toBeVisible()
+  await app.button('Search').tap()
   await app.field('Search your items').fill('barnacles')
   await expect(app.rows).toHaveCount(1)
   await app.item(TIDES).tap()

@@ -14,7 +14,7 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   const [app, dev] = [driveApp(page), driveControls(page)]
   const tap = (name: string | RegExp): Promise<void> => app.button(name).last().tap()
   const back = (): Promise<void> => tap(t('common.back'))
-  const openTab = (name: 'feeds' | 'starred' | 'search' | 'downloads' | 'settings'): Promise<void> => app.tab(t(`${name}.title`)).tap()
+  const openTab = (name: 'feeds' | 'starred' | 'downloads' | 'settings'): Promise<void> => app.tab(t(`${name}.title`)).tap()
   const optionsFor = (name: string): Promise<void> => tap(t('common.moreFor', { name }))
   const rowOptions = (title: RegExp): Promise<void> =>
     app
@@ -35,7 +35,6 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await stop('feeds-empty', t('feeds.empty'))
   for (const [tab, showing] of [
     ['starred', t('starred.empty')],
-    ['search', t('search.start')],
     ['downloads', t('downloads.empty')]
   ] as const) {
     await openTab(tab)
@@ -127,12 +126,15 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
 
   await openTab('starred')
   await stop('starred', /wind farm/)
-  await openTab('search')
+  await openTab('feeds')
+  await tap(t('search.title'))
+  await stop('search-empty', t('search.start'))
   await app.field(t('search.field')).fill('moon')
   await stop('search', /birch/)
   await dev.set({ connection: 'cellular' })
   await rowOptions(/month of the Moon/)
   await app.choose(t('downloads.download'))
+  await back()
   await openTab('downloads')
   await stop('downloads-waiting', t('downloads.cancelAll'))
   await tap(t('downloads.now'))

@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
+import { TabActions } from 'expo-router/react-navigation'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
@@ -11,7 +12,6 @@ import { layout } from '@/src/theme/layout'
 const TABS = [
   { name: '(feeds)', label: 'feeds.title', focusedIcon: 'rss-box', unfocusedIcon: 'rss' },
   { name: 'starred', label: 'starred.title', focusedIcon: 'star', unfocusedIcon: 'star-outline' },
-  { name: 'search', label: 'search.title', focusedIcon: 'magnify', unfocusedIcon: 'magnify' },
   { name: 'downloads', label: 'downloads.title', focusedIcon: 'arrow-down-circle', unfocusedIcon: 'arrow-down-circle-outline' },
   { name: 'settings', label: 'settings.title', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' }
 ] as const
@@ -23,6 +23,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const routes = TABS.map((tab, index) => ({ ...tab, key: state.routes[index].key, title: t(tab.label) }))
+  const openTab = routes[state.index]
+  // The open tab's own screens answer this: its stack unwinds, or its list scrolls to the top.
+  const backToStart = (): void => void navigation.emit({ target: openTab.key, type: 'tabPress', canPreventDefault: true })
 
   return (
     <View style={{ backgroundColor: colors.elevation.level2 }}>
@@ -32,16 +35,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         safeAreaInsets={insets}
         keyboardHidesNavigationBar={false}
         style={layout.column}
-        onTabPress={({ route }) => {
-          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
-          if (!event.defaultPrevented) navigation.navigate(route.name)
-        }}
+        onTabPress={({ route }) => (route === openTab ? backToStart() : navigation.dispatch(TabActions.jumpTo(route.name)))}
         renderTouchable={({ key, route, onPress, children }) => (
           <Pressable
             key={key}
             role="tab"
             aria-label={route.title}
-            aria-selected={route === routes[state.index]}
+            aria-selected={route === openTab}
             onPress={onPress}
             style={{ flex: Math.max(route.title.length, LETTERS_UNDER_PILL) }}>
             {children}

@@ -37,7 +37,7 @@ export function Field({ label, error, ...props }: Omit<TextInputProps, 'label' |
   )
 }
 
-type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmitEditing'> & { label: string }
+type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'autoFocus'> & { label: string }
 
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation()

@@ -9,6 +9,7 @@ import config from '@/app.json'
 import type { Action } from '@/src/components/controls/action'
 import { Button } from '@/src/components/controls/buttons'
 import { Row } from '@/src/components/controls/Row'
+import { useSearchAction } from '@/src/components/items/useSearchAction'
 import { NameDialog } from '@/src/components/overlays/dialogs'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { RoundIcon } from '@/src/components/RoundIcon'
@@ -35,6 +36,7 @@ export function FeedsScreen(): ReactNode {
   const [{ hideRead }] = useSettings()
   const [showsRead, setShowsRead] = useState(false)
   const refresh = useRefresh(ALL)
+  const search = useSearchAction()
 
   const add: Action = { icon: 'plus', label: t('add.title'), onPress: () => router.navigate('/add') }
   const importFeeds: Action = { icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }
@@ -63,7 +65,7 @@ export function FeedsScreen(): ReactNode {
     <Screen
       isTab
       title={config.expo.name}
-      actions={[refresh.action, more]}
+      actions={[search, refresh.action, more]}
       floating={
         <FAB
           icon={add.icon}
