@@ -10,6 +10,7 @@ import { createDirectory, type Directory } from './feeds/catalog/directory'
 import { createFinder, type Finder } from './feeds/finding/finder'
 import { createImports, type Imports } from './exchange/import/imports'
 import { createIngest } from './feeds/ingest'
+import { createOlderPages, type OlderPages } from './feeds/olderPages'
 import { createOpml, type Opml } from './exchange/opml'
 import { createRefresher } from './feeds/refresh'
 import { createSubscriptions, type Subscriptions } from './feeds/subscriptions'
@@ -38,6 +39,7 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifie
   settings: SettingsService
   logins: Logins
   subscriptions: Subscriptions
+  olderPages: OlderPages
   finder: Finder
   imports: Imports
   opml: Opml
@@ -130,6 +132,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     ...{ db, settings, logins, library, articles, playback, extras, cleanUp, packer, scheduler, gestures, errors },
     subscriptions,
     directory,
+    olderPages: createOlderPages({ db, http, ingest, logins }),
     finder: createFinder({ subscriptions, directory, clock }),
     imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
     opml: createOpml(db, sharing),

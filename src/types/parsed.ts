@@ -46,8 +46,8 @@ export interface ParsedFeed {
   olderUrl: string | null
   /** The feed declares no encoding and is not UTF-8, so some of its letters are lost. */
   hasBadEncoding: boolean
-  /** The key of every item in the document, unchanged ones too, in file order. */
-  guids: string[]
+  /** Every item in the document, unchanged ones too, in file order. */
+  entries: KnownEntry[]
   /** The items whose fingerprints were not known, in file order, in batches small enough to store between two frames. Can be read again. */
   changedItems(): AsyncIterable<ParsedItem[]>
 }

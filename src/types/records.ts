@@ -26,6 +26,8 @@ export interface Feed {
   isSerial: boolean
   /** The next page of its archive that has not been loaded. */
   olderUrl: string | null
+  /** It declares no encoding and is not UTF-8, so some of its letters are lost. */
+  hasBadEncoding: boolean
   folderId: string | null
   hidden: boolean
   notify: boolean

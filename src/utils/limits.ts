@@ -2,6 +2,7 @@ export const MEGABYTE = 1024 * 1024
 
 export const LIMITS = {
   feedMb: 50,
+  pagesPerFeed: 500,
   opmlMb: 10,
   linksMb: 50,
   importMb: 200,

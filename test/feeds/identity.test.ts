@@ -46,7 +46,7 @@ test('stories that share a link survive the feed coming back empty in between', 
   expect(await app.titles()).toEqual(['Wednesday', 'Tuesday', 'Monday'])
 })
 
-test('entries that share a guid are one item, unless link, title and date all differ', async () => {
+test('entries that share a guid are one item only when they tell one story', async () => {
   const post = (number) => ({ guid: 'same', title: `Post ${number}`, link: `${LINK}/${number}`, date: day(number) })
   const id = await app.subscribe([post(2), { ...post(2), title: 'Repeat' }, post(1)])
   await app.publish([post(3), { ...post(2), title: 'Post 2, corrected' }])
@@ -76,6 +76,46 @@ test.each([
   await app.subscribe([old])
   await app.publish(changes.map((change) => ({ ...old, ...change })))
   expect((await app.items()).map(({ guid }) => guid)).toEqual(['new', 'old'])
+})
+
+test('stories under one guid and link are all kept, and later ones arrive', async () => {
+  const notice = (title, number) => ({ ...bulletin(title, number), guid: LINK })
+  await app.subscribe([notice('Market', 5), notice('Ladders', 2)])
+  await app.publish([notice('Frost', 6), notice('Market', 5)])
+  await app.publish([{ guid: 'other', title: 'Closed', date: day(7) }])
+  await app.publish([notice('Wasps', 8), notice('Market', 5), { guid: 'other', title: 'Closed', date: day(7) }])
+  expect(await app.titles()).toEqual(['Wasps', 'Closed', 'Frost', 'Market', 'Ladders'])
+})
+
+test('a guid that several stories shared identifies nothing, even after all of them have left the feed', async () => {
+  const notice = (title, number) => ({ guid: 'none', title, date: day(number) })
+  await app.subscribe([notice('Ladders', 2)])
+  for (const entries of [[notice('Market', 5), notice('Ladders', 2)], [{ guid: 'x', date: day(6) }], [notice('Wasps', 8)]])
+    await app.publish(entries)
+  expect(await app.titles()).toEqual(['Wasps', 'Story x', 'Market', 'Ladders'])
+})
+
+test.each([
+  ['a new guid, a fixed title and one audio address', (number) => ({ guid: number, title: 'News', audio: `${LINK}/latest.mp3` })],
+  ['no guid, a fixed title and one audio address', () => ({ title: 'News', link: LINK, audio: `${LINK}/latest.mp3` })],
+  ['a new guid and a fixed link', (number) => ({ guid: number, title: 'Word of the day', link: LINK })],
+  ['no guid and a fixed link', (number) => ({ title: `Word ${number}`, link: LINK })],
+  ['a fixed link as its guid', (number) => ({ guid: LINK, title: `Word ${number}`, link: LINK })]
+])('a daily item with %s is new each day, and not when it is corrected', async (_, fields) => {
+  const issue = (number) => ({ ...fields(number), date: day(number) })
+  await app.subscribe([issue(1)])
+  for (const number of [2, 3, 4]) {
+    await app.publish([issue(number)])
+    await app.publish([{ ...issue(number), html: 'Corrected' }])
+  }
+  expect((await app.items()).map(({ publishedAt }) => publishedAt)).toEqual([4, 3, 2, 1].map(day))
+})
+
+test('among other items, a running story under its own link stays one item through new titles and dates', async () => {
+  const live = (title, number) => ({ ...bulletin(title, number), guid: LINK, html: title })
+  await app.subscribe([live('Storm nears', 4), { guid: 'x', date: day(1) }])
+  await app.publish([live('Storm passes', 6), { guid: 'x', date: day(1) }])
+  expect(await app.titles()).toEqual(['Storm passes', 'Story x'])
 })
 
 test('an edit changes title, text and search, and leaves what the user did', async () => {

@@ -2,7 +2,9 @@ import { DAY, HOUR, SECOND } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { createFakeDevice } from '../fakes/device'
+import { ALL, FEED_URL } from '../support/app'
 import { article, at, episode, launch, launchWith } from '../support/offline'
+import { rss } from '../support/samples'
 
 const YEAR = 365 * DAY
 
@@ -66,4 +68,21 @@ test('two sites that agree overrule a clock that was wrong from the first run, a
   expect(app.clock.trustedNow()).toBe(now + YEAR)
   await app.subscribe([], { url: 'https://other.example/feed.xml' }).then(settle)
   expect(app.clock.trustedNow()).toBe(now)
+})
+
+test.each([YEAR, -YEAR])('a first subscription gets true dates though the clock is %i ms off', async (error) => {
+  const device = createFakeDevice()
+  const now = device.clock.now()
+  device.clock.setError(error)
+  app = await launch(device)
+  await app.subscribe([{ guid: 'undated' }, { guid: 'dated', date: now - HOUR }])
+  expect((await app.items()).map(({ publishedAt }) => publishedAt)).toEqual([now, now - HOUR])
+})
+
+test('a site with a wrong clock misdates nothing once another has agreed with the device', async () => {
+  app = await launchWith([])
+  const now = app.device.clock.now()
+  app.device.web.serve(FEED_URL, { body: rss([{ guid: 'undated' }]), headers: { date: new Date(now - YEAR).toUTCString() } })
+  await app.scheduler.refresh(ALL)
+  expect(await app.items()).toMatchObject([{ publishedAt: now }])
 })

@@ -9,11 +9,10 @@ export function documentOf(source, rest = {}) {
 
 /** The parsed feed with its changed items, and what a caller would remember for the next document. */
 export async function read(source, { known = [], ...rest } = {}) {
-  const { changedItems, ...feed } = await parseFeed(documentOf(source, rest), { now: NOW, yieldToScreen: async () => {}, known })
+  const { changedItems, entries, ...feed } = await parseFeed(documentOf(source, rest), { now: NOW, yieldToScreen: async () => {}, known })
   const items = []
   for await (const batch of changedItems()) items.push(...batch)
-  const fingerprints = new Map([...known, ...items].map(({ guid, fingerprint }) => [guid, fingerprint]))
-  return { ...feed, items, known: feed.guids.map((guid) => ({ guid, fingerprint: fingerprints.get(guid) })) }
+  return { ...feed, items, guids: entries.map(({ guid }) => guid), known: entries }
 }
 
 export function rss(items = [], head = '<title>Harbour</title>') {

@@ -175,7 +175,7 @@ test('hands out a feed too large to keep in small batches, with pauses, as often
   const source = rss(guids.map((guid) => `<guid>${guid}</guid><title>${guid}</title><description>${'é '.repeat(1000)}</description>`))
   const yieldToScreen = jest.fn(async () => {})
   const feed = await parseFeed(documentOf(source), { now: NOW, yieldToScreen })
-  expect(feed.guids).toEqual(guids)
+  expect(feed.entries.map(({ guid }) => guid)).toEqual(guids)
   expect(yieldToScreen.mock.calls.length).toBeGreaterThan(100)
 
   for (let reading = 0; reading < 2; reading++) {

@@ -17,9 +17,12 @@ export const IS_FINISHED = `(iif(states.kind = 'episode', played, read) AND NOT 
 /** Needs `pack`. An episode that was packed for its text alone is finished once it is read. */
 export const IS_PACKED_AND_UNFINISHED = `NOT (${IS_FINISHED} OR (NOT withMedia AND read AND NOT ${IS_BEGUN}))`
 
-/** Its feed still offers it. */
+/** Its feed's last document listed it. */
 export const IS_LISTED = `EXISTS (
   SELECT 1 FROM items AS own JOIN entries AS listed USING (feedId, guid) WHERE own.id = states.id AND listed.leftFeedAt IS NULL)`
+
+/** Its feed still offers it. What leaves the first page of a feed in several pages moves on to the next. */
+export const IS_OFFERED = `(${IS_LISTED} OR states.feedId IN (SELECT id FROM feeds WHERE olderUrl IS NOT NULL UNION SELECT feedId FROM loaded_pages)) IS 1`
 
 /** It belongs to no subscription: its feed was deleted, or it is a saved link. */
 export const HAS_NO_FEED = '(states.feedId IS NULL OR states.feedId IN (SELECT id FROM feeds WHERE deleted = 1))'

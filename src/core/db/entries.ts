@@ -1,3 +1,5 @@
+import type { KnownEntry } from '@/src/types/parsed'
+
 import { IS_LISTED } from './conditions'
 import type { Db } from './database'
 import type { ItemState } from './states'
@@ -6,6 +8,7 @@ import { insertRows, queryNumber, TEXTS } from './statements'
 /** A key that a feed has listed, whether or not its item is stored. */
 export interface Entry {
   guid: string
+  /** Empty until a document has shown the entry. */
   fingerprint: string
   /** The same for one story under any guid. */
   story: string
@@ -20,17 +23,47 @@ export interface StoredEntry extends Entry {
   itemId: string | null
 }
 
+type Description = Pick<Entry, 'guid' | 'publishedAt'> & Record<'title' | 'link' | 'enclosureUrl', string | null>
+
+const LATEST_DEPARTED = 'AND leftFeedAt IS NOT NULL ORDER BY leftFeedAt DESC LIMIT 1000'
 const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'awaitedState'] as const
 const ITEM_ID = '(SELECT id FROM items WHERE items.feedId = entries.feedId AND items.guid = entries.guid)'
 
 /** The entries of the feed's last document. */
-export async function listedEntries(db: Db, feedId: string): Promise<Pick<Entry, 'guid' | 'fingerprint'>[]> {
+export async function listedEntries(db: Db, feedId: string): Promise<KnownEntry[]> {
   const [{ pairs }] = await db.query<{ pairs: string }>(
     `SELECT json_group_array(json_object('guid', guid, 'fingerprint', fingerprint)) AS pairs
      FROM entries INDEXED BY entries_listed WHERE feedId = ? AND leftFeedAt IS NULL`,
     [feedId]
   )
   return JSON.parse(pairs)
+}
+
+/** Entries that have left the feed, whose keys are or begin with the given lines. The latest come first. */
+export function departedEntriesUnder(db: Db, feedId: string, bases: string[]): Promise<KnownEntry[]> {
+  return db.query(
+    `SELECT guid, fingerprint FROM json_each(?) CROSS JOIN entries
+     WHERE feedId = ? AND guid >= value AND guid < value || char(11) ${LATEST_DEPARTED}`,
+    [bases, feedId]
+  )
+}
+
+/** The same for entries with one of the given dates, in seconds. Null stands for no date. */
+export function departedEntriesDated(db: Db, feedId: string, seconds: (number | null)[]): Promise<KnownEntry[]> {
+  return db.query(
+    `SELECT guid, fingerprint FROM json_each(?) CROSS JOIN entries INDEXED BY entries_departed
+     WHERE feedId = ? AND publishedAt / 1000 IS value ${LATEST_DEPARTED}`,
+    [seconds, feedId]
+  )
+}
+
+/** What their items say of some entries. An entry without an item has only its date. */
+export function describeEntries(db: Db, feedId: string, guids: string[]): Promise<Description[]> {
+  return db.query(
+    `SELECT guid, entries.publishedAt, title, link, enclosureUrl FROM entries LEFT JOIN items USING (feedId, guid)
+     WHERE feedId = ? AND guid IN ${TEXTS}`,
+    [feedId, guids]
+  )
 }
 
 export function findEntries(db: Db, feedId: string, column: 'guid' | 'story', values: string[]): Promise<StoredEntry[]> {

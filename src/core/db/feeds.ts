@@ -1,6 +1,8 @@
+import { shorten } from '@/src/core/parsing/text'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
+import { LIMITS } from '@/src/utils/limits'
 
 import { IS_DOWNLOADED } from './conditions'
 import type { Db } from './database'
@@ -25,6 +27,7 @@ const FRESH = {
   opensFullArticle: false,
   readBefore: null,
   olderUrl: null,
+  hasBadEncoding: false,
   hasLogin: false,
   etag: null,
   lastModified: null,
@@ -114,7 +117,9 @@ export function insertFeed(db: Db, url: string, fields: FeedFields & { title: st
 }
 
 export async function updateFeeds(db: Db, ids: string[], fields: FeedFields): Promise<void> {
-  await updateRows(db, 'feeds', ids, COLUMNS, fields)
+  // A name can come from a feed, an imported file, a backup or the keyboard.
+  const [title, customTitle] = [fields.title, fields.customTitle].map((name) => name && shorten(name, LIMITS.nameLength))
+  await updateRows(db, 'feeds', ids, COLUMNS, { ...fields, title, customTitle })
   db.announce('feeds')
   if (fields.customTitle !== undefined) db.announce('items')
 }

@@ -65,6 +65,11 @@ export async function findSavedLink(db: Db, url: string): Promise<string | null>
   return (await queryIds(db, 'SELECT id FROM items WHERE feedId IS NULL AND guid = ?', [url]))[0] ?? null
 }
 
+export async function oldestDateIn(db: Db, feedId: string): Promise<number | null> {
+  const sql = 'SELECT publishedAt FROM items WHERE id = (SELECT min(id) FROM states INDEXED BY states_by_feed WHERE feedId = ?)'
+  return (await queryOne<Pick<Item, 'publishedAt'>>(db, sql, [feedId]))?.publishedAt ?? null
+}
+
 function withDerived<Content extends ItemContent>(item: Content): Content & { words: string; textLength: number; kind: Item['kind'] } {
   const words = item.words ?? wordsOf(item)
   return { ...item, words, textLength: words.length, kind: kindOf(item) }

@@ -1,6 +1,6 @@
 import { PRIORITY } from '@/src/types/downloads'
 
-import { HAS_NO_FEED, hasFile, IS_LISTED, isRemovable } from './conditions'
+import { HAS_NO_FEED, hasFile, IS_OFFERED, isRemovable } from './conditions'
 import type { Db } from './database'
 import { idBefore } from './itemIds'
 import { readNote, writeNote } from './notes'
@@ -40,7 +40,7 @@ async function deleteItems(db: Db, from: string, now: number, between: () => Pro
 export function deleteReadItems(db: Db, before: number, now: number, between: () => Promise<void>): Promise<void> {
   const from = `FROM states INDEXED BY states_by_date
     WHERE muted IN (0, 1) AND read = 1 AND kind IN ('article', 'episode') AND id <= ${idBefore(before)} AND ${isUnusedSince(before)}
-      AND NOT (kind = 'episode' AND (${IS_LISTED} OR (played = 0 AND ${WANTS_MEDIA})))`
+      AND NOT (kind = 'episode' AND (${IS_OFFERED} OR (played = 0 AND ${WANTS_MEDIA})))`
   return deleteItems(db, from, now, between)
 }
 

@@ -14,7 +14,7 @@ const columnsReadBy = (read: (value: SqlValue) => unknown, columns: string): [st
 // A column's name means the same in every table, so one list serves every query.
 const READERS = new Map([
   ...columnsReadBy(String, 'id feedId folderId itemId'),
-  ...columnsReadBy(Boolean, 'hidden deleted notify collapsed deleteWhenPlayed hasLogin isShow isSerial opensFullArticle'),
+  ...columnsReadBy(Boolean, 'hidden deleted notify collapsed deleteWhenPlayed hasLogin hasBadEncoding isShow isSerial opensFullArticle'),
   ...columnsReadBy(Boolean, 'read starred played wasQueued hasMedia hasText isReadable withMedia anyNetwork anySize'),
   ...columnsReadBy((value) => JSON.parse(String(value)), 'lastError error chapters cues note missing awaitedState')
 ])

@@ -2,31 +2,46 @@ import { Mutex } from 'async-mutex'
 
 import type { Db } from '@/src/core/db/database'
 import { articlesAmong, followEnclosures, withHeldEnclosures } from '@/src/core/db/enclosures'
-import { deleteEntries, insertEntries, listedEntries, listsMostlyEpisodes, markLeftFeed } from '@/src/core/db/entries'
+import { deleteEntries, departedEntriesUnder, insertEntries, listedEntries, listsMostlyEpisodes, markLeftFeed } from '@/src/core/db/entries'
 import { type FeedFields, getFeed, updateFeeds } from '@/src/core/db/feeds'
 import { createIdSupply, type IdSupply } from '@/src/core/db/itemIds'
-import { insertItems, updateContents } from '@/src/core/db/items'
+import { insertItems, oldestDateIn, updateContents } from '@/src/core/db/items'
 import { readNote, writeNote } from '@/src/core/db/notes'
+import { noteFirstPage, notePageLoaded } from '@/src/core/db/pages'
 import { wordsOf } from '@/src/core/db/texts'
-import { isWantedOnArrival, queueAutomatically, queueLatest } from '@/src/core/offline/automatic'
 import type { Reply } from '@/src/core/http/client'
+import { isWantedOnArrival, queueAutomatically, queueLatest } from '@/src/core/offline/automatic'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { CheckedClock } from '@/src/types/clock'
-import type { ParsedFeed } from '@/src/types/parsed'
+import type { KnownEntry, ParsedFeed, ParsedItem } from '@/src/types/parsed'
 import type { Feed } from '@/src/types/records'
 import { kindOf } from '@/src/utils/kindOf'
 import { SECOND } from '@/src/utils/time'
 
-import { type Arrival, type Match, matchEntries } from './identity'
+import { archiveIn } from './archive'
+import { type Arrival, compareKeys, type Match, matchEntries, withFingerprints } from './identity'
 
 const FULL_BATCH = { items: 200, characters: 500_000 }
 
 export interface Ingest {
   /** Stores what a feed's document adds or changes, and gives the address that the document says the feed has moved to. */
   store(feedId: string, reply: Reply): Promise<string | null>
+  /** Stores the older page that was asked for at `url`, and gives the number of items that it added. */
+  storeOlderPage(feedId: string, url: string, reply: Reply): Promise<number>
   /** Runs other work that parses a feed or adds items, in turn with this. */
   withLock<Result>(work: () => Promise<Result>): Promise<Result>
 }
+
+/** What holds for every batch of one document. */
+interface Terms {
+  supplyIds: IdSupply
+  /** The date for an item that has none of its own. */
+  dateFor(item: ParsedItem): number
+  /** Null for the entries that the feed lists on its first page. */
+  leftFeedAt: number | null
+}
+
+type AddedItem = ParsedItem & { id: string; read: boolean }
 
 export function successAt(now: number): FeedFields {
   return { lastAttemptAt: now, lastFetchedAt: now, lastError: null, failures: 0, restUntil: null }
@@ -54,37 +69,51 @@ async function storeEdits(tx: Db, feed: Feed, matches: Match[], now: number): Pr
   if (gainsEpisode) await queueLatest(tx, feed.id, 'episodes', now)
 }
 
+async function takeAsNews(tx: Db, feed: Feed, news: AddedItem[], now: number): Promise<void> {
+  const wanted = news.filter((item) => isWantedOnArrival(feed, kindOf(item)))
+  await queueAutomatically(tx, wanted, now)
+  if (feed.notify && !feed.hidden) await writeNote(tx, 'unannounced', (await readNote(tx, 'unannounced')) + news.length)
+}
+
 export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): Ingest {
   // Parsing holds the only thread, so documents take turns however many were fetched side by side.
   const lock = new Mutex()
+  const { yieldToScreen } = clock
+  const thisSecond = (): number => Math.floor(clock.likeliestNow() / SECOND) * SECOND
 
-  async function storeMatches(tx: Db, feed: Feed, matches: Match[], supplyIds: IdSupply, firstSeenAt: number): Promise<void> {
+  async function parse(feedId: string, reply: Reply): Promise<{ known: KnownEntry[]; parsed: ParsedFeed }> {
+    const known = await withFingerprints(db, feedId, await listedEntries(db, feedId))
+    const findDeparted = async (bases: string[]): Promise<KnownEntry[]> =>
+      withFingerprints(db, feedId, await departedEntriesUnder(db, feedId, bases))
+    // An item's own date is believed if any clock says that it has passed.
+    const now = Math.max(clock.now(), clock.likeliestNow())
+    return { known, parsed: await parseFeed(reply, { now, yieldToScreen, known, findDeparted }) }
+  }
+
+  async function dateBeforeAll(feedId: string): Promise<number> {
+    return ((await oldestDateIn(db, feedId)) ?? thisSecond()) - SECOND
+  }
+
+  async function storeMatches(tx: Db, feed: Feed, matches: Match[], { supplyIds, dateFor, leftFeedAt }: Terms): Promise<AddedItem[]> {
     const replacedGuids = matches.flatMap(({ entry }) => entry?.guid ?? [])
-    const entries = matches.map(({ item, story }) => ({ ...item, story, leftFeedAt: null, awaitedState: null }))
+    const entries = matches.map(({ item, story }) => ({ ...item, story, leftFeedAt, awaitedState: null }))
     await deleteEntries(tx, feed.id, replacedGuids)
     await insertEntries(tx, feed.id, entries)
     if (feed.kind === 'article' && matches.some(({ item }) => kindOf(item) === 'episode'))
       await updateFeeds(tx, [feed.id], { kind: 'podcast' })
-    await storeEdits(tx, feed, matches, firstSeenAt)
+    await storeEdits(tx, feed, matches, clock.trustedNow())
 
     // An entry with no item was pruned, and stays away.
     const added = matches
       .filter(({ entry }) => !entry || (entry.awaitedState && !entry.itemId))
       .map(({ item, entry }) => ({
         ...item,
-        publishedAt: item.publishedAt ?? firstSeenAt,
+        publishedAt: item.publishedAt ?? dateFor(item),
         read: (item.publishedAt ?? Infinity) < (feed.readBefore ?? -Infinity),
         ...entry?.awaitedState
       }))
     const ids = await insertItems(tx, feed.id, added, supplyIds, clock.trustedNow())
-
-    // What a first fetch brings is an archive, not news.
-    if (feed.lastReceivedAt === null) return
-    const wanted = added.flatMap((item, index) => (!item.read && isWantedOnArrival(feed, kindOf(item)) ? { id: ids[index] } : []))
-    await queueAutomatically(tx, wanted, clock.now())
-    if (feed.notify && !feed.hidden) {
-      await writeNote(tx, 'unannounced', (await readNote(tx, 'unannounced')) + added.filter(({ read }) => !read).length)
-    }
+    return added.map((item, index) => Object.assign(item, { id: ids[index] }))
   }
 
   /** The feed may be deleted or changed between two batches. */
@@ -97,37 +126,70 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
 
   async function store(feedId: string, reply: Reply): Promise<ParsedFeed['movedTo']> {
     const now = clock.now()
-    const seenAt = clock.trustedNow()
-    const known = await listedEntries(db, feedId)
-    const parsed = await parseFeed(reply, { now, yieldToScreen: clock.yieldToScreen, known })
-    const listedBefore = new Set(known.map(({ guid }) => guid))
-    const listed = new Set(parsed.guids)
-    const supplyIds = createIdSupply(parsed.guids.filter((guid) => !listedBefore.has(guid)).length)
+    const seenAt = thisSecond()
+    const { known, parsed } = await parse(feedId, reply)
+    const keys = await compareKeys(db, feedId, known, parsed.entries, yieldToScreen)
+    const lastReceivedAt = (await getFeed(db, feedId))?.lastReceivedAt ?? null
+    const isFirstFetch = lastReceivedAt === null
+    const archive = isFirstFetch ? new Set() : archiveIn(parsed.entries, known, lastReceivedAt)
+    const archiveDate = archive.size > 0 ? await dateBeforeAll(feedId) : seenAt
+    const dateFor = ({ guid }: ParsedItem): number => (archive.has(guid) ? archiveDate : seenAt)
+    const terms = { supplyIds: createIdSupply(keys.newCount), dateFor, leftFeedAt: null }
 
     let hasChanged = false
     for await (const items of batchesOf(parsed)) {
       hasChanged = true
-      await whileSubscribed(feedId, async (tx, feed) =>
-        storeMatches(tx, feed, await matchEntries(tx, feedId, items, listed), supplyIds, seenAt - (seenAt % SECOND))
-      )
+      await whileSubscribed(feedId, async (tx, feed) => {
+        const added = await storeMatches(tx, feed, await matchEntries(tx, feedId, items, keys), terms)
+        const news = isFirstFetch ? [] : added.filter(({ guid, read }) => !read && !archive.has(guid))
+        if (news.length > 0) await takeAsNews(tx, feed, news, clock.now())
+      })
     }
 
     // Validators go last: saved any earlier, a 304 would hide the items that an interrupted run never stored.
     await whileSubscribed(feedId, async (tx, feed) => {
-      const gone = [...listedBefore].filter((guid) => !listed.has(guid))
-      // An empty document is most often a slip, and entries that share a link or guid keep their keys only while they count as listed.
-      if (listed.size > 0) await markLeftFeed(tx, feedId, gone, seenAt)
+      const gone = known.filter(({ guid }) => !keys.listed.has(guid)).map(({ guid }) => guid)
+      // An empty document is most often a slip, so it says nothing of what has left the feed.
+      if (keys.listed.size > 0) {
+        await markLeftFeed(tx, feedId, gone, seenAt)
+        // Between two documents that have no entry in common there may be items that only the older pages hold.
+        await noteFirstPage(tx, feed, parsed.olderUrl, isFirstFetch || gone.length === known.length)
+      }
+      const { details, hasBadEncoding } = parsed
       const { etag, lastModified } = reply
       const isShow = hasChanged && feed.kind === 'podcast' ? await listsMostlyEpisodes(tx, feedId) : undefined
-      await updateFeeds(tx, [feedId], { ...parsed.details, ...successAt(now), isShow, etag, lastModified, lastReceivedAt: now })
+      await updateFeeds(tx, [feedId], { ...details, ...successAt(now), isShow, hasBadEncoding, etag, lastModified, lastReceivedAt: now })
       if (feed.lastFetchedAt === null) await queueLatest(tx, feedId, feed.autoDownload, now)
     })
     return parsed.movedTo
   }
 
+  async function storeOlderPage(feedId: string, url: string, reply: Reply): Promise<number> {
+    const { known, parsed } = await parse(feedId, reply)
+    // Pages overlap as a feed grows, and the first page has the last word on what it lists.
+    const onFirstPage = new Set(known.map(({ guid }) => guid))
+    const isOlder = ({ guid }: KnownEntry): boolean => !onFirstPage.has(guid)
+    const keys = await compareKeys(db, feedId, known, known.concat(parsed.entries.filter(isOlder)), yieldToScreen)
+    const date = await dateBeforeAll(feedId)
+    const terms = { supplyIds: createIdSupply(keys.newCount), dateFor: () => date, leftFeedAt: thisSecond() }
+
+    let count = 0
+    for await (const items of batchesOf(parsed)) {
+      await whileSubscribed(feedId, async (tx, feed) => {
+        count += (await storeMatches(tx, feed, await matchEntries(tx, feedId, items.filter(isOlder), keys), terms)).length
+      })
+    }
+    // Some servers give every page a next one, and end with an empty page.
+    await whileSubscribed(feedId, (tx, feed) => notePageLoaded(tx, feed, url, parsed.entries.length > 0 ? parsed.olderUrl : null))
+    return count
+  }
+
+  // Someone is waiting for such work, so it goes ahead of a refresh.
+  const withLock: Ingest['withLock'] = (work) => lock.runExclusive(work, 1)
+
   return {
     store: (feedId, reply) => lock.runExclusive(() => store(feedId, reply)),
-    // Someone is waiting for such work, so it goes ahead of a refresh.
-    withLock: (work) => lock.runExclusive(work, 1)
+    storeOlderPage: (feedId, url, reply) => withLock(() => storeOlderPage(feedId, url, reply)),
+    withLock
   }
 }

@@ -73,7 +73,7 @@ export async function previewFeed({ http, ingest, clock }: { http: Http; ingest:
       url: reply.permanentUrl,
       askedUrl: target.url,
       kind,
-      itemCount: parsed.guids.length,
+      itemCount: parsed.entries.length,
       firstTitles,
       login: target.login,
       reply

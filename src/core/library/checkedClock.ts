@@ -11,6 +11,7 @@ export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedC
   let saved = await readNote(db, 'clock')
   let { shown, trusted } = saved ?? { shown: clock.now(), trusted: clock.now() }
   let dissenter: { host: string; offset: number } | undefined
+  let isUnproven = !saved
 
   function trustedNow(): number {
     const step = clock.now() - shown
@@ -24,11 +25,13 @@ export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedC
     after: (ms, callback) => clock.after(ms, callback),
     yieldToScreen: () => clock.yieldToScreen(),
     trustedNow,
+    likeliestNow: () => (isUnproven && dissenter ? clock.now() + dissenter.offset : trustedNow()),
     now: () => Math.max(trustedNow(), shown),
 
     compareWith(url, time) {
+      const offset = time - clock.now()
+      isUnproven &&= Math.abs(offset) >= DAY
       if (Math.abs(time - trustedNow()) < DAY) return
-      const offset = time - shown
       if (Math.abs(offset) < DAY) return void (trusted = shown)
       // A server's clock can be wrong too, so it takes two to overrule the device.
       if (dissenter && dissenter.host !== hostOf(url) && Math.abs(offset - dissenter.offset) < HOUR) trusted = time

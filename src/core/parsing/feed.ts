@@ -54,7 +54,7 @@ export async function parseFeed(document: RawDocument, options: Options): Promis
   return {
     ...head,
     details: withinLimits(head.details, document.url),
-    guids: entries.map(({ guid }) => guid).filter((guid) => guid !== null),
+    entries: entries.map(({ guid, fingerprint }) => ({ guid, fingerprint })).filter((entry): entry is KnownEntry => entry.guid !== null),
     changedItems: () => changedItems(document, changes, options)
   }
 }
@@ -105,6 +105,7 @@ async function chooseKeys(changes: Change[], entries: Survey['entries'], options
   if (options.findDeparted) {
     for (const bases of chunks([...groups.keys()], KEYS_PER_STEP)) {
       for (const departed of await options.findDeparted(bases)) groups.get(baseOf(departed.guid))?.earlier.push(departed)
+      await options.yieldToScreen()
     }
   }
 

@@ -9,6 +9,8 @@ import { fingerprintOf, traitsOf } from './traits'
 export interface Identity {
   /** The guid, else the link, else a hash of title and date. It is the key, unless different stories share it. */
   base: string
+  /** The base is the entry's link, or a guid that only repeats it. */
+  isLink: boolean
   /** For an entry without a guid, the hash of its title and date. Stored keys hold it, so it must never change. */
   standIn: string | null
   fingerprint: string
@@ -22,14 +24,15 @@ export function identify(entry: Entry, hash: string, copy: number): Identity | n
   const date = parseDate(entry.published) ?? parseDate(entry.updated)
   const audio = enclosureOf(entry)?.url ?? null
   const fingerprint = fingerprintOf(hash, traitsOf({ title, date, link, audio, text: fullTextOf(entry) }))
-  if (id) return { base: id.length > LIMITS.addressLength ? hashText(id) : detached(id), standIn: null, fingerprint, date }
+  if (id)
+    return { base: id.length > LIMITS.addressLength ? hashText(id) : detached(id), isLink: id === link, standIn: null, fingerprint, date }
 
   const writtenDate = entry.published || entry.updated
   if (!title && !writtenDate && !link) return null
   // With no link, title or date, nothing shows that a second copy of a short note is the same post, so each is kept.
   const place = link ?? (entry.title || writtenDate ? '' : copy)
   const standIn = hashText(`${place}\n${title}\n${writtenDate}`)
-  return { base: detached(link ?? standIn), standIn, fingerprint, date }
+  return { base: detached(link ?? standIn), isLink: !!link, standIn, fingerprint, date }
 }
 
 function standInForTitle(entry: Entry): string {

@@ -2,8 +2,8 @@ import type { KnownEntry } from '@/src/types/parsed'
 import { hashText } from '@/src/utils/hash'
 
 import type { Identity } from './identify'
-import { areDifferentStories, contentOf, fixedLinks, isEdit } from './stories'
-import { traitsIn, type Traits } from './traits'
+import { areDifferentStories, contentOf, fixedLinks, isEdit, isRedated } from './stories'
+import { compared, traitsIn, type Traits } from './traits'
 
 /** The entries that have one guid, or lack a guid and have one link. */
 export interface Namesakes {
@@ -13,8 +13,6 @@ export interface Namesakes {
   /** Those of earlier documents that this one has changed or left out, the latest first. */
   earlier: KnownEntry[]
 }
-
-type Compared<Entry> = Entry & { traits: Traits }
 
 /** Joins a shared base to what tells its stories apart. A base is one line, so it never holds this itself. */
 const KEY_SEPARATOR = '\n'
@@ -28,34 +26,35 @@ export function baseOf(key: string): string {
 /** The key of each changed entry in turn, or null for one that repeats a story which the document already has. */
 export function keysFor(namesakes: Namesakes, isWholeFeed: boolean): Iterable<string | null> {
   const { unchanged, changed, earlier } = namesakes
-  const { base, standIn } = changed[0]
+  const { base } = changed[0]
   // A base that was shared stays so, or the last story to use it would pass for each one that follows.
   const wasShared = unchanged.concat(earlier).some(({ guid }) => guid !== base)
   if (wasShared || (unchanged.length + changed.length > 1 && holdsSeveralStories(namesakes))) return sharedKeys(namesakes)
-  const keys = changed.map((): string | null => null)
-  if (unchanged.length > 0) return keys
-  const isNewStory = earlier.length > 0 && changed.every((entry) => entry.standIn) && replacesStory(changed[0], earlier[0], isWholeFeed)
-  keys[0] = isNewStory ? base + KEY_SEPARATOR + standIn : base
-  return keys
+  if (unchanged.length > 0) return changed.map(() => null)
+  if (earlier.length > 0 && replacesStory(changed[0], earlier[0], isWholeFeed)) return sharedKeys({ unchanged, changed, earlier: [] })
+  return changed.map((_, index) => (index === 0 ? base : null))
 }
 
 function holdsSeveralStories({ unchanged, changed }: Namesakes): boolean {
   const first = traitsIn((unchanged[0] ?? changed[0]).fingerprint)
   return changed.some(({ standIn, fingerprint }) => {
     const other = traitsIn(fingerprint)
-    return first && other && (standIn ? nameOf(first) !== nameOf(other) : areDifferentStories(first, other))
+    return standIn ? nameOf(first) !== nameOf(other) : areDifferentStories(first, other)
   })
 }
 
 /** A feed of one item often shows the story of the day at a link that never changes. */
 function replacesStory(entry: Identity, earlier: KnownEntry, isWholeFeed: boolean): boolean {
   const [before, after] = [traitsIn(earlier.fingerprint), traitsIn(entry.fingerprint)]
-  return !!before && !!after && !isEdit(before, after, isWholeFeed ? 'perhapsFixed' : 'own')
+  if (!entry.isLink) return false
+  return entry.standIn ? !isEdit(before, after, isWholeFeed ? 'perhapsFixed' : 'own') : isWholeFeed && isRedated(before, after)
 }
 
 /** A base that different stories use identifies nothing, so their traits decide. */
 function* sharedKeys(namesakes: Namesakes): Generator<string | null> {
-  const [unchanged, earlier] = [compared(namesakes.unchanged), compared(namesakes.earlier)]
+  const unchanged = compared(namesakes.unchanged)
+  // Of a story that database 1 had pruned, too little is known to tell it from its namesakes.
+  const earlier = compared(namesakes.earlier).filter(({ traits }) => traits.title)
   const changed = compared(namesakes.changed)
   const fixed = new Set([changed, earlier].flatMap((entries) => fixedLinks([...unchanged, ...entries].map(({ traits }) => traits))))
   const takenKeys = new Set(unchanged.map(({ guid }) => guid))
@@ -78,13 +77,6 @@ function* sharedKeys(namesakes: Namesakes): Generator<string | null> {
     takenNames.add(name).add(content)
     yield key
   }
-}
-
-function compared<Entry extends { fingerprint: string }>(entries: Entry[]): Compared<Entry>[] {
-  return entries.flatMap((entry) => {
-    const traits = traitsIn(entry.fingerprint)
-    return traits ? { ...entry, traits } : []
-  })
 }
 
 function nameOf({ title, date, link }: Traits): string {

@@ -2,7 +2,6 @@ import { HOUR, SECOND } from '@/src/utils/time'
 
 import type { Traits } from './traits'
 
-/** A date that moves by less may only have been bumped by an edit. */
 const NEW_ISSUE_AFTER = 12 * HOUR
 
 /** For two entries of one document that have the same guid. */
@@ -17,11 +16,16 @@ export function areDifferentStories(a: Traits, b: Traits): boolean {
  */
 export function isEdit(before: Traits, after: Traits, link: 'own' | 'perhapsFixed' | 'fixed'): boolean {
   const isRetitled = differ(before, after, 'title')
-  const isNewIssue = differ(before, after, 'date') && Math.abs(Number(after.date) - Number(before.date)) * SECOND >= NEW_ISSUE_AFTER
+  const isNewIssue = isRedated(before, after)
   if (link === 'own' && agree(before, after, 'link')) return !(isNewIssue && isRetitled && !agree(before, after, 'text'))
   if (isRetitled) return link === 'perhapsFixed' && !areDifferentStories(before, after)
   if (agree(before, after, 'date')) return true
   return !isNewIssue && !differ(before, after, 'link', 'audio') && !(differ(before, after, 'date') && differ(before, after, 'text'))
+}
+
+/** Whether the date has moved too far for an edit to have bumped it. */
+export function isRedated(before: Traits, after: Traits): boolean {
+  return differ(before, after, 'date') && Math.abs(Number(after.date) - Number(before.date)) * SECOND >= NEW_ISSUE_AFTER
 }
 
 /** The links that stand for more than one story. */
@@ -35,7 +39,7 @@ export function contentOf({ title, date, link, audio, text }: Traits): string {
   return date || audio || text ? [date, link, audio, text].join() : [link, title].join()
 }
 
-function differ(a: Traits, b: Traits, ...names: (keyof Traits)[]): boolean {
+export function differ(a: Traits, b: Traits, ...names: (keyof Traits)[]): boolean {
   return names.some((name) => a[name] && b[name] && a[name] !== b[name])
 }
 

@@ -11,6 +11,8 @@ export interface Traits {
   text: string
 }
 
+export type Compared<Entry> = Entry & { traits: Traits }
+
 interface Fields {
   title: string | null
   date: number | null
@@ -38,14 +40,23 @@ export function fingerprintOf(hash: string, { title, date, link, audio, text }: 
   return [hash, title, date, link, audio, text].join(SEPARATOR)
 }
 
+/** Empty for an entry that no document has shown. */
 export function hashIn(fingerprint: string): string {
   return fingerprint.slice(0, fingerprint.indexOf(SEPARATOR))
 }
 
-/** Null for an entry that came from a backup or from database 1. */
-export function traitsIn(fingerprint: string): Traits | null {
+export function dateIn(fingerprint: string): number | null {
+  const seconds = fingerprint.split(SEPARATOR, 3)[2]
+  return seconds ? Number(seconds) * SECOND : null
+}
+
+export function compared<Entry extends { fingerprint: string }>(entries: Entry[]): Compared<Entry>[] {
+  return entries.map((entry) => ({ ...entry, traits: traitsIn(entry.fingerprint) }))
+}
+
+export function traitsIn(fingerprint: string): Traits {
   const [, title, date, link, audio, text] = fingerprint.split(SEPARATOR)
-  return text === undefined ? null : { title, date, link, audio, text }
+  return { title, date, link, audio, text }
 }
 
 /** What stays of an address when its site moves to another host or scheme. */

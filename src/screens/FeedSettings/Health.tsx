@@ -73,6 +73,11 @@ export function Health({ feed }: { feed: Feed }): ReactNode {
           <Callout isError icon="alert" text={format.reason(feed.lastError)} action={remedy} />
         </View>
       )}
+      {feed.hasBadEncoding && (
+        <View style={styles.error}>
+          <Callout icon="alert" text={t('feedSettings.badEncoding')} />
+        </View>
+      )}
       <Row label={t('feedSettings.address')} description={feed.url} onPress={editAddress} />
       <Row
         label={t('feedSettings.lastSuccess')}

@@ -52,7 +52,7 @@ export const ITEMS = `
   );
   INSERT INTO new_items
   SELECT id, feedId, NULL, publishedAt, fetchedAt, coalesce((SELECT octet_length(contentHtml) / 2 FROM bodies WHERE itemId = id), 0),
-    guid, substr(title, 1, 1000), link, substr(author, 1, 1000), imageUrl, enclosureUrl, enclosureType, enclosureBytes, durationSec, season, episode
+    guid, substr(title, 1, 500), link, substr(author, 1, 200), imageUrl, enclosureUrl, enclosureType, enclosureBytes, durationSec, season, episode
   FROM items;
   DROP VIEW items_in_use;
   DROP TABLE items;
