@@ -1,5 +1,6 @@
 import type { Database } from './db/database'
 import { listFeeds } from './db/feeds'
+import { upgradeItems } from './db/upgrade'
 import { followShowOptions } from './offline/automatic'
 import type { Cache } from './offline/cache'
 import type { Packer } from './offline/packer'
@@ -100,6 +101,7 @@ export function createScheduler(parts: Parts): Scheduler {
     schedule()
     welcomeBack()
     void recover()
+    upgradeItems(db, () => clock.yieldToScreen().then(() => hasInterface)).catch(report)
     return () => {
       hasInterface = false
       cancelTimer?.()

@@ -19,6 +19,7 @@ import { type CleanUp, createCleanUp } from './library/cleanUp'
 import { createScheduler, type Scheduler } from './scheduler'
 import { createPacker, type Packer } from './offline/packer'
 import { createLibrary, type Library } from './library/library'
+import { createMuting, type Muting } from './library/muting'
 import { createCheckedClock } from './library/checkedClock'
 import { createSavedLinks, type SavedLinks } from './library/savedLinks'
 import { createReader, type Reader } from './library/reading'
@@ -45,6 +46,7 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifie
   opml: Opml
   directory: Directory
   library: Library
+  muting: Muting
   savedLinks: SavedLinks
   reader: Reader
   articles: ArticleDownloads
@@ -136,6 +138,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     finder: createFinder({ subscriptions, directory, clock }),
     imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
     opml: createOpml(db, sharing),
+    muting: createMuting({ db, clock }),
     reader: createReader({ db, files, clock }),
     downloads: createDownloads({ db, queue, cache, settings, network, clock }),
     readAloud: createReadAloud({ speech, playback }),

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useId, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
-import { lastArrival, missingIds } from '@/src/core/db/lists'
+import { departedIds, lastArrival } from '@/src/core/db/lists'
 import type { Cursor, ListedItem, ListQuery } from '@/src/types/lists'
 
 import { useStored } from './useStored'
@@ -42,7 +42,7 @@ export function useItemList(source: ListQuery): ItemListState {
   const first = data?.pages[0]
   // An item that is read during the visit can come round again on a later page.
   const distinct = data && new Map(data.pages.flatMap(({ items }) => items.map((item) => [item.id, item] as const)))
-  const removed = useStored(['removed', key], ['removals'], () => missingIds(db, [...(distinct?.keys() ?? [])]))
+  const removed = useStored(['removed', key], ['removals', 'mutes'], () => departedIds(db, source, [...(distinct?.keys() ?? [])]))
   const removedIds = new Set(removed)
 
   return {

@@ -18,8 +18,8 @@ export interface ListQuery {
     unread?: boolean
     unplayed?: boolean
     downloaded?: boolean
-    /** Lists of feeds leave out muted items, unless this is set. */
-    withMuted?: boolean
+    /** Lists of feeds leave out muted items, except in a search. This lists the muted ones instead. */
+    muted?: boolean
   }
   sort: Sort
 }
@@ -29,6 +29,8 @@ export interface Cursor {
   id: string
   /** Its value in whatever the list is ordered by ahead of the date. */
   sortKey: number
+  /** Where the order is by read state, which changes under the cursor: the rows given so far, and the latest arrival at the time. */
+  given?: { ids: string[]; arrivedBy: number }
 }
 
 export interface Excerpt {
@@ -46,4 +48,30 @@ export interface ListedItem extends Item {
 export interface ItemPage {
   items: ListedItem[]
   next: Cursor | null
+}
+
+/** By the key of each scope of feeds. */
+export type UnreadCounts = Partial<Record<string, Record<ItemKind, number>>>
+
+/** What a list's chips depend on. */
+export interface ListFacts {
+  hasBothKinds: boolean
+  mutedCount: number
+}
+
+/** Which actions would change some of the selected items. */
+export interface SelectionFacts {
+  hasUnread: boolean
+  hasUnstarred: boolean
+  episodeIds: string[]
+}
+
+export interface Mute {
+  id: string
+  phrase: string
+  /** Null is everywhere. */
+  feedId: string | null
+  feedTitle: string | null
+  /** Null is for good. */
+  endsAt: number | null
 }

@@ -8,6 +8,12 @@ const NORMAL_ADDRESS =
 // An enormous one could overflow the pattern's stack.
 const LONGEST_USUAL_ADDRESS = 2000
 
+const TRACKING_PARAM =
+  /^((utm|at|mc|mtm|pk|ns|_hs)_?(source|medium|campaign|content|term|name|id|cid|eid|enc|mi)|(utm|at)_\w+|(fb|g|d|y|tt|ms)clk?id|igshid|mkt_tok|xtor|ocid|ncid|cmp(id)?|smid|maca|wt[._]\w+|rss)(=|$)/i
+// Some sites choose the page by these, so they count only with a value that names where the visitor came from.
+const REFERRER_PARAM =
+  /^(ref|referrer|source|src|from|via|partner)=([\w-]*(rss|feed|atom|news|mail|social|twitter)[\w-]*|[\w.-]+\.(com|org|net|io))$/i
+
 function parse(address: string, base?: string): URL {
   const url = new URL(address, base)
   // The phone's URL leaves international hosts in Unicode, which would make two sites of one.
@@ -41,6 +47,13 @@ export function typedAddress(text: string): string | null {
 export function addressKey(address: string): string {
   const { host, pathname, search } = parse(address)
   return host + pathname.replace(/\/$/, '') + search
+}
+
+/** The same for one page however it was linked to. It takes an address as `webAddress` gives it. */
+export function pageKey(address: string): string {
+  const [, place = '', query] = /^https?:\/\/(?:www\.)?([^?#]*)(?:\?([^#]*))?/.exec(address) ?? []
+  const kept = query?.split('&').filter((param) => param && !TRACKING_PARAM.test(param) && !REFERRER_PARAM.test(param))
+  return place.replace(/\/$/, '') + (kept?.length ? `?${kept.sort().join('&')}` : '')
 }
 
 export function originOf(address: string): string {

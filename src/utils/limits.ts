@@ -25,5 +25,7 @@ export const LIMITS = {
   nameLength: 200,
   silenceSec: 20,
   documentMinutes: 5,
+  mutes: 1000,
+  muteLength: 100,
   folderNameLength: 40
 } as const

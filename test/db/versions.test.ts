@@ -6,6 +6,7 @@ import { storageUsed } from '@/src/core/db/files'
 import { listFolders } from '@/src/core/db/folders'
 import { MIGRATIONS } from '@/src/core/db/migrations'
 import { getBody } from '@/src/core/db/texts'
+import { upgradeItems } from '@/src/core/db/upgrade'
 import { listUpNext } from '@/src/core/db/upNext'
 
 import { createFakeDevice } from '../fakes/device'
@@ -45,6 +46,15 @@ describe.each(MIGRATIONS.slice(1).map((_, index) => index + 1))('a stored databa
   test('keeps its texts, and finds them', async () => {
     expect(await getBody(app.db, (await app.item('starred')).id)).toMatchObject({ contentHtml: '<p>Boats in the harbour</p>' })
     expect([await app.search('cafe harbour'), await app.search('東京')]).toMatchObject([[{ guid: 'starred' }], [{ guid: 'unread' }]])
+  })
+
+  test('is found by its feed’s name once it has been indexed again, also when that was cut short', async () => {
+    const within = () => app.titles({ scope: { kind: 'feed', id: '1' }, text: 'harbour' })
+    expect(await within()).toEqual(['Café by the pier'])
+    await upgradeItems(app.db, async () => false)
+    await upgradeItems(app.db, async () => true)
+    expect(await app.search('"my notes"')).toHaveLength(3)
+    expect(await within()).toEqual(['Café by the pier'])
   })
 
   test('takes a new item without repeating an old one or bringing back a pruned one', async () => {

@@ -51,7 +51,23 @@ test.each([
   ['500 ', 'Всего 500₽', 'Всего 5000₽'],
   ['Marta', 'By \u2068Marta\u2069', 'By Maria'],
   ['acme ', 'Acme™ tools', 'Acmeist poets'],
-  ['bold', 'A 𝐛𝐨𝐥𝐝 claim', 'A cold claim']
+  ['bold', 'A 𝐛𝐨𝐥𝐝 claim', 'A cold claim'],
+  ['上海', '我住在上海。', '在船上，海风很大'],
+  ['大阪', '大阪に着く', '東大。阪神へ'],
+  ['부산', '부산에 간다', '전부 산에 있다'],
+  ['船上，海风', '在船上，海风很大', '船上海风'],
+  ['мой ', 'Это мой дом', 'Это мои дома'],
+  ['мои ', 'Это мои дома', 'Это мои\u0306 дом'],
+  ['їсти', 'Час їсти', 'Це істина'],
+  ['delta ', 'The delta² floods', 'The deltas flood'],
+  ['المدينة', 'سكن بالمدينة', 'سكن بالقرية'],
+  ['المدينة ', 'الطريق وللمدينة', 'الطريق وللقرية'],
+  ['مدينة ', 'في المدينة', 'في القرية'],
+  ['ירושלים', 'גר בירושלים', 'גר בחיפה'],
+  ['"spring tide"', 'A spring tide', 'The tide in spring'],
+  ['“spring tide” boats', 'Boats on a spring tide', 'Boats on the tide in spring'],
+  ['"spring tid', 'A spring tide', 'The tide in spring'],
+  ['"tide"', 'The tide', 'The tides']
 ])('%j finds %j and not %j', async (typed, wanted, other) => {
   expect(await found(await appWith({ wanted, other }), typed)).toEqual(['wanted'])
 })
@@ -66,6 +82,54 @@ test('every word has to occur, in the title or the text but not in markup', asyn
   await app.subscribe([{ guid: 'a', title: 'Harbour', html }])
   expect(await found(app, 'sails harbour ferry')).toEqual(['a'])
   for (const typed of ['harbour train', 'lead', 'timetable', 'href', 'tracker']) expect(await found(app, typed)).toEqual([])
+})
+
+test.each([
+  ['"delta floods"', 'delta1', 'The delta<sup>1</sup> floods'],
+  ['"delta floods"', '12', 'The delta<sup id="r"><a href="#n">[12]</a></sup> floods'],
+  ['"delta floods"', 'delta3', 'The delta<a class="footnote-anchor" href="#footnote-3">3</a> floods'],
+  ['delta floods', 'deltaa', 'The delta<sup><a href="#a">a</a></sup> floods'],
+  ['21st', 'st', 'The 21<sup>st</sup> time'],
+  ['漢字', 'かん', '<ruby>漢<rp>(</rp><rt>かん</rt><rp>)</rp>字<rt>じ</ruby>を書く'],
+  ['apple pear', 'plum', 'Apple <div style="color: red; display: none"><div>plum</div> plum</div> pear'],
+  ['apple pear', 'plum', '<p>Apple<p hidden>plum<p>pear'],
+  ['apple pear', 'plum', 'Apple <span class="more sr-only">plum</span><img style="display:none" src="a.gif"> pear'],
+  [
+    'apple pear',
+    'plum',
+    '<span aria-hidden="true" title="a hidden one">Apple</span> <i class="hidden-xs" style="overflow: hidden">pear</i>'
+  ]
+])('%j and not %j finds %j', async (typed, other, html) => {
+  const app = await startApp()
+  await app.subscribe([{ guid: 'a', title: 'Untitled', html: `<div>${html}</div>` }])
+  expect([await found(app, typed), await found(app, other)]).toEqual([['a'], []])
+})
+
+describe('names', () => {
+  let app, coast
+
+  beforeEach(async () => {
+    app = await startApp()
+    const entries = [{ guid: 'ferry', more: '<author>Inés Ortega</author>' }, { guid: 'gulls' }]
+    coast = await app.subscribe(entries, { channel: { title: 'Coast Gazette' } })
+    await app.subscribe([{ guid: 'ferry two' }], { url: 'https://hills.example/feed', channel: { title: 'Hill Post' } })
+  })
+
+  test('an author or a feed’s name counts as one of an item’s words', async () => {
+    const results = await Promise.all(['ines', 'gazet', 'gazette ferry', '"hill post"', 'hill gulls'].map((typed) => found(app, typed)))
+    expect(results).toEqual([['ferry'], ['ferry', 'gulls'], ['ferry'], ['ferry two'], []])
+    expect(await found(app, `#${coast}`)).toEqual([])
+  })
+
+  test('a feed is found by the name that it has now', async () => {
+    await app.subscriptions.configure([coast], { customTitle: 'Seaside' })
+    expect([await found(app, 'seaside'), await found(app, 'gazette')]).toEqual([['ferry', 'gulls'], []])
+  })
+
+  test('within a feed only its own items are found, and not by its name', async () => {
+    const within = (text) => app.titles({ scope: { kind: 'feed', id: coast }, text })
+    expect([await within('ferry'), await within('coast')]).toEqual([['Story ferry'], []])
+  })
 })
 
 test('the word being typed matches as a beginning from its third letter', async () => {

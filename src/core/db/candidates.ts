@@ -18,13 +18,15 @@ export interface Candidate extends Pick<Item, Facts | Standing> {
   isSerial: boolean
   hasText: boolean
   wasQueued: boolean
+  /** Set when another feed has the same story. */
+  storyKey: string | null
 }
 
 const SELECT = `
   SELECT items.id, items.feedId, states.kind, items.title, link, ${SOURCE_NAME} AS sourceName, publishedAt, enclosureBytes,
     coalesce(fileDurationSec, durationSec) AS durationSec, read, playPositionSec, readProgress, ${READING_SEC} AS readingSec, wasQueued,
     coalesce(downloads.state, 'none') AS cachedState, ${hasFile('media')} AS hasMedia, ${hasFile('text')} AS hasText,
-    ${IS_READABLE} AS isReadable, isSerial IS 1 AS isSerial`
+    ${IS_READABLE} AS isReadable, isSerial IS 1 AS isSerial, (SELECT storyKey FROM duplicates WHERE itemId = items.id) AS storyKey`
 
 export async function isReadable(db: Db, itemId: string): Promise<boolean> {
   return (await queryNumber(db, `SELECT ${IS_READABLE} FROM items ${ITEM_JOINS} WHERE items.id = ?`, [itemId])) === 1

@@ -14,8 +14,11 @@ export const IS_BEGUN = 'playPositionSec + readProgress > 0'
 /** There is nothing left of it to read or play. */
 export const IS_FINISHED = `(iif(states.kind = 'episode', played, read) AND NOT ${IS_BEGUN})`
 
+/** It is muted, and the user has not chosen it all the same. */
+export const IS_MUTED_AND_UNWANTED = `(muted AND NOT starred AND NOT ${IS_BEGUN} AND states.id NOT IN (SELECT itemId FROM up_next))`
+
 /** Needs `pack`. An episode that was packed for its text alone is finished once it is read. */
-export const IS_PACKED_AND_UNFINISHED = `NOT (${IS_FINISHED} OR (NOT withMedia AND read AND NOT ${IS_BEGUN}))`
+export const IS_PACKED_AND_UNFINISHED = `NOT (${IS_FINISHED} OR (NOT withMedia AND read AND NOT ${IS_BEGUN}) OR ${IS_MUTED_AND_UNWANTED})`
 
 /** Its feed's last document listed it. */
 export const IS_LISTED = `EXISTS (
@@ -31,7 +34,8 @@ export const HAS_NO_FEED = '(states.feedId IS NULL OR states.feedId IN (SELECT i
 export const IS_DOWNLOADED = "downloads.state IN ('cached', 'incomplete', 'textOnly')"
 
 /** Needs `downloads`. It is on the device, and has yet to be read or played. */
-export const IS_READY = `${IS_DOWNLOADED} AND NOT ${IS_FINISHED} AND (downloads.state <> 'textOnly' OR NOT read OR readProgress > 0)`
+export const IS_READY = `${IS_DOWNLOADED} AND NOT ${IS_FINISHED} AND NOT ${IS_MUTED_AND_UNWANTED}
+  AND (downloads.state <> 'textOnly' OR NOT read OR readProgress > 0)`
 
 /** Needs `downloads`. The feed's artwork is not part of the item. */
 export const LACKS_PARTS = "EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = downloads.itemId AND part <> 'artwork')"

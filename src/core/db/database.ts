@@ -11,7 +11,8 @@ import { fromStored, type Param, toStored } from './values'
  * What a write changed. `items` is their fields, `arrivals` and `removals` are which items exist, `unread` is the feeds' counts,
  * and `transfers` is which downloads are running.
  */
-export type Topic = 'feeds' | 'unread' | 'items' | 'arrivals' | 'removals' | 'positions' | 'played' | 'downloads' | 'transfers' | 'upNext'
+export type Topic =
+  'feeds' | 'unread' | 'items' | 'arrivals' | 'removals' | 'positions' | 'played' | 'downloads' | 'transfers' | 'upNext' | 'mutes'
 
 export interface Db {
   query<Row = never>(sql: string, params?: Param[]): Promise<Row[]>

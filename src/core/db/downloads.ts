@@ -2,6 +2,7 @@ import { PRIORITY, type Priority } from '@/src/types/downloads'
 
 import { hasFile, LACKS_PARTS, TIME_TO_UNDO } from './conditions'
 import type { Db } from './database'
+import { duplicatesOf } from './duplicates'
 import { IDS, queryIds, queryNumber } from './statements'
 import { forgetFullTexts } from './texts'
 
@@ -40,6 +41,11 @@ export function changeDownloads(db: Db, itemIds: string[], change: (db: Db) => P
 // A lesser request takes nothing from one that is under way or was granted in full.
 const KEEPS_TERMS = "priority > excluded.priority AND state IN ('queued', 'cached', 'incomplete')"
 
+// Where one feed's copy of a story could not be had, another's is worth a try.
+const STORY_WAS_QUEUED = `EXISTS (
+  SELECT 1 FROM states AS other LEFT JOIN downloads ON downloads.itemId = other.id
+  WHERE other.id IN ${duplicatesOf('states.id')} AND other.wasQueued AND coalesce(state, '') NOT IN ('failed', 'summaryOnly'))`
+
 export interface Request {
   priority: Priority
   now: number
@@ -53,7 +59,8 @@ export function requestDownloads(db: Db, itemIds: string[], { priority, now, tex
   return db.transaction(async (tx) => {
     const ids = await queryIds(
       tx,
-      `SELECT states.id FROM json_each(?) CROSS JOIN states ON states.id = CAST(value AS INTEGER) WHERE ? OR NOT (wasQueued OR muted) ORDER BY key`,
+      `SELECT states.id FROM json_each(?) CROSS JOIN states ON states.id = CAST(value AS INTEGER)
+       WHERE ? OR NOT (wasQueued OR muted OR ${STORY_WAS_QUEUED}) ORDER BY key`,
       [itemIds, priority > PRIORITY.automatic]
     )
     await changeDownloads(tx, ids, async () => {

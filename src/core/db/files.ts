@@ -2,6 +2,7 @@ import type { FileRole, Storage } from '@/src/types/downloads'
 
 import type { Db } from './database'
 import { changeDownloads, removeDownloads, removeMedia } from './downloads'
+import { duplicatesOf } from './duplicates'
 import { IDS, queryIds, TEXTS } from './statements'
 import { forgetFullTexts } from './texts'
 import { IS_PICTURE } from './transfers'
@@ -71,8 +72,12 @@ export async function forgetTextTransfers(db: Db, itemId: string): Promise<void>
   await db.query("DELETE FROM transfers WHERE itemId = ? AND part IN ('text', 'page', 'picture')", [itemId])
 }
 
+/** A story is downloaded once, so an item without a file of its own uses its duplicate's. */
 export async function pathOf(db: Db, itemId: string, role: 'text' | 'media'): Promise<string | null> {
-  return (await pathsOf(db.query('SELECT path FROM item_files WHERE itemId = ? AND role = ?', [itemId, role]))).at(0) ?? null
+  const sql = `SELECT path FROM item_files WHERE itemId = ?1 AND role = ?2 UNION ALL
+    SELECT path FROM item_files CROSS JOIN items ON id = itemId
+    WHERE itemId IN ${duplicatesOf('?1')} AND role = ?2 AND enclosureUrl IS (SELECT enclosureUrl FROM items WHERE id = ?1)`
+  return (await pathsOf(db.query(sql, [itemId, role]))).at(0) ?? null
 }
 
 /** Those of the pictures that any download has, in the order given. */

@@ -5,7 +5,9 @@ import { kindOf } from '@/src/utils/kindOf'
 
 import { hasFile } from './conditions'
 import type { Db } from './database'
+import { findDuplicates, linkKeyOf } from './duplicates'
 import type { IdSupply } from './itemIds'
+import { judgeItems, loadMuteTest } from './mutes'
 import { IDS, insertRows, queryIds, queryNumber, queryOne, storedPicture, updateRows } from './statements'
 import { type ItemState, STATE_COLUMNS, UNTOUCHED } from './states'
 import { addToIndex, BODY_COLUMNS, reindex, wordsOf } from './texts'
@@ -70,9 +72,16 @@ export async function oldestDateIn(db: Db, feedId: string): Promise<number | nul
   return (await queryOne<Pick<Item, 'publishedAt'>>(db, sql, [feedId]))?.publishedAt ?? null
 }
 
-function withDerived<Content extends ItemContent>(item: Content): Content & { words: string; textLength: number; kind: Item['kind'] } {
+interface Derived extends Pick<Item, 'kind'> {
+  words: string
+  textLength: number
+  linkKey: string | null
+}
+
+function withDerived<Content extends ItemContent>(item: Content): Content & Derived {
   const words = item.words ?? wordsOf(item)
-  return { ...item, words, textLength: words.length, kind: kindOf(item) }
+  const kind = kindOf(item)
+  return { ...item, words, kind, textLength: words.length, linkKey: linkKeyOf({ link: item.link, kind }) }
 }
 
 /** Call inside a transaction. Gives the new ids, in order. */
@@ -82,14 +91,17 @@ export async function insertItems(db: Db, feedId: string | null, items: NewItem[
   const ids = await supplyIds(db, dates)
   // Lists tell what is new to them by this, so it rises even when the clock stands still or is set back.
   const fetchedAt = Math.max(now, await queryNumber(db, 'SELECT max(fetchedAt) + 1 FROM items'))
+  const isMuted = await loadMuteTest(db)
   const rows = items.map((item, index) => {
+    const muted = isMuted({ feedId, title: item.title, summary: item.summary })
     const site = feedId ? null : siteName(item.link ?? item.baseUrl)
-    return { ...UNTOUCHED, ...withDerived(item), id: ids[index], itemId: ids[index], feedId, site, fetchedAt }
+    return { ...UNTOUCHED, ...withDerived(item), id: ids[index], itemId: ids[index], feedId, site, muted, fetchedAt }
   })
-  await insertRows(db, 'items', ['id', 'feedId', 'site', 'publishedAt', 'fetchedAt', 'textLength', ...CONTENT_COLUMNS], rows)
-  await insertRows(db, 'states', ['id', 'feedId', 'kind', ...STATE_COLUMNS], rows)
+  await insertRows(db, 'items', ['id', 'feedId', 'site', 'publishedAt', 'fetchedAt', 'textLength', 'linkKey', ...CONTENT_COLUMNS], rows)
+  await insertRows(db, 'states', ['id', 'feedId', 'kind', 'muted', ...STATE_COLUMNS], rows)
   await insertRows(db, 'bodies', ['itemId', ...BODY_COLUMNS], rows)
   await addToIndex(db, rows)
+  await findDuplicates(db, ids)
   db.announce('arrivals', 'unread')
   return ids
 }
@@ -103,10 +115,12 @@ export async function updateContents(db: Db, items: (ItemContent & { id: string 
        FROM items WHERE states.id = ?1 AND items.id = ?1 AND (title <> ?2 OR kind <> ?3)`,
       [item.id, item.title, item.kind]
     )
-    await updateRows(db, 'items', [item.id], [...CONTENT_COLUMNS, 'textLength'], item)
+    await updateRows(db, 'items', [item.id], [...CONTENT_COLUMNS, 'textLength', 'linkKey'], item)
     await updateRows(db, 'bodies', [item.id], BODY_COLUMNS, item)
   }
   const ids = items.map(({ id }) => id)
   await reindex(db, ids)
+  await findDuplicates(db, ids)
+  await judgeItems(db, ids)
   db.announce('items')
 }

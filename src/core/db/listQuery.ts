@@ -1,8 +1,11 @@
 import type { ListQuery, Scope } from '@/src/types/lists'
 
 import { HAS_NO_FEED, IS_BEGUN, IS_DOWNLOADED, IS_READY } from './conditions'
+import type { Db } from './database'
+import { standsForItsStory } from './duplicates'
 import { feedsIn } from './feeds'
-import { matchExpression } from './searchTerms'
+import { readNote } from './notes'
+import { feedToken, matchExpression } from './searchTerms'
 import type { Param } from './values'
 
 export interface ListSql {
@@ -25,6 +28,11 @@ function feedsOf(scope: Scope): { where: string; params: Param[] } | null {
   return scope.kind === 'all' || scope.kind === 'feed' || scope.kind === 'folder' ? feedsIn(scope) : null
 }
 
+/** What the user has starred, opened or searched for is shown whether or not it is muted. */
+export function mutedStatesOf({ scope, text, state }: ListQuery): number[] {
+  return feedsOf(scope) && text === undefined ? [Number(!!state?.muted)] : [0, 1]
+}
+
 /** Left to itself the planner sorts whole scopes, so each list names the table or index that has its page at one end. */
 function startOf({ scope, sort, text, state = {} }: ListQuery): { table: string; id: string } | string {
   if (text !== undefined) return { table: 'search', id: 'search.rowid' }
@@ -36,9 +44,24 @@ function startOf({ scope, sort, text, state = {} }: ListQuery): { table: string;
   return sort === 'title' ? 'states_by_feed_title' : 'states_by_feed'
 }
 
-export function itemsOf(list: ListQuery, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
+/** A search needs the feeds' present names to become a query of the index. Without them it goes by the items' own words. */
+export type PreparedList = ListQuery & { match?: string }
+
+export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
+  const { scope, text } = list
+  if (text === undefined) return list
+  if (scope.kind !== 'feed') {
+    return { ...list, match: matchExpression(text, await db.query('SELECT id, coalesce(customTitle, title) AS title FROM feeds')) }
+  }
+  // The index skips other feeds' items far faster than a filter does, once every item in it has its feed's token.
+  const isUpgraded = (await readNote(db, 'upgradeFromId')) === null
+  return isUpgraded ? { ...list, match: `${matchExpression(text, [])} AND "${feedToken(scope.id)}"` } : list
+}
+
+export function itemsOf(list: PreparedList, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
   const { scope, kind, text, state = {} } = list
   const feeds = feedsOf(scope)
+  const storiesOnce = text === undefined && scope.kind !== 'feed' ? feeds : null
   const isIndex = typeof start === 'string'
   // The plus keeps feedId a filter, where it is not what the index is entered by.
   const feedId = isIndex && /feed|unplayed/.test(start) ? 'states.feedId' : '+states.feedId'
@@ -51,19 +74,23 @@ export function itemsOf(list: ListQuery, start = startOf(list), readStates = lis
   ]
   const conditions = [
     // Naming every value lets SQLite enter an index past these columns.
-    `muted IN (${feeds && !state.withMuted ? '0' : '0, 1'})`,
+    `muted IN (${mutedStatesOf(list).join()})`,
     `read IN (${readStates.join()})`,
     `states.kind IN (${kind ? `'${kind}'` : "'article', 'episode'"})`,
     feeds ? `${feedId} IN (SELECT id FROM feeds WHERE ${feeds.where})` : `(starred = 1 OR NOT ${HAS_NO_FEED})`,
     OWN_LISTS[scope.kind]?.condition,
     state.unplayed && "states.kind = 'episode' AND played = 0",
     state.downloaded && `+${IS_DOWNLOADED}`,
+    storiesOnce && standsForItsStory(`other.muted = states.muted AND other.feedId IN (SELECT id FROM feeds WHERE ${storiesOnce.where})`),
     text !== undefined && 'search MATCH ?'
   ]
   return {
     from: `FROM ${tables.filter(Boolean).join(' CROSS JOIN ')} WHERE ${conditions.filter(Boolean).join(' AND ')}`,
-    // An empty phrase matches nothing.
-    params: [...(feeds?.params ?? []), ...(text === undefined ? [] : [matchExpression(text) ?? '""'])],
+    params: [
+      ...(feeds?.params ?? []),
+      ...(storiesOnce?.params ?? []),
+      ...(text === undefined ? [] : [list.match ?? matchExpression(text, [])])
+    ],
     id: isIndex ? 'states.id' : start.id
   }
 }

@@ -1,4 +1,5 @@
 import type { PackTerms } from '@/src/types/downloads'
+import type { Sort } from '@/src/types/settings'
 
 import type { Db } from './database'
 import { queryOne } from './statements'
@@ -7,6 +8,11 @@ import { queryOne } from './statements'
 const DEFAULTS = {
   catalogVersion: '',
   titleOrderLanguage: '',
+  /** Items from this id down are still indexed as database 1 left them. */
+  upgradeFromId: null as number | null,
+  /** The sorts chosen for lists other than feeds and folders, and the list that was open last, by the keys of their scopes. */
+  sorts: {} as Partial<Record<string, Sort>>,
+  lastList: '',
   prunedAt: 0,
   /** The device's clock when it was last read, and the time that it was taken to be. */
   clock: null as { shown: number; trusted: number } | null,

@@ -2,7 +2,7 @@ import { htmlToText } from '@/src/core/parsing/text'
 import type { Chapter, Cue, ItemBody } from '@/src/types/records'
 
 import type { Db } from './database'
-import { indexedForm } from './searchTerms'
+import { feedToken, indexedForm } from './searchTerms'
 import { IDS, insertRows, queryNumber, queryOne, updateRows } from './statements'
 
 export const BODY_COLUMNS = [
@@ -27,6 +27,13 @@ export interface Extras {
 export interface SearchableItem extends Pick<ItemBody, 'summary' | 'contentHtml'>, Partial<Pick<Extras, 'cues' | 'fullText'>> {
   id: string
   title: string
+  author: string | null
+}
+
+interface Source {
+  feedId: string | null
+  /** What names an item that has no feed. */
+  site: string | null
 }
 
 export function getBody(db: Db, itemId: string): Promise<ItemBody | null> {
@@ -65,9 +72,9 @@ export async function forgetFullTexts(db: Db, itemIds: string[]): Promise<void> 
   await reindex(db, ids)
 }
 
-export function searchableItems(db: Db, ids: string[]): Promise<SearchableItem[]> {
+export function searchableItems(db: Db, ids: string[]): Promise<(SearchableItem & Source)[]> {
   return db.query(
-    `SELECT id, title, summary, contentHtml, fullText, cues
+    `SELECT id, feedId, site, title, author, summary, contentHtml, fullText, cues
      FROM items JOIN bodies ON bodies.itemId = id LEFT JOIN extras ON extras.itemId = id WHERE id IN ${IDS}`,
     [ids]
   )
@@ -82,12 +89,13 @@ export function writtenTexts({ summary, contentHtml, fullText }: Omit<Searchable
 
 /** What the index holds of an item. */
 export function wordsOf(item: Omit<SearchableItem, 'id'>): string {
-  return indexedForm([item.title, ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
+  return indexedForm([item.title, item.author ?? '', ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
 }
 
 /** A caller with many items works out their words beforehand, a few at a time. */
-export async function addToIndex(db: Db, items: (SearchableItem & { words?: string })[]): Promise<void> {
-  const rows = items.map((item) => ({ rowid: item.id, words: item.words ?? wordsOf(item) }))
+export async function addToIndex(db: Db, items: (SearchableItem & Source & { words?: string })[]): Promise<void> {
+  const sourceOf = ({ feedId, site }: Source): string => (feedId ? feedToken(feedId) : indexedForm([site ?? '']))
+  const rows = items.map((item) => ({ rowid: item.id, words: `${item.words ?? wordsOf(item)} + ${sourceOf(item)}` }))
   // FTS5 starts a new segment whenever a rowid is lower than the last.
   rows.sort((one, other) => Number(one.rowid) - Number(other.rowid))
   await insertRows(db, 'search', ['rowid', 'words'], rows)

@@ -16,6 +16,8 @@ import type { CheckedClock } from '@/src/types/clock'
 import { coalesce } from '@/src/utils/coalesce'
 import { DAY } from '@/src/utils/time'
 
+import { endExpiredMutes } from './muting'
+
 const PRUNED_KEYS_LAST = 180 * DAY
 
 export interface CleanUp {
@@ -65,6 +67,7 @@ export function createCleanUp({ db, settings, cache, playback, logins, clock }: 
     pruneIfDue: coalesce(async () => {
       await clock.save()
       await finishCancellations(db, clock.now())
+      await endExpiredMutes(db, clock.now())
       await followShowOptions(db, clock.trustedNow())
       if (Math.abs(clock.trustedNow() - (await readNote(db, 'prunedAt'))) >= DAY) await prune()
     }),

@@ -1,7 +1,7 @@
 import type { Db } from '@/src/core/db/database'
 import { requestDownloads } from '@/src/core/db/downloads'
 import { articlesAmong } from '@/src/core/db/enclosures'
-import { listPage, unreadIds } from '@/src/core/db/lists'
+import { listIds, listPage } from '@/src/core/db/lists'
 import { termPatterns } from '@/src/core/db/searchTerms'
 import { holdForUndo, type Mark, setItemState, setMark } from '@/src/core/db/states'
 import { searchableItems } from '@/src/core/db/texts'
@@ -64,8 +64,10 @@ export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library 
     setPlayed: (itemIds, played) => mark(itemIds, 'played', played),
     setStarred: (itemIds, starred) => mark(itemIds, 'starred', starred),
 
-    markListRead: async (list, arrivedBy, olderThanDays) =>
-      mark(await unreadIds(db, list, arrivedBy, olderThanDays ? clock.now() - olderThanDays * DAY : Infinity), 'read', true),
+    async markListRead(list, arrivedBy, olderThanDays) {
+      const unread = { ...list, state: { ...list.state, unread: true } }
+      return mark(await listIds(db, unread, arrivedBy, olderThanDays ? clock.now() - olderThanDays * DAY : Infinity), 'read', true)
+    },
 
     async page(list, cursor = null) {
       if (list.text !== undefined) return withExcerpts(await listPage(db, list, cursor), list.text)

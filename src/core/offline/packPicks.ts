@@ -1,6 +1,7 @@
 import type { Candidate } from '@/src/core/db/candidates'
 import type { PackPick } from '@/src/types/downloads'
 import type { Settings } from '@/src/types/settings'
+import { groupBy } from '@/src/utils/groupBy'
 import { MEGABYTE } from '@/src/utils/limits'
 
 const TYPICAL = { articleBytes: 0.3 * MEGABYTE, articleSec: 4 * 60, episodeSec: 45 * 60, bytesPerSec: 16_000 }
@@ -57,6 +58,17 @@ function filling(seconds: number, items: Candidate[], weigh: Weigh): Candidate[]
 
 const distinct = (items: Candidate[]): Candidate[] => [...new Map(items.map((item) => [item.id, item])).values()]
 const total = (items: Candidate[], weigh: Weigh): number => items.reduce((sum, item) => sum + weigh(item), 0)
+
+/** The items whose story another of them tells: one that is downloaded or on its way, or else the first. */
+export function repeatsAmong(items: Candidate[]): Set<string> {
+  const stories = [...groupBy(items, ({ id, storyKey }) => storyKey ?? id).values()]
+  return new Set(
+    stories.flatMap((same) => {
+      const taken = same.find(({ hasText, hasMedia, cachedState }) => hasText || hasMedia || cachedState === 'queued') ?? same[0]
+      return same.flatMap(({ id }) => (id === taken.id ? [] : id))
+    })
+  )
+}
 
 /** What to take of one kind, the most important first. */
 function choose(

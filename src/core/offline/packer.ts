@@ -14,7 +14,7 @@ import type { FeedScope } from '@/src/types/lists'
 import { DAY, MINUTE } from '@/src/utils/time'
 
 import type { Cache } from './cache'
-import { type PackCandidates, pickForTrip, withinRoom } from './packPicks'
+import { type PackCandidates, pickForTrip, repeatsAmong, withinRoom } from './packPicks'
 import { networkWait } from './rules'
 
 const RECENT = 30 * DAY
@@ -73,17 +73,20 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     const perFeed = (count: number, among: number): number => Math.max(CANDIDATES.leastPerFeed, Math.ceil(count / (among || 1)))
     const articles = perFeed(CANDIDATES.articles, feeds.filter(({ unread, isShow }) => unread > 0 && !isShow).length)
     const episodes = perFeed(CANDIDATES.episodes, feeds.filter(({ unplayed }) => unplayed > 0).length)
-    const wanted = (...lists: candidates.Candidate[][]): candidates.Candidate[] =>
-      lists.flat().filter((item) => isWanted(item) && !playsElsewhere(item))
-    const newest = wanted(
-      await candidates.newestUnreadArticles(db, scope, articles, since),
-      await candidates.newestUnplayedEpisodes(db, scope, episodes, since)
-    )
+    const chosen = [...(await candidates.upNextIn(db, scope)), ...(await candidates.begunIn(db, scope, recentSince)), ...packed]
+    const stars = await candidates.unfinishedStarsIn(db, scope)
+    const serials = await candidates.nextOfSerials(db, scope, episodes)
+    const newest = [
+      ...(await candidates.newestUnreadArticles(db, scope, articles, since)),
+      ...(await candidates.newestUnplayedEpisodes(db, scope, episodes, since))
+    ]
+    const repeats = repeatsAmong([chosen, stars, serials, newest].flat())
+    const isTaken = (item: candidates.Candidate): boolean => !repeats.has(item.id) && isWanted(item) && !playsElsewhere(item)
     return {
-      chosen: wanted(await candidates.upNextIn(db, scope), await candidates.begunIn(db, scope, recentSince), packed),
-      stars: wanted(await candidates.unfinishedStarsIn(db, scope)),
-      serials: wanted(await candidates.nextOfSerials(db, scope, episodes)),
-      newest: newest.sort((one, other) => other.publishedAt - one.publishedAt),
+      chosen: chosen.filter(isTaken),
+      stars: stars.filter(isTaken),
+      serials: serials.filter(isTaken),
+      newest: newest.filter(isTaken).sort((one, other) => other.publishedAt - one.publishedAt),
       recentSince
     }
   }

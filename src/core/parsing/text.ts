@@ -1,5 +1,7 @@
 import { decode } from 'html-entities'
 
+import { asSeen } from './asSeen'
+
 const BLOCKS =
   'p|br|hr|div|h[1-6]|[uod]l|li|d[dt]|t[dhr]|table|caption|blockquote|pre|figure|figcaption|img|' +
   'section|article|aside|header|footer|main|nav|address|details|summary|center|option'
@@ -17,7 +19,7 @@ const MAYBE_NOT_A_CHARACTER = new RegExp(NOT_A_CHARACTER.source)
 const LONGEST_ENTITY = 34
 
 export function htmlToText(html: string): string {
-  const text = html.includes('<') ? html.replace(UNSEEN, '').replace(BLOCK_TAG, ' ').replace(OTHER_TAG, '') : html
+  const text = html.includes('<') ? asSeen(html.replace(UNSEEN, '')).replace(BLOCK_TAG, ' ').replace(OTHER_TAG, '') : html
   return oneLine(decode(text, { scope: 'attribute' }))
 }
 

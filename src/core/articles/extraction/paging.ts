@@ -1,7 +1,6 @@
-import { originOf, webAddress } from '@/src/utils/address'
+import { originOf, pageKey, webAddress } from '@/src/utils/address'
 
 import { type HtmlElement, textOf } from '../tree'
-import { pageKey } from './addresses'
 
 export interface NextPage {
   url: string

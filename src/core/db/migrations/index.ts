@@ -3,8 +3,8 @@ import { ENTRIES } from './version2/entries'
 import { FEEDS } from './version2/feeds'
 import { HIGHLIGHTS } from './version2/highlights'
 import { ITEMS } from './version2/items'
-import { MUTES } from './version2/mutes'
+import { LISTS } from './version2/lists'
 import { OFFLINE } from './version2/offline'
 
 /** Each entry takes the database to the next version. Add to the end, and never change one that has been released. */
-export const MIGRATIONS: readonly string[] = [VERSION_1, [FEEDS, ITEMS, OFFLINE, ENTRIES, MUTES, HIGHLIGHTS].join('')]
+export const MIGRATIONS: readonly string[] = [VERSION_1, [FEEDS, ITEMS, OFFLINE, ENTRIES, LISTS, HIGHLIGHTS].join('')]

@@ -1,3 +1,10 @@
+/** Adds a row of `states` to its feed's counts, or takes it off. */
+const count = (sign: '+' | '-', row: 'new' | 'old'): string => `
+  UPDATE feeds SET unread = unread ${sign} (NOT ${row}.read),
+    unreadEpisodes = unreadEpisodes ${sign} (${row}.kind = 'episode' AND NOT ${row}.read),
+    unplayed = unplayed ${sign} (${row}.kind = 'episode' AND NOT ${row}.played)
+  WHERE id = ${row}.feedId AND NOT ${row}.muted;`
+
 export const ITEMS = `
   -- What the user did with each item. A mark's time is when it was last set or taken off, and 0 when that is unknown.
   CREATE TABLE states (
@@ -73,19 +80,9 @@ export const ITEMS = `
 
   CREATE TRIGGER item_moved AFTER UPDATE OF feedId ON items
   BEGIN UPDATE states SET feedId = new.feedId WHERE id = new.id; END;
-  CREATE TRIGGER count_added AFTER INSERT ON states BEGIN
-    UPDATE feeds SET unread = unread + (NOT new.read AND NOT new.muted), unplayed = unplayed + (new.kind = 'episode' AND NOT new.played AND NOT new.muted)
-    WHERE id = new.feedId;
-  END;
-  CREATE TRIGGER count_removed AFTER DELETE ON states BEGIN
-    UPDATE feeds SET unread = unread - (NOT old.read AND NOT old.muted), unplayed = unplayed - (old.kind = 'episode' AND NOT old.played AND NOT old.muted)
-    WHERE id = old.feedId;
-  END;
-  CREATE TRIGGER count_changed AFTER UPDATE OF read, played, muted, kind, feedId ON states BEGIN
-    UPDATE feeds SET
-      unread = unread + (id IS new.feedId AND NOT new.read AND NOT new.muted) - (id IS old.feedId AND NOT old.read AND NOT old.muted),
-      unplayed = unplayed + (id IS new.feedId AND new.kind = 'episode' AND NOT new.played AND NOT new.muted)
-        - (id IS old.feedId AND old.kind = 'episode' AND NOT old.played AND NOT old.muted)
-    WHERE id IN (old.feedId, new.feedId);
-  END;
+  ALTER TABLE feeds ADD COLUMN unreadEpisodes INTEGER NOT NULL DEFAULT 0;
+  UPDATE feeds SET unreadEpisodes = (SELECT count(*) FROM states WHERE feedId = feeds.id AND muted = 0 AND read = 0 AND kind = 'episode');
+  CREATE TRIGGER count_added AFTER INSERT ON states BEGIN ${count('+', 'new')} END;
+  CREATE TRIGGER count_removed AFTER DELETE ON states BEGIN ${count('-', 'old')} END;
+  CREATE TRIGGER count_changed AFTER UPDATE OF read, played, muted, kind, feedId ON states BEGIN ${count('-', 'old')} ${count('+', 'new')} END;
 `

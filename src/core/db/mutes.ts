@@ -1,0 +1,80 @@
+import { PRIORITY } from '@/src/types/downloads'
+import type { Mute } from '@/src/types/lists'
+import type { Item } from '@/src/types/records'
+import { chunks } from '@/src/utils/chunks'
+
+import { IS_MUTED_AND_UNWANTED } from './conditions'
+import type { Db } from './database'
+import { phraseExpression, phraseFinder } from './searchTerms'
+import { IDS, queryIds } from './statements'
+
+const ITEMS_PER_STEP = 200
+
+type Judged = Pick<Item, 'id' | 'feedId' | 'title' | 'summary'>
+
+/** The latest first. */
+export function listMutes(db: Db): Promise<Mute[]> {
+  return db.query(
+    `SELECT mutes.*, coalesce(customTitle, title) AS feedTitle FROM mutes LEFT JOIN feeds ON feeds.id = feedId
+     WHERE deleted IS NOT 1 ORDER BY mutes.id DESC`
+  )
+}
+
+export async function insertMute(db: Db, { phrase, feedId, endsAt }: Omit<Mute, 'id' | 'feedTitle'>): Promise<string> {
+  const sql = 'INSERT INTO mutes (phrase, feedId, endsAt) VALUES (?, ?, ?) RETURNING id'
+  return (await db.query<{ id: string }>(sql, [phrase, feedId, endsAt]))[0].id
+}
+
+export async function deleteMutes(db: Db, ids: string[]): Promise<void> {
+  await db.query(`DELETE FROM mutes WHERE id IN ${IDS}`, [ids])
+}
+
+/** Gives a function that says whether the stored mutes hide an item. */
+export async function loadMuteTest(db: Db): Promise<(item: Omit<Judged, 'id'>) => boolean> {
+  const mutes = await listMutes(db)
+  if (mutes.length === 0) return () => false
+  const mutesIn = phraseFinder(mutes)
+  return ({ feedId, title, summary }) => mutesIn([title, summary]).some((mute) => mute.feedId === null || mute.feedId === feedId)
+}
+
+/** Gives the ids of the items that this has newly muted. */
+export async function judgeItems(db: Db, itemIds: string[]): Promise<string[]> {
+  const isMuted = await loadMuteTest(db)
+  const changed: Record<'muted' | 'unmuted', string[]> = { muted: [], unmuted: [] }
+  for (const ids of chunks(itemIds, ITEMS_PER_STEP)) {
+    const items = await db.query<Judged & { muted: boolean }>(
+      `SELECT id, items.feedId, title, summary, muted FROM items CROSS JOIN states USING (id) CROSS JOIN bodies ON itemId = id WHERE id IN ${IDS}`,
+      [ids]
+    )
+    for (const item of items) if (isMuted(item) !== item.muted) changed[item.muted ? 'unmuted' : 'muted'].push(item.id)
+  }
+  const ids = [...changed.muted, ...changed.unmuted]
+  if (ids.length > 0) {
+    await db.query(`UPDATE states SET muted = NOT muted WHERE id IN ${IDS}`, [ids])
+    db.announce('mutes', 'items', 'unread')
+  }
+  return changed.muted
+}
+
+/**
+ * Call in the transaction that changes the mutes, with the phrases that it adds or removes; without them every mute is applied afresh.
+ * Lists read only the result, so they cost the same however many mutes there are. Gives the ids of the newly muted items.
+ */
+export async function applyMutes(db: Db, changedPhrases?: string[]): Promise<string[]> {
+  const phrases = changedPhrases ?? (await listMutes(db)).map(({ phrase }) => phrase)
+  const ids = await queryIds(db, 'SELECT rowid FROM search WHERE search MATCH ? UNION SELECT id FROM states WHERE muted = 1', [
+    phrases.map(phraseExpression).join(' OR ') || '""'
+  ])
+  db.announce('mutes')
+  return judgeItems(db, ids)
+}
+
+/** Those of some muted items whose downloads the app queued by itself, and have yet to arrive. */
+export function queuedUnasked(db: Db, itemIds: string[]): Promise<string[]> {
+  return queryIds(
+    db,
+    `SELECT id FROM downloads CROSS JOIN states ON id = itemId
+     WHERE state = 'queued' AND priority IN (${PRIORITY.automatic}, ${PRIORITY.pack}) AND ${IS_MUTED_AND_UNWANTED} AND +id IN ${IDS}`,
+    [itemIds]
+  )
+}
