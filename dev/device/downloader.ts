@@ -1,13 +1,11 @@
-import type { Downloader, DownloadRequest, Fetch } from '@/src/types/device'
+import type { Downloader, DownloadRequest, Fetch, Files } from '@/src/types/device'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
-
-import { files } from './files'
 
 const REDIRECTS = [301, 302, 303, 307, 308]
 
 /** Like Android's, it writes straight to the destination. */
-export function createDownloader(fetch: Fetch): Downloader {
+export function createDownloader(fetch: Fetch, files: Files): Downloader {
   return {
     runsWhileSuspended: false,
     async download(request) {

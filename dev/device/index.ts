@@ -47,7 +47,7 @@ export function createBrowserDevice(): BrowserDevice {
       secrets,
       fetch,
       files,
-      downloader: createDownloader(fetch),
+      downloader: createDownloader(fetch, files),
       audio: createBrowserAudio(),
       video: video.player,
       speech,
