@@ -30,6 +30,12 @@ export function createMediaPlayer(media: HTMLMediaElement): MediaPlayer {
       media.defaultPlaybackRate = rate
       media.playbackRate = rate
     },
+    dismiss() {
+      media.removeAttribute('src')
+      media.load()
+    },
+    // A media element sends no login at all.
+    guardsLogin: () => false,
     subscribe
   }
 }

@@ -50,7 +50,7 @@ test('a speed applies at once, and to the show’s other episodes', async ({ app
 
   await app.button('Back').tap()
   await app.item(THUNDER).tap()
-  await app.button('Forward 15 seconds').tap()
+  await app.button('Forward 15 seconds').first().tap()
   await app.button('Play').tap()
   await expect.poll(sound).toMatchObject({ isPlaying: true, speed: 1.5, starts: [15] })
   await expect(app.button('Speed, 1.5×')).toBeVisible()

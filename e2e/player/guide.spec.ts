@@ -48,6 +48,7 @@ test('offline, the transcript seeks on a tap and follows what is said', async ({
     await expect(app.button(line)).toHaveAttribute('aria-current', 'true')
     await expect(app.button(line)).toBeInViewport({ ratio: 1 })
   }
+  await app.button(/^0:54/).scrollIntoViewIfNeeded()
   await app.button(`Open player: ${THUNDER}`).tap()
   await expect(app.button('Back 15 seconds')).toBeInViewport()
 })

@@ -24,17 +24,39 @@ test.beforeEach(async ({ dev, app }) => {
   }
 })
 
-test('Up next can be put in order, and a removal undone', async ({ app }) => {
-  await app.button('Back').tap()
-  await app.openList('Up next')
+test('Up next is reached from the Player, put in order by dragging or from a menu, and cleared with Undo', async ({ page, app, touch }) => {
+  await app.item(TIDES).tap()
+  await app.button('Up next').tap()
   await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(THUNDER, DAWN, MOON))
 
-  await app.rows.filter({ hasText: MOON }).getByRole('button', { name: 'Move up' }).tap()
-  await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(THUNDER, MOON, DAWN))
-  await app.rows.filter({ hasText: MOON }).getByRole('button', { name: 'Remove from Up next' }).tap()
-  await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(THUNDER, DAWN))
+  await touch.drag(app.row(THUNDER).getByTestId('drag-handle'), { y: 170 })
+  await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(DAWN, MOON, THUNDER))
+  await app.row(MOON).getByRole('button', { name: 'More options' }).tap()
+  await app.choose('Move up')
+  await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(MOON, DAWN, THUNDER))
+
+  await app.button('Clear').tap()
+  await expect(page.getByRole('heading', { name: 'Nothing is queued' })).toBeVisible()
   await app.button('Undo').tap()
-  await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(THUNDER, MOON, DAWN))
+  await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(MOON, DAWN, THUNDER))
+})
+
+test('Up next shows the time that is left after a seek', async ({ app }) => {
+  await app.item(THUNDER).tap()
+  await app.button('Up next').tap()
+  await expect(app.row(THUNDER)).toContainText('1 min')
+  await app.item(THUNDER).tap()
+  await app.button('Forward 15 seconds').tap()
+  await app.button('Back').tap()
+  await expect(app.row(THUNDER)).toContainText('45 s left')
+})
+
+test('Next episode turns the Player to the first in Up next', async ({ page, app, sound }) => {
+  await app.item(TIDES).tap()
+  await app.button('Play').tap()
+  await app.button('Next episode').tap()
+  await expect(page.getByRole('heading', { name: THUNDER })).toBeVisible()
+  await expect.poll(sound).toMatchObject({ isPlaying: true })
 })
 
 test('offline, an episode that ends gives way to the next one that is downloaded', async ({ page, dev, app, touch, sound }) => {
@@ -50,8 +72,9 @@ test('offline, an episode that ends gives way to the next one that is downloaded
   await app.button('Back').tap()
   await expect(app.row(TIDES)).toContainText('Played')
   await expect(app.item(TIDES)).not.toHaveAccessibleName(/Unread/)
-  await app.button('Back').tap()
-  await expect(app.button('Up next, 2 items')).toBeVisible()
+  await app.item(DAWN).tap()
+  await app.button('Up next').tap()
+  await expect(app.rows.filter({ hasText: 'Download needed to play offline' })).toHaveCount(2)
 })
 
 test('a sleep timer for the end of the episode leaves Up next waiting', async ({ page, app, touch, sound }) => {
@@ -63,7 +86,8 @@ test('a sleep timer for the end of the episode leaves Up next waiting', async ({
   await app.button('Back').tap()
 
   await expect(app.row(TIDES)).toContainText('Played')
-  await app.button('Back').tap()
-  await expect(app.button('Up next, 3 items')).toBeVisible()
+  await app.item(TIDES).tap()
+  await app.button('Up next').tap()
+  await expect(app.rows).toHaveCount(3)
   expect(await sound()).toMatchObject({ isPlaying: false })
 })

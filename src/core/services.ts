@@ -28,7 +28,6 @@ import { createPlayback, type Playback } from './playback/playback'
 import { createLogins, type Logins } from './settings/logins'
 import { createSettings, type SettingsService } from './settings/settings'
 import { createSharer, type Sharer } from './exchange/sharing'
-import { createReadAloud, type ReadAloud } from './playback/readAloud'
 import type { CheckedClock } from '@/src/types/clock'
 import type { Device } from '@/src/types/device'
 import { createGestures, type Gestures } from '@/src/utils/gestures'
@@ -53,7 +52,6 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifie
   downloads: Downloads
   playback: Playback
   extras: EpisodeExtras
-  readAloud: ReadAloud
   sharer: Sharer
   backups: Backups
   cleanUp: CleanUp
@@ -87,7 +85,7 @@ function untilItWorks<Result>(create: () => Promise<Result>): () => Promise<Resu
 }
 
 async function createServices(device: Device, settings: SettingsService): Promise<Services> {
-  const { onScreen, notifier, files, sharing, downloader, background, audio, video, speech } = device
+  const { onScreen, notifier, files, sharing, downloader, background } = device
   const [db] = await Promise.all([device.openSql().then((connection) => openDatabase(connection)), device.network.check()])
   const clock = await createCheckedClock(db, device.clock)
   const errors = createEmitter<unknown>()
@@ -99,12 +97,14 @@ async function createServices(device: Device, settings: SettingsService): Promis
   const logins = createLogins(db, device.secrets)
 
   const extras = createEpisodeExtras({ db, http, logins })
-  const playback = await createPlayback({ db, logins, files, network, audio, video, clock, report })
 
   const cache = createCache({ db, files, settings, clock })
   const articles = createArticleDownloads({ db, http, logins, files, clock, cache, gestures })
   const fetchPart = createPartFetcher({ db, http, logins, cache, articles, extras, downloader, files, clock, onScreen })
   const queue = createQueue({ db, settings, cache, fetchPart, network, clock, report })
+  const downloads = createDownloads({ db, queue, cache, settings, network, clock })
+  const reader = createReader({ db, files, clock })
+  const playback = await createPlayback({ ...device, clock, network, db, http, logins, settings, downloads, reader, extras, report })
 
   const ingest = createIngest({ db, clock })
   const refresher = createRefresher({ db, http, ingest, logins, clock, network })
@@ -139,9 +139,8 @@ async function createServices(device: Device, settings: SettingsService): Promis
     imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
     opml: createOpml(db, sharing),
     muting: createMuting({ db, clock }),
-    reader: createReader({ db, files, clock }),
-    downloads: createDownloads({ db, queue, cache, settings, network, clock }),
-    readAloud: createReadAloud({ speech, playback }),
+    reader,
+    downloads,
     sharer: createSharer(db, sharing),
     backups: createBackups({ db, settings, ingest, articles, files, sharing, clock }),
     savedLinks: createSavedLinks({ db, clock })

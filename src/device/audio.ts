@@ -1,17 +1,19 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
-import type { AudioLockScreenOptions, AudioMetadata, AudioMode, AudioPlayer, AudioStatus } from 'expo-audio'
+import type { AudioLockScreenOptions, AudioMode, AudioPlayer, AudioStatus } from 'expo-audio'
 import { Platform } from 'react-native'
 
 import type { MediaPlayer, MediaSource, PlayerStatus } from '@/src/types/device'
 import { createEmitter } from '@/src/utils/observable'
 
 import { LOADING } from './playerStatus'
+import { guardsLogin, nativeSource } from './streaming'
+
+/** Our patch adds what the player was last asked to do, by the app or by the system. */
+type PatchedStatus = AudioStatus & { playWhenReady?: boolean }
 
 const MODE: Partial<AudioMode> = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' }
 // Left to guess, iOS takes an episode that is still loading for a live stream, and hides the seek bar for good.
 const LOCK_SCREEN: AudioLockScreenOptions = { showSeekBackward: true, showSeekForward: true, isLiveStream: false }
-// Android keeps the previous artwork unless it is given some that it cannot draw.
-const NO_ARTWORK = Platform.OS === 'android' ? 'file:///dev/null' : undefined
 // On iOS, `medium` is the algorithm meant for speech.
 const PITCH_QUALITY = Platform.OS === 'ios' ? 'medium' : 'high'
 
@@ -21,21 +23,30 @@ function reclaimSound(player: AudioPlayer): void {
   else void setAudioModeAsync(MODE)
 }
 
+/** Android keeps the previous artwork unless it is given some that it cannot draw. iOS asks again for a dead address twice a second. */
+function lockScreenArtwork(uri: string | null): string | undefined {
+  if (Platform.OS === 'android') return uri ?? 'file:///dev/null'
+  return uri?.startsWith('file:') ? uri : undefined
+}
+
 export function createAudio(): MediaPlayer {
   const { emit, subscribe } = createEmitter<PlayerStatus>()
   // One player for the life of the process: iOS adds a second set of lock-screen handlers for a second player.
   let player: AudioPlayer | undefined
   let updates: { remove(): void } | undefined
-  let metadata: AudioMetadata = {}
   let onLockScreen = false
   let rate = 1
   let last = LOADING
   let atEnd = false
+  let askedToPlay = false
 
   function report({ didJustFinish, error }: AudioStatus): void {
     if (!player) return
     // An event can be older than the last pause, so the lasting state is read afresh.
-    const { isBuffering, currentTime, duration, playbackRate } = player.currentStatus
+    const status: PatchedStatus = player.currentStatus
+    const { isBuffering, currentTime, duration, playbackRate, playWhenReady = player.playing || (isBuffering && askedToPlay) } = status
+    const command = playWhenReady === askedToPlay || didJustFinish || error ? undefined : playWhenReady ? 'play' : 'pause'
+    askedToPlay = playWhenReady
     const playing = player.playing && !didJustFinish
     if (playing && !last.playing) reclaimSound(player)
     // iOS resumes at normal speed after a call.
@@ -43,42 +54,57 @@ export function createAudio(): MediaPlayer {
     last = {
       loaded: !error && (last.loaded || player.isLoaded),
       playing,
-      buffering: !error && isBuffering,
+      // An Android player is idle after an error, and an earlier event must not pass that off as a pause.
+      buffering: !error && (isBuffering || status.playbackState === 'idle'),
       positionSec: currentTime,
       durationSec: duration,
       justFinished: didJustFinish && !atEnd,
       failed: Boolean(error)
     }
     atEnd = didJustFinish
-    emit(last)
+    emit({ ...last, command })
   }
 
-  async function load({ uri, headers, title, artist, artworkUri }: MediaSource): Promise<void> {
+  async function load(source: MediaSource): Promise<void> {
     updates?.remove()
     player ??= createAudioPlayer(null, { keepAudioSessionActive: true })
-    player.pause()
+    pause()
     // The previous source's last events pass unheard during this wait.
     await setAudioModeAsync(MODE)
-    player.replace({ uri, headers })
+    player.replace(nativeSource(source))
     setRate(rate)
     last = LOADING
+    atEnd = false
     updates?.remove()
     updates = player.addListener('playbackStatusUpdate', report)
-    metadata = { title, artist, artworkUrl: artworkUri || NO_ARTWORK }
+    const metadata = { title: source.title, artist: source.artist, artworkUrl: lockScreenArtwork(source.artworkUri) }
     if (onLockScreen) player.updateLockScreenMetadata(metadata)
+    // This also starts the service without which Android stops background audio after three minutes.
+    else player.setActiveForLockScreen(true, metadata, LOCK_SCREEN)
+    onLockScreen = true
   }
 
   function play(): void {
     if (!player) return
-    // This also starts the service without which Android stops background audio after three minutes.
-    if (!onLockScreen) player.setActiveForLockScreen(true, metadata, LOCK_SCREEN)
-    onLockScreen = true
     try {
       player.play()
+      askedToPlay = true
     } catch {
       // iOS refuses to start during a call, so the episode stays paused.
-      emit({ ...last, justFinished: false, failed: false })
+      emit({ ...last, justFinished: false, failed: false, command: 'pause' })
     }
+  }
+
+  function pause(): void {
+    player?.pause()
+    askedToPlay = false
+  }
+
+  function dismiss(): void {
+    // iOS would keep its handlers, and add a second set for the next episode.
+    if (Platform.OS === 'ios' || !onLockScreen) return
+    player?.clearLockScreenControls()
+    onLockScreen = false
   }
 
   function setRate(next: number): void {
@@ -86,5 +112,5 @@ export function createAudio(): MediaPlayer {
     player?.setPlaybackRate(rate, PITCH_QUALITY)
   }
 
-  return { load, play, pause: () => player?.pause(), seek: async (positionSec) => player?.seekTo(positionSec, 0, 0), setRate, subscribe }
+  return { load, play, pause, seek: async (positionSec) => player?.seekTo(positionSec, 0, 0), setRate, dismiss, guardsLogin, subscribe }
 }

@@ -20,7 +20,6 @@ import { sharing } from './sharing'
 import { speech } from './speech'
 import { openSql } from './sql'
 import { openSqlFile } from './sqlFile'
-import { withNativeRequests } from './streaming'
 import { createVideo } from './video'
 
 interface Phone {
@@ -31,10 +30,6 @@ interface Phone {
 export function createPhone(catalog: Catalog): Phone {
   const onScreen = createOnScreen()
   const video = createVideo()
-  // Video has no lock-screen controls, and the library pauses it only while its picture is mounted.
-  onScreen.subscribe((visible) => {
-    if (!visible) video.player.pause()
-  })
 
   return {
     device: {
@@ -45,8 +40,8 @@ export function createPhone(catalog: Catalog): Phone {
       fetch: fetchOnce,
       files,
       downloader,
-      audio: withNativeRequests(createAudio()),
-      video: withNativeRequests(video.player),
+      audio: createAudio(),
+      video: video.player,
       speech,
       notifier: createNotifier(),
       ...createNetwork(),

@@ -1,39 +1,18 @@
-import type { MediaPlayer, MediaSource } from '@/src/types/device'
+import { Platform } from 'react-native'
+
+import type { MediaSource } from '@/src/types/device'
 import { webAddress } from '@/src/utils/address'
-import { LIMITS } from '@/src/utils/limits'
-import { SECOND } from '@/src/utils/time'
 
-import { nativeRequest } from './nativeRequest'
+import { escapeAddress } from './nativeRequest'
 
-async function nativeSource(source: MediaSource): Promise<MediaSource> {
-  if (!webAddress(source.uri)) return source
-  try {
-    const deadline = AbortSignal.timeout(LIMITS.silenceSec * SECOND)
-    const { url, headers } = await nativeRequest({ url: source.uri, headers: source.headers }, deadline)
-    return { ...source, uri: url, headers }
-  } catch {
-    // Nobody knows where the login would end up. Without it, the player meets the failure and reports it.
-    return { ...source, headers: {} }
-  }
+/** A playlist names further addresses, and each of them would be sent the same headers. */
+const PLAYLIST = /\.(?:m3u8?|mpd|isml?)\b/i
+
+export function nativeSource({ uri, headers }: MediaSource): Pick<MediaSource, 'uri' | 'headers'> {
+  return { uri: webAddress(uri) ? escapeAddress(uri) : uri, headers }
 }
 
-/** Passes a player's streams through `nativeRequest`. */
-export function withNativeRequests(player: MediaPlayer): MediaPlayer {
-  let pending: Promise<MediaSource> | null = null
-  return {
-    ...player,
-    async load(source) {
-      const request = nativeSource(source)
-      pending = request
-      player.pause()
-      const ready = await request
-      if (pending !== request) return
-      pending = null
-      await player.load(ready)
-    },
-    subscribe: (listener) =>
-      player.subscribe((status) => {
-        if (!pending) listener(status)
-      })
-  }
+/** Players follow redirects themselves. iOS may take a login along. Android drops it at any other origin, even from http to https. */
+export function guardsLogin(uri: string): boolean {
+  return Platform.OS === 'android' && uri.startsWith('https:') && !PLAYLIST.test(uri)
 }

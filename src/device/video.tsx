@@ -7,6 +7,7 @@ import type { VideoViewProps } from '@/src/types/views'
 import { createEmitter, createStore } from '@/src/utils/observable'
 
 import { LOADING } from './playerStatus'
+import { guardsLogin, nativeSource } from './streaming'
 
 interface Clip {
   native: VideoPlayer
@@ -15,8 +16,8 @@ interface Clip {
 }
 
 /** Each source has a native player of its own, so that no late event can be taken for the next source's. */
-function openClip({ uri, headers }: MediaSource, onStatus: (status: PlayerStatus) => void): Clip {
-  const native = createVideoPlayer({ uri, headers })
+function openClip(source: MediaSource, onStatus: (status: PlayerStatus) => void): Clip {
+  const native = createVideoPlayer(nativeSource(source))
   native.preservesPitch = true
   native.audioMixingMode = 'doNotMix'
   native.timeUpdateEventInterval = 0.5
@@ -66,12 +67,16 @@ export function createVideo(): { player: MediaPlayer; View: ComponentType<VideoV
     native.play()
   }
 
+  function replace(clip: Clip | null): void {
+    const previous = current.get()
+    current.set(clip)
+    previous?.close()
+  }
+
   const player: MediaPlayer = {
-    async load(source) {
-      const previous = current.get()
-      current.set(openClip(source, emit))
-      previous?.close()
-    },
+    load: async (source) => replace(openClip(source, emit)),
+    dismiss: () => replace(null),
+    guardsLogin,
     play,
     pause: () => current.get()?.native.pause(),
     seek: async (positionSec) => current.get()?.seek(positionSec),

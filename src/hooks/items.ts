@@ -4,7 +4,6 @@ import { useServices } from '@/src/context/Services'
 import type { Db } from '@/src/core/db/database'
 import { getItems } from '@/src/core/db/items'
 import { countItems } from '@/src/core/db/lists'
-import { listUpNext } from '@/src/core/db/upNext'
 import type { ListQuery } from '@/src/types/lists'
 import type { Item } from '@/src/types/records'
 
@@ -43,8 +42,4 @@ export function useItem(id: string, asListed?: Item): Item | null | undefined {
 
 export function useItemCount(list: ListQuery): number | undefined {
   return useStored(['count', list], ['items', 'positions', 'arrivals', 'removals'], (db) => countItems(db, list))
-}
-
-export function useUpNext(): Item[] | undefined {
-  return useStored(['upNext'], ['upNext', 'items'], listUpNext)
 }

@@ -4,10 +4,12 @@ import { useTheme } from 'react-native-paper'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 
 import { DownloadWatch } from '@/src/components/downloads/DownloadWatch'
+import { KeepAwake } from '@/src/components/KeepAwake'
 import { useDirection, useFormat } from '@/src/context/Interface'
 import { closeOverlay, currentOverlay, showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { useObserved } from '@/src/hooks/observed'
+import { useNowPlaying } from '@/src/hooks/playback'
 import { useGoHome } from '@/src/hooks/useGoHome'
 import { layout } from '@/src/theme/layout'
 import { problemOf } from '@/src/utils/failure'
@@ -19,6 +21,7 @@ export function RootLayout(): ReactNode {
   const format = useFormat()
   const { errors, notifier, gestures } = useServices()
   const overlay = useObserved(currentOverlay)
+  const isSpeaking = useNowPlaying((now) => !!now?.isSpoken && now.state === 'playing')
   const pathname = usePathname()
   const goHome = useGoHome()
   const openAllItems = useEffectEvent(() => {
@@ -49,6 +52,8 @@ export function RootLayout(): ReactNode {
           </SafeAreaProvider>
         </SafeAreaView>
         <DownloadWatch />
+        {/* The voice cannot be relied on once the screen sleeps. */}
+        {isSpeaking && <KeepAwake />}
         <Fragment key={overlay?.key}>{overlay?.content}</Fragment>
       </LocaleProvider>
     </ThemeProvider>

@@ -15,6 +15,11 @@ export function createFakePlayer(clock) {
     rate: 1,
     fileDurationSec: 600,
     loadsAtOnce: true,
+    /** Addresses whose loading fails. */
+    refused: new Set(),
+    loads: [],
+    isOnLockScreen: false,
+    guardsLogin: () => true,
 
     report(change, moment = {}) {
       const { source } = player
@@ -23,9 +28,12 @@ export function createFakePlayer(clock) {
     },
     async load(source) {
       player.source = source
-      player.report(EMPTY)
-      if (player.loadsAtOnce) player.finishLoading()
+      player.loads.push(source)
+      player.isOnLockScreen = true
+      player.report(EMPTY, { failed: player.refused.has(source.uri) })
+      if (player.loadsAtOnce && !player.refused.has(source.uri)) player.finishLoading()
     },
+    dismiss: () => void (player.isOnLockScreen = false),
     play: () => player.report({ playing: true }),
     pause: () => player.report({ playing: false }),
     seek: async (positionSec) => player.report({ positionSec }),
@@ -41,7 +49,14 @@ export function createFakePlayer(clock) {
       }
     },
     async finish(positionSec = player.fileDurationSec) {
-      player.report({ playing: false, positionSec }, { justFinished: true })
+      player.report({ positionSec })
+      // Wherever the sound ran out, a player then claims to be at the end.
+      player.report({ playing: false, positionSec: player.status.durationSec || positionSec }, { justFinished: true })
+      await settle()
+    },
+    /** A button of a headset or the lock screen, pressed while nothing can be played. */
+    async press(command) {
+      player.report({}, { command })
       await settle()
     },
     async fail() {

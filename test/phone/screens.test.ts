@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { Linking, RefreshControl } from 'react-native'
 
 import { addToUpNext } from '@/src/core/db/upNext'
-import { KeepAwake } from '@/src/screens/Reader/KeepAwake'
+import { KeepAwake } from '@/src/components/KeepAwake'
 import { DAY, SECOND } from '@/src/utils/time'
 
 import { createFakeNotifier } from '../fakes/notifier'
@@ -13,7 +13,7 @@ test('draws every screen', async () => {
   const tides = await app.item('tides')
   await step(() =>
     Promise.all([
-      app.library.setStarred(tides, true),
+      app.library.setStarred([tides.id], true),
       app.downloads.request([tides.id]),
       app.playback.seek(tides, 90),
       addToUpNext(app.db, tides.id, 'last')

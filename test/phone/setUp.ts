@@ -9,7 +9,7 @@ jest.useFakeTimers()
 Object.assign(globalThis, { TextDecoder })
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: () => 'haversack:///', getLinkingURL: jest.fn() }))
-jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn(), VideoView: 'VideoView' }))
+jest.mock('expo-video/build/NativeVideoModule', () => ({ VideoPlayer: jest.fn() }))
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({ shouldStartLoadWithLockIdentifier() {} }))
 
 // Nothing is laid out here, and a list without a size draws no rows.

@@ -71,6 +71,37 @@ test.each([
   expect(audio.status.playing).toBe(false)
 })
 
+test('closing the player takes it off the lock screen', async () => {
+  await app.play('one')
+  await playback.close()
+  expect(audio.isOnLockScreen).toBe(false)
+})
+
+test.each([false, true])(
+  "a video's sound goes on off screen, and its picture comes back (pausing itself first: %s)",
+  async (pausesItself) => {
+    const { video, onScreen } = app.device
+    await app.play('film', 50)
+    if (pausesItself) await together(video.pause())
+    await together(onScreen.set(false))
+    expect([video.status.playing, audio.source.uri, audio.status]).toMatchObject([
+      false,
+      at('film.mp4'),
+      { playing: true, positionSec: 50 }
+    ])
+    await audio.playFor(10)
+    await together(onScreen.set(true))
+    expect([audio.status.playing, video.status]).toMatchObject([false, { playing: true, positionSec: 60 }])
+  }
+)
+
+test('a paused video stays silent off screen', async () => {
+  await app.play('film')
+  await together(playback.pause())
+  await together(app.device.onScreen.set(false))
+  expect([audio.source, playback.get().state]).toEqual([null, 'paused'])
+})
+
 test.each([true, false])('a buffering player that gives playing as %s is waiting, and can be paused', async (playing) => {
   await app.play('one')
   await fromPlayer({ playing, buffering: true })

@@ -1,4 +1,4 @@
-import { indexAt } from '@/src/core/playback/extras'
+import { indexAt } from '@/src/utils/listening'
 import { SECOND } from '@/src/utils/time'
 
 import { at, episode, expectStorageInOrder, launchWith } from '../support/offline'

@@ -1,4 +1,5 @@
-import { addToUpNext, placeInUpNext, removeFromUpNext } from '@/src/core/db/upNext'
+import { addToUpNext, orderUpNext, takeFromUpNext } from '@/src/core/db/upNext'
+import { SECOND } from '@/src/utils/time'
 
 import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
 
@@ -11,9 +12,8 @@ test('episodes can be put first or last, moved and removed, and the order outlas
   await app.enqueue('a', 'b', 'film', 'a')
   await addToUpNext(app.db, await app.id('c'), 'first')
   expect(await app.upNext()).toEqual(['c', 'b', 'film', 'a'])
-  await placeInUpNext(app.db, await app.id('c'), 2)
-  await placeInUpNext(app.db, await app.id('a'), 0)
-  await removeFromUpNext(app.db, await app.id('b'))
+  await orderUpNext(app.db, await app.ids('a', 'b', 'film', 'c'))
+  await takeFromUpNext(app.db, await app.ids('b'), app.clock.now())
   expect(await (await app.restart()).upNext()).toEqual(['a', 'film', 'c'])
 })
 
@@ -23,7 +23,7 @@ test('an episode that ends is marked read and reset, and the next starts, audio 
   await app.play('a', 500)
   await audio.finish()
   expect(await app.item('a')).toMatchObject({ read: true, played: true, playPositionSec: 0 })
-  expect([video.status.playing, audio.status.playing, await app.upNext()]).toEqual([true, false, ['b']])
+  expect([video.status.playing, audio.status.playing, await app.upNext()]).toEqual([true, false, ['film', 'b']])
   await video.finish()
   expect(audio).toMatchObject({ source: { uri: at('b.mp3') }, status: { playing: true } })
   await audio.finish()
@@ -34,7 +34,7 @@ test('an end that is reported twice skips nothing', async () => {
   await app.enqueue('b', 'c')
   await app.play('a')
   await Promise.all([app.device.audio.finish(), app.device.audio.finish()])
-  expect([app.playback.get().itemId, await app.upNext()]).toEqual([await app.id('b'), ['c']])
+  expect([app.playback.get().itemId, await app.upNext()]).toEqual([await app.id('b'), ['b', 'c']])
 })
 
 test('offline, entries that are not downloaded are passed over and stay queued', async () => {
@@ -44,7 +44,57 @@ test('offline, entries that are not downloaded are passed over and stay queued',
   await app.play('a')
   await app.device.audio.finish()
   expect(app.playback.get()).toMatchObject({ itemId: await app.id('c'), state: 'playing' })
-  expect(await app.upNext()).toEqual(['b'])
+  await app.device.audio.finish()
+  expect([app.playback.get(), await app.upNext()]).toEqual([null, ['b']])
+  expect(app.reported.map(({ problem }) => problem)).toEqual([{ code: 'needsDownload' }])
+})
+
+test('an entry that answers 404 stays queued with the reason, and the one after it plays, with no timer', async () => {
+  app.device.audio.refused.add(at('b.mp3'))
+  app.device.web.serve(at('b.mp3'), { status: 404 })
+  await app.enqueue('b', 'c')
+  await app.play('a')
+  await app.device.audio.finish()
+  expect(app.playback.get()).toMatchObject({ itemId: await app.id('c'), state: 'playing' })
+  expect(app.playback.passedOver.get()).toEqual({ [await app.id('b')]: { code: 'status', value: 404 } })
+  expect([await app.upNext(), (await app.item('b')).played]).toEqual([['b', 'c'], false])
+})
+
+test('when every entry hangs, each is tried once and all stay queued', async () => {
+  await app.enqueue('b', 'c')
+  await app.play('a')
+  app.device.audio.loadsAtOnce = false
+  await app.device.audio.finish()
+  await app.device.clock.advance(100 * SECOND)
+  expect(app.playback.get()).toMatchObject({ itemId: await app.id('c'), state: 'failed' })
+  expect(await app.upNext()).toEqual(['b', 'c'])
+})
+
+test('an entry that is left for another episode stays queued, and one that is skipped does not', async () => {
+  await app.enqueue('a', 'b', 'c')
+  await app.play('a', 30)
+  await app.play('b', 40)
+  await app.playback.next()
+  expect(app.playback.get()).toMatchObject({ itemId: await app.id('a'), positionSec: 30 })
+  expect(await app.upNext()).toEqual(['a', 'c'])
+  expect(await app.item('b')).toMatchObject({ played: false, playPositionSec: 40 })
+})
+
+test('Next leaves an episode playing when nothing else can', async () => {
+  await app.download('a')
+  await app.enqueue('a', 'b')
+  await app.connect('offline')
+  await app.play('a')
+  await expect(app.playback.next()).rejects.toMatchObject({ problem: { code: 'needsDownload' } })
+  expect([app.device.audio.status.playing, await app.upNext()]).toEqual([true, ['a', 'b']])
+})
+
+test('a removal is undone in the old order, and keeps what was added since', async () => {
+  await app.enqueue('c', 'a', 'b')
+  const putBack = await takeFromUpNext(app.db, await app.ids('b', 'c'), app.clock.now())
+  await app.enqueue('film')
+  await putBack()
+  expect(await app.upNext()).toEqual(['c', 'a', 'b', 'film'])
 })
 
 test('a downloaded post that later gains an episode streams it, and can download it', async () => {

@@ -22,7 +22,7 @@ export function createUser({ phone, world, model, chance }) {
   }
   const isEpisode = ({ enclosureUrl }) => enclosureUrl
   const setStarred = (starred) => (app, item) => model.attempt([item], { starred }, () => app.library.setStarred([item.id], !!starred))
-  const start = (app, item) => model.attempt([item], { queued: 0 }, () => app.playback.play(item.id)).then(settle)
+  const start = (app, item) => model.attempt([item], {}, () => app.playback.play(item.id)).then(settle)
   // On a full disk the player can be ahead of what is stored, so the user gives up on it.
   const pause = ({ playback }) => playback.pause().finally(() => phone.device.files.isFull && playback.close())
 

@@ -3,52 +3,56 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple, useTheme } from 'react-native-paper'
 
-import { useServices } from '@/src/context/Services'
-import { useObservedPart } from '@/src/hooks/observed'
-import { useAttempt } from '@/src/hooks/useAttempt'
+import { useFormat } from '@/src/context/Interface'
+import { useNowPlaying, usePlayer } from '@/src/hooks/playback'
 import { useSteadyItem } from '@/src/hooks/useSteadyItem'
 import { layout } from '@/src/theme/layout'
+import { SKIP_SEC } from '@/src/utils/listening'
 
 import { IconAction } from '../controls/buttons'
 import { ItemArtwork } from '../Picture'
 import { OutsideText } from '../Text'
 import { openPlayer } from './openPlayer'
-import { usePlayAction } from './useItemActions'
+import { PlayToggle } from './PlayToggle'
 
 export function MiniPlayer({ onOpen = openPlayer }: { onOpen?(itemId: string): void }): ReactNode {
-  const itemId = useObservedPart(useServices().playback, (now) => now?.itemId)
-  return itemId && <LoadedEpisode itemId={itemId} onOpen={() => onOpen(itemId)} />
+  const itemId = useNowPlaying((now) => now?.itemId)
+  return itemId && <LoadedItem itemId={itemId} onOpen={() => onOpen(itemId)} />
 }
 
-function LoadedEpisode({ itemId, onOpen }: { itemId: string; onOpen(): void }): ReactNode {
+function LoadedItem({ itemId, onOpen }: { itemId: string; onOpen(): void }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { playback } = useServices()
-  const attempt = useAttempt()
+  const format = useFormat()
+  const player = usePlayer()
   const item = useSteadyItem(itemId)
-  const play = usePlayAction(itemId)
-  const hasFailed = useObservedPart(playback, (now) => now?.state === 'failed')
+  const problem = useNowPlaying((now) => now?.problem)
   if (!item) return null
   const title = item.title || t('item.untitled')
 
   return (
     <View role="region" aria-label={title} style={{ backgroundColor: colors.elevation.level4 }}>
-      <View style={[layout.row, layout.column, styles.bar]}>
+      <View style={[layout.row, layout.column]}>
         <TouchableRipple role="button" aria-label={`${t('player.open')}: ${title}`} onPress={onOpen} style={layout.fill}>
-          <View style={[layout.row, styles.episode]}>
+          <View style={[layout.row, styles.item]}>
             <ItemArtwork item={item} size={44} />
             <View style={layout.fill}>
               <OutsideText variant="titleSmall" numberOfLines={1}>
                 {title}
               </OutsideText>
-              <OutsideText variant="bodySmall" tone={hasFailed ? 'error' : 'onSurfaceVariant'} numberOfLines={1}>
-                {hasFailed ? t('player.failed') : item.sourceName}
+              <OutsideText
+                aria-live="polite"
+                variant="bodySmall"
+                tone={problem ? 'error' : 'onSurfaceVariant'}
+                numberOfLines={problem ? 2 : 1}>
+                {problem ? format.reason(problem) : item.sourceName}
               </OutsideText>
             </View>
           </View>
         </TouchableRipple>
-        <IconAction {...play} size={30} iconColor={colors.primary} />
-        <IconAction icon="close" size={20} label={t('player.close')} onPress={() => attempt(playback.close())} />
+        <PlayToggle itemId={itemId} />
+        <IconAction repeats icon="fast-forward-15" label={t('player.skipForward')} onPress={() => player.skip({ id: itemId }, SKIP_SEC)} />
+        <IconAction icon="close" size={20} label={t('player.close')} onPress={player.close} />
       </View>
       <PositionLine />
     </View>
@@ -57,9 +61,7 @@ function LoadedEpisode({ itemId, onOpen }: { itemId: string; onOpen(): void }): 
 
 function PositionLine(): ReactNode {
   const { colors } = useTheme()
-  const percent = useObservedPart(useServices().playback, (now) =>
-    now?.durationSec ? Math.round((now.positionSec / now.durationSec) * 400) / 4 : 0
-  )
+  const percent = useNowPlaying((now) => (now?.durationSec ? Math.round((now.positionSec / now.durationSec) * 400) / 4 : 0))
   return (
     <View style={{ direction: 'ltr', backgroundColor: colors.outlineVariant }}>
       <View style={[styles.line, { width: `${Math.min(percent, 100)}%`, backgroundColor: colors.primary }]} />
@@ -68,7 +70,6 @@ function PositionLine(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingEnd: 4 },
-  episode: { gap: 12, paddingVertical: 8, paddingHorizontal: 12 },
+  item: { gap: 12, paddingVertical: 8, paddingStart: 12, paddingEnd: 4 },
   line: { height: 2 }
 })

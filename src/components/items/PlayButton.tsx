@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { useFormat } from '@/src/context/Interface'
-import { useServices } from '@/src/context/Services'
-import { useAttempt } from '@/src/hooks/useAttempt'
+import { usePlayer } from '@/src/hooks/playback'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 
@@ -20,8 +19,7 @@ import { useItemFacts } from './useItemFacts'
 export function PlayButton({ item, fromSec }: { item: Item; fromSec: number | null }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const { playback } = useServices()
-  const attempt = useAttempt()
+  const { play } = usePlayer()
   const resume = { ...usePlayAction(item.id), time: useItemFacts(item).listeningTime }
   const { icon, label, time, onPress }: Action & { time?: string | null } =
     fromSec === null
@@ -29,7 +27,7 @@ export function PlayButton({ item, fromSec }: { item: Item; fromSec: number | nu
       : {
           icon: 'play',
           label: t('search.playFrom', { time: format.timer(fromSec) }),
-          onPress: () => attempt(playback.play(item.id, fromSec))
+          onPress: () => play(item.id, fromSec)
         }
 
   return (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '@/src/context/Services'
-import { useObservedPart } from '@/src/hooks/observed'
+import { useItemPlaying, usePlayer } from '@/src/hooks/playback'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { isAudible } from '@/src/core/playback/nowPlaying'
 import type { Item } from '@/src/types/records'
+import { isAudible } from '@/src/utils/listening'
 
 import type { Action } from '../controls/action'
 
@@ -26,12 +26,12 @@ export function useMarkActions(item: Item): { read: Action; star: Action } {
   }
 }
 
-export function usePlayAction(itemId: string): Action {
+/** With `isSpoken` it reads the item's text aloud, even an episode's. */
+export function usePlayAction(itemId: string, isSpoken = false): Action {
   const { t } = useTranslation()
-  const { playback } = useServices()
-  const attempt = useAttempt()
-  const isPlaying = useObservedPart(playback, (now) => now?.itemId === itemId && isAudible(now))
+  const { play, readAloud, pause } = usePlayer()
+  const isPlaying = useItemPlaying(itemId, (now) => now.isSpoken === isSpoken && isAudible(now))
   return isPlaying
-    ? { icon: 'pause', label: t('player.pause'), onPress: () => attempt(playback.pause()) }
-    : { icon: 'play', label: t('player.play'), onPress: () => attempt(playback.play(itemId)) }
+    ? { icon: 'pause', label: t('player.pause'), onPress: pause }
+    : { icon: 'play', label: t('player.play'), onPress: () => (isSpoken ? readAloud : play)(itemId) }
 }

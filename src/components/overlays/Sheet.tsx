@@ -3,9 +3,10 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
   useBottomSheet
 } from '@gorhom/bottom-sheet'
-import { type ReactNode, useEffect, useRef } from 'react'
+import { createContext, type ReactNode, use, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -20,6 +21,9 @@ import { Row } from '../controls/Row'
 import { OutsideText } from '../Text'
 
 const GAP_ABOVE = 56
+const ROOM_ABOVE_START = 160
+
+const StartContext = createContext((_y: number): void => {})
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation()
@@ -46,6 +50,13 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
   const close = useCloseOwnOverlay()
   useBackPress(() => sheet.current?.close())
   useEffect(() => Keyboard.dismiss(), [])
+  const scroller = useRef<BottomSheetScrollViewMethods>(null)
+  const startY = useRef(0)
+
+  function scrollToStart(y: number): void {
+    startY.current = y
+    if (y > ROOM_ABOVE_START) scroller.current?.scrollTo({ y: y - ROOM_ABOVE_START, animated: false })
+  }
 
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={close} style={StyleSheet.absoluteFill}>
@@ -61,18 +72,26 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
+        // The library holds the content at its top until the sheet has risen.
+        onChange={(index) => index === 0 && scrollToStart(startY.current)}
         onClose={close}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={layout.column}>
+        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" style={layout.column}>
           <View style={{ paddingBottom: insets.bottom + 12 }}>
             <OutsideText role="heading" variant="titleLarge" numberOfLines={2} style={styles.title}>
               {title}
             </OutsideText>
-            {children}
+            <StartContext value={scrollToStart}>{children}</StartContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
   )
+}
+
+/** A long sheet opens with this child of its own in view. */
+export function SheetStart({ children }: { children: ReactNode }): ReactNode {
+  const scrollToStart = use(StartContext)
+  return <View onLayout={({ nativeEvent }) => scrollToStart(nativeEvent.layout.y)}>{children}</View>
 }
 
 /** Slides away the sheet that the calling component is in. */

@@ -1,7 +1,7 @@
 import type { Item } from '@/src/types/records'
 
 import type { Db } from './database'
-import { IDS, queryIds, updateRows } from './statements'
+import { IDS, queryIds, queryNumber, updateRows } from './statements'
 
 export type Mark = 'read' | 'played' | 'starred'
 
@@ -54,6 +54,11 @@ export async function setItemState(db: Db, ids: string[], state: Partial<ItemSta
   if (state.played !== undefined) db.announce('played')
   if (state.read !== undefined || state.played !== undefined) db.announce('items', 'unread')
   else db.announce(state.leftOffAt === undefined ? 'items' : 'positions')
+}
+
+/** The length that an episode's file stated when it was last played, or 0. */
+export function fileDurationOf(db: Db, itemId: string): Promise<number> {
+  return queryNumber(db, 'SELECT fileDurationSec FROM states WHERE id = ?', [itemId])
 }
 
 /** Keeps items and their files for as long as a change to them can be undone. Marks do this by themselves. */

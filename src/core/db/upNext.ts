@@ -2,12 +2,14 @@ import type { Item } from '@/src/types/records'
 
 import type { Db } from './database'
 import { ITEM_FIELDS, ITEM_JOINS } from './items'
+import { IDS, queryNumber } from './statements'
+import { holdForUndo } from './states'
 
 export function listUpNext(db: Db): Promise<Item[]> {
   return db.query(`SELECT ${ITEM_FIELDS} FROM up_next CROSS JOIN items ON items.id = up_next.itemId ${ITEM_JOINS} ORDER BY position`)
 }
 
-/** An episode that is queued already moves. */
+/** An item that is queued already moves. */
 export async function addToUpNext(db: Db, itemId: string, end: 'first' | 'last'): Promise<void> {
   await db.query(
     `INSERT OR REPLACE INTO up_next
@@ -17,17 +19,63 @@ export async function addToUpNext(db: Db, itemId: string, end: 'first' | 'last')
   db.announce('upNext')
 }
 
-export async function removeFromUpNext(db: Db, itemId: string): Promise<void> {
-  await db.query('DELETE FROM up_next WHERE itemId = ?', [itemId])
+export function removeFromUpNext(db: Db, itemId: string): Promise<void> {
+  return setQueued(db, [itemId], false)
+}
+
+/** Puts these entries in the order given. Any other, such as the one that is playing, goes ahead of them. */
+export async function orderUpNext(db: Db, itemIds: string[]): Promise<void> {
+  await db.transaction(async (tx) => {
+    const last = await queryNumber(tx, 'SELECT max(position) FROM up_next')
+    await tx.query('UPDATE up_next SET position = ? + wanted.key FROM json_each(?) AS wanted WHERE itemId = wanted.value', [
+      last + 1,
+      itemIds
+    ])
+  })
   db.announce('upNext')
 }
 
-/** Puts an episode at a place in the queue, counted from 0. */
-export function placeInUpNext(db: Db, itemId: string, place: number): Promise<void> {
-  return db.transaction(async (tx) => {
-    await addToUpNext(tx, itemId, 'last')
-    const ids = (await listUpNext(tx)).map(({ id }) => id).filter((id) => id !== itemId)
-    ids.splice(Math.max(place, 0), 0, itemId)
-    await tx.query('UPDATE up_next SET position = wanted.key FROM json_each(?) AS wanted WHERE itemId = wanted.value', [ids])
+/** Removes entries, and gives a function that puts them back in their places. */
+export function takeFromUpNext(db: Db, itemIds: string[], now: number): Promise<() => Promise<void>> {
+  return undoably(db, itemIds, async (tx) => {
+    await holdForUndo(tx, itemIds, now)
+    await setQueued(tx, itemIds, false)
   })
+}
+
+/** Puts items ahead of all others, and gives a function that undoes it. */
+export function putFirstInUpNext(db: Db, itemIds: string[]): Promise<() => Promise<void>> {
+  return undoably(db, itemIds, async (tx) => {
+    await setQueued(tx, itemIds, true)
+    await moveFirst(tx, itemIds)
+  })
+}
+
+/** Undoing leaves alone whatever else has joined or left meanwhile. */
+async function undoably(db: Db, itemIds: string[], change: (tx: Db) => Promise<void>): Promise<() => Promise<void>> {
+  const before = await queuedIds(db)
+  const wereQueued = itemIds.filter((id) => before.includes(id))
+  await db.transaction(change)
+  return () =>
+    db.transaction(async (tx) => {
+      await setQueued(tx, itemIds, false)
+      await setQueued(tx, wereQueued, true)
+      await moveFirst(tx, before)
+    })
+}
+
+async function setQueued(db: Db, itemIds: string[], isQueued: boolean): Promise<void> {
+  const sql = isQueued
+    ? `INSERT OR IGNORE INTO up_next SELECT id, 0 FROM items WHERE id IN ${IDS}`
+    : `DELETE FROM up_next WHERE itemId IN ${IDS}`
+  await db.query(sql, [itemIds])
+  db.announce('upNext')
+}
+
+async function moveFirst(db: Db, itemIds: string[]): Promise<void> {
+  await orderUpNext(db, [...new Set([...itemIds, ...(await queuedIds(db))])])
+}
+
+async function queuedIds(db: Db): Promise<string[]> {
+  return (await db.query<{ itemId: string }>('SELECT itemId FROM up_next ORDER BY position')).map(({ itemId }) => itemId)
 }

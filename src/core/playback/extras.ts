@@ -42,9 +42,3 @@ export function createEpisodeExtras({ db, http, logins }: { db: Db; http: Http; 
     }
   }
 }
-
-/** The chapter or cue that a position falls in, or -1 before the first. */
-export function indexAt(entries: readonly { startSec: number }[], positionSec: number): number {
-  // Players land a hair before the time that they were sent to.
-  return entries.findLastIndex(({ startSec }) => startSec <= positionSec + 0.1)
-}

@@ -1,173 +1,253 @@
 import { Mutex } from 'async-mutex'
 
-import { getFeed, updateFeeds } from '@/src/core/db/feeds'
+import { updateFeeds } from '@/src/core/db/feeds'
 import { getItem } from '@/src/core/db/items'
 import { getOpenItem, setOpenItem } from '@/src/core/db/openItems'
+import { unplayedAfter } from '@/src/core/db/shows'
 import { recordOpened } from '@/src/core/db/states'
-import { listUpNext, removeFromUpNext } from '@/src/core/db/upNext'
-import type { Device, Observable, PlayerStatus } from '@/src/types/device'
-import type { Item } from '@/src/types/records'
+import { putFirstInUpNext, removeFromUpNext } from '@/src/core/db/upNext'
+import type { Device, MediaPlayer, Observable, PlayerStatus } from '@/src/types/device'
+import type { NowPlaying, Progress } from '@/src/types/playback'
+import type { Item, Problem } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
+import { isAudible, SPEEDS } from '@/src/utils/listening'
+import { MINUTE } from '@/src/utils/time'
 
-import { recordFinished } from './finish'
-import { createNowPlaying, isAudible, type NowPlaying, storePosition } from './nowPlaying'
-import { openSession, type Session } from './session'
+import { type EpisodeParts, openEpisode } from './episodeSession'
+import type { EpisodeExtras } from './extras'
+import { createNowPlaying } from './nowPlaying'
+import { type Script, startOfParagraph } from './script'
+import type { Session } from './session'
 import { createSleepTimer, type SleepTimer } from './sleepTimer'
-import { type Source, sourceOf, type SourceParts } from './sources'
+import { obstacleTo } from './sources'
+import { openSpeech } from './speechSession'
+import { recordFinished, savePlace, type Track, trackOf, type TrackParts } from './track'
+import { createUpNext } from './upNext'
 
-export const SKIP_SEC = 15
-export const SPEEDS = [0.5, 0.75, 0.9, 1, 1.1, 1.25, 1.5, 1.75, 2] as const
+const LONG_PAUSE = 5 * MINUTE
+const REWIND_SEC = 5
+const MOST_QUEUED_AT_ONCE = 50
 
 export interface Playback extends Observable<NowPlaying | null> {
   sleepTimer: SleepTimer
-  /** Plays an episode from where it was left, or from a given time. Fails with `needsDownload` when it is out of reach. */
+  /** Why entries of Up next did not play when their turn came, by item. */
+  passedOver: Observable<Partial<Record<string, Problem>>>
+  /** Plays an episode, or reads an article aloud, from where it was left or from a given time. Fails when it is out of reach. */
   play(itemId: string, fromSec?: number): Promise<void>
+  /** Plays an episode, and puts the unplayed ones that followed it first in Up next. Gives what undoes that, if there were any. */
+  playFromHere(item: Pick<Item, 'id' | 'feedId'>): Promise<(() => Promise<void>) | null>
+  /** Reads any item's text aloud, from a paragraph or else from its place. */
+  readAloud(itemId: string, fromParagraph?: number): Promise<void>
   pause(): Promise<void>
-  /** Moves the position of any episode, in the player or not. */
-  seek(item: Item, positionSec: number): Promise<void>
-  skip(item: Item, seconds: number): Promise<void>
+  /** Leaves what is playing, with its place kept, for the next in Up next. */
+  next(): Promise<void>
+  /** Moves the place of any item, in the player or not. */
+  seek(item: Pick<Item, 'id'>, positionSec: number): Promise<void>
+  skip(item: Pick<Item, 'id'>, seconds: number): Promise<void>
+  /** Sets a show's speed, or with null that of the voice and of episodes without a show. */
   setSpeed(feedId: string | null, speed: number): Promise<void>
-  /** Empties the player, keeping the position. */
+  /** What the voice says, or would say, for an item. */
+  scriptOf(itemId: string): Promise<Script | null>
+  /** Empties the player, keeping the place. */
   close(): Promise<void>
 }
 
-interface Parts extends SourceParts, Pick<Device, 'audio' | 'video' | 'clock'> {
-  report(error: unknown): void
-}
-
-export function isVideo(item: Item): boolean {
-  return !!item.enclosureType?.startsWith('video/')
+interface Parts extends EpisodeParts, Omit<TrackParts, 'db'>, Pick<Device, 'speech'> {
+  extras: EpisodeExtras
 }
 
 export async function createPlayback(parts: Parts): Promise<Playback> {
-  const { db, audio, video, clock, network, report } = parts
+  const { db, audio, video, clock, settings, extras, report } = parts
   const now = createNowPlaying(db, clock)
-  now.show(await getOpenItem(db, 'player'))
+  const upNext = createUpNext(parts)
   // A command takes several steps, which a second tap or a player's event must not cut into.
   const lock = new Mutex()
   const react = (work: () => Promise<unknown>): void => void lock.runExclusive(work).catch(report)
   const sleepTimer = createSleepTimer(clock, () => react(pause))
   let session: Session | null = null
+  /** Up next chose what is in the player, and nothing of it has been heard yet. */
+  let isOnTrial = false
+  let isPausedOnPurpose = false
 
-  function onStatus(status: PlayerStatus): void {
-    const before = now.get()?.state
-    now.follow(status).catch(report)
-    // A stream that has dried up may never fail.
-    if (before === 'playing' && status.buffering) react(switchToFile)
-    if (before === 'paused') sleepTimer.dropIfOver()
-    else sleepTimer.check()
+  async function loadTrack(itemId: string, isSpoken?: boolean): Promise<Track | null> {
+    const item = await getItem(db, itemId)
+    return item && trackOf(parts, item, isSpoken)
   }
 
-  async function open(item: Item, source: Source): Promise<void> {
-    const rate = (await getFeed(db, item.feedId))?.speed ?? 1
-    session?.close()
-    const start = { rate, positionSec: now.get()?.positionSec ?? 0, playing: isAudible(now.get()) }
-    const opened = openSession(isVideo(item) ? video : audio, source, start, {
-      onStatus,
-      onEnd: (outcome) => react(async () => session === opened && (outcome === 'finished' ? advance(item.id) : recover()))
-    })
-    session = opened
+  function onProgress(progress: Progress): void {
+    const before = now.get()
+    if (!before) return
+    now.follow(progress).catch(report)
+    if (before.state === 'playing' && progress.state === 'playing' && progress.positionSec > before.positionSec) {
+      isOnTrial = false
+      upNext.noteHeard(before.itemId)
+    }
+    if (progress.problem && (isOnTrial || progress.problem.code === 'needsScreen')) {
+      const failed = session
+      isOnTrial = false
+      upNext.passOver(before.itemId, progress.problem)
+      react(async () => session === failed && !isPausedOnPurpose && playNext())
+    }
+    if (before.state !== 'paused') sleepTimer.check()
+    else if (isAudible(progress)) {
+      isPausedOnPurpose = false
+      sleepTimer.dropIfOver()
+    }
   }
 
-  /** Leaves the stream for the file, if the episode has been downloaded meanwhile. */
-  async function switchToFile(): Promise<boolean> {
-    const current = now.get()
-    const item = current && session?.isLocal === false ? await getItem(db, current.itemId) : null
-    const source = item && (await sourceOf(parts, item))
-    if (item && source?.isLocal) await open(item, source)
-    return !!source?.isLocal
+  function openSession(track: Track): Session {
+    const events = { onProgress, onFinish: () => react(() => finish(track, opened)) }
+    const opened = track.script ? openSpeech(parts, track, track.script, events) : openEpisode(parts, track, events)
+    // The lock screen has no hold on the voice. An episode's transcript is fetched so that a search finds what was heard.
+    if (track.script) audio.dismiss()
+    else extras.load(track.item).catch(report)
+    return opened
   }
 
-  async function recover(): Promise<void> {
-    if (await switchToFile()) return
-    session = null
-    now.update({ state: 'failed' })
-    await now.savePosition()
-  }
-
-  async function advance(finishedId: string): Promise<void> {
-    session = null
-    now.update({ state: 'paused', positionSec: 0 })
-    await recordFinished(db, finishedId, clock.now())
-    if (sleepTimer.get() === 'endOfEpisode') sleepTimer.set(null)
-    else if (!sleepTimer.dropIfOver()) for (const next of await listUpNext(db)) if (await sourceOf(parts, next)) return play(next.id)
-    now.show(null)
-  }
-
-  async function leaveCurrent(): Promise<void> {
-    const wasOpen = session !== null
+  async function leave(): Promise<void> {
+    const wasAudible = isAudible(now.get())
     session?.close()
     session = null
-    if (wasOpen) await now.savePosition().catch(report)
+    video.dismiss()
+    if (wasAudible) await now.save().catch(report)
+  }
+
+  async function start(wanted: Track, fromSec?: number, isChosenByUpNext = false): Promise<void> {
+    const current = now.track()
+    const isSame = current?.item.id === wanted.item.id && current.script?.durationSec === wanted.script?.durationSec
+    // A stream that is loaded may have all that it needs.
+    const obstacle = isSame && session?.player() ? null : await obstacleTo(parts, wanted.item, !!wanted.script)
+    if (obstacle) throw new Failure(obstacle.code)
+    if (wanted.measuredSec > 0 && (fromSec ?? 0) >= wanted.measuredSec) throw new Failure('pastEnd')
+
+    const { positionSec, leftOffAt } = (isSame && now.track()) || wanted
+    const isLongPause = !wanted.script && positionSec > 0 && leftOffAt > 0 && clock.now() - leftOffAt >= LONG_PAUSE
+    if (!isSame) {
+      await leave()
+      now.show(wanted)
+    }
+    const startSec = fromSec ?? (isLongPause && !isAudible(now.get()) ? positionSec - REWIND_SEC : undefined)
+    isOnTrial = isChosenByUpNext
+    session ??= openSession({ ...wanted, positionSec })
+    if (startSec !== undefined) session.seek(startSec)
+    session.play()
+    await setOpenItem(db, 'player', wanted.item.id)
+    await recordOpened(db, wanted.item.id, clock.now())
   }
 
   async function play(itemId: string, fromSec?: number): Promise<void> {
-    const item = await getItem(db, itemId)
-    if (!item) return
-    const source = await sourceOf(parts, item)
-    if (!source) throw new Failure('needsDownload')
-    if (now.get()?.itemId !== itemId) {
-      await leaveCurrent()
-      now.show(item)
+    const track = await loadTrack(itemId)
+    if (track) await start(track, fromSec)
+  }
+
+  async function playFromHere(item: Pick<Item, 'id' | 'feedId'>): ReturnType<Playback['playFromHere']> {
+    await play(item.id)
+    const following = await unplayedAfter(db, item, MOST_QUEUED_AT_ONCE)
+    return following.length > 0 ? putFirstInUpNext(db, following) : null
+  }
+
+  async function readAloud(itemId: string, fromParagraph?: number): Promise<void> {
+    const track = await loadTrack(itemId, true)
+    if (track?.script) await start(track, fromParagraph === undefined ? undefined : startOfParagraph(track.script, fromParagraph))
+  }
+
+  /** Gives the reason when there are entries and none can play. */
+  async function playNext(): Promise<{ item?: Item; problem?: Problem }> {
+    const choice = await upNext.choose(now.get()?.itemId)
+    if (choice.item) await start(await trackOf(parts, choice.item), undefined, true)
+    return choice
+  }
+
+  async function finish(track: Track, finished: Session): Promise<void> {
+    const isCurrent = session === finished
+    if (isCurrent) {
+      session = null
+      now.show({ ...track, positionSec: 0 })
     }
-    sleepTimer.dropIfOver()
-    if (fromSec !== undefined) seek(itemId, fromSec).catch(report)
-    if (now.get()?.state !== 'playing') now.update({ state: 'waiting' })
-    if (session?.isLocal === source.isLocal) session.setPlaying(true)
-    else await open(item, source)
-    await db.transaction((tx) => setOpenItem(tx, 'player', itemId).then(() => removeFromUpNext(tx, itemId)))
-    await recordOpened(db, itemId, clock.now())
+    await db.transaction(async (tx) => {
+      await recordFinished(tx, track, clock.now())
+      if (isCurrent) await setOpenItem(tx, 'player', null)
+    })
+    if (!isCurrent) return
+    const isSleepDue = sleepTimer.get()?.choice === 'endOfEpisode' || sleepTimer.dropIfOver()
+    const { item, problem } = isSleepDue || isPausedOnPurpose ? {} : await playNext()
+    if (!item) await close()
+    if (problem) throw new Failure(problem.code)
+  }
+
+  async function next(): Promise<void> {
+    const leftId = now.get()?.itemId
+    upNext.startAfresh()
+    const { item, problem } = await playNext()
+    if (problem) throw new Failure(problem.code)
+    if (item && leftId) await removeFromUpNext(db, leftId)
   }
 
   async function pause(): Promise<void> {
-    session?.setPlaying(false)
-    if (!isAudible(now.get())) return
-    now.update({ state: 'paused' })
-    await now.savePosition()
+    isPausedOnPurpose = true
+    session?.pause()
+    await db.drain()
   }
 
-  async function seek(itemId: string, wantedSec: number): Promise<void> {
-    const positionSec = Math.max(0, wantedSec)
-    if (now.get()?.itemId !== itemId) return storePosition(db, itemId, positionSec, clock.now())
-    now.update({ positionSec: session?.seek(positionSec) ?? positionSec })
-    await now.savePosition()
-  }
-
-  async function skip(itemId: string, seconds: number): Promise<void> {
-    const item = await getItem(db, itemId)
+  async function moveTo(itemId: string, target: (track: Track) => number): Promise<void> {
     const isCurrent = now.get()?.itemId === itemId
-    const fromSec = (isCurrent ? now.get()?.positionSec : item?.playPositionSec) ?? 0
-    // A loaded file sets its own end. Until then there is only the feed's word for it.
-    const lastSec = (isCurrent && session) || !item?.durationSec ? Infinity : Math.max(item.durationSec - 1, fromSec)
-    await seek(itemId, Math.min(fromSec + seconds, lastSec))
+    const track = isCurrent ? now.track() : await loadTrack(itemId)
+    if (!track) return
+    const positionSec = Math.max(0, target(track))
+    if (!isCurrent) return savePlace(db, track, positionSec, clock.now())
+    if (session) session.seek(positionSec)
+    else now.show({ ...track, positionSec })
+    await now.save()
+  }
+
+  function skip(itemId: string, seconds: number): Promise<void> {
+    return moveTo(itemId, ({ positionSec, durationSec }) =>
+      Math.min(positionSec + seconds, durationSec > positionSec ? Math.max(durationSec - 1, positionSec) : Infinity)
+    )
   }
 
   async function setSpeed(feedId: string | null, wanted: number): Promise<void> {
     const speed = Math.max(SPEEDS[0], Math.min(wanted, Math.max(...SPEEDS)))
-    if (now.get()?.feedId === feedId) session?.setRate(speed)
-    if (feedId) await updateFeeds(db, [feedId], { speed })
+    const current = now.get()
+    if (current && (current.isSpoken ? null : current.feedId) === feedId) session?.setRate(speed)
+    await (feedId ? updateFeeds(db, [feedId], { speed }) : settings.update({ speechSpeed: speed }))
   }
 
   async function close(): Promise<void> {
-    await leaveCurrent()
+    await leave()
     now.show(null)
     sleepTimer.set(null)
+    audio.dismiss()
     await setOpenItem(db, 'player', null)
+    // A job may be waiting for the episode's room.
+    db.announce('downloads')
   }
 
-  network.subscribe(() => react(switchToFile))
-  // The lock screen and headsets can still start an episode that has been closed or left.
-  for (const player of [audio, video]) player.subscribe(({ playing }) => playing && session?.player !== player && player.pause())
+  /** A headset or the lock screen acts on the player directly, even on one whose episode has been left. */
+  function onRemote(player: MediaPlayer, { playing, command }: PlayerStatus): void {
+    const current = now.get()
+    if ((playing || command === 'play') && session?.player() !== player) player.pause()
+    if (command && current && !current.isSpoken) react(() => (command === 'play' ? play(current.itemId) : pause()))
+  }
+
+  for (const player of [audio, video]) player.subscribe((status) => onRemote(player, status))
+  const lastPlayed = await getOpenItem(db, 'player')
+  now.show(lastPlayed && (await trackOf(parts, lastPlayed)))
 
   return {
     get: now.get,
     subscribe: now.subscribe,
     sleepTimer,
+    passedOver: upNext,
     play: (itemId, fromSec) => lock.runExclusive(() => play(itemId, fromSec)),
+    playFromHere: (item) => lock.runExclusive(() => playFromHere(item)),
+    readAloud: (itemId, fromParagraph) => lock.runExclusive(() => readAloud(itemId, fromParagraph)),
     pause: () => lock.runExclusive(pause),
-    seek: ({ id }, positionSec) => lock.runExclusive(() => seek(id, positionSec)),
+    next: () => lock.runExclusive(next),
+    seek: ({ id }, positionSec) => lock.runExclusive(() => moveTo(id, () => positionSec)),
     skip: ({ id }, seconds) => lock.runExclusive(() => skip(id, seconds)),
     setSpeed: (feedId, speed) => lock.runExclusive(() => setSpeed(feedId, speed)),
+    scriptOf: async (itemId) => (now.get()?.itemId === itemId && now.track()?.script) || ((await loadTrack(itemId, true))?.script ?? null),
     close: () => lock.runExclusive(close)
   }
 }

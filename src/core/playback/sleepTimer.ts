@@ -1,14 +1,13 @@
 import type { Clock, Observable, Unsubscribe } from '@/src/types/device'
+import type { SleepChoice } from '@/src/types/playback'
 import { createStore } from '@/src/utils/observable'
 import { MINUTE } from '@/src/utils/time'
 
-export const SLEEP_MINUTES = [5, 10, 15, 30, 45, 60] as const
+/** `endsAt` is Infinity for the end of what is playing. */
+type Setting = { choice: SleepChoice; endsAt: number } | null
 
-/** The time at which to pause, or the end of the episode. */
-type SleepAt = number | 'endOfEpisode' | null
-
-export interface SleepTimer extends Observable<SleepAt> {
-  set(choice: number | 'endOfEpisode' | null): void
+export interface SleepTimer extends Observable<Setting> {
+  set(choice: SleepChoice): void
   /** Pauses if the time has come. Android stops timers off screen, so this is also called on player events. */
   check(): void
   /** Drops a timer that ran out while nothing was playing, and says whether there was one. */
@@ -16,26 +15,25 @@ export interface SleepTimer extends Observable<SleepAt> {
 }
 
 export function createSleepTimer(clock: Clock, pause: () => void): SleepTimer {
-  const sleepAt = createStore<SleepAt>(null)
+  const setting = createStore<Setting>(null)
   let cancelTimer: Unsubscribe | undefined
 
   function dropIfOver(): boolean {
-    const time = sleepAt.get()
-    const isOver = typeof time === 'number' && clock.now() >= time
-    if (isOver) sleepAt.set(null)
+    const isOver = clock.now() >= (setting.get()?.endsAt ?? Infinity)
+    if (isOver) setting.set(null)
     return isOver
   }
 
   const check = (): void => void (dropIfOver() && pause())
 
   return {
-    get: sleepAt.get,
-    subscribe: sleepAt.subscribe,
+    get: setting.get,
+    subscribe: setting.subscribe,
     check,
     dropIfOver,
     set(choice) {
       cancelTimer?.()
-      sleepAt.set(typeof choice === 'number' ? clock.now() + choice * MINUTE : choice)
+      setting.set(choice === null ? null : { choice, endsAt: choice === 'endOfEpisode' ? Infinity : clock.now() + choice * MINUTE })
       if (typeof choice === 'number') cancelTimer = clock.after(choice * MINUTE, check)
     }
   }

@@ -4,27 +4,25 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { Text } from '@/src/components/Text'
+import { OutsideText, Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
-import { useServices } from '@/src/context/Services'
-import { useAttempt } from '@/src/hooks/useAttempt'
-import { SKIP_SEC } from '@/src/core/playback/playback'
+import { usePlayer, usePosition } from '@/src/hooks/playback'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
-import type { Item } from '@/src/types/records'
+import { indexAt, SKIP_SEC } from '@/src/utils/listening'
 
-import { usePosition } from './usePosition'
+import type { Playable } from './playable'
 
-export function SeekBar({ item }: { item: Item }): ReactNode {
+export function SeekBar({ item }: { item: Playable }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const format = useFormat()
-  const { playback } = useServices()
-  const attempt = useAttempt()
+  const { seek, skip } = usePlayer()
   const positionSec = usePosition(item, Math.floor)
   // While the thumb is held, the slider's value stands still so that playback does not pull it back.
   const [drag, setDrag] = useState<{ from: number; to: number } | null>(null)
   const durationSec = item.durationSec ?? 0
   const shownSec = Math.floor(drag?.to ?? positionSec)
+  const chapter = usePosition(item, (exactSec) => item.chapters[indexAt(item.chapters, drag?.to ?? exactSec)]?.title ?? '')
 
   return (
     <View>
@@ -38,9 +36,7 @@ export function SeekBar({ item }: { item: Item }): ReactNode {
         aria-valuenow={shownSec}
         aria-valuetext={t('units.partOf', { part: format.timer(shownSec), whole: format.timer(durationSec) })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          attempt(playback.skip(item, nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC))
-        }>
+        onAccessibilityAction={({ nativeEvent }) => skip(item, nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)}>
         <Slider
           aria-hidden
           importantForAccessibility="no-hide-descendants"
@@ -51,7 +47,7 @@ export function SeekBar({ item }: { item: Item }): ReactNode {
           value={drag?.from ?? Math.min(positionSec, durationSec)}
           onSlidingStart={() => setDrag({ from: positionSec, to: positionSec })}
           onValueChange={(to) => setDrag((held) => held && { ...held, to })}
-          onSlidingComplete={(to) => attempt(playback.seek(item, to).finally(() => setDrag(null)))}
+          onSlidingComplete={(to) => seek(item, to).then(() => setDrag(null))}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.primary}
@@ -62,6 +58,9 @@ export function SeekBar({ item }: { item: Item }): ReactNode {
         <Text variant="labelMedium" tone="onSurfaceVariant" style={styles.time}>
           {format.timer(shownSec)}
         </Text>
+        <OutsideText variant="labelMedium" numberOfLines={1} style={layout.shrink}>
+          {chapter}
+        </OutsideText>
         <Text variant="labelMedium" tone="onSurfaceVariant" style={styles.time}>
           {durationSec > 0 && `−${format.timer(durationSec - shownSec)}`}
         </Text>
@@ -72,6 +71,6 @@ export function SeekBar({ item }: { item: Item }): ReactNode {
 
 const styles = StyleSheet.create({
   slider: { height: TARGET_SIZE },
-  times: { justifyContent: 'space-between', marginTop: -10, paddingHorizontal: 8, pointerEvents: 'none' },
+  times: { justifyContent: 'space-between', gap: 12, marginTop: -10, marginBottom: 6, paddingHorizontal: 8, pointerEvents: 'none' },
   time: { writingDirection: 'ltr', fontVariant: ['tabular-nums'] }
 })

@@ -1,71 +1,90 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
 
 import { Callout } from '@/src/components/Callout'
 import { IconAction } from '@/src/components/controls/buttons'
 import { DownloadButton } from '@/src/components/items/DownloadButton'
+import { PlayToggle } from '@/src/components/items/PlayToggle'
 import { usePlayAction } from '@/src/components/items/useItemActions'
-import { useServices } from '@/src/context/Services'
-import { useIsOffline, useObservedPart } from '@/src/hooks/observed'
-import { useAttempt } from '@/src/hooks/useAttempt'
-import { SKIP_SEC } from '@/src/core/playback/playback'
+import { useFormat } from '@/src/context/Interface'
+import { useIsOffline } from '@/src/hooks/observed'
+import { useItemPlaying, usePlayer } from '@/src/hooks/playback'
+import { useHasNext } from '@/src/hooks/upNext'
 import { layout } from '@/src/theme/layout'
-import type { Chapter, Item } from '@/src/types/records'
+import { SKIP_SEC } from '@/src/utils/listening'
 
 import { ChaptersButton, SleepButton, SpeedButton } from './options'
+import type { Playable } from './playable'
 import { SeekBar } from './SeekBar'
 
-const PLAY_SIZE = 68
+/** Says why there is no sound, or why there would be none. */
+export function Obstacle({ item }: { item: Playable }): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { onPress } = usePlayAction(item.id, item.isSpoken)
+  const problem = useItemPlaying(item.id, (now) => now.problem)
+  const isLoaded = useItemPlaying(item.id, (now) => now.isLoaded)
+  const isOutOfReach = useIsOffline() && !item.isSpoken && !item.hasMedia
+  if (isOutOfReach && (problem || !isLoaded)) return <Callout icon="cloud-off-outline" text={t('problems.needsDownload')} />
+  if (problem?.code === 'downloadFirst' || problem?.code === 'needsScreen')
+    return <Callout icon="information-outline" text={format.reason(problem)} />
+  return (
+    problem && (
+      <Callout
+        isError
+        icon="alert"
+        text={`${t('player.failed')}\n${format.reason(problem)}`}
+        action={{ label: t('common.retry'), onPress }}
+      />
+    )
+  )
+}
 
-export function TransportCard({ item, chapters }: { item: Item; chapters: Chapter[] }): ReactNode {
+export function Transport({ item, leading, trailing }: { item: Playable; leading?: ReactNode; trailing?: ReactNode }): ReactNode {
+  const { t } = useTranslation()
+  const { skip } = usePlayer()
+  return (
+    // Time runs to the right in every language.
+    <View style={{ direction: 'ltr' }}>
+      <SeekBar item={item} />
+      <View style={[layout.row, styles.spread]}>
+        <View>{leading}</View>
+        <View style={[layout.row, styles.spread, styles.middle]}>
+          <IconAction repeats icon="rewind-15" size={32} label={t('player.skipBack')} onPress={() => skip(item, -SKIP_SEC)} />
+          <PlayToggle isLarge itemId={item.id} />
+          <IconAction repeats icon="fast-forward-15" size={32} label={t('player.skipForward')} onPress={() => skip(item, SKIP_SEC)} />
+        </View>
+        <View>{trailing}</View>
+      </View>
+    </View>
+  )
+}
+
+function NextButton({ item }: { item: Playable }): ReactNode {
+  const { t } = useTranslation()
+  const { next } = usePlayer()
+  const isInPlayer = useItemPlaying(item.id, () => true)
+  const hasNext = useHasNext(item.id)
+  const label = t(item.isSpoken ? 'reader.next' : 'player.next')
+  return <IconAction icon="skip-next" size={28} label={label} disabled={!isInPlayer || !hasNext} onPress={next} />
+}
+
+export function TransportCard({ item }: { item: Playable }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { playback } = useServices()
-  const attempt = useAttempt()
-  const play = usePlayAction(item.id)
-  const state = useObservedPart(playback, (now) => (now?.itemId === item.id ? now.state : 'paused'))
-  const needsDownload = useIsOffline() && item.cachedState !== 'cached' && state !== 'playing'
-
   return (
-    <View style={styles.margin}>
-      {needsDownload && <Callout icon="cloud-off-outline" text={t('problems.needsDownload')} />}
-      {state === 'failed' && !needsDownload && (
-        <Callout isError icon="alert" text={t('player.failed')} action={{ label: t('common.retry'), onPress: play.onPress }} />
-      )}
+    <View style={styles.stack}>
+      <Obstacle item={item} />
       <View style={[styles.card, { backgroundColor: colors.elevation.level2 }]}>
-        {/* Time runs to the right in every language. */}
-        <View style={{ direction: 'ltr' }}>
-          <SeekBar item={item} />
-          <View style={[layout.row, styles.transport]}>
-            <IconAction
-              repeats
-              icon="rewind-15"
-              size={32}
-              label={t('player.skipBack')}
-              onPress={() => attempt(playback.skip(item, -SKIP_SEC))}
-            />
-            <View>
-              <IconAction {...play} size={38} iconColor={colors.onPrimary} containerColor={colors.primary} style={styles.play} />
-              {state === 'waiting' && (
-                <ActivityIndicator aria-label={t('common.loading')} size={PLAY_SIZE} color={colors.inversePrimary} style={styles.waiting} />
-              )}
-            </View>
-            <IconAction
-              repeats
-              icon="fast-forward-15"
-              size={32}
-              label={t('player.skipForward')}
-              onPress={() => attempt(playback.skip(item, SKIP_SEC))}
-            />
-          </View>
-        </View>
-        <View style={[layout.row, styles.options]}>
-          <SpeedButton feedId={item.feedId} />
-          <SleepButton />
-          {chapters.length > 0 && <ChaptersButton item={item} chapters={chapters} />}
+        <Transport item={item} leading={<SpeedButton item={item} />} trailing={<NextButton item={item} />} />
+        <View style={[layout.row, styles.spread, styles.options]}>
+          <SleepButton isSpoken={item.isSpoken} />
+          {item.chapters.length > 0 && <ChaptersButton item={item} />}
           <DownloadButton item={item} />
+          <IconAction icon="playlist-play" label={t('upNext.title')} onPress={() => router.navigate('/up-next')} />
         </View>
       </View>
     </View>
@@ -73,10 +92,9 @@ export function TransportCard({ item, chapters }: { item: Item; chapters: Chapte
 }
 
 const styles = StyleSheet.create({
-  margin: { paddingHorizontal: 16, gap: 12 },
+  stack: { gap: 12 },
   card: { borderRadius: 24, paddingHorizontal: 12, paddingVertical: 6 },
-  transport: { justifyContent: 'center', gap: 28 },
-  play: { width: PLAY_SIZE, height: PLAY_SIZE, borderRadius: PLAY_SIZE / 2 },
-  waiting: { position: 'absolute', pointerEvents: 'none' },
-  options: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 6, paddingStart: 4 }
+  spread: { justifyContent: 'space-between' },
+  middle: { flex: 1, maxWidth: 200 },
+  options: { flexWrap: 'wrap', marginTop: 6 }
 })

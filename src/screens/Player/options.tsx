@@ -1,23 +1,21 @@
-import type { ComponentProps, ReactNode } from 'react'
+import { type ComponentProps, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
 
 import { IconAction } from '@/src/components/controls/buttons'
 import { Chip, ChipGroup } from '@/src/components/controls/Chips'
-import { Sheet, useCloseSheet } from '@/src/components/overlays/Sheet'
+import { Sheet, SheetStart, useCloseSheet } from '@/src/components/overlays/Sheet'
+import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { useFeed } from '@/src/hooks/feeds'
-import { useObserved, useObservedPart } from '@/src/hooks/observed'
-import { useAttempt } from '@/src/hooks/useAttempt'
-import { useNow } from '@/src/hooks/useNow'
-import { SPEEDS } from '@/src/core/playback/playback'
-import { SLEEP_MINUTES } from '@/src/core/playback/sleepTimer'
-import type { Chapter, Item } from '@/src/types/records'
-import { MINUTE } from '@/src/utils/time'
+import { usePosition, useSleepTimer, useSpeed } from '@/src/hooks/playback'
+import { TARGET_SIZE } from '@/src/theme/layout'
+import type { SleepChoice } from '@/src/types/playback'
+import { indexAt, SLEEP_MINUTES, SPEEDS } from '@/src/utils/listening'
 
 import { ChapterRow } from './passages'
+import type { Playable } from './playable'
 
 /** One choice ends the sheet. */
 function SheetChips<Value>({ onSelect, ...group }: ComponentProps<typeof ChipGroup<Value>>): ReactNode {
@@ -33,68 +31,80 @@ function SheetChips<Value>({ onSelect, ...group }: ComponentProps<typeof ChipGro
   )
 }
 
-export function SpeedButton({ feedId }: { feedId: string | null }): ReactNode {
+export function SpeedButton({ item: { feedId, isSpoken } }: { item: Playable }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const { playback } = useServices()
-  const attempt = useAttempt()
-  const speed = useFeed(feedId)?.speed ?? 1
+  const [speed, setSpeed] = useSpeed(isSpoken ? null : feedId)
   const labelOf = (value: number): string => `${format.number(value)}×`
   const sheet = (
     <Sheet title={t('player.speed')}>
       <SheetChips<number>
-        title={t('player.speedHint')}
+        title={isSpoken ? undefined : t('player.speedHint')}
         choices={SPEEDS.map((value) => ({ value, label: labelOf(value) }))}
         isSelected={(value) => value === speed}
-        onSelect={(value) => attempt(playback.setSpeed(feedId, value))}
+        onSelect={setSpeed}
       />
     </Sheet>
   )
-  const name = `${t('player.speed')}, ${labelOf(speed)}`
-  return <Chip icon="speedometer" label={labelOf(speed)} accessibilityLabel={name} onPress={() => showOverlay(sheet)} style={styles.chip} />
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${t('player.speed')}, ${labelOf(speed)}`}
+      onPress={() => showOverlay(sheet)}
+      style={styles.speed}>
+      <Text variant="titleMedium" tone={speed === 1 ? 'onSurfaceVariant' : 'primary'} maxFontSizeMultiplier={1.2}>
+        {labelOf(speed)}
+      </Text>
+    </TouchableRipple>
+  )
 }
 
-export function SleepButton(): ReactNode {
+export function SleepButton({ isSpoken }: { isSpoken: boolean }): ReactNode {
   const { t } = useTranslation()
-  const { playback, clock } = useServices()
-  const sleepAt = useObserved(playback.sleepTimer)
-  // The player's events keep the count fresh, and while it is paused the clock does.
-  useNow()
-  const minutesLeft = useObservedPart(playback, () => (typeof sleepAt === 'number' ? Math.ceil((sleepAt - clock.now()) / MINUTE) : 0))
+  const { choice, minutesLeft, set } = useSleepTimer()
   const label = t('player.sleepTimer')
+  const atEnd = t(isSpoken ? 'player.endOfArticle' : 'player.endOfEpisode')
   const open = (): void =>
     showOverlay(
       <Sheet title={label}>
-        <SheetChips<typeof sleepAt>
+        <SheetChips<SleepChoice>
           choices={[
             { value: null, label: t('player.sleepOff') },
             ...SLEEP_MINUTES.map((value) => ({ value, label: t('units.minutes', { value }) })),
-            { value: 'endOfEpisode', label: t('player.endOfEpisode') }
+            { value: 'endOfEpisode', label: atEnd }
           ]}
-          isSelected={(value) => value === sleepAt}
-          onSelect={playback.sleepTimer.set}
+          isSelected={(value) => value === choice}
+          onSelect={set}
         />
       </Sheet>
     )
 
-  if (sleepAt === null) return <IconAction icon="power-sleep" label={label} onPress={open} />
-  const state = sleepAt === 'endOfEpisode' ? t('player.endOfEpisode') : t('units.minutes', { value: minutesLeft })
+  if (choice === null) return <IconAction icon="power-sleep" label={label} onPress={open} />
+  const state = choice === 'endOfEpisode' ? atEnd : t('units.minutes', { value: minutesLeft })
   return <Chip mode="flat" icon="power-sleep" label={state} accessibilityLabel={`${label}, ${state}`} onPress={open} style={styles.chip} />
 }
 
-function SheetChapters({ item, chapters }: { item: Item; chapters: Chapter[] }): ReactNode {
+function SheetChapters({ item }: { item: Playable }): ReactNode {
   const close = useCloseSheet()
-  return chapters.map((_, index) => <ChapterRow key={index} item={item} chapters={chapters} index={index} onChosen={close} />)
+  const [openedAt] = useState(usePosition(item, (positionSec) => indexAt(item.chapters, positionSec)))
+  return item.chapters.map((_, index) => {
+    const row = <ChapterRow key={index} item={item} chapters={item.chapters} index={index} onChosen={close} />
+    return index === openedAt ? <SheetStart key={index}>{row}</SheetStart> : row
+  })
 }
 
-export function ChaptersButton(props: ComponentProps<typeof SheetChapters>): ReactNode {
+export function ChaptersButton({ item }: { item: Playable }): ReactNode {
   const { t } = useTranslation()
   const sheet = (
     <Sheet title={t('player.chapters')}>
-      <SheetChapters {...props} />
+      <SheetChapters item={item} />
     </Sheet>
   )
   return <IconAction icon="format-list-numbered" label={t('player.chapters')} onPress={() => showOverlay(sheet)} />
 }
 
-const styles = StyleSheet.create({ chip: { borderRadius: 20 } })
+const styles = StyleSheet.create({
+  chip: { borderRadius: 20 },
+  speed: { minWidth: TARGET_SIZE, height: TARGET_SIZE, borderRadius: TARGET_SIZE / 2, alignItems: 'center', justifyContent: 'center' }
+})

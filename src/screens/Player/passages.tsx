@@ -7,28 +7,25 @@ import type { NoteBlock } from '@/src/core/articles/notes'
 import { Row } from '@/src/components/controls/Row'
 import { OutsideText, Text } from '@/src/components/Text'
 import { useDirection, useFormat } from '@/src/context/Interface'
-import { useServices } from '@/src/context/Services'
-import { useAttempt } from '@/src/hooks/useAttempt'
+import { usePlayer, usePosition } from '@/src/hooks/playback'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
-import { indexAt } from '@/src/core/playback/extras'
 import { layout } from '@/src/theme/layout'
 import type { Chapter, Cue, Item } from '@/src/types/records'
+import { indexAt } from '@/src/utils/listening'
 
-import { usePosition } from './usePosition'
-
-interface TimedRowProps {
+interface CueRowProps {
   itemId: string
   cue: Cue
   isCurrent: boolean
   onChosen?(): void
 }
 
-/** A chapter or a line of the transcript, which plays from its start when tapped. */
-export function TimedRow({ itemId, cue: { startSec, text, speaker }, isCurrent, onChosen }: TimedRowProps): ReactNode {
+/** A chapter or a line of the transcript, which plays from its start when tapped. One without a time is only text. */
+export function CueRow({ itemId, cue: { startSec, text, speaker }, isCurrent, onChosen }: CueRowProps): ReactNode {
   const { colors } = useTheme()
   const format = useFormat()
-  const { playback } = useServices()
-  const attempt = useAttempt()
+  const { play } = usePlayer()
+  if (startSec === null) return <Note itemId={itemId} block={{ kind: 'paragraph', spans: [{ text }] }} />
   return (
     <View style={isCurrent && { backgroundColor: colors.secondaryContainer }}>
       <Row
@@ -43,19 +40,19 @@ export function TimedRow({ itemId, cue: { startSec, text, speaker }, isCurrent, 
         }
         onPress={() => {
           onChosen?.()
-          attempt(playback.play(itemId, startSec))
+          play(itemId, startSec)
         }}
       />
     </View>
   )
 }
 
-type ChapterRowProps = { item: Item; chapters: Chapter[]; index: number } & Pick<TimedRowProps, 'onChosen'>
+type ChapterRowProps = { item: Item; chapters: Chapter[]; index: number } & Pick<CueRowProps, 'onChosen'>
 
 export function ChapterRow({ item, chapters, index, onChosen }: ChapterRowProps): ReactNode {
   const isCurrent = usePosition(item, (positionSec) => indexAt(chapters, positionSec) === index)
   const { startSec, title } = chapters[index]
-  return <TimedRow itemId={item.id} cue={{ startSec, text: title }} isCurrent={isCurrent} onChosen={onChosen} />
+  return <CueRow itemId={item.id} cue={{ startSec, text: title }} isCurrent={isCurrent} onChosen={onChosen} />
 }
 
 export function Note({ itemId, block: { kind, marker, spans } }: { itemId: string; block: NoteBlock }): ReactNode {

@@ -5,12 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated'
 /** Keeps a list's current row in view as it moves on, unless the user has scrolled away from it. Null follows nothing. */
 export function useFollowing(list: RefObject<FlashListRef<unknown> | null>, current: number | null): void {
   const animated = !useReducedMotion()
-  const previous = useRef<number | null>(null)
+  const previous = useRef(current)
 
   useEffect(() => {
     const last = previous.current
     previous.current = current
-    if (current === null || !list.current) return
+    if (current === null || current === last || !list.current) return
     const { startIndex, endIndex } = list.current.computeVisibleIndices()
     const wasInView = last === null || (last >= startIndex && last <= endIndex)
     const isNearEdge = last === null ? current > 0 : current < startIndex || current >= endIndex - 1

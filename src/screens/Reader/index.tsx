@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { IconAction } from '@/src/components/controls/buttons'
 import { MiniPlayer } from '@/src/components/items/MiniPlayer'
+import { KeepAwake } from '@/src/components/KeepAwake'
 import { Floating } from '@/src/components/overlays/Floating'
 import { Toolbar } from '@/src/components/Screen'
 import { useDirection } from '@/src/context/Interface'
@@ -19,9 +20,7 @@ import { useSteadyItem } from '@/src/hooks/useSteadyItem'
 import { layout } from '@/src/theme/layout'
 import { SECOND } from '@/src/utils/time'
 
-import { KeepAwake } from './KeepAwake'
 import { Pager, type PagerHandle } from './Pager'
-import { ReadAloudBar } from './ReadAloudBar'
 import { ReaderPage } from './ReaderPage'
 import { BottomBar, TopBar } from './toolbars'
 
@@ -30,19 +29,15 @@ const HEADLINE_GONE_AT = 280
 
 /** Marks the page that has settled as read, and queues it for download if it stays open. */
 function useVisit(itemId: string): void {
-  const { db, reader, readAloud, clock, errors } = useServices()
+  const { db, reader, clock, errors } = useServices()
   useEffect(() => {
     reader.open(itemId).catch(errors.emit)
-    const cancelTimer = clock.after(KEEP_AFTER, () =>
+    return clock.after(KEEP_AFTER, () =>
       getItem(db, itemId)
         .then((item) => item && reader.keep(item))
         .catch(errors.emit)
     )
-    return () => {
-      cancelTimer()
-      readAloud.stop()
-    }
-  }, [itemId, db, reader, readAloud, clock, errors])
+  }, [itemId, db, reader, clock, errors])
   useEffect(() => () => void reader.close().catch(errors.emit), [reader, errors])
 }
 
@@ -106,7 +101,6 @@ export function ReaderScreen(): ReactNode {
           )}
         </Floating>
       </View>
-      <ReadAloudBar />
       {!isFullScreen && <MiniPlayer />}
       {!isFullScreen && (
         <BottomBar

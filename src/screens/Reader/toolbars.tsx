@@ -14,8 +14,7 @@ import { Toolbar } from '@/src/components/Screen'
 import { TextOptions } from '@/src/components/settings/TextOptions'
 import { OutsideText } from '@/src/components/Text'
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { useAttempt } from '@/src/hooks/useAttempt'
+import { usePlayer } from '@/src/hooks/playback'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 import { layout } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
@@ -63,19 +62,12 @@ export function TopBar({ item, showsTitle }: { item: Item; showsTitle: boolean }
 
 function ItemButtons({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation()
-  const { readAloud } = useServices()
-  const attempt = useAttempt()
+  const { readAloud } = usePlayer()
   const openLink = useOpenLink(item.id)
-  const { shown } = useShownText(item.id)
-
-  function startReading(): void {
-    if (readAloud.get()?.itemId === item.id) return attempt(readAloud.resume())
-    if (shown) attempt(readAloud.start({ itemId: item.id, title: item.title, html: shown.article.html, language: shown.content.language }))
-  }
 
   return (
     <>
-      <IconAction icon="account-voice" label={t('reader.readAloud')} onPress={startReading} />
+      <IconAction icon="account-voice" label={t('reader.readAloud')} onPress={() => readAloud(item.id)} />
       <IconAction {...useShareActions(item).email} />
       <IconAction icon="open-in-new" label={t('reader.openOriginal')} disabled={!item.link} onPress={() => openLink(item.link ?? '')} />
     </>

@@ -19,6 +19,8 @@ export interface PlayerStatus {
   justFinished: boolean
   /** True in one status only. The source has to be loaded again. */
   failed: boolean
+  /** In one status only: what a headset, the lock screen or a call asked for, even of a source that cannot play. */
+  command?: 'play' | 'pause'
 }
 
 /** Audio and video both sit behind this. Statuses come about twice a second while playing, off screen too, and on every change. */
@@ -29,6 +31,10 @@ export interface MediaPlayer {
   pause(): void
   seek(positionSec: number): Promise<void>
   setRate(rate: number): void
+  /** Takes the player off the lock screen, and lets go of what it can. */
+  dismiss(): void
+  /** Whether a login that goes with this stream is sure to reach no other host. */
+  guardsLogin(uri: string): boolean
   subscribe(listener: (status: PlayerStatus) => void): Unsubscribe
 }
 

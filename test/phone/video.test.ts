@@ -1,11 +1,7 @@
-import { createVideoPlayer } from 'expo-video'
+import { VideoPlayer } from 'expo-video/build/NativeVideoModule'
 import { EventEmitter } from 'node:events'
 
 import { createVideo } from '@/src/device/video'
-
-// Babel compiles the import from react-native to this path.
-jest.mock('react-native-web/dist/exports/StyleSheet', () => ({ create: (styles) => styles }))
-jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }))
 
 function setUp() {
   const { player } = createVideo()
@@ -19,8 +15,8 @@ function setUp() {
       events.on(name, listener)
       return { remove: () => events.off(name, listener) }
     }
-    createVideoPlayer.mockReturnValue(native)
-    await player.load({ uri: 'file:///1.mp4', headers: {} })
+    VideoPlayer.mockImplementation(() => native)
+    await player.load({ uri: 'https://show.example/[1].mp4', headers: {} })
     return { native, events }
   }
 
@@ -75,4 +71,13 @@ test('releases the previous video and says no more about it', async () => {
   first.events.emit('playToEnd')
   expect(first.native.release).toHaveBeenCalled()
   expect(heard).toEqual([])
+})
+
+test('opens an escaped address, and releases it when it is dismissed', async () => {
+  const { player, load } = setUp()
+  const { native } = await load()
+  player.dismiss()
+  player.pause()
+  expect(VideoPlayer.mock.lastCall[0]).toEqual({ uri: 'https://show.example/%5B1%5D.mp4', headers: {} })
+  expect([native.release.mock.calls.length, native.pause.mock.calls.length]).toEqual([1, 1])
 })

@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ChipGroup } from '@/src/components/controls/Chips'
+import { useEpisodeGuide, useShowNotes } from '@/src/hooks/episodeGuide'
+import { usePosition } from '@/src/hooks/playback'
+import type { Item } from '@/src/types/records'
+import { indexAt } from '@/src/utils/listening'
+
+import { ChapterRow, CueRow, Note } from './passages'
+import { PlayerPage } from './PlayerPage'
+
+const PARTS = ['notes', 'chapters', 'transcript'] as const
+
+export function Episode({ item }: { item: Item }): ReactNode {
+  const { t } = useTranslation()
+  const notes = useShowNotes(item)
+  const { chapters, cues } = useEpisodeGuide(item)
+  const [part, setPart] = useState<(typeof PARTS)[number]>('notes')
+  const rows = { notes: notes ?? [], chapters, transcript: cues }
+  const currentCue = usePosition(item, (positionSec) => (part === 'transcript' ? Math.max(indexAt(cues, positionSec), 0) : null))
+  const choices = PARTS.filter((value) => value === 'notes' || rows[value].length > 0).map((value) => ({
+    value,
+    label: t(`player.${value}`)
+  }))
+
+  function renderRow(index: number): ReactElement {
+    if (part === 'notes') return <Note itemId={item.id} block={rows.notes[index]} />
+    if (part === 'chapters') return <ChapterRow item={item} chapters={chapters} index={index} />
+    const { speaker, ...cue } = cues[index]
+    return <CueRow itemId={item.id} cue={speaker === cues[index - 1]?.speaker ? cue : cues[index]} isCurrent={index === currentCue} />
+  }
+
+  return (
+    <PlayerPage
+      playable={{ ...item, chapters, isSpoken: false }}
+      rows={rows[part]}
+      rowType={part}
+      currentRow={currentCue}
+      renderRow={renderRow}
+      footnote={part === 'notes' && notes?.length === 0 && t('player.noNotes')}>
+      {choices.length > 1 && <ChipGroup choices={choices} isSelected={(value) => value === part} onSelect={setPart} />}
+    </PlayerPage>
+  )
+}

@@ -1,0 +1,43 @@
+import { FadingView, type ScrollHeaderProps } from '@codeherence/react-native-header'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Actions } from '@/src/components/controls/action'
+import { ItemSheet } from '@/src/components/items/ItemSheet'
+import { useMarkActions } from '@/src/components/items/useItemActions'
+import { Toolbar } from '@/src/components/Screen'
+import { OutsideText } from '@/src/components/Text'
+import { showOverlay } from '@/src/context/overlays'
+import { useOpenLink } from '@/src/hooks/useOpenLink'
+
+import type { Playable } from './playable'
+
+export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: Playable }): ReactNode {
+  const { t } = useTranslation()
+  const { id, link } = item
+  const openLink = useOpenLink(id)
+  const extra: Actions = [
+    {
+      icon: 'text-box-outline',
+      label: t('player.openInReader'),
+      onPress: () => router.replace({ pathname: '/reader/[id]', params: { id } })
+    },
+    !!link && { icon: 'open-in-new', label: t('reader.openOriginal'), onPress: () => openLink(link) }
+  ]
+  return (
+    <Toolbar
+      title={
+        <FadingView aria-hidden opacity={showNavBar}>
+          <OutsideText variant="titleSmall" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {item.title}
+          </OutsideText>
+        </FadingView>
+      }
+      actions={[
+        useMarkActions(item).star,
+        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<ItemSheet item={item} extra={extra} />) }
+      ]}
+    />
+  )
+}

@@ -1,0 +1,209 @@
+import { MINUTE, SECOND } from '@/src/utils/time'
+
+import { at, episode, launchWith } from '../support/offline'
+
+let app, audio, clock, playback
+beforeEach(async () => {
+  app = await launchWith([episode('one', { duration: 600 }), episode('two')], { deleteWhenPlayed: true })
+  ;({ audio, clock } = app.device)
+  playback = app.playback
+  await app.enqueue('one', 'two')
+})
+
+async function expectStoppedAt(positionSec, code) {
+  expect(playback.get()).toMatchObject({ itemId: await app.id('one'), state: 'failed', positionSec, problem: { code } })
+  expect(await app.item('one')).toMatchObject({ playPositionSec: positionSec, durationSec: 600, played: false })
+  expect([audio.status.playing, await app.upNext()]).toEqual([false, ['one', 'two']])
+}
+
+const expectPlayingAt = (positionSec) =>
+  expect([playback.get().state, audio.status]).toMatchObject(['playing', { playing: true, positionSec }])
+
+describe.each([
+  ['never answers', async () => ((audio.loadsAtOnce = false), app.play('one', 120))],
+  ['goes silent', () => app.play('one', 118).then(() => audio.playFor(2).then(() => (audio.loadsAtOnce = false)))]
+])('a host that %s', (_, hang) => {
+  beforeEach(hang)
+
+  test('is asked again, and after 20 seconds the player says why', async () => {
+    await clock.advance(19 * SECOND)
+    expect([playback.get().state, audio.loads.length]).toEqual(['waiting', 2])
+    await clock.advance(SECOND)
+    await expectStoppedAt(120, 'timeout')
+  })
+
+  test.each([
+    ['Retry is tapped', () => app.play('one')],
+    ["a headset's Play is pressed", () => audio.press('play')],
+    ['the network returns', () => app.connect('offline').then(() => app.connect('cellular'))],
+    ['a download completes', () => app.download('one')],
+    ['the host comes back unannounced', () => clock.advance(20 * SECOND)]
+  ])('goes on when %s', async (_, mend) => {
+    await clock.advance(20 * SECOND)
+    audio.loadsAtOnce = true
+    await mend()
+    await audio.playFor(1)
+    expectPlayingAt(121)
+  })
+
+  test('gets a new request from Pause and Play', async () => {
+    await clock.advance(4 * SECOND)
+    await playback.pause()
+    await app.play('one')
+    expect(audio.loads).toHaveLength(2)
+  })
+
+  test.each([
+    ['ten minutes have passed', () => clock.advance(10 * MINUTE)],
+    ['they have passed with no timers', () => clock.jump(10 * MINUTE)],
+    ['the listener has paused', () => audio.press('pause')]
+  ])('does not start again by itself once %s', async (_, giveUp) => {
+    await clock.advance(20 * SECOND)
+    await giveUp()
+    audio.loadsAtOnce = true
+    await app.connect('cellular')
+    await app.connect('wifi')
+    await app.download('one')
+    await clock.advance(MINUTE)
+    expect([audio.status.playing, await app.position('one')]).toEqual([false, 120])
+  })
+})
+
+test.each([
+  ['fails', () => audio.fail()],
+  ['is cut off', () => audio.finish(audio.status.positionSec)]
+])('a stream that %s is connected again each time, with no timer', async (_, breakStream) => {
+  await app.play('one', 300)
+  for (const positionSec of [302, 304, 306]) {
+    await audio.playFor(2)
+    await breakStream()
+    expectPlayingAt(positionSec)
+  }
+})
+
+test.each([
+  [{ status: 404 }, 'status', 0],
+  [{ status: 401 }, 'needsLogin', 0],
+  [{ status: 502 }, 'status', 20],
+  [{ headers: { 'content-type': 'text/html' }, body: '<p>Sign in' }, 'wrongFileType', 20],
+  ['noise', 'unplayable', 20]
+])('a host that answers %j is reported as %s after %i seconds', async (answer, code, seconds) => {
+  audio.refused.add(at('one.mp3'))
+  app.device.web.serve(at('one.mp3'), answer)
+  await app.play('one', 59)
+  await clock.advance(seconds * SECOND)
+  await expectStoppedAt(59, code)
+})
+
+test('a stream that breaks while it is paused stays quietly paused', async () => {
+  await app.play('one', 59)
+  await playback.pause()
+  await audio.fail()
+  await clock.advance(MINUTE)
+  expect([playback.get().state, audio.loads.length]).toEqual(['paused', 1])
+})
+
+test('a clock that is put forward is not taken for silence', async () => {
+  await app.play('one')
+  clock.jump(60 * MINUTE)
+  await clock.advance(0)
+  await audio.playFor(1)
+  expect([playback.get().state, audio.loads.length]).toEqual(['playing', 1])
+})
+
+describe('a stream without a length', () => {
+  beforeEach(async () => {
+    audio.fileDurationSec = 0
+    await app.play('one')
+    await audio.playFor(24)
+  })
+
+  test('that closes early is stopped in place, and its length is not stored', async () => {
+    audio.report({ durationSec: 24 })
+    await audio.finish(24)
+    await audio.finish(24)
+    await expectStoppedAt(24, 'endedEarly')
+  })
+
+  test('keeps its place when it can only start again from the beginning', async () => {
+    audio.seek = async () => {}
+    await audio.finish(24)
+    await audio.playFor(3)
+    await expectStoppedAt(24, 'unseekable')
+  })
+
+  test("is finished near the feed's length", async () => {
+    await audio.finish(560)
+    expect((await app.item('one')).played).toBe(true)
+  })
+})
+
+test.each([
+  ['was heard', () => app.play('one', 59).then(playback.close)],
+  ['came with a backup', async () => playback.seek(await app.item('one'), 59)]
+])("a host's short notice is not taken for an episode whose place %s", async (_, leavePlace) => {
+  await leavePlace()
+  audio.fileDurationSec = 8
+  await app.play('one')
+  await expectStoppedAt(59, 'endedEarly')
+  audio.fileDurationSec = 600
+  await app.play('one')
+  expectPlayingAt(59)
+})
+
+test('a file that ends at a tenth of its length is kept, and Retry streams the rest', async () => {
+  await app.download('one')
+  await app.play('one')
+  await audio.finish(60)
+  await audio.finish(60)
+  await expectStoppedAt(60, 'endedEarly')
+  expect(await app.inState('cached')).toEqual(['one'])
+  await app.play('one')
+  expect(audio.source.uri).toBe(at('one.mp3'))
+  expectPlayingAt(60)
+})
+
+test('a whole file that is far shorter than its feed says is finished', async () => {
+  audio.fileDurationSec = 30
+  await app.play('one')
+  await audio.finish()
+  expect(await app.item('one')).toMatchObject({ played: true, durationSec: 30 })
+})
+
+test('offline, a paused stream goes on for as long as it has sound in store', async () => {
+  await app.play('one')
+  await playback.pause()
+  await app.connect('offline')
+  await app.play('one')
+  await audio.playFor(30)
+  expectPlayingAt(30)
+  await clock.advance(20 * SECOND)
+  await expectStoppedAt(30, 'offline')
+})
+
+describe('an episode behind a login', () => {
+  const LOGIN = { Authorization: `Basic ${btoa('ada:secret')}` }
+  beforeEach(async () => {
+    await app.logins.save(app.feedId, { origin: 'https://site.example', username: 'ada', password: 'secret' })
+    audio.guardsLogin = () => false
+  })
+
+  test('is streamed with it by a player that keeps it to its host', async () => {
+    audio.guardsLogin = () => true
+    await app.play('one')
+    expect(audio.source).toMatchObject({ uri: at('one.mp3'), headers: LOGIN })
+  })
+
+  test('is streamed without it from another host that it leads to', async () => {
+    app.device.web.serve(at('one.mp3'), { status: 302, headers: { location: 'https://cdn.example/signed.mp3' } })
+    app.device.web.serve('https://cdn.example/signed.mp3', 'ID3')
+    await app.play('one')
+    expect([audio.source.uri, audio.source.headers.Authorization]).toEqual(['https://cdn.example/signed.mp3', undefined])
+  })
+
+  test('is otherwise downloaded, and then plays', async () => {
+    app.device.web.serve(at('one.mp3'), 'ID3')
+    await app.play('one')
+    expect([playback.get().state, audio.loads.map(({ uri }) => uri)]).toEqual(['playing', [expect.stringMatching(/^file:/)]])
+  })
+})
