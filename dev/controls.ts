@@ -2,6 +2,7 @@ import type { Runtime } from '@/src/core/services'
 import type { Observable } from '@/src/types/device'
 import { problemOf } from '@/src/utils/failure'
 
+import { shareToApp } from './device/sharing'
 import { log, type LogEntry } from './log'
 import { OPEN_FEEDS, sampleAddress, type SampleFeed, type SampleName } from './samples/addresses'
 import { DEV_PAGE_HEADER } from './protocol'
@@ -20,6 +21,8 @@ export interface Controls {
   publish(feed: SampleFeed): Promise<string>
   runBackgroundTask(): Promise<void>
   moveClock(ms: number): void
+  /** Shares a link or some words from another app. */
+  share(text: string): void
 }
 
 declare global {
@@ -35,6 +38,7 @@ export function createControls(runtime: Runtime): Controls {
     switches,
     log,
     set: setSwitches,
+    share: shareToApp,
     address,
     async subscribe(...feeds) {
       const { subscriptions } = await runtime.services()

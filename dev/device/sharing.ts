@@ -1,3 +1,6 @@
+import { router } from 'expo-router'
+
+import { routeForLink } from '@/src/core/exchange/incomingLinks'
 import { copy } from '@/src/device/clipboard'
 import { pickFile } from '@/src/device/pickFile'
 import type { Sharing } from '@/src/types/device'
@@ -9,6 +12,14 @@ function canOpen(url: string): boolean {
   const { bluesky, telegram, mail } = switches.get()
   const installed: Record<string, boolean> = { 'http:': true, 'https:': true, 'bluesky:': bluesky, 'tg:': telegram, 'mailto:': mail }
   return installed[URL.parse(url)?.protocol ?? ''] ?? false
+}
+
+const incoming: string[] = []
+
+/** As a phone does, holds what another app shares and opens the app with a link that says so. */
+export function shareToApp(text: string): void {
+  incoming.push(text)
+  router.navigate(routeForLink('haversack://expo-sharing'))
 }
 
 export const sharing: Sharing = {
@@ -33,5 +44,6 @@ export const sharing: Sharing = {
     URL.revokeObjectURL(href)
     record('export', name)
   },
+  takeIncoming: () => incoming.splice(0),
   pickFile
 }

@@ -61,7 +61,7 @@ function Address({ label, address, children }: { label: string; address: string;
   )
 }
 
-function Phone({ controls: { switches, set, moveClock, runBackgroundTask } }: Props): ReactNode {
+function Phone({ controls: { switches, set, moveClock, runBackgroundTask, share } }: Props): ReactNode {
   const now = useObserved(switches)
   return (
     <section>
@@ -80,6 +80,12 @@ function Phone({ controls: { switches, set, moveClock, runBackgroundTask } }: Pr
       <Row label="Conditions">
         <Toggle label="App on screen" value={now.onScreen} onChange={(onScreen) => set({ onScreen })} />
         <Toggle label="Slow downloads" value={now.slowDownloads} onChange={(slowDownloads) => set({ slowDownloads })} />
+      </Row>
+      <Row label="Another app">
+        <form action={(fields) => share(String(fields.get('text')))}>
+          <input name="text" className="address" aria-label="Link or text to share" placeholder="Link or text" required />
+          <button>Share to Haversack</button>
+        </form>
       </Row>
       <Row label="Clock">
         {Object.entries(CLOCK_STEPS).map(([label, ms]) => (

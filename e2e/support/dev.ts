@@ -4,7 +4,9 @@ import type { Controls } from '@/dev/controls'
 import type { LogEntry } from '@/dev/log'
 
 type Remote<Action extends (...args: never[]) => unknown> = (...args: Parameters<Action>) => Promise<Awaited<ReturnType<Action>>>
-type Actions = { [Name in 'set' | 'address' | 'subscribe' | 'publish' | 'runBackgroundTask' | 'moveClock']: Remote<Controls[Name]> }
+type Actions = {
+  [Name in 'set' | 'address' | 'subscribe' | 'publish' | 'runBackgroundTask' | 'moveClock' | 'share']: Remote<Controls[Name]>
+}
 
 export interface Dev extends Actions {
   /** Subscribes to a feed that is not one of the samples. */
@@ -34,6 +36,7 @@ export function driveControls(page: Page): Dev {
     publish: (feed) => page.evaluate((value) => window.haversack.publish(value), feed),
     runBackgroundTask: () => page.evaluate(() => window.haversack.runBackgroundTask()),
     moveClock: (ms) => page.evaluate((value) => window.haversack.moveClock(value), ms),
+    share: (text) => page.evaluate((value) => window.haversack.share(value), text),
     async log(kind) {
       const entries = await page.evaluate(() => window.haversack.log.get())
       return entries.filter((entry) => entry.kind === kind).map(({ text }) => text)

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system'
 import { canOpenURL, openURL } from 'expo-linking'
 import { composeAsync, isAvailableAsync as canCompose } from 'expo-mail-composer'
-import { shareAsync } from 'expo-sharing'
+import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
 
 import type { Sharing } from '@/src/types/device'
@@ -38,6 +38,12 @@ export const sharing: Sharing = {
     await writing(() => file.create({ overwrite: true }))
     for await (const part of parts) await writing(() => file.write(part, { append: true }))
     await shareAsync(file.uri, { mimeType })
+  },
+  takeIncoming() {
+    // Resolving the payloads would fetch a shared address before the user has asked for anything.
+    const texts = getSharedPayloads().map(({ value }) => value)
+    clearSharedPayloads()
+    return texts
   },
   pickFile
 }

@@ -23,6 +23,8 @@ export const LIMITS = {
   descriptionLength: 4000,
   titleLength: 500,
   nameLength: 200,
+  quoteLength: 10_000,
+  noteLength: 4000,
   silenceSec: 20,
   documentMinutes: 5,
   mutes: 1000,

@@ -1,4 +1,4 @@
-import { routeForLink } from '@/src/core/exchange/incomingLinks'
+import { routeForLink, textOfShare } from '@/src/core/exchange/incomingLinks'
 
 import { describeOnNodeAndPhone } from '../utils/phoneGlobals'
 
@@ -15,6 +15,20 @@ describeOnNodeAndPhone(() => {
   ])('%s fills in Add Source', (link, address) => {
     const { pathname, searchParams } = new URL(routeForLink(link), 'https://app.example')
     expect([pathname, decodeURIComponent(searchParams.get('url'))]).toEqual(['/add', address])
+  })
+
+  test.each([
+    [['https://paper.example/walk'], 'https://paper.example/walk'],
+    [['https://paper.example/walk via paper.example'], 'https://paper.example/walk'],
+    [['“Walking the estuary”\n\nhttps://paper.example/walk?a=%26\nSent from my phone'], 'https://paper.example/walk?a=%26'],
+    [['Worth it (see https://paper.example/walk).'], 'https://paper.example/walk'],
+    [['Read https://wiki.example/Tide_(sea), then reply'], 'https://wiki.example/Tide_(sea)'],
+    [['看看https://paper.example/walk。很好'], 'https://paper.example/walk'],
+    [['As https://other.example/ said', 'https://paper.example/walk'], 'https://paper.example/walk'],
+    [['Harbour\nTales'], 'Harbour Tales'],
+    [[`a${'🌊'.repeat(9000)}`], `a${'🌊'.repeat(99)}`]
+  ])('a share fills in Add Source with its link, or else its words (%#)', (texts, filled) => {
+    expect(textOfShare(texts)).toBe(filled)
   })
 
   test('a link passes on its address and nothing else, so it cannot subscribe', () => {

@@ -19,6 +19,7 @@ export function createFakeSharing() {
       for await (const part of parts) text += part
       sharing.exported.push({ name, text })
     },
+    takeIncoming: () => [],
     async pickFile() {
       const bytes = sharing.picked === null ? null : new Uint8Array(Buffer.from(sharing.picked))
       return bytes && { size: bytes.length, bytes: async () => bytes }

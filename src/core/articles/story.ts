@@ -32,7 +32,7 @@ const PICTURE_FILE = /\.(jpe?g|png|gif|webp)(\?|$)/i
 /** The story from its page. Null when the feed's text is all there is. Fails when there should be more, and the page does not give it. */
 export async function fetchStory(post: Post, pageUrl: string, source: PageSource): Promise<Article | null> {
   const { kind } = shapeOf(post)
-  if (kind === 'link' && PICTURE_FILE.test(pageUrl)) return sanitizeArticle(renderHtml([element('img', { src: pageUrl })]), pageUrl)
+  if (kind === 'link' && PICTURE_FILE.test(pageUrl)) return pictureAlone(pageUrl)
   const page = await fetchPage(pageUrl, 1, source)
   const verdict = verdictOn(page, post, kind, pageUrl)
   if (verdict !== 'fuller' && verdict !== 'same') throw new Failure(verdict)
@@ -43,12 +43,19 @@ export async function fetchStory(post: Post, pageUrl: string, source: PageSource
 
 /** The page of a link that came with no title or summary. Fails when it is plainly a wall, a portal or an empty shell. */
 export async function fetchLinkedPage(pageUrl: string, source: PageSource): Promise<LinkedPage> {
+  if (PICTURE_FILE.test(pageUrl)) {
+    return { url: pageUrl, title: '', description: '', author: null, publishedAt: null, imageUrl: pageUrl, article: pictureAlone(pageUrl) }
+  }
   const page = await fetchPage(pageUrl, 1, source)
   const refusal = refusalOf(page, pageUrl)
   if (refusal) throw new Failure(refusal)
   const article = joined(await withLaterPages(page, source))
   const { url, title, description, author, publishedAt, imageUrl } = page
   return { url, title, description, author, publishedAt, imageUrl: imageUrl ?? article.imageUrls[0] ?? null, article }
+}
+
+function pictureAlone(url: string): Article {
+  return sanitizeArticle(renderHtml([element('img', { src: url })]), url)
 }
 
 async function fetchPage(url: string, pageNumber: number, source: PageSource): Promise<ExtractedPage> {

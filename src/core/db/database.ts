@@ -12,7 +12,18 @@ import { fromStored, type Param, toStored } from './values'
  * and `transfers` is which downloads are running.
  */
 export type Topic =
-  'feeds' | 'unread' | 'items' | 'arrivals' | 'removals' | 'positions' | 'played' | 'downloads' | 'transfers' | 'upNext' | 'mutes'
+  | 'feeds'
+  | 'unread'
+  | 'items'
+  | 'arrivals'
+  | 'removals'
+  | 'positions'
+  | 'played'
+  | 'downloads'
+  | 'transfers'
+  | 'upNext'
+  | 'highlights'
+  | 'mutes'
 
 export interface Db {
   query<Row = never>(sql: string, params?: Param[]): Promise<Row[]>

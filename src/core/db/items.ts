@@ -63,8 +63,8 @@ export function getItem(db: Db, id: string): Promise<Item | null> {
   return queryOne(db, `${SELECT_ITEMS} WHERE items.id = ?`, [id])
 }
 
-export async function findSavedLink(db: Db, url: string): Promise<string | null> {
-  return (await queryIds(db, 'SELECT id FROM items WHERE feedId IS NULL AND guid = ?', [url]))[0] ?? null
+export async function findSavedLink(db: Db, guid: string): Promise<string | null> {
+  return (await queryIds(db, 'SELECT id FROM items WHERE feedId IS NULL AND guid = ?', [guid]))[0] ?? null
 }
 
 export async function oldestDateIn(db: Db, feedId: string): Promise<number | null> {

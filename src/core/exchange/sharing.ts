@@ -16,7 +16,7 @@ export interface Shared {
 
 export type SocialNetwork = 'bluesky' | 'telegram'
 
-export interface Sharer {
+export interface Sharer extends Pick<Sharing, 'takeIncoming'> {
   /** What may be told of an item: never its feed's or its enclosure's address, which can hold a private token. */
   describe(item: Item): Promise<Shared>
   /** These are false when the app for the job is not installed. */
@@ -52,6 +52,7 @@ export function createSharer(db: Db, sharing: Sharing): Sharer {
       const own = { feeds: feed ? [feed.url, ...(await formerAddresses(db, feed.id))] : [], media: enclosureUrl }
       return { title, link: [link, feed?.siteUrl].map((url) => url && publicLink(url, own)).find(Boolean) ?? null }
     },
+    takeIncoming: sharing.takeIncoming,
     post: (network, shared) => sharing.open(composeLink(network, shared)),
     mail: (shared) => sharing.composeMail({ subject: shared.title, body: asText(shared) }),
     async openLink(url) {

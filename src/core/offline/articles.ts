@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex'
 
 import { type Article, sanitizeArticle } from '@/src/core/articles/sanitize'
-import { fetchStory, type Post, shapeOf } from '@/src/core/articles/story'
+import { fetchLinkedPage, fetchStory, type PageSource, type Post, shapeOf } from '@/src/core/articles/story'
 import { isReadable } from '@/src/core/db/candidates'
 import type { Db } from '@/src/core/db/database'
 import { changeDownloads, requestDownloads, withoutMedia } from '@/src/core/db/downloads'
 import { getFeed } from '@/src/core/db/feeds'
 import { attachFile, forgetTextTransfers, pathOf } from '@/src/core/db/files'
+import { type ItemContent, updateContents } from '@/src/core/db/items'
 import { getBody, saveExtras } from '@/src/core/db/texts'
 import { addParts, finishTransfer, type WantedPart } from '@/src/core/db/transfers'
 import type { Http } from '@/src/core/http/client'
@@ -16,12 +17,16 @@ import type { Logins } from '@/src/core/settings/logins'
 import type { Device } from '@/src/types/device'
 import { PRIORITY, type Transfer } from '@/src/types/downloads'
 import type { Item, ItemBody } from '@/src/types/records'
-import { Failure } from '@/src/utils/failure'
+import { Failure, problemOf } from '@/src/utils/failure'
 import type { Gestures } from '@/src/utils/gestures'
 import { hashText } from '@/src/utils/hash'
 import { LIMITS } from '@/src/utils/limits'
 
 import type { Cache } from './cache'
+import { detailsFrom, recordingAt } from './linkDetails'
+
+/** A saved link's text comes with its item, as the page describes that. */
+type Text = Article & { described?: ItemContent & Item }
 
 export interface ArticleDownloads {
   /** Stores the feed's text if it is whole, and queues the item's other parts. */
@@ -80,15 +85,30 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
     return blocking.runExclusive(() => clock.yieldToScreen().then(gestures.whenStill).then(work))
   }
 
-  async function storyOf(item: Item, body: ItemBody, pageUrl: string, signal?: AbortSignal): Promise<Article | null> {
+  async function storyOf(item: Item, body: ItemBody, pageUrl: string, signal?: AbortSignal): Promise<Text | null> {
     const login = await logins.of(item.feedId)
-    return fetchStory({ ...item, ...body }, pageUrl, { whenIdle, get: (url) => http.get(url, { ...PAGE_REQUEST, login, signal }) })
+    const source: PageSource = { whenIdle, get: (url) => http.get(url, { ...PAGE_REQUEST, login, signal }) }
+    if (item.feedId !== null || body.contentHtml) return fetchStory({ ...item, ...body }, pageUrl, source)
+    const page = await fetchLinkedPage(pageUrl, source)
+    return { ...page.article, described: { ...item, ...body, ...detailsFrom(page, item) } }
+  }
+
+  /** Makes a saved link an episode, if its site says that it is audio or video. */
+  async function takeAsRecording(transfer: Transfer, link: Item & ItemBody, signal: AbortSignal): Promise<boolean> {
+    const type = await http.stream(transfer.url, { signal }, async ({ headers }) => headers.get('content-type') ?? '')
+    const recording = recordingAt(transfer.url, type)
+    if (!recording) return false
+    await finishTransfer(db, transfer, async (tx) => {
+      await updateContents(tx, [{ ...link, ...recording }])
+      await requestDownloads(tx, [link.id], { priority: transfer.priority, now: clock.now() })
+    })
+    return true
   }
 
   /** `ifWanted` runs the step that gives the text to the item, unless its download was cancelled meanwhile. */
   function save(
     item: Item,
-    article: Article,
+    article: Text,
     isFromPage: boolean,
     ifWanted: (db: Db, attach: () => Promise<void>) => Promise<void>
   ): Promise<void> {
@@ -98,7 +118,8 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
       ifWanted(tx, async () => {
         await attachFile(tx, item.id, 'text', path)
         await forgetTextTransfers(tx, item.id)
-        await addParts(tx, item.id, await picturesOf(tx, item, article))
+        if (article.described) await updateContents(tx, [article.described])
+        await addParts(tx, item.id, await picturesOf(tx, article.described ?? item, article))
         if (isFromPage) await saveExtras(tx, item.id, { fullText: htmlToText(article.html) })
       })
     )
@@ -140,6 +161,8 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
         const story = await storyOf(item, body, transfer.url, signal)
         await save(item, story ?? feedTextOf(body), !!story, (tx, attach) => finishTransfer(tx, transfer, attach))
       } catch (error) {
+        const isNoPage = ['noArticle', 'tooLarge'].includes(problemOf(error).code)
+        if (item.feedId === null && isNoPage && (await takeAsRecording(transfer, { ...item, ...body }, signal))) return
         // The summary is still worth its pictures.
         const pictures = signal.aborted ? [] : await picturesOf(db, item, feedTextOf(body))
         await changeDownloads(db, [item.id], (tx) => addParts(tx, item.id, pictures))

@@ -13,6 +13,7 @@ import { problemOf } from '@/src/utils/failure'
 
 import { FeedPreview } from './FeedPreview'
 import { PageFindings, ShowFindings } from './findings'
+import { SaveButton } from './SaveButton'
 
 const FINAL_ANSWERS: ProblemCode[] = ['notFeed', 'alreadySubscribed', 'tooLarge']
 
@@ -25,16 +26,20 @@ interface Props extends LookupTarget {
   /** One of the feeds that were found is chosen. */
   onOpen(feed: LookupTarget): void
   onDone(): void
+  /** The address may be a page, which can be saved without a connection. */
+  canWait?: boolean
 }
 
 /** Fetches an address, and shows what can be added from it, or a form for its login, or what is wrong. */
-export function Lookup({ address, login: firstLogin, onOpen, onDone }: Props): ReactNode {
+export function Lookup({ address, login: firstLogin, onOpen, onDone, canWait }: Props): ReactNode {
   const { t } = useTranslation()
   const { finding, error, login, isPending, retry } = useLookup(address, firstLogin)
   const open = (url: string): void => onOpen({ address: url, login })
 
+  const saveButton = <SaveButton address={address} onSaved={onDone} />
+
   if (finding?.kind === 'feed') return <FeedPreview preview={finding.preview} onSubscribed={onDone} />
-  if (finding?.kind === 'page') return <PageFindings finding={finding} onOpen={open} />
+  if (finding?.kind === 'page') return <PageFindings finding={finding} onOpen={open} saveButton={saveButton} />
   if (finding?.kind === 'show') return <ShowFindings finding={finding} onOpen={open} />
 
   const loginUrl = loginAskedBy(error) ?? (login === firstLogin ? null : login?.origin)
@@ -48,6 +53,7 @@ export function Lookup({ address, login: firstLogin, onOpen, onDone }: Props): R
           {!FINAL_ANSWERS.includes(problemOf(error).code) && (
             <Button mode="outlined" icon="refresh" label={t('common.retry')} onPress={() => retry(login)} />
           )}
+          {canWait && problemOf(error).code === 'offline' && saveButton}
         </>
       ) : (
         <Spinner />

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
 
 import { EmptyState } from '@/src/components/EmptyState'
 import { Heading } from '@/src/components/settings/rows'
-import { Text } from '@/src/components/Text'
+import { OutsideText, Text } from '@/src/components/Text'
 import type { Finding } from '@/src/core/feeds/finding/finder'
 
 import { FeedLinkRow, SourceRow } from './rows'
@@ -15,8 +16,9 @@ interface Props<Kind> {
 }
 
 /** What a web page has to offer. */
-export function PageFindings({ finding: { feeds }, onOpen }: Props<'page'>): ReactNode {
+export function PageFindings({ finding: { feeds, readable }, onOpen, saveButton }: Props<'page'> & { saveButton: ReactNode }): ReactNode {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   return (
     <>
       {feeds.length > 0 && <Heading>{t('add.advertised')}</Heading>}
@@ -28,6 +30,14 @@ export function PageFindings({ finding: { feeds }, onOpen }: Props<'page'>): Rea
           onPress={() => onOpen(feed.url)}
         />
       ))}
+      {readable !== null && (
+        <View style={[styles.card, { backgroundColor: colors.elevation.level1 }]}>
+          <OutsideText role="heading" variant="titleMedium" numberOfLines={3}>
+            {readable}
+          </OutsideText>
+          {saveButton}
+        </View>
+      )}
       <View role="status" aria-live="polite" style={styles.note}>
         <Text variant="labelMedium" tone="onSurfaceVariant">
           {t('problems.notFeed')}
@@ -58,4 +68,7 @@ export function ShowFindings({ finding: { name, sources }, onOpen }: Props<'show
   )
 }
 
-const styles = StyleSheet.create({ note: { padding: 16, gap: 2 } })
+const styles = StyleSheet.create({
+  card: { marginHorizontal: 16, marginTop: 8, padding: 16, borderRadius: 20, gap: 12 },
+  note: { padding: 16, gap: 2 }
+})

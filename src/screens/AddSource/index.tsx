@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
@@ -9,6 +9,7 @@ import { SearchField } from '@/src/components/controls/fields'
 import { CoveringScreen } from '@/src/components/Screen'
 import { Heading } from '@/src/components/settings/rows'
 import { useGoHome } from '@/src/hooks/useGoHome'
+import { useIncomingText } from '@/src/hooks/useIncomingText'
 import { useSettledText } from '@/src/hooks/useSettledText'
 import { layout } from '@/src/theme/layout'
 import type { Shelf } from '@/src/types/device'
@@ -16,6 +17,7 @@ import { pastedAddress } from '@/src/utils/pastedAddress'
 
 import { Shelves, Sources } from './catalog'
 import { Lookup, type LookupTarget } from './Lookup'
+import { SaveButton } from './SaveButton'
 
 function AddSource({ initialText }: { initialText: string }): ReactNode {
   const { t } = useTranslation()
@@ -53,7 +55,7 @@ function AddSource({ initialText }: { initialText: string }): ReactNode {
       {address && lookups > 0 ? (
         <>
           <ScrollView keyboardShouldPersistTaps="handled" style={opened && styles.covered}>
-            <Lookup key={lookups} address={address} onOpen={setOpened} onDone={goHome} />
+            <Lookup key={lookups} canWait address={address} onOpen={setOpened} onDone={goHome} />
           </ScrollView>
           {opened && (
             <ScrollView keyboardShouldPersistTaps="handled">
@@ -64,8 +66,9 @@ function AddSource({ initialText }: { initialText: string }): ReactNode {
       ) : (
         <>
           {address && (
-            <View style={layout.padded}>
-              <Button mode="contained" label={t('add.find')} onPress={lookUp} />
+            <View style={[layout.padded, styles.choices]}>
+              <Button mode="contained" icon="rss" label={t('add.find')} onPress={lookUp} />
+              <SaveButton address={address} onSaved={goHome} />
             </View>
           )}
           {openShelf && <Heading>{openShelf.label}</Heading>}
@@ -77,9 +80,9 @@ function AddSource({ initialText }: { initialText: string }): ReactNode {
 }
 
 export function AddSourceScreen(): ReactNode {
-  const { url = '' } = useLocalSearchParams<{ url?: string }>()
-  return <AddSource key={url} initialText={url} />
+  const text = useIncomingText()
+  return <AddSource key={text} initialText={text} />
 }
 
 // The list stays mounted under a preview, so that Back finds it as it was.
-const styles = StyleSheet.create({ covered: { display: 'none' } })
+const styles = StyleSheet.create({ covered: { display: 'none' }, choices: { gap: 8 } })

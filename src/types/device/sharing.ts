@@ -12,6 +12,8 @@ export interface Sharing {
   copy(text: string): Promise<void>
   /** Writes the parts to one file as they come, and hands it to the user. */
   exportFile(file: { name: string; mimeType: string; parts: AsyncIterable<string> | Iterable<string> }): Promise<void>
+  /** The texts and links that another app has just shared to this one. They are given once. */
+  takeIncoming(): string[]
   /** Null when the user backs out. */
   pickFile(): Promise<PickedFile | null>
 }

@@ -1,9 +1,9 @@
+import { recordingAt, titleFromAddress } from '@/src/core/offline/linkDetails'
 import { examinePage, type PageContents } from '@/src/core/parsing/discover'
-import { mediaType } from '@/src/core/parsing/mediaType'
 import type { FeedLink } from '@/src/types/adding'
 import type { CatalogSource, Clock } from '@/src/types/device'
 import type { SiteLogin } from '@/src/types/records'
-import { addressKey, originOf, percentDecode, siteName, splitLogin, typedAddress } from '@/src/utils/address'
+import { addressKey, originOf, siteName, splitLogin, typedAddress } from '@/src/utils/address'
 import { Failure, problemOf } from '@/src/utils/failure'
 import { groupBy } from '@/src/utils/groupBy'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
@@ -110,7 +110,7 @@ export function createFinder({ subscriptions, directory, clock }: Parts): Finder
       const { url, login: written } = splitLogin(address)
       const login = givenLogin ?? written ?? undefined
       if (isShowPage(url)) return findShow(url)
-      if (/^(?:audio|video)\//.test(mediaType(new URL(url).pathname, ''))) return { kind: 'page', feeds: [], readable: fileName(url) }
+      if (recordingAt(url)) return { kind: 'page', feeds: [], readable: titleFromAddress(url) }
 
       const site = siteFeedsOf(url)
       let failure: unknown
@@ -125,10 +125,6 @@ export function createFinder({ subscriptions, directory, clock }: Parts): Finder
       return findAround(url, failure, login)
     }
   }
-}
-
-function fileName(url: string): string {
-  return percentDecode(new URL(url).pathname.replace(/.*\//, ''))
 }
 
 /** First the page's own links, and then one usual path at a time. A blog can live in a folder of its site. */

@@ -1,0 +1,109 @@
+import { getItem } from '@/src/core/db/items'
+import { MEGABYTE } from '@/src/utils/limits'
+import { MINUTE } from '@/src/utils/time'
+
+import { settle } from '../fakes/clock'
+import { fileAnswer } from '../fakes/downloader'
+import { at, expectStorageInOrder, launchWith } from '../support/offline'
+import { longText, mp3, png } from '../support/samples'
+
+const PAGE = `<html><head><title>Walking the estuary | The Paper</title><meta name="description" content="A month on foot.">
+  <meta name="author" content="The river desk"><meta property="og:image" content="/lead.png"></head>
+  <body><article><h1>Walking the estuary</h1>${longText('mudflats')}</article></body></html>`
+
+let app
+beforeEach(async () => {
+  app = await launchWith([])
+  app.device.web.serve(at('walk'), PAGE)
+  app.device.web.serve(at('lead.png'), png())
+})
+afterEach(() => expectStorageInOrder(app))
+
+const starred = () => app.items({ scope: { kind: 'starred' } })
+
+async function save(address) {
+  const id = await app.savedLinks.save(address)
+  await settle()
+  return getItem(app.db, id)
+}
+
+test("a saved link takes its page's title, author, picture and words", async () => {
+  expect(await save('site.example/walk')).toMatchObject({
+    feedId: null,
+    starred: true,
+    sourceName: 'site.example',
+    title: 'Walking the estuary',
+    author: 'The river desk',
+    summary: 'A month on foot.',
+    imagePath: expect.any(String),
+    cachedState: 'cached'
+  })
+  expect(await app.search('estuary mudflats')).toHaveLength(1)
+})
+
+test('saved offline, it is named by its address and waits for a connection, across a restart', async () => {
+  await app.connect('offline')
+  expect(await save(at('walk'))).toMatchObject({ title: 'site.example/walk', cachedState: 'queued' })
+  app = await app.restart()
+  app.scheduler.runInForeground()
+  await app.connect('wifi')
+  expect(await starred()).toMatchObject([{ title: 'Walking the estuary', cachedState: 'cached' }])
+})
+
+test('saving it again, however it is spelt, makes the same item unread and starred', async () => {
+  const { id } = await save(at('walk'))
+  await app.library.setRead([id], true)
+  await app.library.setStarred([id], false)
+  expect(await save(' http://SITE.example/walk/ ')).toMatchObject({ id, read: false, starred: true })
+})
+
+test('it goes some time after its star', async () => {
+  const { id } = await save(at('walk'))
+  const { undo } = await app.library.setStarred([id], false)
+  await app.cleanUp.prune().then(undo)
+  expect(await starred()).toHaveLength(1)
+  await app.library.setStarred([id], false)
+  app.device.clock.jump(MINUTE)
+  await app.cleanUp.prune()
+  expect(await getItem(app.db, id)).toBeNull()
+})
+
+test('a page that gives no article fails, and its link stays', async () => {
+  app.device.web.serve(at('walk'), '<title>Sign in</title><form><input type="password"></form>')
+  expect(await save(at('walk'))).toMatchObject({ title: 'site.example/walk', link: at('walk'), kind: 'article', cachedState: 'failed' })
+  app.device.web.serve(at('walk'), PAGE)
+  await app.articles.loadFullText((await starred())[0])
+  expect(await starred()).toMatchObject([{ title: 'Walking the estuary' }])
+})
+
+test('a link to a picture is saved as that picture', async () => {
+  expect(await save(at('lead.png'))).toMatchObject({ imagePath: expect.any(String), cachedState: 'cached' })
+})
+
+test('a link to audio is an episode, named by its file', async () => {
+  const url = at('low%20tide.mp3?token=s3cret')
+  app.device.downloader.complete(url, mp3())
+  const item = await save(url)
+  expect(item).toMatchObject({ kind: 'episode', title: 'low tide.mp3', hasMedia: true, cachedState: 'cached' })
+  expect(JSON.stringify(await app.sharer.describe(item))).not.toContain('s3cret')
+})
+
+test.each([2000, 6 * MEGABYTE])('audio of %d bytes whose address does not say so becomes an episode when it is fetched', async (size) => {
+  app.device.web.serve(at('listen/42'), (request) => {
+    const answer = fileAnswer(request, mp3(size))
+    return { ...answer, headers: { ...answer.headers, 'content-type': 'audio/mpeg' } }
+  })
+  expect(await save(at('listen/42'))).toMatchObject({ kind: 'episode', hasMedia: true, cachedState: 'cached' })
+})
+
+test('a login in the address is not kept', async () => {
+  expect(JSON.stringify(await save('https://me:hunter2@site.example/walk'))).not.toContain('hunter2')
+})
+
+test.each(['', 'true crime', 'javascript:alert(1)', 'mailto:me@site.example', at('x'.repeat(5000))])(
+  'what is not a usable address is refused (%#)',
+  async (address) => {
+    await expect(app.savedLinks.save(address)).rejects.toThrow('badAddress')
+    expect(await starred()).toEqual([])
+  }
+)
