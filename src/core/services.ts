@@ -18,6 +18,8 @@ import { createHttp } from './http/client'
 import { type CleanUp, createCleanUp } from './library/cleanUp'
 import { createScheduler, type Scheduler } from './scheduler'
 import { createPacker, type Packer } from './offline/packer'
+import { createHighlightExport, type ExportHighlights } from './exchange/markdown'
+import { createHighlights, type Highlights } from './library/highlights'
 import { createLibrary, type Library } from './library/library'
 import { createMuting, type Muting } from './library/muting'
 import { createCheckedClock } from './library/checkedClock'
@@ -47,6 +49,8 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifie
   library: Library
   muting: Muting
   savedLinks: SavedLinks
+  highlights: Highlights
+  exportHighlights: ExportHighlights
   reader: Reader
   articles: ArticleDownloads
   downloads: Downloads
@@ -111,6 +115,8 @@ async function createServices(device: Device, settings: SettingsService): Promis
   const subscriptions = createSubscriptions({ db, http, ingest, logins, clock })
   const directory = createDirectory(db, device)
   const library = createLibrary({ db, clock })
+  const highlights = createHighlights({ db, clock })
+  const sharer = createSharer(db, sharing)
   const cleanUp = createCleanUp({ db, settings, cache, playback, logins, clock })
   const packer = createPacker({ db, settings, cache, clock, network, report, refreshFeeds: (scope) => scheduler.refresh(scope) })
   const scheduler = createScheduler({
@@ -141,7 +147,9 @@ async function createServices(device: Device, settings: SettingsService): Promis
     muting: createMuting({ db, clock }),
     reader,
     downloads,
-    sharer: createSharer(db, sharing),
+    sharer,
+    highlights,
+    exportHighlights: createHighlightExport(highlights, sharer, sharing),
     backups: createBackups({ db, settings, ingest, articles, files, sharing, clock }),
     savedLinks: createSavedLinks({ db, clock })
   }

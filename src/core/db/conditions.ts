@@ -47,13 +47,15 @@ export function hasFile(role: FileRole): string {
   return `EXISTS (SELECT 1 FROM item_files WHERE item_files.itemId = states.id AND role = '${role}')`
 }
 
+/** It outlives its feed. */
+export const IS_STARRED_OR_HIGHLIGHTED = '(starred = 1 OR states.id IN (SELECT itemId FROM highlights))'
+
 /** The one definition of what the user cares about. Nothing removes such an item or its files unasked, and a backup holds it whole. */
 export function isHeld(now: number): string {
-  return `(starred = 1
+  return `(${IS_STARRED_OR_HIGHLIGHTED}
     OR (${IS_BEGUN} AND leftOffAt > ${now - LATELY})
     OR states.id IN (SELECT itemId FROM open_items)
     OR states.id IN (SELECT itemId FROM up_next)
-    OR states.id IN (SELECT itemId FROM highlights)
     OR EXISTS (SELECT 1 FROM pack WHERE pack.itemId = states.id AND ${IS_PACKED_AND_UNFINISHED})
     OR EXISTS (SELECT 1 FROM downloads AS allowed WHERE allowed.itemId = states.id AND allowed.anySize))`
 }

@@ -4,7 +4,7 @@ import type { Feed } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
 import { LIMITS } from '@/src/utils/limits'
 
-import { IS_DOWNLOADED } from './conditions'
+import { IS_DOWNLOADED, IS_STARRED_OR_HIGHLIGHTED } from './conditions'
 import type { Db } from './database'
 import { forgetPrunedEntries } from './entries'
 import { rememberAddresses } from './formerAddresses'
@@ -144,8 +144,9 @@ export interface FeedContents {
 }
 
 export async function feedContents(db: Db, id: string): Promise<FeedContents> {
+  const goes = `NOT ${IS_STARRED_OR_HIGHLIGHTED}`
   const [contents] = await db.query<FeedContents>(
-    `SELECT total(starred = 0) AS itemCount, total(starred = 0 AND ${IS_DOWNLOADED}) AS downloadCount, total(starred) AS starredCount
+    `SELECT total(${goes}) AS itemCount, total(${goes} AND ${IS_DOWNLOADED}) AS downloadCount, total(starred) AS starredCount
      FROM states LEFT JOIN downloads ON itemId = id WHERE feedId = ?`,
     [id]
   )

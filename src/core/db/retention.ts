@@ -1,6 +1,6 @@
 import { PRIORITY } from '@/src/types/downloads'
 
-import { HAS_NO_FEED, hasFile, IS_OFFERED, isRemovable } from './conditions'
+import { HAS_NO_FEED, hasFile, IS_OFFERED, IS_STARRED_OR_HIGHLIGHTED, isRemovable } from './conditions'
 import type { Db } from './database'
 import { idBefore } from './itemIds'
 import { readNote, writeNote } from './notes'
@@ -56,9 +56,9 @@ export function deleteItemsWithoutFeed(db: Db, now: number, between: () => Promi
   return deleteItems(db, `FROM states WHERE ${HAS_NO_FEED}`, now, between)
 }
 
-/** Lets go of a feed's unstarred items, so that they are deleted with it. */
+/** Lets go of the items that are to be deleted with their feed. */
 export async function releaseItemsOf(db: Db, feedId: string): Promise<void> {
-  const doomed = 'EXISTS (SELECT 1 FROM states WHERE states.id = itemId AND feedId = ? AND starred = 0)'
+  const doomed = `EXISTS (SELECT 1 FROM states WHERE states.id = itemId AND feedId = ? AND NOT ${IS_STARRED_OR_HIGHLIGHTED})`
   for (const table of ['up_next', 'open_items', 'pack', 'downloads']) await db.query(`DELETE FROM ${table} WHERE ${doomed}`, [feedId])
   await db.query('UPDATE states SET leftOffAt = 0, changedAt = 0 WHERE feedId = ? AND starred = 0 AND leftOffAt + changedAt > 0', [feedId])
   db.announce('upNext', 'downloads')

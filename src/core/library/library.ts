@@ -36,6 +36,15 @@ export interface Library {
   forgetPlace(item: Item): Promise<Marked>
 }
 
+/** Gives the ids of the items that changed. An article that gains a star is queued for download. */
+export function markItems(db: Db, itemIds: string[], name: Mark, value: boolean, now: number): Promise<string[]> {
+  return db.transaction(async (tx) => {
+    const ids = await setMark(tx, itemIds, name, value, now)
+    if (name === 'starred' && value) await requestDownloads(tx, await articlesAmong(tx, ids), { priority: PRIORITY.starred, now })
+    return ids
+  })
+}
+
 export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library {
   const rankTitles = createTitleOrder(db, clock)
 
@@ -48,14 +57,7 @@ export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library 
 
   async function mark(itemIds: string[], name: Mark, value: boolean): Promise<Marked> {
     let changed: string[] = []
-    for (const part of chunks(itemIds, MARKS_PER_WRITE)) {
-      await db.transaction(async (tx) => {
-        const now = clock.now()
-        const ids = await setMark(tx, part, name, value, now)
-        if (name === 'starred' && value) await requestDownloads(tx, await articlesAmong(tx, ids), { priority: PRIORITY.starred, now })
-        changed = changed.concat(ids)
-      })
-    }
+    for (const part of chunks(itemIds, MARKS_PER_WRITE)) changed = changed.concat(await markItems(db, part, name, value, clock.now()))
     return { count: changed.length, undo: () => mark(changed, name, !value) }
   }
 
