@@ -81,7 +81,41 @@ test('finds no article when Readability throws', () => {
 })
 
 test('does not start on markup that would hold up the app', () => {
-  expect(extractArticle(page('<div>'.repeat(50_000) + story(6)))).toBeNull()
+  expect(extractArticle(page('<div>ebb'.repeat(50_000) + story(6)))).toBeNull()
+})
+
+test('finds a story under any number of empty wrappers', () => {
+  expect(htmlToText(extractArticle(page('<div>'.repeat(50_000) + story(6))).html)).toBe(htmlToText(story(6)))
+})
+
+test('finds a story above 3,000 comments', () => {
+  const thread = `<ol class="comment-list">${`<li><div><div>${story(2)}</div></div></li>`.repeat(3000)}</ol>`
+  expect(htmlToText(extractArticle(page(story(6), thread)).html)).toBe(htmlToText(story(6)))
+})
+
+test('keeps every row of a large table', () => {
+  const rows = Array.from({ length: 5000 }, (_, day) => `<tr><td>Day ${day}</td>${'<td>4.2</td>'.repeat(7)}</tr>`)
+  const { html } = extractArticle(page(`${story(2)}<table>${rows.join('')}</table>`))
+  expect(html.match(/<tr/g)).toHaveLength(5000)
+  expect(htmlToText(html)).toContain(htmlToText(story(2)))
+})
+
+test("finds a story that comes before the page's only top heading", () => {
+  const headlines = `<li><a href="/ferry">${htmlToText(story(1))}</a></li>`.repeat(60)
+  const article = extractArticle(received(`<div>${story(6)}</div><div><h1>Most read</h1><ul>${headlines}</ul></div>`))
+  expect(htmlToText(article.html)).toBe(htmlToText(story(6)))
+})
+
+test('keeps to the article with the headline, when the next story follows on the same page', () => {
+  const next = `<article><h2>The ferry is late</h2>${story(9).replaceAll('tide', 'ferry')}</article>`
+  expect(htmlToText(extractArticle(page(`<h1>The tide came early</h1>${story(6)}`, next)).html)).toBe(htmlToText(story(6)))
+})
+
+test('keeps the markup and the exact characters of a paragraph, and the indentation of code', () => {
+  const { html } = amid('<p>Nets &amp; <em>ropes</em> are "dry" at <a href="/quay">x &lt; 3</a>.</p><pre>if ebb:\n    sail()</pre>')
+  expect(htmlToText(html)).toContain('Nets & ropes are "dry" at x < 3.')
+  expect([select(html, 'em'), select(html, 'a', 'href')]).toEqual([['ropes'], ['https://harbour.example/quay']])
+  expect(html).toContain('if ebb:\n    sail()')
 })
 
 test('refuses a page over 5 MB', () => {

@@ -27,8 +27,12 @@ export function sanitizeArticle(html: string, baseUrl: string): Article {
 }
 
 export function* sanitizeInSteps(html: string, baseUrl: string): Steps<Article> {
+  return yield* sanitizeParsed(yield* parseInSteps(html), baseUrl)
+}
+
+export function* sanitizeParsed(parsed: HtmlNode[], baseUrl: string): Steps<Article> {
   const base = webAddress(baseUrl) ?? undefined
-  let nodes = yield* parseInSteps(html)
+  let nodes = parsed
   for (const clean of [contentOf, withPlainImages, withoutLineNumbers, simplify]) {
     nodes = clean(nodes, base)
     yield

@@ -4,6 +4,7 @@ import type { RawDocument } from '@/src/types/parsed'
 import type { ProblemCode } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
+import { runWithPauses } from '@/src/utils/steps'
 
 import type { ExtractedPage } from './extract'
 import { isSamePage, wasTurnedAway } from './extraction/addresses'
@@ -61,8 +62,8 @@ function pictureAlone(url: string): Article {
 async function fetchPage(url: string, pageNumber: number, source: PageSource): Promise<ExtractedPage> {
   const received = await source.get(url)
   if (wasTurnedAway(url, received.url)) throw new Failure('otherPage')
-  const { extractArticle } = await import('./extract')
-  const page = await source.whenIdle(() => extractArticle(received, pageNumber))
+  const { extractInSteps } = await import('./extract')
+  const page = await runWithPauses(extractInSteps(received, pageNumber), () => source.whenIdle(() => undefined))
   if (!page) throw new Failure('noArticle')
   return page
 }

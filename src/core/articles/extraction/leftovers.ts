@@ -34,7 +34,7 @@ function withoutPointers(article: HtmlNode[], pageUrl: string): HtmlNode[] {
     return replaceElements(nodes, (node) => (pointers.has(node) ? [] : [{ ...node, children: clean(node.children) }]))
   }
   const cleaned = clean(article)
-  return wordsIn(cleaned) >= wordsIn(article) * (1 - LARGEST_POINTER_SHARE) ? cleaned : article
+  return textOf(cleaned).length >= textOf(article).length * (1 - LARGEST_POINTER_SHARE) ? cleaned : article
 }
 
 /** A paragraph or list of headlines that link within the site, with at most a label such as "Read also:". */
@@ -52,10 +52,10 @@ function isLabel(node: HtmlElement): boolean {
 }
 
 function isOtherStory({ attributes: { href }, children }: HtmlElement, pageUrl: string): boolean {
-  const address = webAddress(href, pageUrl)
-  if (!address || siteName(address) !== siteName(pageUrl) || /#|\.(pdf|zip|gz|mp3|jpe?g|png)$/i.test(address)) return false
   // A link that ends in a full stop is the author's own sentence.
-  return wordsIn(children) >= SHORTEST_HEADLINE_WORDS && !textOf(children).trim().endsWith('.')
+  if (wordsIn(children) < SHORTEST_HEADLINE_WORDS || textOf(children).trim().endsWith('.')) return false
+  const address = webAddress(href, pageUrl)
+  return !!address && siteName(address) === siteName(pageUrl) && !/#|\.(pdf|zip|gz|mp3|jpe?g|png)$/i.test(address)
 }
 
 /** Galleries hold each caption two or three times over, and show one by script. */
