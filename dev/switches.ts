@@ -8,7 +8,7 @@ export interface Switches {
   connection: Connection
   /** What lies behind the network. A login `portal` answers every plain http request with its own page. */
   internet: 'working' | 'none' | 'portal'
-  /** `unasked` reads as denied until the app asks, and is then granted. */
+  /** `unasked` becomes granted when the app asks. */
   notifications: 'granted' | 'unasked' | 'denied'
   onScreen: boolean
   clockAheadMs: number

@@ -23,24 +23,32 @@ async function publishWhileAway(dev: Dev) {
 
 test.beforeEach(({ dev }) => dev.subscribe('blog', 'news'))
 
-test('Acceptance 11: notification on new items', async ({ app, dev }) => {
+test('Acceptance 11: notification on new items', async ({ app, dev, page }) => {
   await dev.set({ notifications: 'unasked' })
   await switchOnNotifications(app, NEWS)
-  expect(await dev.log('permission')).toHaveLength(1)
+  await expect.poll(() => dev.log('permission')).toHaveLength(1)
 
   await dev.publish('blog')
   await publishWhileAway(dev)
   await expect(app.button('All items, 15 unread')).toBeVisible()
   expect(await dev.log('notification')).toEqual(['1 new item'])
+
+  const notification = page.getByRole('status').getByRole('button', { name: '1 new item' })
+  await expect(notification).toBeVisible()
+  await app.openList(NEWS)
+  await expect(notification).toBeHidden()
 })
 
 test('after a refusal nothing is sent or asked again, and Settings offers to enable notifications', async ({ app, dev }) => {
   await dev.set({ notifications: 'denied' })
   await switchOnNotifications(app, NEWS)
-  await switchOnNotifications(app, BLOG)
+  await app.chooseFor(BLOG, 'Feed Settings')
+  await app.switch('Notifications').tap()
+  await expect(app.button(/^Enable notifications/)).toBeVisible()
+  await app.button('Back').tap()
   await publishWhileAway(dev)
   await expect(app.button(`${NEWS}, 6 unread`)).toBeVisible()
-  expect(await dev.log('permission')).toHaveLength(1)
+  expect(await dev.log('permission')).toEqual([])
   expect(await dev.log('notification')).toEqual([])
 
   await app.tab('Settings').tap()

@@ -15,7 +15,9 @@ export const notifier: Notifier = {
     record('notification', text)
     notification.set(text)
   },
-  permissionState: async () => (switches.get().notifications === 'granted' ? 'granted' : 'denied'),
+  isShowing: async () => notification.get() !== null,
+  withdraw: async () => notification.set(null),
+  permissionState: async () => switches.get().notifications,
   requestPermission() {
     record('permission', 'Asked to send notifications')
     if (switches.get().notifications === 'unasked') setSwitches({ notifications: 'granted' })

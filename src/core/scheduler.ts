@@ -14,7 +14,7 @@ import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 import { MINUTE } from '@/src/utils/time'
 
-import { announceArrivals, forgetArrivals } from './feeds/notifications'
+import type { Notifications } from './feeds/notifications'
 import type { CleanUp } from './library/cleanUp'
 
 // Android allows a background run ten minutes, and iOS does not say, so news comes first and downloads take what is left.
@@ -33,10 +33,11 @@ export interface Scheduler {
   runInBackground(): Promise<void>
 }
 
-interface Parts extends Pick<Device, 'network' | 'onScreen' | 'notifier' | 'background'> {
+interface Parts extends Pick<Device, 'network' | 'onScreen' | 'background'> {
   db: Database
   settings: SettingsService
   refresher: Refresher
+  notifications: Notifications
   queue: Queue
   cache: Cache
   cleanUp: CleanUp
@@ -46,13 +47,13 @@ interface Parts extends Pick<Device, 'network' | 'onScreen' | 'notifier' | 'back
 }
 
 export function createScheduler(parts: Parts): Scheduler {
-  const { db, settings, refresher, queue, cache, cleanUp, packer, clock, network, onScreen, background, report } = parts
+  const { db, settings, refresher, notifications, queue, cache, cleanUp, packer, clock, network, onScreen, background, report } = parts
   let hasInterface = false
   let recovery: Promise<void> | undefined
 
   /** Tidies up after the last run of the app, which may have been killed. */
   const recover = (): Promise<void> => (recovery ??= cache.reconcile().then(cleanUp.finishDeletions).catch(report))
-  const announce = (): Promise<void> => announceArrivals(parts).catch(report)
+  const announce = (): Promise<void> => notifications.announce().catch(report)
 
   async function refreshFeeds(feeds: Feed[], deadline?: number): Promise<void> {
     const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get().refreshMinutes)
@@ -85,9 +86,7 @@ export function createScheduler(parts: Parts): Scheduler {
     function welcomeBack(): void {
       if (!onScreen.get()) return
       queue.open()
-      void Promise.all([forgetArrivals(db), network.check()])
-        .catch(report)
-        .then(catchUp)
+      void network.check().catch(report).then(catchUp)
     }
 
     function schedule(): void {
@@ -97,7 +96,7 @@ export function createScheduler(parts: Parts): Scheduler {
     }
 
     hasInterface = true
-    const subscriptions = [onScreen.subscribe(welcomeBack), network.subscribe(catchUp), settings.subscribe(schedule)]
+    const subscriptions = [onScreen.subscribe(welcomeBack), network.subscribe(catchUp), settings.subscribe(schedule), notifications.watch()]
     schedule()
     welcomeBack()
     void recover()

@@ -11,6 +11,7 @@ import { createFinder, type Finder } from './feeds/finding/finder'
 import { createImports, type Imports } from './exchange/import/imports'
 import { createIngest } from './feeds/ingest'
 import { createOlderPages, type OlderPages } from './feeds/olderPages'
+import { createNotifications, type Notifications } from './feeds/notifications'
 import { createOpml, type Opml } from './exchange/opml'
 import { createRefresher } from './feeds/refresh'
 import { createSubscriptions, type Subscriptions } from './feeds/subscriptions'
@@ -42,6 +43,7 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifie
   logins: Logins
   subscriptions: Subscriptions
   olderPages: OlderPages
+  notifications: Notifications
   finder: Finder
   imports: Imports
   opml: Opml
@@ -113,6 +115,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
   const ingest = createIngest({ db, clock })
   const refresher = createRefresher({ db, http, ingest, logins, clock, network })
   const subscriptions = createSubscriptions({ db, http, ingest, logins, clock })
+  const notifications = createNotifications({ db, notifier, onScreen, report })
   const directory = createDirectory(db, device)
   const library = createLibrary({ db, clock })
   const highlights = createHighlights({ db, clock })
@@ -130,7 +133,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     clock,
     network,
     onScreen,
-    notifier,
+    notifications,
     background,
     report
   })
@@ -139,6 +142,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     ...{ clock, network, onScreen, notifier, files },
     ...{ db, settings, logins, library, articles, playback, extras, cleanUp, packer, scheduler, gestures, errors },
     subscriptions,
+    notifications,
     directory,
     olderPages: createOlderPages({ db, http, ingest, logins }),
     finder: createFinder({ subscriptions, directory, clock }),

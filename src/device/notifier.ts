@@ -8,7 +8,10 @@ import type { Notifier, PermissionState } from '@/src/types/device'
 /** Names both the channel and the one notification, which a later one replaces. */
 const NEW_ITEMS = 'new-items'
 
-const stateOf = ({ granted }: { granted: boolean }): PermissionState => (granted ? 'granted' : 'denied')
+// Android's status is `denied` before it has ever asked.
+function stateOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionState {
+  return granted ? 'granted' : canAskAgain ? 'unasked' : 'denied'
+}
 
 /** Setting it again keeps its name in the app's language. */
 async function setChannel(): Promise<void> {
@@ -22,7 +25,7 @@ async function setChannel(): Promise<void> {
 export function createNotifier(): Notifier {
   // Without a handler, a notification that comes while the app is on screen is dropped.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false })
+    handleNotification: async () => ({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false })
   })
 
   return {
@@ -34,15 +37,15 @@ export function createNotifier(): Notifier {
         trigger: { channelId: NEW_ITEMS }
       })
     },
+    isShowing: async () => (await Notifications.getPresentedNotificationsAsync()).some(({ request }) => request.identifier === NEW_ITEMS),
+    withdraw: () => Notifications.dismissNotificationAsync(NEW_ITEMS),
     permissionState: async () => stateOf(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       // Android asks only once there is a channel.
       await setChannel()
-      const current = await Notifications.getPermissionsAsync()
-      if (current.granted) return 'granted'
-      if (current.canAskAgain) return stateOf(await Notifications.requestPermissionsAsync())
-      await openSettings()
-      return 'denied'
+      const current = stateOf(await Notifications.getPermissionsAsync())
+      if (current === 'denied') await openSettings()
+      return current === 'unasked' ? stateOf(await Notifications.requestPermissionsAsync()) : current
     },
     onOpen(listener) {
       function open(): void {

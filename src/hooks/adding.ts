@@ -12,7 +12,6 @@ import type { CatalogSource, Shelf, StarterSet } from '@/src/types/device'
 import type { SiteLogin } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
 
-import { useNotificationPermission } from './useNotificationPermission'
 import { useStored } from './useStored'
 import { type Task, useTask } from './useTask'
 
@@ -61,9 +60,7 @@ export function useLookup(address: string, firstLogin?: SiteLogin): Lookup {
 export function useSubscribe(preview: Preview): Task<FeedOptions, void> {
   const { t } = useTranslation()
   const { subscriptions } = useServices()
-  const { askAtFirstUse } = useNotificationPermission()
   return useTask(async (options: FeedOptions) => {
-    if (options.notify) await askAtFirstUse()
     await subscriptions.subscribe(preview, options)
     showNotice(t('add.wasAdded', { name: preview.title }))
   })

@@ -8,7 +8,6 @@ import { alphabetical } from '@/src/locales/collator'
 import type { Feed, Folder } from '@/src/types/records'
 
 import { useAttempt } from './useAttempt'
-import { useNotificationPermission } from './useNotificationPermission'
 import { useStored } from './useStored'
 
 let order = { language: '', places: new Map<string, number>() }
@@ -45,12 +44,5 @@ export function useFolders(): Folder[] | undefined {
 export function useConfigureFeeds(feedIds: string[]): (options: FeedOptions) => void {
   const { subscriptions } = useServices()
   const attempt = useAttempt()
-  const { askAtFirstUse } = useNotificationPermission()
-
-  async function configure(options: FeedOptions): Promise<void> {
-    if (options.notify) await askAtFirstUse()
-    await subscriptions.configure(feedIds, options)
-  }
-
-  return (options) => attempt(configure(options))
+  return (options) => attempt(subscriptions.configure(feedIds, options))
 }

@@ -129,7 +129,7 @@ test('a wait that was noted while the clock was ahead ends once it is put right'
 
 test('a server’s time is passed on, with what a cache has added', async () => {
   const times = []
-  http.onServerTime((time) => times.push(time))
+  http.onServerTime(({ time }) => times.push(time))
   web.serve(FILE, { headers: { date: 'Mon, 02 Mar 2020 10:00:00 GMT', age: '60' } })
   await get()
   expect(times).toEqual([Date.UTC(2020, 2, 2, 10, 1)])

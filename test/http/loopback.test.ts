@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib'
 import { MEGABYTE } from '@/src/utils/limits'
 import { MINUTE, SECOND } from '@/src/utils/time'
 
+import { createFakeClock } from '../fakes/clock'
 import { createFakeDevice } from '../fakes/device'
 import { stories } from '../feeds/helpers'
 import { rss } from '../support/samples'
@@ -26,7 +27,8 @@ describeOnNodeAndPhone(() => {
     ;[site, elsewhere] = await Promise.all([startServer(), startServer()])
     const fetchOnce = ({ url, headers, signal }) =>
       fetch(url, { headers: [...headers], signal, redirect: 'manual' }).finally(() => onHeaders?.())
-    app = await startApp(createFakeDevice({ fetch: fetchOnce }))
+    // These servers give the real time, which would overrule a clock that is far from it.
+    app = await startApp(createFakeDevice({ fetch: fetchOnce, clock: createFakeClock(Date.now()) }))
     url = `${site.origin}/feed`
     site.serve('/feed', send(200, { etag: '"1"' }, rss(stories('a'))))
     id = await app.subscriptions.subscribe(await app.subscriptions.preview(url))
@@ -78,7 +80,7 @@ describeOnNodeAndPhone(() => {
   test('after a 429 the server is left alone for as long as it asks', async () => {
     expect(await refreshWith(send(429, { 'retry-after': '120' }))).toEqual(failed('busy', 429))
     expect(await refreshWith(sendNewer)).toEqual(failed('busy', 429))
-    app.clock.jump(2 * MINUTE)
+    app.device.clock.jump(2 * MINUTE)
     expect(await refreshWith(sendNewer)).toEqual(updated())
     expect(site.requests).toHaveLength(2)
   })
@@ -96,7 +98,7 @@ describeOnNodeAndPhone(() => {
     const begun = new Promise((resolve) => (onHeaders = resolve))
     const outcome = refreshWith((response) => response.writeHead(200, { etag: '"2"' }).write(NEWER.slice(0, -30)))
     await begun
-    while (app.scheduler.refreshProgress.get()) await app.clock.advance(20 * SECOND)
+    while (app.scheduler.refreshProgress.get()) await app.device.clock.advance(20 * SECOND)
     expect(await outcome).toEqual(failed('timeout', 20))
     await site.requests[0].closed
   })

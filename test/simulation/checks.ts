@@ -48,12 +48,11 @@ export const CHECKS = {
 
   'nothing is announced twice'({ model: { news }, phone, before, arrived }) {
     const notifying = before.feeds.filter(({ notify, deleted }) => notify && !deleted).map(({ site }) => site)
-    news.untold += arrived.filter(({ site }) => notifying.includes(site)).length
-    return phone.notifications.filter(({ count, onScreen }) => {
-      news.untold -= Math.max(count - news.showing, 1)
-      news.showing = onScreen ? 0 : count
-      return news.untold < 0
-    })
+    const fresh = arrived.filter(({ site }) => notifying.includes(site))
+    for (const { word } of fresh) news.unseen.add(word)
+    news.untold += fresh.length
+    // On screen a notification makes no sound, and may only be correcting its count.
+    return phone.notifications.filter(({ count, onScreen }) => count > news.unseen.size || (!onScreen && --news.untold < 0))
   },
 
   'nothing downloads on cellular with Wi-Fi-only on': ({ phone }) =>

@@ -26,8 +26,9 @@ export function createModel() {
     pruned: new Map(),
     subscribed: new Map(),
     deletedDownloads: new Set(),
-    /** Arrivals that no notification has counted, and the count in the one that is showing. */
-    news: { untold: 0, showing: 0 },
+    deletedWhileFull: new Set(),
+    /** Arrivals that no notification has counted, and the words of those that no list has shown. */
+    news: { untold: 0, unseen: new Set() },
 
     marksOf: (word) => model.marks.get(word) ?? Object.fromEntries(Object.keys(UNTOUCHED).map((mark) => [mark, [UNTOUCHED[mark]]])),
     mayBeSubscribed: (site, value) => (model.subscribed.get(site) ?? [false]).includes(value),

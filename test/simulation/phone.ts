@@ -41,7 +41,12 @@ export function createPhone({ device, world, chance, note, tamper }) {
     if (!url.endsWith('.png')) note(url.endsWith('.mp3') ? 'episodeFetched' : 'pageFetched')
   }
 
-  notifier.notifyNewItems = async (count) => void (note('announced'), phone.notifications.push({ count, onScreen: device.onScreen.get() }))
+  const { notifyNewItems } = notifier
+  notifier.notifyNewItems = (count) => {
+    note('announced')
+    phone.notifications.push({ count, onScreen: device.onScreen.get() })
+    return notifyNewItems(count)
+  }
   tripwire.watch('database', sql, ['all', 'exec'])
   tripwire.watch('files', files, ['size', 'write', 'append', 'move', 'remove'])
   tripwire.watch('notifier', notifier, ['notifyNewItems'])

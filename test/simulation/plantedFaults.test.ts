@@ -28,7 +28,7 @@ const FAULTS = [
   ['old words stay indexed', 'the search index and rows agree', misreading('DELETE FROM search WHERE', 'DELETE FROM search WHERE 0 AND')],
   ['new items are dropped', 'all that a feed delivers is stored', meddling("DELETE FROM items WHERE title LIKE 'story14 %'")],
   ['changed guids go unnoticed', 'nothing is duplicated', misreading('AND story IN', 'AND 0 AND story IN')],
-  ['arrivals stay unannounced', 'nothing is announced twice', meddling("UPDATE notes SET note = '1' WHERE name = 'unannounced'")],
+  ['arrivals stay unannounced', 'nothing is announced twice', meddling('UPDATE unseen SET wasAnnounced = 0')],
   [
     'cellular passes for Wi-Fi',
     'nothing downloads on cellular with Wi-Fi-only on',

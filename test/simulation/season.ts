@@ -80,7 +80,6 @@ export async function simulate(seed, fault = {}) {
     if (chance.percent(risk)) phone.tripwire.arm(kind, chance.below(reach), strike)
     await phone.rest(work().then((outcome) => outcome !== false && note(name)))
     phone.tripwire.disarm()
-    if (name === 'open' && wasCalm) model.news = { untold: 0, showing: 0 }
     fault.afterStep?.(device)
     check(wasCalm)
   }

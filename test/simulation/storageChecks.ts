@@ -4,8 +4,11 @@ const rowsOf = ({ phone }, statement) => phone.device.sql.raw.all(statement)
 export const STORAGE_CHECKS = {
   'files and rows agree'(step) {
     const { contents } = step.phone.device.files
-    const used = rowsOf(step, 'SELECT path, bytes FROM item_files JOIN files USING (path)')
-    const missing = used.filter(({ path, bytes }) => contents.get(path)?.length !== bytes)
+    const used = rowsOf(step, 'SELECT path, bytes, CAST(itemId AS TEXT) AS itemId FROM item_files JOIN files USING (path)')
+    // On a full disk, the files that the user deletes have to go before their rows can.
+    const missing = used.filter(
+      ({ path, bytes, itemId }) => contents.get(path)?.length !== bytes && !step.model.deletedWhileFull.has(itemId)
+    )
     const paths = new Set([...used, ...rowsOf(step, 'SELECT partialPath AS path FROM transfers')].map(({ path }) => path))
     const stray = [...contents.keys(), ...rowsOf(step, 'SELECT path FROM files').map(({ path }) => path)].filter((path) => !paths.has(path))
     // Tidying up takes a running app, and room to write.

@@ -83,7 +83,10 @@ export function createUser({ phone, world, model, chance }) {
     ),
     deleteDownload: onAny(
       ({ cachedState }) => cachedState !== 'none',
-      (app, { id, word }) => (model.deletedDownloads.add(word), app.downloads.remove([id]))
+      (app, { id, word }) => {
+        model.deletedDownloads.add(word)
+        return app.downloads.remove([id]).catch((error) => (model.deletedWhileFull.add(id), Promise.reject(error)))
+      }
     ),
     async pack({ packer }) {
       await packer.refresh(ALL).then(() => packer.start(ALL))

@@ -5,6 +5,7 @@ import { type RefreshControlProps, StyleSheet, View } from 'react-native'
 
 import { showOverlay } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
+import { useMarkListed } from '@/src/hooks/notifications'
 import type { ItemListState } from '@/src/hooks/useItemList'
 import { openReader } from '@/src/hooks/useReaderOrder'
 import { layout } from '@/src/theme/layout'
@@ -34,6 +35,7 @@ export function ItemList({ list, empty, header, isBusy, refreshControl, extraAct
   const { t } = useTranslation()
   const { gestures } = useServices()
   const { source, items, error } = list
+  useMarkListed(list)
   if (error) return <ErrorState problem={problemOf(error)} onRetry={list.restart} />
   if (!items || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
 

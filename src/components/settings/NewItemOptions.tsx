@@ -5,6 +5,7 @@ import type { FeedOptions } from '@/src/core/feeds/subscriptions'
 import { AUTO_DOWNLOAD_CHOICES } from '@/src/types/records'
 
 import { ChipGroup } from '../controls/Chips'
+import { NotificationPrompt } from './NotificationPrompt'
 import { SwitchRow } from './rows'
 
 /** What happens when items arrive: for one feed, a feed being added, or a whole folder. */
@@ -18,6 +19,7 @@ export function NewItemOptions({ options, onChange }: { options: FeedOptions; on
         value={!!options.notify}
         onChange={(notify) => onChange({ notify })}
       />
+      {options.notify && <NotificationPrompt />}
       <ChipGroup
         title={t('feedSettings.autoDownload')}
         choices={AUTO_DOWNLOAD_CHOICES.map((value) => ({ value, label: t(`feedSettings.auto.${value}`) }))}

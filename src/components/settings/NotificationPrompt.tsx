@@ -2,23 +2,21 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Icon, useTheme } from 'react-native-paper'
 
-import { useAttempt } from '@/src/hooks/useAttempt'
-import { useNotificationPermission } from '@/src/hooks/useNotificationPermission'
+import { useNotificationPermission } from '@/src/hooks/notifications'
 
 import { Row } from '../controls/Row'
 
 export function NotificationPrompt(): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { isDenied, ask } = useNotificationPermission()
-  const attempt = useAttempt()
-  if (!isDenied) return null
+  const { isMissing, ask } = useNotificationPermission()
+  if (!isMissing) return null
   return (
     <Row
       label={t('settings.enableNotifications')}
       description={t('settings.enableNotificationsHint')}
       trailing={<Icon source="bell-off-outline" size={24} color={colors.primary} />}
-      onPress={() => attempt(ask())}
+      onPress={ask}
     />
   )
 }

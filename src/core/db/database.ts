@@ -9,10 +9,11 @@ import { fromStored, type Param, toStored } from './values'
 
 /**
  * What a write changed. `items` is their fields, `arrivals` and `removals` are which items exist, `unread` is the feeds' counts,
- * and `transfers` is which downloads are running.
+ * `transfers` is which downloads are running, and `subscriptions` is which feeds are followed and which of them notify.
  */
 export type Topic =
   | 'feeds'
+  | 'subscriptions'
   | 'unread'
   | 'items'
   | 'arrivals'

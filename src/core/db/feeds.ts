@@ -8,7 +8,7 @@ import { IS_DOWNLOADED, IS_STARRED_OR_HIGHLIGHTED } from './conditions'
 import type { Db } from './database'
 import { forgetPrunedEntries } from './entries'
 import { rememberAddresses } from './formerAddresses'
-import { queryOne, storedPicture, updateRows } from './statements'
+import { queryIds, queryOne, storedPicture, updateRows } from './statements'
 import type { Param } from './values'
 
 /** What a feed starts with, also when it was deleted and comes back. */
@@ -82,6 +82,10 @@ export async function unreadCounts(db: Db): Promise<Partial<Record<string, numbe
   return JSON.parse(counts)
 }
 
+export function notifyingFeedIds(db: Db): Promise<string[]> {
+  return queryIds(db, 'SELECT id FROM feeds WHERE notify AND NOT deleted')
+}
+
 export function listStoredFeeds(db: Db): Promise<StoredFeed[]> {
   return db.query(SELECT_FEEDS)
 }
@@ -121,6 +125,7 @@ export async function updateFeeds(db: Db, ids: string[], fields: FeedFields): Pr
   const [title, customTitle] = [fields.title, fields.customTitle].map((name) => name && shorten(name, LIMITS.nameLength))
   await updateRows(db, 'feeds', ids, COLUMNS, { ...fields, title, customTitle })
   db.announce('feeds')
+  if ((fields.deleted ?? fields.hidden ?? fields.notify) !== undefined) db.announce('subscriptions')
   if (fields.customTitle !== undefined) db.announce('items')
 }
 

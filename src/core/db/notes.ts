@@ -24,8 +24,6 @@ const DEFAULTS = {
   formerAddresses: {} as Record<string, { url: string; feedId: string }>,
   /** Each host that asked not to be called, and until when. */
   retryAfter: [] as [string, number][],
-  /** New items that no notification has counted yet. */
-  unannounced: 0,
   /** The count in the notification that is showing. */
   announced: 0
 }

@@ -6,9 +6,9 @@ import { deleteEntries, departedEntriesUnder, insertEntries, listedEntries, list
 import { type FeedFields, getFeed, updateFeeds } from '@/src/core/db/feeds'
 import { createIdSupply, type IdSupply } from '@/src/core/db/itemIds'
 import { insertItems, oldestDateIn, updateContents } from '@/src/core/db/items'
-import { readNote, writeNote } from '@/src/core/db/notes'
 import { noteFirstPage, notePageLoaded } from '@/src/core/db/pages'
 import { wordsOf } from '@/src/core/db/texts'
+import { addUnseen } from '@/src/core/db/unseen'
 import type { Reply } from '@/src/core/http/client'
 import { isWantedOnArrival, queueAutomatically, queueLatest } from '@/src/core/offline/automatic'
 import { parseFeed } from '@/src/core/parsing/feed'
@@ -72,7 +72,7 @@ async function storeEdits(tx: Db, feed: Feed, matches: Match[], now: number): Pr
 async function takeAsNews(tx: Db, feed: Feed, news: AddedItem[], now: number): Promise<void> {
   const wanted = news.filter((item) => isWantedOnArrival(feed, kindOf(item)))
   await queueAutomatically(tx, wanted, now)
-  if (feed.notify && !feed.hidden) await writeNote(tx, 'unannounced', (await readNote(tx, 'unannounced')) + news.length)
+  if (feed.notify) await addUnseen(tx, news)
 }
 
 export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): Ingest {

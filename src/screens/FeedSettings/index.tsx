@@ -7,7 +7,6 @@ import { Row } from '@/src/components/controls/Row'
 import { Artwork } from '@/src/components/Picture'
 import { CoveringScreen } from '@/src/components/Screen'
 import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
-import { NotificationPrompt } from '@/src/components/settings/NotificationPrompt'
 import { ChoiceRow, Section, SwitchRow } from '@/src/components/settings/rows'
 import { showOverlay } from '@/src/context/overlays'
 import { useConfigureFeeds, useFeed, useFolders } from '@/src/hooks/feeds'
@@ -50,7 +49,6 @@ function Options({ feed }: { feed: Feed }): ReactNode {
       </Section>
       <Section title={t('feedSettings.newItems')}>
         <NewItemOptions options={feed} onChange={configure} />
-        {feed.notify && <NotificationPrompt />}
       </Section>
       {feed.kind === 'podcast' && (
         <Section title={t('downloads.episodes')}>

@@ -8,11 +8,15 @@ export interface Clock {
   yieldToScreen(): Promise<void>
 }
 
-export type PermissionState = 'granted' | 'denied'
+/** `unasked` is also a refusal after which the system would still show its question. */
+export type PermissionState = 'granted' | 'unasked' | 'denied'
 
 export interface Notifier {
-  /** Shows "N new items", replacing the last such notification. */
+  /** Shows "N new items", replacing the last such notification. While the app is on screen it makes no sound and covers nothing. */
   notifyNewItems(count: number): Promise<void>
+  /** False once the user has tapped or dismissed it. */
+  isShowing(): Promise<boolean>
+  withdraw(): Promise<void>
   permissionState(): Promise<PermissionState>
   /** Shows the system's question; where it may no longer be asked, opens the app's system settings. */
   requestPermission(): Promise<PermissionState>

@@ -5,6 +5,7 @@ import { HIGHLIGHTS } from './version2/highlights'
 import { ITEMS } from './version2/items'
 import { LISTS } from './version2/lists'
 import { OFFLINE } from './version2/offline'
+import { UNSEEN } from './version2/unseen'
 
 /** Each entry takes the database to the next version. Add to the end, and never change one that has been released. */
-export const MIGRATIONS: readonly string[] = [VERSION_1, [FEEDS, ITEMS, OFFLINE, ENTRIES, LISTS, HIGHLIGHTS].join('')]
+export const MIGRATIONS: readonly string[] = [VERSION_1, [FEEDS, ITEMS, OFFLINE, ENTRIES, LISTS, HIGHLIGHTS, UNSEEN].join('')]
