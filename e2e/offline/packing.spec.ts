@@ -40,7 +40,6 @@ test('after packing, every article, picture and episode is there offline without
   await app.button('Pack').tap()
   await expect(app.overlay).toContainText(/Ready for offline.*articles.*episodes/, { timeout: 90_000 })
   await app.choose('Done')
-  await page.reload()
   await expect(app.button('Ready offline')).toContainText(/articles.*episodes/)
   const requests = await dev.goOffline()
 
@@ -52,7 +51,8 @@ test('after packing, every article, picture and episode is there offline without
     for (const [index, { title, picture, body }] of recent.entries()) {
       if (index > 0) await app.button('Next item').tap()
       const written = parseHTML(`<main>${body}</main>`).document
-      for (const { textContent: text } of written.querySelectorAll('p')) await expect(textOf(page, title).getByRole('main')).toContainText(text)
+      for (const { textContent: text } of written.querySelectorAll('p'))
+        await expect(textOf(page, title).getByRole('main')).toContainText(text)
       await expectPictures(textOf(page, title), written.querySelectorAll('img').length + (picture ? 1 : 0))
     }
     await app.button('Back').tap()
@@ -97,6 +97,8 @@ test('the report of a pack names what failed, and Retry completes it', async ({ 
   await page.unrouteAll()
   await app.button('Retry').tap()
   await expect(app.overlay).toContainText(/Ready for offline.*episodes/)
+  await page.reload()
+  await expect(app.button('Ready offline')).toContainText('episodes')
 })
 
 test('auto-download fetches new episodes, which the Downloaded filter then lists offline', async ({ dev, app }) => {
