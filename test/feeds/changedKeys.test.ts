@@ -115,9 +115,33 @@ test.each([
   expect((await app.items()).map(({ guid }) => guid)).toEqual(['4', '3', '2', '1'])
 })
 
+test.each([
+  ['its own audio', (title) => ({ guid: title, title, link: OLD, audio: `${OLD}/${title}.mp3` })],
+  ['no guid', (title) => ({ title, link: OLD, html: title })]
+])('in a feed of one item, a second story of the day with %s is a new item', async (_, fields) => {
+  await app.subscribe([{ ...fields('Morning'), date: day(1) }])
+  await app.publish([{ ...fields('Evening'), date: day(1) }])
+  expect(await app.titles()).toEqual(['Evening', 'Morning'])
+})
+
 test('two new keys never take over one item, nor one key two items', async () => {
   const post = (guid, title, path, number) => ({ guid, title, link: `${OLD}/${path}`, date: day(number) })
   await app.subscribe([post('a', 'Tides', 'tides', 2), post('b', 'Pier', 'pier', 1), post('c', 'Quay', 'quay', 1)])
   await app.publish([post('d', 'Tides', 'other', 2), post('e', 'Other', 'tides', 2), post('f', 'Pier', 'quay', 1)])
   expect((await app.items()).map(({ guid }) => guid)).toEqual(['d', 'e', 'b', 'f'])
+})
+
+describe('with one story listed twice', () => {
+  const twins = (...guids) => guids.map((guid) => ({ ...permalink(OLD, 1), guid }))
+  const guids = async () => (await app.items()).map(({ guid }) => guid)
+
+  test.each([
+    ['a new guid continues the entry that left', [twins('a', 'c')], ['a', 'c']],
+    ['an entry that returns keeps its own item', [twins('a'), twins('b')], ['a', 'b']],
+    ['an entry that returns is not taken over', [twins('a'), twins('c', 'a', 'b')], ['c', 'a', 'b']]
+  ])('%s', async (_, documents, expected) => {
+    await app.subscribe(twins('a', 'b'))
+    for (const entries of documents) await app.publish(entries)
+    expect(await guids()).toEqual(expected)
+  })
 })

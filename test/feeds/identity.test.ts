@@ -151,6 +151,14 @@ test('items that leave the feed stay, and are not new when they return', async (
   expect(app.device.notifier.counts).toEqual([])
 })
 
+test('a show that comes back empty for a while loses no episode to pruning', async () => {
+  await app.subscribe([episode('a', { date: day(1) })])
+  await markRead(app, 'a')
+  app.device.clock.jump(40 * DAY)
+  await app.publish([]).then(app.cleanUp.prune)
+  expect(await app.titles()).toEqual(['Story a'])
+})
+
 test('only the items that changed are written', async () => {
   await app.subscribe(stories('a', 'b', 'c'))
   app.device.sql.raw.exec(`

@@ -98,3 +98,58 @@ describe('from one document to the next', () => {
     })
   })
 })
+
+describe('an entry that changes under a link or a shared guid', () => {
+  const FIRST = { title: 'Tides', link: '/tides', date: '1 Jan 2025 08:00', text: 'High water at noon', audio: 'tides.mp3' }
+  const [title, link, text, audio] = ['Pier', '/pier', 'Closed for repairs', 'pier.mp3']
+  const [SAME_DAY, NEXT_DAY] = ['1 Jan 2025 19:00', '2 Jan 2025 08:00']
+
+  function entryOf(changes, guid = '') {
+    const { title, link, date, text, audio } = { ...FIRST, ...changes }
+    return `<guid>${guid}</guid><title>${title}</title><link>${link}</link><pubDate>${date}</pubDate>
+      <description>${text}</description><enclosure url="${audio}"/>`
+  }
+
+  const OTHER = { title: 'Gulls', date: '1 Dec 2024', text: 'Mind your chips', audio: 'gulls.mp3' }
+  const FEEDS = {
+    'its own link': (changes) => [entryOf(changes), entryOf({ ...OTHER, link: '/gulls' })],
+    'the only link': (changes) => [entryOf(changes)],
+    'a shared link': (changes) => [entryOf(changes), entryOf(OTHER)],
+    'a shared guid': (changes) => [entryOf(changes, 'same'), entryOf({ ...OTHER, link: '/gulls' }, 'same')],
+    'a shared guid and link': (changes) => [entryOf(changes, 'same'), entryOf(OTHER, 'same')]
+  }
+
+  test.each([
+    ['its own link', { title, text, date: SAME_DAY }, 'an edit'],
+    ['its own link', { title, date: NEXT_DAY }, 'an edit'],
+    ['its own link', { text, date: NEXT_DAY }, 'an edit'],
+    ['its own link', { title, text, date: NEXT_DAY }, 'a new story'],
+    ['the only link', { title }, 'an edit'],
+    ['the only link', { date: SAME_DAY }, 'an edit'],
+    ['the only link', { title, text }, 'a new story'],
+    ['the only link', { text, date: SAME_DAY }, 'a new story'],
+    ['a shared link', { text, audio }, 'an edit'],
+    ['a shared link', { date: SAME_DAY }, 'an edit'],
+    ['a shared link', { audio, date: SAME_DAY }, 'a new story'],
+    ['a shared link', { title }, 'a new story'],
+    ['a shared guid', { title, text }, 'an edit'],
+    ['a shared guid', { link }, 'an edit'],
+    ['a shared guid', { title, link }, 'a new story'],
+    ['a shared guid and link', { title, text }, 'a new story']
+  ])('under %s, with %j, is %s', async (name, changes, expected) => {
+    const first = await read(rss(FEEDS[name]({})))
+    const { guids } = await after(first, FEEDS[name](changes))
+    expect(guids[0] === first.guids[0] ? 'an edit' : 'a new story').toBe(expected)
+  })
+
+  test('keeps its key from a newcomer that is much like it', async () => {
+    const first = await read(rss(FEEDS['a shared link']({})))
+    const { guids } = await after(first, [entryOf({ date: SAME_DAY }), ...FEEDS['a shared link']({ text })])
+    expect(guids.slice(1)).toEqual(first.guids)
+  })
+
+  test('is a new story under a link that was shared, even when it is alone', async () => {
+    const second = await after(await read(rss(FEEDS['a shared link']({}))), [entryOf({})])
+    expect((await after(second, [entryOf({ title, text })])).guids).not.toEqual(second.guids)
+  })
+})

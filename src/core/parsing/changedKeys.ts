@@ -2,6 +2,7 @@ import type { KnownEntry } from '@/src/types/parsed'
 import { chunks } from '@/src/utils/chunks'
 import type { Steps } from '@/src/utils/steps'
 
+import { baseOf } from './keys'
 import { differ } from './stories'
 import { type Compared, compared, type Traits } from './traits'
 
@@ -36,7 +37,7 @@ export function* findFormerKeys(listed: KnownEntry[], newKeys: ReadonlySet<strin
       for (const [value, earlier] of groups) {
         const later = groupsAfter.get(value)
         // What several stories have in common, such as one day and the home page as their link, shows nothing.
-        if (!later || !isOneStory(earlier) || !isOneStory(later) || differ(earlier[0].traits, later[0].traits, 'date')) continue
+        if (!later || !isOneStory(earlier) || !isOneStory(later) || cannotBeOneStory(earlier[0], later[0])) continue
         const free = earlier.filter(({ guid }) => !taken.has(guid))
         const waiting = later.filter(({ guid }) => newKeys.has(guid) && !formerKeys.has(guid))
         waiting.slice(0, free.length).forEach(({ guid }, index) => {
@@ -52,6 +53,12 @@ export function* findFormerKeys(listed: KnownEntry[], newKeys: ReadonlySet<strin
 
 function isOneStory(entries: Compared<KnownEntry>[]): boolean {
   return entries.every(({ traits }) => !differ(entries[0].traits, traits, 'date', 'title', 'link', 'audio', 'text'))
+}
+
+/** Another title rules it out together with other audio, or under a guid or link that the feed gives to one story after another. */
+function cannotBeOneStory(a: Compared<KnownEntry>, b: Compared<KnownEntry>): boolean {
+  const differs = (name: keyof Traits): boolean => differ(a.traits, b.traits, name)
+  return differs('date') || (differs('title') && (differs('audio') || baseOf(a.guid) === baseOf(b.guid)))
 }
 
 function* comparedInSteps(entries: KnownEntry[]): Steps<Compared<KnownEntry>[]> {
