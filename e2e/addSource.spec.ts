@@ -29,7 +29,7 @@ test('Acceptance 2: rejecting an invalid feed', async ({ app, dev }) => {
   await expect(app.text('Not a valid feed')).toBeVisible()
 
   await app.button('Back').tap()
-  await expect(app.button(/^Options for/)).toHaveAccessibleName(`Options for ${NEWS}`)
+  await expect(app.subscriptions).toHaveAccessibleName(`${NEWS}, 5 unread`)
 })
 
 test('says why an address cannot be added', async ({ app, dev, page, site }) => {

@@ -62,7 +62,7 @@ test('a folder opens as one list, and deleting it keeps its feeds', async ({ app
   await expect(app.overlay).toContainText('Its feeds will stay.')
   await app.choose('Delete')
   await expect(app.button('Mornings')).toBeHidden()
-  await expect(app.button(/^Options for/)).toHaveCount(3)
+  await expect(app.subscriptions).toHaveCount(3)
 })
 
 test('a folder’s options apply to every feed in it and no other', async ({ app, dev, touch }) => {

@@ -19,7 +19,7 @@ test('Acceptance 3: importing with a duplicate', async ({ app, dev }) => {
   await app.button('Done').tap()
   await expect(app.button(`${BLOG}, 8 unread`)).toBeVisible()
   await expect(app.button(`${PODCAST}, 4 unread`)).toBeVisible()
-  await expect(app.button(/^Options for/)).toHaveCount(3)
+  await expect(app.subscriptions).toHaveCount(3)
 })
 
 test('imports from an address only what is ticked, into its folders', async ({ app, dev }) => {
@@ -39,7 +39,7 @@ test('imports from an address only what is ticked, into its folders', async ({ a
 
   await app.button('Done').tap()
   await expect(app.button('Reading, 8 unread')).toBeVisible()
-  await expect(app.button(/^Options for/)).toHaveCount(2)
+  await expect(app.subscriptions).toHaveCount(2)
 })
 
 test('acts once when pressed twice, names unusable entries, and shows a feed that fails with its reason', async ({ app, site }) => {

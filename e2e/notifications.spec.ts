@@ -71,7 +71,7 @@ const PLACES: Record<string, (app: App) => Promise<void>> = {
   },
   async 'a sheet over a feed’s list'(app) {
     await app.openList(BLOG)
-    await app.button(`Options for ${BLOG}`).tap()
+    await app.openSheet(BLOG)
     await expect(app.button('Refresh')).toBeInViewport()
   }
 }

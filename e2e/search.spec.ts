@@ -31,8 +31,20 @@ test('results open the Reader, which swipes through them alone, newest first', a
 
   await app.button('Back').tap()
   await expect(app.rows).toHaveCount(3)
+  await expect(app.item(/Unread/)).toHaveCount(1)
   await expect(app.item(/Unread/)).toHaveAccessibleName(/^Lower lock/)
   await app.button('Back').tap()
   await app.openList('Canal Post')
   await expect.poll(() => labelsInOrder(app.item(/Unread/))).toEqual([expect.stringMatching(/^Weir/), expect.stringMatching(/^Lower lock/)])
+})
+
+test('a search starts within its list, and one tap takes it everywhere', async ({ app, dev, site }) => {
+  await dev.subscribeAt(site.serve('/canal', feedOf('Canal Post', ['Upper lock', 'Weir'])))
+  await dev.subscribeAt(site.serve('/river', feedOf('River Post', ['Tidal lock'])))
+  await app.openList('Canal Post')
+  await app.button('Search').tap()
+  await app.field('Search your items').fill('lock')
+  await expect(app.item(/lock/)).toHaveAccessibleName(/^Upper lock/)
+  await app.button('Search everywhere').tap()
+  await expect(app.rows).toHaveCount(2)
 })

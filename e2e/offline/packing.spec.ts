@@ -115,7 +115,7 @@ test('auto-download fetches new episodes, which the Downloaded filter then lists
   await dev.goOffline()
   const banner = app.text('Offline. Your downloads are still here.')
   await expect(banner).toBeVisible()
-  await app.chooseFor(PODCAST, 'Downloaded only')
+  await app.checkbox('Downloaded').tap()
   await expect(app.item(published)).toHaveAccessibleName(/Downloaded/)
   await expect(app.rows).toHaveCount(2)
   await dev.goOnline()

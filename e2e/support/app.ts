@@ -1,6 +1,8 @@
 import { text as readText } from 'node:stream/consumers'
 import { expect, type Locator, type Page } from '@playwright/test'
 
+import { createTouch } from './touch'
+
 type Name = string | RegExp
 
 /** Finds what a user can see, by role and name. A name also matches a label that goes on after a comma, as in "Starred, 2 items". */
@@ -18,6 +20,8 @@ export interface App {
   item(title: Name): Locator
   /** An item's whole row, with the other buttons in it. */
   row(title: Name): Locator
+  /** The home screen's rows for folders and feeds. */
+  subscriptions: Locator
   /** The open sheet or dialog. */
   overlay: Locator
   /** Opens a feed, a folder or another list from the home screen. */
@@ -26,6 +30,8 @@ export interface App {
   listLoaded(): Promise<void>
   /** Taps a button or radio button of the open sheet or dialog, and waits for that to go. */
   choose(name: Name): Promise<void>
+  /** Opens the sheet of the open list from its toolbar, or that of a feed or folder by a long press on its row. */
+  openSheet(owner: string): Promise<void>
   /** Takes an action from the sheet of a feed, a folder or the open list. */
   chooseFor(owner: string, action: Name): Promise<void>
   /** Taps a button that asks for a file, and picks one with this text in it. */
@@ -52,11 +58,21 @@ export function driveApp(page: Page): App {
     await choice?.waitForElementState('hidden')
   }
 
+  async function openSheet(owner: string): Promise<void> {
+    const menu = button(`Options for ${owner}`)
+    await menu.or(button(owner)).first().waitFor()
+    await expect(overlay).toBeHidden()
+    if (await menu.isVisible()) await menu.tap()
+    else await createTouch(page, await page.context().newCDPSession(page)).longPress(button(owner))
+  }
+
   return {
     choose,
+    openSheet,
     button,
     rows,
     overlay,
+    subscriptions: button(/^(?!All items,).+, [\d,]+ unread/),
     tab: (name) => page.getByRole('tab', labelled(name)),
     switch: (name) => page.getByRole('switch', labelled(name)),
     checkbox: (name) => page.getByRole('checkbox', labelled(name)),
@@ -71,7 +87,7 @@ export function driveApp(page: Page): App {
     },
     listLoaded: () => expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0),
     async chooseFor(owner, action) {
-      await button(`Options for ${owner}`).tap()
+      await openSheet(owner)
       await choose(action)
     },
     async pickFile(name, text) {

@@ -15,7 +15,6 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   const tap = (name: string | RegExp): Promise<void> => app.button(name).last().tap()
   const back = (): Promise<void> => tap(t('common.back'))
   const openTab = (name: 'feeds' | 'starred' | 'downloads' | 'settings'): Promise<void> => app.tab(t(`${name}.title`)).tap()
-  const optionsFor = (name: string): Promise<void> => tap(t('common.moreFor', { name }))
   const rowOptions = (title: RegExp): Promise<void> =>
     app
       .row(title)
@@ -108,24 +107,33 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await stop('feeds', t('continue.title'))
   for (const [list, showing] of [
     ['continue', /two tides/],
+    ['history', /night train/],
     ['upNext', /thunder/]
   ] as const) {
     await tap(t(`${list}.title`))
     await stop(list, showing)
     await back()
   }
-  await optionsFor('Reading')
+  await app.openSheet('Reading')
   await stop('folder-sheet', t('folders.forAll'))
   await app.choose(t('common.rename'))
   await stop('rename', t('common.save'))
   await app.choose(t('common.cancel'))
-  await optionsFor(PODCAST)
+  await app.openSheet(PODCAST)
   await app.choose(t('feedSettings.title'))
   await stop('feed-settings', t('feedSettings.health'))
   await back()
 
   await openTab('starred')
   await stop('starred', /wind farm/)
+  await rowOptions(/wind farm/)
+  await app.choose(t('mutes.add'))
+  await stop('mute', t('mutes.field'))
+  await app.choose(t('common.cancel'))
+  await rowOptions(/wind farm/)
+  await app.choose(t('list.select'))
+  await stop('selection', t('item.unstar'))
+  await back()
   await openTab('feeds')
   await tap(t('search.title'))
   await stop('search-empty', t('search.start'))

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator, ProgressBar } from 'react-native-paper'
 
 import { useDirection, useFormat } from '@/src/context/Interface'
-import { useServices } from '@/src/context/Services'
-import { useObserved } from '@/src/hooks/observed'
+import { useRefreshProgress } from '@/src/hooks/useRefreshProgress'
 import { factLine } from '@/src/locales/format'
 
 import { Text } from './Text'
@@ -30,11 +29,11 @@ export function CountedProgress({ label, done, total }: { label: string; done: n
   )
 }
 
-/** Shows the refresh that is running, or else its children. */
-export function RefreshProgress({ children }: { children?: ReactNode }): ReactNode {
+/** Shows the refresh that is running. */
+export function RefreshProgress(): ReactNode {
   const { t } = useTranslation()
-  const progress = useObserved(useServices().scheduler.refreshProgress)
-  return progress ? <CountedProgress label={t('feeds.refreshing')} {...progress} /> : children
+  const progress = useRefreshProgress()
+  return progress && <CountedProgress label={t('feeds.refreshing')} {...progress} />
 }
 
 export function Spinner(): ReactNode {

@@ -68,20 +68,18 @@ function OfflineBanner(): ReactNode {
 }
 
 interface ScreenProps extends ToolbarProps {
-  /** Floats over the bottom corner. */
-  floating?: ReactNode
   children: ReactNode
 }
 
 /** A screen above the tab bar. */
-export function Screen({ floating, children, ...toolbar }: ScreenProps): ReactNode {
+export function Screen({ children, ...toolbar }: ScreenProps): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Toolbar {...toolbar} />
       <OfflineBanner />
       <View style={[layout.fill, layout.column]}>
         {children}
-        <Floating>{floating}</Floating>
+        <Floating />
       </View>
     </KeyboardAvoidingView>
   )

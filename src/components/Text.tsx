@@ -3,8 +3,10 @@ import { Text as PaperText, type TextProps, useTheme } from 'react-native-paper'
 
 import { directionOf } from '@/src/core/articles/direction'
 import { useDirection } from '@/src/context/Interface'
+import type { Palette } from '@/src/theme/palettes'
 
-export type Tone = 'onSurface' | 'onSurfaceVariant' | 'primary' | 'error' | 'onSecondaryContainer' | 'onErrorContainer' | 'inverseOnSurface'
+export type Tone =
+  'onSurface' | 'onSurfaceVariant' | 'dimmed' | 'primary' | 'error' | 'onSecondaryContainer' | 'onErrorContainer' | 'inverseOnSurface'
 
 interface Props extends TextProps<never> {
   tone?: Tone
@@ -12,7 +14,7 @@ interface Props extends TextProps<never> {
 
 /** Text in the interface's language. */
 export function Text({ tone = 'onSurface', variant = 'bodyMedium', style, ...props }: Props): ReactNode {
-  const { colors } = useTheme()
+  const { colors } = useTheme<{ colors: Palette }>()
   return <PaperText {...props} variant={variant} style={[{ color: colors[tone], writingDirection: useDirection() }, style]} />
 }
 

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { NavigationBar } from 'expo-navigation-bar'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { type ComponentProps, createContext, type ReactNode, useEffect, useSyncExternalStore } from 'react'
@@ -57,6 +58,7 @@ export function InterfaceProvider({ settings, children }: { settings: SettingsSe
       <GestureHandlerRootView style={[layout.fill, { direction, backgroundColor: colors.background }]}>
         <PaperProvider theme={{ ...(isDark ? MD3DarkTheme : MD3LightTheme), colors, animation }} settings={PAPER_SETTINGS}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
+          <NavigationBar style={isDark ? 'light' : 'dark'} />
           {children}
         </PaperProvider>
       </GestureHandlerRootView>

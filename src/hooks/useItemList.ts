@@ -1,9 +1,10 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import { infiniteQueryOptions, keepPreviousData, type QueryClient, useInfiniteQuery } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
-import { useCallback, useId, useState } from 'react'
+import { useCallback, useId, useRef, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
 import { departedIds, lastArrival } from '@/src/core/db/lists'
+import type { Services } from '@/src/core/services'
 import type { Cursor, ListedItem, ListQuery } from '@/src/types/lists'
 
 import { useStored } from './useStored'
@@ -13,6 +14,8 @@ export interface ItemListState {
   source: ListQuery
   /** Undefined until the first page has loaded. */
   items: ListedItem[] | undefined
+  pageCount: number
+  /** Null once the last page has loaded. */
   next: Cursor | null
   /** Differs for each visit and source. */
   key: string
@@ -28,29 +31,46 @@ export interface ItemListState {
   reload(): unknown
 }
 
-export function useItemList(source: ListQuery): ItemListState {
-  const { db, library } = useServices()
-  const [visit, setVisit] = useState(0)
-  const key = JSON.stringify([useId(), visit, source])
-  const { data, error, isPlaceholderData, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+/** A visit's pages. The Reader shares them, so the rows that it swipes on to are in the list afterwards. */
+export const pagesOf = ({ db, library }: Services, key: string, source: ListQuery) =>
+  infiniteQueryOptions({
     queryKey: ['list', key],
     queryFn: async ({ pageParam }) => ({ key, source, arrivedBy: await lastArrival(db), ...(await library.page(source, pageParam)) }),
     initialPageParam: null as Cursor | null,
-    getNextPageParam: (page) => page.next,
+    getNextPageParam: (page) => page.next
+  })
+
+/** Reloads each open list that has loaded rows since a time, and so lacks those that have now come back. */
+export function reloadLists(client: QueryClient, loadedSince: number): Promise<void> {
+  return client.invalidateQueries({ queryKey: ['list'], predicate: ({ state }) => state.dataUpdatedAt >= loadedSince })
+}
+
+/** Nothing is loaded until the source `isKnown`. */
+export function useItemList(source: ListQuery, isKnown = true): ItemListState {
+  const services = useServices()
+  const [visit, setVisit] = useState(0)
+  const key = JSON.stringify([useId(), visit, source])
+  const { data, error, isPlaceholderData, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    ...pagesOf(services, key, source),
+    enabled: isKnown,
     placeholderData: keepPreviousData
   })
-  const first = data?.pages[0]
-  // An item that is read during the visit can come round again on a later page.
+  const shown = data?.pages[0] ?? { key, source, arrivedBy: 0 }
+  // An item whose title is edited during the visit can come round again on a later page.
   const distinct = data && new Map(data.pages.flatMap(({ items }) => items.map((item) => [item.id, item] as const)))
-  const removed = useStored(['removed', key], ['removals', 'mutes'], () => departedIds(db, source, [...(distinct?.keys() ?? [])]))
-  const removedIds = new Set(removed)
+  const departed = useStored(['departed', shown.key], ['removals', 'mutes'], async (db) => ({
+    key: shown.key,
+    ids: await departedIds(db, shown.source, [...(distinct?.keys() ?? [])])
+  }))
+  const gone = new Set(departed?.key === shown.key ? departed.ids : [])
 
   return {
-    source: first?.source ?? source,
-    items: distinct && [...distinct.values()].filter(({ id }) => !removedIds.has(id)),
+    source: shown.source,
+    key: shown.key,
+    arrivedBy: shown.arrivedBy,
+    items: distinct && [...distinct.values()].filter(({ id }) => !gone.has(id)),
+    pageCount: data?.pages.length ?? 0,
     next: data?.pages.at(-1)?.next ?? null,
-    key: first?.key ?? key,
-    arrivedBy: first?.arrivedBy ?? 0,
     isOutdated: isPlaceholderData,
     error,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
@@ -61,5 +81,11 @@ export function useItemList(source: ListQuery): ItemListState {
 
 /** For lists whose members change on other screens. */
 export function useReloadOnReturn({ reload }: ItemListState): void {
-  useFocusEffect(useCallback(() => void reload(), [reload]))
+  const wasLeft = useRef(false)
+  useFocusEffect(
+    useCallback(() => {
+      if (wasLeft.current) reload()
+      return () => void (wasLeft.current = true)
+    }, [reload])
+  )
 }

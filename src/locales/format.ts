@@ -26,6 +26,9 @@ export interface Format {
   duration(seconds: number): string
   date(time: number): string
   dateAndTime(time: number): string
+  /** With its weekday. */
+  day(time: number): string
+  month(time: number): string
   /** How long ago, or past a week the date. */
   ago(time: number, now: number): string
   reason(problem: Problem): string
@@ -40,6 +43,8 @@ export function createFormat(t: TFunction, language: string): Format {
   const dateStyle = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', ...options })
   const [days, years, moments] = [dateStyle({}), dateStyle({ year: 'numeric' }), dateStyle({ hour: 'numeric', minute: '2-digit' })]
+  let weekdays: Intl.DateTimeFormat | undefined
+  let months: Intl.DateTimeFormat | undefined
 
   function reason({ code, value = 0 }: Problem): string {
     if (code === 'askedToWait') return t('problems.askedToWait', { time: moments.format(value) })
@@ -55,6 +60,9 @@ export function createFormat(t: TFunction, language: string): Format {
     number: (value) => numbers.format(value),
     date: (time) => years.format(time),
     dateAndTime: (time) => moments.format(time),
+    day: (time) => (weekdays ??= dateStyle({ weekday: 'long', month: 'long' })).format(time),
+    // Rows are grouped by the months of this calendar, whichever the language uses.
+    month: (time) => (months ??= new Intl.DateTimeFormat(`${language}-u-ca-gregory`, { month: 'long', year: 'numeric' })).format(time),
 
     bytes(count) {
       const power = count < 1000 * 1024 ? 1 : count < 1000 * 1024 ** 2 ? 2 : 3

@@ -1,11 +1,19 @@
-import { type ReactNode, useDeferredValue } from 'react'
+import { type ReactNode, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
 
 import { ChipGroup, type Choice } from '@/src/components/controls/Chips'
+import { SearchField } from '@/src/components/controls/fields'
 import { Sheet, useCloseSheet } from '@/src/components/overlays/Sheet'
+import { Text } from '@/src/components/Text'
 import { useFeeds, useFolders } from '@/src/hooks/feeds'
-import type { FeedScope } from '@/src/types/lists'
+import { useUnreadCounts } from '@/src/hooks/lists'
+import { layout } from '@/src/theme/layout'
+import { type FeedScope, totalOf } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
+import { fold } from '@/src/utils/fold'
+import { groupBy } from '@/src/utils/groupBy'
+import { keyOfScope } from '@/src/utils/scopeKey'
 
 const RECENT_COUNT = 4
 const MOST_CHIPS = 80
@@ -17,45 +25,75 @@ interface Props {
   onChange(scope: FeedScope): void
 }
 
-const keyOf = (scope: FeedScope): string => (scope.kind === 'all' ? scope.kind : scope.kind + scope.id)
-const choiceOf = ({ id, title }: Feed): Choice<FeedScope> => ({ value: { kind: 'feed', id }, label: title })
+interface Group {
+  title?: string
+  choices: Choice<FeedScope>[]
+}
+
+/** The recent feeds and then each folder's, or with typed text whichever have it in their names. Those with something unread come first. */
+function useGroups(typed: string): Group[] {
+  const { t } = useTranslation()
+  const unreadIn = useUnreadCounts()
+  const folders = useFolders() ?? []
+  const allFeeds = useFeeds() ?? []
+  const choice = (value: FeedScope, label: string): Choice<FeedScope> => ({ value, label, count: unreadIn && totalOf(unreadIn(value)) })
+  const ofFeed = ({ id, title }: Feed): Choice<FeedScope> => choice({ kind: 'feed', id }, title)
+  const unreadFirst = (feeds: Feed[] = []): Choice<FeedScope>[] =>
+    feeds.map(ofFeed).sort((one, other) => Number(!one.count) - Number(!other.count))
+
+  const words = fold(typed).split(/\s+/).filter(Boolean)
+  if (words.length > 0) {
+    const every = [...folders.map(({ id, name }) => choice({ kind: 'folder', id }, name)), ...unreadFirst(allFeeds)]
+    return [{ choices: every.filter(({ label }) => words.every((word) => fold(label).includes(word))) }]
+  }
+
+  const feeds = allFeeds.filter(({ hidden }) => !hidden)
+  const members = groupBy(feeds, ({ folderId }) => folderId)
+  const recent = feeds.filter(({ openedAt }) => openedAt).sort((one, other) => (other.openedAt ?? 0) - (one.openedAt ?? 0))
+  return [
+    { title: t('list.recent'), choices: [choice({ kind: 'all' }, t('feeds.allItems')), ...recent.slice(0, RECENT_COUNT).map(ofFeed)] },
+    ...folders.map(({ id, name }) => ({
+      title: name,
+      choices: [choice({ kind: 'folder', id }, t('folders.whole')), ...unreadFirst(members.get(id))]
+    })),
+    { title: t(folders.length > 0 ? 'folders.none' : 'feeds.title'), choices: unreadFirst(members.get(null)) }
+  ]
+}
 
 function FeedChips({ current, onChange }: Props): ReactNode {
   const { t } = useTranslation()
   const close = useCloseSheet()
-  const folders = useFolders() ?? []
-  const feeds = useFeeds()?.filter(({ hidden }) => !hidden) ?? []
+  const { height } = useWindowDimensions()
+  const [typed, setTyped] = useState<string | null>(null)
+  const groups = useGroups(useDeferredValue(typed ?? ''))
   // With many folders, the sheet opens on a screenful and the rest follows.
   const isComplete = useDeferredValue(true, false)
+  const chipCount = groups.reduce((sum, { choices }) => sum + choices.length, 0)
+  const foldAfter = chipCount > MOST_CHIPS ? Math.max(Math.floor(MOST_CHIPS / groups.length), FEWEST_IN_A_GROUP) : undefined
 
-  const inFolder = (folderId: string | null): Choice<FeedScope>[] => feeds.filter((feed) => feed.folderId === folderId).map(choiceOf)
-  const recent = feeds.filter(({ openedAt }) => openedAt).sort((one, other) => (other.openedAt ?? 0) - (one.openedAt ?? 0))
-  const groups: { title: string; choices: Choice<FeedScope>[] }[] = [
-    {
-      title: t('list.recent'),
-      choices: [{ value: { kind: 'all' }, label: t('feeds.allItems') }, ...recent.slice(0, RECENT_COUNT).map(choiceOf)]
-    },
-    ...folders.map(({ id, name }) => ({
-      title: name,
-      choices: [{ value: { kind: 'folder', id } as const, label: t('folders.whole') }, ...inFolder(id)]
-    })),
-    { title: t(folders.length > 0 ? 'folders.none' : 'feeds.title'), choices: inFolder(null) }
-  ]
-  const foldAfter = feeds.length > MOST_CHIPS ? Math.max(Math.floor(MOST_CHIPS / groups.length), FEWEST_IN_A_GROUP) : undefined
-
-  return (isComplete ? groups : groups.slice(0, FIRST_GROUPS)).map(({ title, choices }, index) => (
-    <ChipGroup
-      key={index}
-      title={title}
-      choices={choices}
-      foldAfter={foldAfter}
-      isSelected={(scope) => keyOf(scope) === keyOf(current)}
-      onSelect={(scope) => {
-        close()
-        onChange(scope)
-      }}
-    />
-  ))
+  return (
+    // Once the field is in use the sheet keeps its full height, or it would shrink to its few chips behind the keyboard.
+    <View style={typed !== null && { minHeight: height }}>
+      <SearchField label={t('list.filterFeeds')} value={typed ?? ''} onChangeText={setTyped} onFocus={() => setTyped(typed ?? '')} />
+      {chipCount === 0 && (
+        <Text tone="onSurfaceVariant" style={layout.padded}>
+          {t('search.empty')}
+        </Text>
+      )}
+      {(isComplete ? groups : groups.slice(0, FIRST_GROUPS)).map((group, index) => (
+        <ChipGroup
+          key={index}
+          {...group}
+          foldAfter={foldAfter}
+          isSelected={(scope) => keyOfScope(scope) === keyOfScope(current)}
+          onSelect={(scope) => {
+            close()
+            onChange(scope)
+          }}
+        />
+      ))}
+    </View>
+  )
 }
 
 export function ChangeFeedSheet(props: Props): ReactNode {

@@ -5,19 +5,14 @@ import { useTranslation } from 'react-i18next'
 import type { Action } from '@/src/components/controls/action'
 import { ChoiceDialog, ConfirmDialog, NameDialog } from '@/src/components/overlays/dialogs'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
+import { usePackAction } from '@/src/components/pack/PackSheet'
 import { showNotice, showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { feedContents } from '@/src/core/db/feeds'
-import { lastArrival } from '@/src/core/db/lists'
-import { nameFolder } from '@/src/core/feeds/folders'
 import { useConfigureFeeds, useFolders } from '@/src/hooks/feeds'
+import { useBulkMarks } from '@/src/hooks/marks'
+import { useFeedCommands, useFolderCommands } from '@/src/hooks/organizing'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { useMarkRead } from '@/src/hooks/useMarkRead'
-import type { Marked } from '@/src/core/library/library'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
-
-import { usePackAction } from '@/src/components/pack/PackSheet'
 
 export function useFeedSettingsAction(feedId: string): Action {
   const { t } = useTranslation()
@@ -30,19 +25,17 @@ export function useFeedSettingsAction(feedId: string): Action {
 
 export function useMarkAllAction(scope: FeedScope): Action {
   const { t } = useTranslation()
-  const { db, library } = useServices()
-  const { markRead } = useMarkRead()
-  const mark = async (): Promise<Marked> => library.markListRead({ scope, sort: 'dateDesc' }, await lastArrival(db))
-  return { icon: 'check-all', label: t('list.markAll'), onPress: () => markRead(mark()) }
+  const { markListRead } = useBulkMarks()
+  return { icon: 'check-all', label: t('list.markAll'), onPress: () => markListRead({ scope, sort: 'dateDesc' }) }
 }
 
 export function MoveFeedDialog({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
-  const { db } = useServices()
+  const commands = useFolderCommands()
   const folders = useFolders() ?? []
   const configure = useConfigureFeeds([feed.id])
   const newFolder = (
-    <NameDialog title={t('folders.create')} onSave={async (name) => configure({ folderId: await nameFolder(db, null, name) })} />
+    <NameDialog title={t('folders.create')} onSave={async (name) => configure({ folderId: await commands.name(null, name) })} />
   )
   return (
     <ChoiceDialog
@@ -55,24 +48,15 @@ export function MoveFeedDialog({ feed }: { feed: Feed }): ReactNode {
   )
 }
 
-/** An empty name gives the feed its own back. */
 export function RenameFeedDialog({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
-  const { subscriptions } = useServices()
-  return (
-    <NameDialog
-      title={t('common.rename')}
-      name={feed.title}
-      onSave={(name) => subscriptions.configure([feed.id], { customTitle: name || null })}
-    />
-  )
+  return <NameDialog title={t('common.rename')} name={feed.title} onSave={useFeedCommands(feed.id).rename} />
 }
 
 export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
-  const { db, subscriptions, cleanUp } = useServices()
+  const { setHidden, contents, remove } = useFeedCommands(feed.id)
   const attempt = useAttempt()
-  const setHidden = (hidden: boolean): Promise<void> => subscriptions.configure([feed.id], { hidden })
 
   async function hide(): Promise<void> {
     await setHidden(true)
@@ -80,7 +64,7 @@ export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
   }
 
   async function confirmDelete(): Promise<void> {
-    const { itemCount, downloadCount, starredCount } = await feedContents(db, feed.id)
+    const { itemCount, downloadCount, starredCount } = await contents()
     const consequences = [
       t('feeds.deleteItems', { count: itemCount }),
       downloadCount > 0 && t('feeds.deleteDownloads', { count: downloadCount }),
@@ -91,7 +75,7 @@ export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
         title={t('feeds.deleteTitle', { name: feed.title })}
         message={consequences.filter(Boolean).join('\n')}
         label={t('common.delete')}
-        onConfirm={() => attempt(cleanUp.deleteFeed(feed.id).then(() => showNotice(t('feeds.wasDeleted'))))}
+        onConfirm={() => attempt(remove().then(() => showNotice(t('feeds.wasDeleted'))))}
       />
     )
   }

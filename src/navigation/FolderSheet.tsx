@@ -4,24 +4,22 @@ import { Divider } from 'react-native-paper'
 
 import { ConfirmDialog, NameDialog } from '@/src/components/overlays/dialogs'
 import { Sheet, SheetActions } from '@/src/components/overlays/Sheet'
+import { usePackAction } from '@/src/components/pack/PackSheet'
 import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
 import { Heading } from '@/src/components/settings/rows'
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { deleteFolder } from '@/src/core/db/folders'
-import { moveFolder, nameFolder } from '@/src/core/feeds/folders'
 import { useConfigureFeeds, useFeeds, useFolders } from '@/src/hooks/feeds'
-import { useAttempt } from '@/src/hooks/useAttempt'
+import { useFolderCommands } from '@/src/hooks/organizing'
 import type { Folder } from '@/src/types/records'
 
 import { useMarkAllAction } from './FeedSheet'
-import { usePackAction } from '@/src/components/pack/PackSheet'
 
-export function FolderSheet({ folder: { id, name } }: { folder: Folder }): ReactNode {
+/** `above` and `below` are the folders shown beside it. It moves past those, so that a move can always be seen. */
+export function FolderSheet({ folder: { id, name }, above, below }: { folder: Folder; above?: Folder; below?: Folder }): ReactNode {
   const { t } = useTranslation()
-  const { db } = useServices()
-  const attempt = useAttempt()
-  const folders = useFolders() ?? []
+  const commands = useFolderCommands()
+  const order = useFolders()?.map((folder) => folder.id) ?? []
+  const movePast = (other: Folder): void => commands.move(id, order.indexOf(other.id) - order.indexOf(id))
   const feeds = useFeeds()?.filter(({ folderId }) => folderId === id) ?? []
   const configure = useConfigureFeeds(feeds.map((feed) => feed.id))
   const sharedOptions = {
@@ -29,13 +27,13 @@ export function FolderSheet({ folder: { id, name } }: { folder: Folder }): React
     autoDownload: feeds.every(({ autoDownload }) => autoDownload === feeds[0].autoDownload) ? feeds[0]?.autoDownload : undefined
   }
 
-  const rename = <NameDialog title={t('common.rename')} name={name} onSave={(next) => nameFolder(db, id, next)} />
+  const rename = <NameDialog title={t('common.rename')} name={name} onSave={(next) => commands.name(id, next)} />
   const confirmDelete = (
     <ConfirmDialog
       title={t('feeds.deleteTitle', { name })}
       message={t('folders.deleteHint')}
       label={t('common.delete')}
-      onConfirm={() => attempt(deleteFolder(db, id))}
+      onConfirm={() => commands.remove(id)}
     />
   )
 
@@ -46,8 +44,8 @@ export function FolderSheet({ folder: { id, name } }: { folder: Folder }): React
           useMarkAllAction({ kind: 'folder', id }),
           usePackAction({ kind: 'folder', id }),
           { icon: 'pencil-outline', label: t('common.rename'), onPress: () => showOverlay(rename) },
-          folders[0]?.id !== id && { icon: 'arrow-up', label: t('folders.moveUp'), onPress: () => attempt(moveFolder(db, id, -1)) },
-          folders.at(-1)?.id !== id && { icon: 'arrow-down', label: t('folders.moveDown'), onPress: () => attempt(moveFolder(db, id, 1)) },
+          above && { icon: 'arrow-up', label: t('folders.moveUp'), onPress: () => movePast(above) },
+          below && { icon: 'arrow-down', label: t('folders.moveDown'), onPress: () => movePast(below) },
           { icon: 'delete-outline', label: t('common.delete'), onPress: () => showOverlay(confirmDelete) }
         ]}
       />

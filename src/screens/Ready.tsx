@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/src/components/controls/buttons'
 import { EmptyState } from '@/src/components/EmptyState'
 import { ItemList } from '@/src/components/items/ItemList'
+import { ListScreen } from '@/src/components/items/ListScreen'
 import { useListOptions } from '@/src/components/items/useListOptions'
 import { usePackAction } from '@/src/components/pack/PackSheet'
-import { CoveringScreen } from '@/src/components/Screen'
-import { useItemList } from '@/src/hooks/useItemList'
 
 export function ReadyScreen(): ReactNode {
   const { t } = useTranslation()
-  const { query, sort } = useListOptions({ kind: 'ready' })
-  const list = useItemList(query)
+  const { list, filters, sort } = useListOptions({ kind: 'ready' })
   const pack = usePackAction({ kind: 'all' })
   return (
-    <CoveringScreen title={t('ready.title')} actions={[sort]}>
+    <ListScreen isCovering list={list} name={t('ready.title')} filters={filters} filterActions={[sort]}>
       <ItemList
         list={list}
         empty={
@@ -24,6 +22,6 @@ export function ReadyScreen(): ReactNode {
           </EmptyState>
         }
       />
-    </CoveringScreen>
+    </ListScreen>
   )
 }

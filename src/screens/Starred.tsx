@@ -3,23 +3,26 @@ import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/src/components/EmptyState'
 import { ItemList } from '@/src/components/items/ItemList'
+import { ListScreen } from '@/src/components/items/ListScreen'
+import { NothingListed } from '@/src/components/items/NothingListed'
 import { useListOptions } from '@/src/components/items/useListOptions'
-import { Screen } from '@/src/components/Screen'
-import { useItemList, useReloadOnReturn } from '@/src/hooks/useItemList'
+import { useReloadOnReturn } from '@/src/hooks/useItemList'
 
 export function StarredScreen(): ReactNode {
   const { t } = useTranslation()
-  const { query, sort, downloadedOnly, filterChip } = useListOptions({ kind: 'starred' })
-  const list = useItemList(query)
+  const options = useListOptions({ kind: 'starred' })
+  const { list, filters, sort } = options
   useReloadOnReturn(list)
-  const empty = query.state?.downloaded
-    ? { title: t('list.empty'), hint: t('list.noDownloadsHint') }
-    : { title: t('starred.empty'), hint: t('starred.emptyHint') }
-
   return (
-    <Screen isTab title={t('starred.title')} actions={[downloadedOnly, sort]}>
-      {filterChip}
-      <ItemList list={list} empty={<EmptyState icon="star-outline" {...empty} />} />
-    </Screen>
+    <ListScreen isTab list={list} name={t('starred.title')} filters={filters} filterActions={[sort]}>
+      <ItemList
+        list={list}
+        empty={
+          <NothingListed options={options}>
+            <EmptyState icon="star-outline" title={t('starred.empty')} hint={t('starred.emptyHint')} />
+          </NothingListed>
+        }
+      />
+    </ListScreen>
   )
 }

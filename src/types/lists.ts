@@ -42,6 +42,8 @@ export interface Excerpt {
 }
 
 export interface ListedItem extends Item {
+  /** Its picture is not just its feed's cover. */
+  hasOwnPicture?: boolean
   excerpt?: Excerpt
 }
 
@@ -50,8 +52,12 @@ export interface ItemPage {
   next: Cursor | null
 }
 
+export type KindCounts = Record<ItemKind, number>
+export const NO_ITEMS: KindCounts = { article: 0, episode: 0 }
+export const totalOf = ({ article, episode }: KindCounts): number => article + episode
+
 /** By the key of each scope of feeds. */
-export type UnreadCounts = Partial<Record<string, Record<ItemKind, number>>>
+export type UnreadCounts = Partial<Record<string, KindCounts>>
 
 /** What a list's chips depend on. */
 export interface ListFacts {

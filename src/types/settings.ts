@@ -1,6 +1,7 @@
 export const THEMES = ['system', 'light', 'dark', 'black'] as const
 export const ACCENTS = ['teal', 'blue', 'violet', 'rose', 'red', 'orange', 'amber', 'green'] as const
 export const SORTS = ['unreadFirst', 'readFirst', 'dateDesc', 'dateAsc', 'title'] as const
+export const LIST_LAYOUTS = ['comfortable', 'compact'] as const
 export const REFRESH_MINUTES = [15, 30, 60, 180] as const
 export const KEEP_READ_DAYS = [7, 30, 90] as const
 /** 0 is for ever. */
@@ -19,11 +20,14 @@ export type ReaderFont = (typeof READER_FONTS)[number]
 
 export interface Settings {
   theme: (typeof THEMES)[number]
-  accent: Accent
+  accent: Accent | 'wallpaper'
   /** A language tag, or `system`. */
   language: string
   defaultSort: Sort
   hideRead: boolean
+  listLayout: (typeof LIST_LAYOUTS)[number]
+  markOnScroll: boolean
+  opensLastList: boolean
   refreshMinutes: number
   wifiOnly: boolean
   /** The user's answer to whether a VPN or unidentified network may be used like Wi-Fi. */

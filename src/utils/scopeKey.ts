@@ -1,6 +1,10 @@
-import type { Scope } from '@/src/types/lists'
+import type { FeedScope, Scope } from '@/src/types/lists'
 
 const WITHOUT_ID = ['all', 'library', 'shows', 'starred', 'ready', 'history', 'continue'] as const
+
+export function isFeedScope(scope: Scope): scope is FeedScope {
+  return scope.kind === 'all' || 'id' in scope
+}
 
 /** A scope as one word, for an address or a stored choice: `starred`, or `feed-12`. */
 export function keyOfScope(scope: Scope): string {

@@ -121,3 +121,12 @@ describe('offline', () => {
     expect((await app.packer.plan(ALL)).picks).toHaveLength(1)
   })
 })
+
+test.each([true, false])('a story from two feeds is announced once, when the first one’s notifications are %s', async (notify) => {
+  const app = await startApp()
+  await app.subscribe([], { ...feedAt('early'), notify })
+  await app.subscribe([], { ...feedAt('late'), notify: true })
+  app.device.onScreen.set(false)
+  for (const name of ['early', 'late']) await app.publish([{ guid: name, link: LINK }], feedAt(name))
+  expect(app.device.notifier.counts).toEqual([1])
+})

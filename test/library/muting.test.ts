@@ -112,12 +112,13 @@ test.each(['', ' ?! ', '🚀', 'a'.repeat(101), 'word '.repeat(200_000)])(
   }
 )
 
-test('muted arrivals are not downloaded', async () => {
+test('muted arrivals are neither announced nor downloaded', async () => {
   const app = await launchWith([], { notify: true, autoDownload: 'articles' })
   await mute(app, 'rain')
   app.device.onScreen.set(false)
   await app.publish(app.offer([article('rain'), article('sun')]))
   await settle()
+  expect(app.device.notifier.counts).toEqual([1])
   expect([await app.items(), await app.items(MUTED)]).toMatchObject([[{ cachedState: 'cached' }], [{ cachedState: 'none' }]])
 })
 

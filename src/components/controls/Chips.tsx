@@ -1,27 +1,35 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { type ChipProps, Icon, Chip as PaperChip } from 'react-native-paper'
+import { Text as Span, StyleSheet, View } from 'react-native'
+import { type ChipProps, Icon, Chip as PaperChip, useTheme } from 'react-native-paper'
 
-import { type IconName, useDirection } from '@/src/context/Interface'
+import { type IconName, useDirection, useFormat } from '@/src/context/Interface'
+import { factLine } from '@/src/locales/format'
 
 import { OutsideText } from '../Text'
 import { singleTap } from './singleTap'
 
 const CHIPS_PER_UNFOLDING = 60
+// A chip has one line, and would cut off its count first.
+const LONGEST_COUNTED_LABEL = 26
 
 export interface Choice<Value> {
   value: Value
   label: string
+  /** A chip shows this after its label, unless it is 0. */
+  count?: number
 }
 
 interface Props extends Omit<ChipProps, 'children' | 'icon' | 'onPress'> {
   label: string
+  count?: number
   icon?: IconName
   onPress?(): void
 }
 
-export function Chip({ label, icon, onPress, ...props }: Props): ReactNode {
+export function Chip({ label, count, icon, onPress, ...props }: Props): ReactNode {
+  const { colors } = useTheme()
+  const format = useFormat()
   const direction = useDirection()
   const source = icon ?? (props.selected ? 'check' : undefined)
   // Paper spaces the icon by left and right, which the app's own mirroring does not swap.
@@ -31,6 +39,7 @@ export function Chip({ label, icon, onPress, ...props }: Props): ReactNode {
       compact
       mode={props.selected ? 'flat' : 'outlined'}
       hitSlop={6}
+      accessibilityLabel={count ? `${label}, ${format.number(count)}` : undefined}
       icon={
         source &&
         ((look) => (
@@ -43,7 +52,10 @@ export function Chip({ label, icon, onPress, ...props }: Props): ReactNode {
       onPress={onPress && singleTap({ onPress })}
       style={[styles.chip, props.style]}
       textStyle={[styles.label, isMirrored && styles.mirroredLabel, { writingDirection: direction }]}>
-      {label}
+      {count
+        ? factLine(label.length > LONGEST_COUNTED_LABEL ? `${[...label].slice(0, LONGEST_COUNTED_LABEL - 1).join('')}…` : label)
+        : label}
+      {!!count && <Span style={!props.selected && { color: colors.primary }}>{`\u2002${format.number(count)}`}</Span>}
     </PaperChip>
   )
 }
@@ -66,8 +78,8 @@ export function ChipGroup<Value>({ title, choices, foldAfter = Infinity, isSelec
     <View role="group" aria-label={title} style={styles.group}>
       {title && <OutsideText variant="titleMedium">{title}</OutsideText>}
       <View style={styles.chips}>
-        {shown.map(({ value, label }, index) => (
-          <Chip key={index} label={label} selected={isSelected?.(value)} onPress={() => onSelect(value)} />
+        {shown.map(({ value, label, count }, index) => (
+          <Chip key={index} label={label} count={count} selected={isSelected?.(value)} onPress={() => onSelect(value)} />
         ))}
         {shown.length < choices.length && (
           <Chip mode="flat" icon="chevron-down" label={t('common.showMore')} onPress={() => setUnfolded(unfolded + CHIPS_PER_UNFOLDING)} />

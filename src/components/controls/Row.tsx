@@ -3,7 +3,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native'
 import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 
 import type { IconName } from '@/src/context/Interface'
-import { layout } from '@/src/theme/layout'
+import { layout, TARGET_SIZE } from '@/src/theme/layout'
 
 import { OutsideText, Text, type Tone } from '../Text'
 import { singleTap } from './singleTap'
@@ -11,6 +11,8 @@ import { singleTap } from './singleTap'
 export interface RowProps extends AccessibilityProps {
   label: string
   labelLines?: number
+  /** No taller than a target has to be. */
+  isDense?: boolean
   description?: string
   descriptionTone?: Tone
   icon?: IconName
@@ -26,11 +28,11 @@ export interface RowProps extends AccessibilityProps {
 }
 
 /** A line of a list or a sheet, which grows with its text. */
-export function Row({ repeats, onPress, onLongPress, ...props }: RowProps): ReactNode {
+export function Row({ repeats, isDense, onPress, onLongPress, ...props }: RowProps): ReactNode {
   const { label, labelLines, description, descriptionTone, icon, leading, trailing, children, buttons, ...access } = props
   const { colors } = useTheme()
   const content = (
-    <View style={[layout.row, styles.content, !!buttons && styles.beforeButtons]}>
+    <View style={[layout.row, styles.content, isDense && styles.dense, !!buttons && styles.beforeButtons]}>
       {icon ? <Icon source={icon} size={24} color={colors.onSurfaceVariant} /> : leading}
       <View style={[layout.fill, styles.texts]}>
         <OutsideText variant="bodyLarge" numberOfLines={labelLines}>
@@ -59,6 +61,7 @@ export function Row({ repeats, onPress, onLongPress, ...props }: RowProps): Reac
 
 const styles = StyleSheet.create({
   content: { minHeight: 56, paddingHorizontal: 16, paddingVertical: 10, gap: 16 },
+  dense: { minHeight: TARGET_SIZE, paddingVertical: 6 },
   beforeButtons: { paddingEnd: 4 },
   texts: { gap: 1 },
   buttons: { paddingEnd: 4 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { type ButtonProps, IconButton, type IconButtonProps, Button as PaperButton } from 'react-native-paper'
+import { type ButtonProps, IconButton, type IconButtonProps, Button as PaperButton, useTheme } from 'react-native-paper'
 
 import { useDirection } from '@/src/context/Interface'
 import { TARGET_SIZE } from '@/src/theme/layout'
+import type { Palette } from '@/src/theme/palettes'
 
 import type { Action } from './action'
 import { singleTap } from './singleTap'
@@ -16,8 +17,10 @@ export function Button({
   ...props
 }: Omit<ButtonProps, 'children' | 'onPress'> & Omit<Action, 'icon'>): ReactNode {
   const direction = useDirection()
+  const { colors } = useTheme<{ colors: Palette }>()
   return (
     <PaperButton
+      {...(props.mode === 'contained' && { buttonColor: colors.fill, textColor: colors.onFill })}
       {...props}
       // The label has only one line.
       maxFontSizeMultiplier={1.5}

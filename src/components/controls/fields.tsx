@@ -37,9 +37,12 @@ export function Field({ label, error, ...props }: Omit<TextInputProps, 'label' |
   )
 }
 
-type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'autoFocus'> & { label: string }
+type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'autoFocus' | 'onFocus'> & {
+  label: string
+  isInToolbar?: boolean
+}
 
-export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
+export function SearchField({ label, isInToolbar, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation()
   return (
     <Searchbar
@@ -54,8 +57,8 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
       clearIcon="close"
       searchAccessibilityLabel={t('search.title')}
       clearAccessibilityLabel={t('common.clear')}
-      style={styles.search}
-      inputStyle={useInputAlignment()}
+      style={!isInToolbar && styles.search}
+      inputStyle={[useInputAlignment(), isInToolbar && styles.lowInput]}
     />
   )
 }
@@ -63,5 +66,6 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   outline: { borderRadius: 12 },
+  lowInput: { minHeight: 48, paddingLeft: 0 },
   search: { marginHorizontal: 16, marginBottom: 8 }
 })

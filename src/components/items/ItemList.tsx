@@ -1,12 +1,15 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type RefreshControlProps, StyleSheet, View } from 'react-native'
 
+import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
+import { useScrollNotice } from '@/src/hooks/lists'
 import { useMarkListed } from '@/src/hooks/notifications'
+import { useSettings } from '@/src/hooks/observed'
 import type { ItemListState } from '@/src/hooks/useItemList'
+import { useNow } from '@/src/hooks/useNow'
 import { openReader } from '@/src/hooks/useReaderOrder'
 import { layout } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
@@ -15,15 +18,21 @@ import { problemOf } from '@/src/utils/failure'
 import type { Actions } from '../controls/action'
 import { ErrorState } from '../EmptyState'
 import { Progress } from '../Progress'
+import { Text } from '../Text'
 import { ItemRow } from './ItemRow'
 import { ItemSheet } from './ItemSheet'
-import { openPlayer } from './openPlayer'
+import { type DateHeading, datingOf, isItem, type Line, linesOf } from './lines'
+import { SelectionContext } from './ListScreen'
+import { openPlayer, opensInPlayer } from './openPlayer'
 import { SkeletonRows } from './SkeletonRows'
+import { useListPlace, useMarkOnScroll } from './useListScroll'
 
 interface Props {
   list: ItemListState
   empty: ReactElement
   header?: ReactElement | null
+  /** Shown under the last row, once that has loaded. */
+  footer?: ReactElement | null
   isBusy?: boolean
   refreshControl?: ReactElement<RefreshControlProps>
   /** What this list adds to a row's sheet. */
@@ -31,37 +40,74 @@ interface Props {
   onScroll?(offset: number): void
 }
 
-export function ItemList({ list, empty, header, isBusy, refreshControl, extraActions, onScroll }: Props): ReactNode {
+function DateLine({ kind, time }: DateHeading): ReactNode {
   const { t } = useTranslation()
-  const { gestures } = useServices()
-  const { source, items, error } = list
-  useMarkListed(list)
-  if (error) return <ErrorState problem={problemOf(error)} onRetry={list.restart} />
-  if (!items || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
+  const format = useFormat()
+  return (
+    <Text role="heading" variant="labelMedium" tone="primary" style={styles.heading}>
+      {kind === 'day' || kind === 'month' ? format[kind](time) : t(`list.${kind}`)}
+    </Text>
+  )
+}
 
-  const isOwnFeed = source.scope.kind === 'feed'
-  const open = (item: Item): void =>
-    item.kind === 'episode' && item.cachedState !== 'textOnly' && source.text === undefined
-      ? openPlayer(item.id)
-      : openReader(item.id, list)
-  const showMore = (item: Item): void => showOverlay(<ItemSheet item={item} extra={extraActions?.(item)} />)
+export function ItemList({ list, empty, header, footer, isBusy, refreshControl, extraActions, onScroll }: Props): ReactNode {
+  const { t } = useTranslation()
+  const [{ listLayout }] = useSettings()
+  const selection = use(SelectionContext)
+  const noticeScroll = useScrollNotice()
+  const view = useRef<FlashListRef<Line>>(null)
+  const { source, items, error, loadMore } = list
+  const lines = linesOf(items ?? [], source, useNow())
+  const markPassed = useMarkOnScroll(view, list, lines)
+  useListPlace(view, list, lines)
+  useMarkListed(list)
+  // A mute can take every row that has been loaded.
+  const hasRunDry = items?.length === 0 && !!list.next
+  useEffect(() => void (hasRunDry && loadMore()), [hasRunDry, loadMore])
+
+  if (error) return <ErrorState problem={problemOf(error)} onRetry={list.restart} />
+  if (!items || hasRunDry || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
+
+  const look = { isOwnFeed: source.scope.kind === 'feed', isCompact: listLayout === 'compact', dating: datingOf(source) ?? 'publishedAt' }
+
+  function open(item: Item): void {
+    if (selection?.ids) selection.toggle(item.id)
+    else if (opensInPlayer(item) && source.text === undefined) openPlayer(item.id)
+    else openReader(item.id, list)
+  }
+
+  function showMore(item: Item): void {
+    const select: Actions = [
+      selection && { icon: 'checkbox-multiple-marked-outline', label: t('list.select'), onPress: () => selection.start([item.id]) }
+    ]
+    showOverlay(<ItemSheet item={item} extra={[...select, ...(extraActions?.(item) ?? [])]} />)
+  }
 
   return (
     <View style={layout.fill}>
       <FlashList
-        key={list.key}
-        data={items}
+        key={list.key + listLayout}
+        ref={view}
+        data={lines}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
-        renderItem={({ item }) => <ItemRow listed={item} isOwnFeed={isOwnFeed} onOpen={open} onMore={showMore} />}
+        renderItem={({ item: line }) =>
+          isItem(line) ? (
+            <ItemRow listed={line} {...look} isSelected={selection?.ids?.has(line.id)} onOpen={open} onMore={showMore} />
+          ) : (
+            <DateLine {...line} />
+          )
+        }
         ListHeaderComponent={header}
+        ListFooterComponent={items.length > 0 && !list.next ? footer : null}
         ListEmptyComponent={empty}
         refreshControl={refreshControl}
         onLoad={() => onScroll?.(0)}
-        onEndReached={list.loadMore}
+        onEndReached={loadMore}
         onEndReachedThreshold={2}
         onScroll={({ nativeEvent }) => {
-          gestures.notice()
+          noticeScroll()
+          if (!selection?.ids) markPassed()
           onScroll?.(nativeEvent.contentOffset.y)
         }}
         keyboardShouldPersistTaps="handled"
@@ -72,4 +118,7 @@ export function ItemList({ list, empty, header, isBusy, refreshControl, extraAct
   )
 }
 
-const styles = StyleSheet.create({ busy: { position: 'absolute', width: '100%' } })
+const styles = StyleSheet.create({
+  busy: { position: 'absolute', width: '100%' },
+  heading: { paddingHorizontal: 16, paddingTop: 10, paddingBottom: 6 }
+})

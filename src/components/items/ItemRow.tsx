@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Divider, TouchableRipple, useTheme } from 'react-native-paper'
+import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { useItem } from '@/src/hooks/items'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
-import type { Excerpt, ListedItem } from '@/src/types/lists'
+import type { ListedItem } from '@/src/types/lists'
 import type { Item } from '@/src/types/records'
 
 import { type Action, screenReaderActions } from '../controls/action'
@@ -13,60 +13,82 @@ import { IconAction } from '../controls/buttons'
 import { singleTap } from '../controls/singleTap'
 import { Picture, usePicture } from '../Picture'
 import { DownloadButton } from './DownloadButton'
-import { ItemSummary, useRowLabel } from './ItemSummary'
+import { CompactSummary, ItemSummary, type RowLook, useRowLabel } from './ItemSummary'
 import { PlayButton } from './PlayButton'
 import { SwipeRow } from './SwipeRow'
 import { useMarkActions } from './useItemActions'
+import { shareDoneOf } from './useItemFacts'
 
-export const ROW_PICTURE = { width: 116, minHeight: 108 }
+export const ROW_PICTURE = { width: 108, minHeight: 92 }
 const STACKED_FROM_FONT_SCALE = 1.5
 
-interface Props {
-  isOwnFeed: boolean
+interface Props extends RowLook {
+  listed: ListedItem
+  isCompact: boolean
+  /** Undefined unless the user is selecting. */
+  isSelected?: boolean
   onOpen(item: Item): void
   onMore(item: Item): void
 }
 
-export function ItemRow({ listed, ...props }: Props & { listed: ListedItem }): ReactNode {
-  const item = useItem(listed.id, listed)
-  return item && <PresentRow {...props} item={item} excerpt={listed.excerpt} />
+export function ItemRow(props: Props): ReactNode {
+  const item = useItem(props.listed.id, props.listed)
+  // In History a row keeps the time that it is listed under.
+  return item && <PresentRow {...props} item={{ ...props.listed, ...item, openedAt: props.listed.openedAt }} />
 }
 
-function PresentRow({ item, excerpt, isOwnFeed, onOpen, onMore }: Props & { item: Item; excerpt?: Excerpt }): ReactNode {
+function PresentRow({ item, isOwnFeed, dating, isCompact, isSelected, onOpen, onMore }: Props & { item: ListedItem }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const isStacked = useWindowDimensions().fontScale > STACKED_FROM_FONT_SCALE
-  const picture = usePicture(item)
-  const label = useRowLabel(item)
+  const picture = usePicture(isCompact || (isOwnFeed && !item.hasOwnPicture) ? {} : item)
+  const label = useRowLabel(item, dating)
   const { read, star } = useMarkActions(item)
   const more: Action = { icon: 'dots-vertical', label: t('common.more'), onPress: () => onMore(item) }
-  const isEpisode = item.kind === 'episode'
-  const share = isEpisode ? item.playPositionSec / (item.durationSec || Infinity) : item.readProgress
+  const isSelecting = isSelected !== undefined
+  // A result needs room to show why it was found, and large text the whole width.
+  const isSlim = isCompact && !item.excerpt && !isStacked
+  const plays = item.kind === 'episode' && !isSlim
+  const share = shareDoneOf(item)
+  const tick = isSelecting && (
+    <Icon source={isSelected ? 'check-circle' : 'circle-outline'} size={22} color={isSelected ? colors.primary : colors.outline} />
+  )
+
+  const content = isSlim ? (
+    <CompactSummary item={item} isOwnFeed={isOwnFeed} dating={dating} trailing={tick} />
+  ) : (
+    <View style={!isStacked && styles.sideBySide}>
+      {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item.read && styles.faded]} />}
+      <View style={[styles.texts, !isStacked && layout.fill, plays && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1) }]}>
+        <ItemSummary item={item} isOwnFeed={isOwnFeed} dating={dating} />
+      </View>
+      <View style={styles.tick}>{tick}</View>
+    </View>
+  )
 
   return (
-    <SwipeRow leading={read} trailing={star}>
+    <SwipeRow leading={read} trailing={star} isEnabled={!isSelecting}>
       {(isSwiping) => (
-        <View role="article">
+        <View
+          role="article"
+          style={[styles.row, { borderColor: colors.elevation.level5 }, isSelected && { backgroundColor: colors.elevation.level2 }]}>
           <TouchableRipple
-            role="button"
+            role={isSelecting ? 'checkbox' : 'button'}
+            aria-checked={isSelected}
             aria-label={label}
             {...screenReaderActions([read, star, more])}
             onPress={singleTap({ onPress: () => isSwiping || onOpen(item) })}
-            onLongPress={() => isSwiping || onMore(item)}>
-            <View style={!isStacked && styles.sideBySide}>
-              {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item.read && styles.faded]} />}
-              <View style={[styles.texts, !isStacked && layout.fill, isEpisode && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1) }]}>
-                <ItemSummary item={item} excerpt={excerpt} isOwnFeed={isOwnFeed} />
-              </View>
-            </View>
+            onLongPress={() => isSwiping || (isSelecting ? onOpen : onMore)(item)}>
+            {content}
           </TouchableRipple>
-          <View style={[layout.row, styles.buttons, picture && !isStacked && { start: ROW_PICTURE.width }]}>
-            <View style={styles.play}>{isEpisode && <PlayButton item={item} fromSec={excerpt?.spokenAtSec ?? null} />}</View>
-            {isEpisode && !excerpt && <DownloadButton item={item} />}
-            <IconAction {...more} size={20} />
-          </View>
-          {share > 0 && <View style={[styles.share, { width: `${Math.min(share, 1) * 100}%`, backgroundColor: colors.primary }]} />}
-          <Divider />
+          {!isSlim && (
+            <View style={[layout.row, styles.buttons, picture && !isStacked && { start: ROW_PICTURE.width }]}>
+              <View style={styles.play}>{plays && <PlayButton item={item} fromSec={item.excerpt?.spokenAtSec ?? null} />}</View>
+              {plays && isOwnFeed && !item.excerpt && !isSelecting && <DownloadButton item={item} />}
+              {!isSelecting && <IconAction {...more} size={16} iconColor={colors.outline} style={!plays && styles.besideFacts} />}
+            </View>
+          )}
+          {share > 0 && <View style={[styles.share, { width: `${share * 100}%`, backgroundColor: colors.primary }]} />}
         </View>
       )}
     </SwipeRow>
@@ -74,11 +96,14 @@ function PresentRow({ item, excerpt, isOwnFeed, onOpen, onMore }: Props & { item
 }
 
 const styles = StyleSheet.create({
+  row: { borderBottomWidth: StyleSheet.hairlineWidth },
   sideBySide: { flexDirection: 'row' },
   widePicture: { width: '100%', height: 180 },
-  faded: { opacity: 0.5 },
-  texts: { paddingStart: 14, paddingEnd: 12, paddingTop: 10, paddingBottom: 14, gap: 2 },
-  buttons: { position: 'absolute', bottom: 1, start: 0, end: 0, pointerEvents: 'box-none' },
-  play: { flex: 1, alignItems: 'flex-start', paddingStart: 14, pointerEvents: 'box-none' },
+  faded: { opacity: 0.45 },
+  texts: { paddingStart: 16, paddingEnd: 12, paddingTop: 10, paddingBottom: 10, gap: 2 },
+  tick: { position: 'absolute', bottom: 8, end: 13 },
+  buttons: { position: 'absolute', bottom: 0, start: 0, end: 0, pointerEvents: 'box-none' },
+  besideFacts: { marginBottom: -4 },
+  play: { flex: 1, alignItems: 'flex-start', paddingStart: 16, pointerEvents: 'box-none' },
   share: { position: 'absolute', bottom: 0, start: 0, height: 3, zIndex: 1 }
 })

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 
+import { showOverlay } from '@/src/context/overlays'
 import { useItem } from '@/src/hooks/items'
 import type { Item } from '@/src/types/records'
 
-import type { Actions } from '../controls/action'
+import type { Action, Actions } from '../controls/action'
 import { ActionSheet } from '../overlays/Sheet'
+import { MuteDialog } from './MuteDialog'
 import { useItemFacts } from './useItemFacts'
 import { useDownloadAction } from '@/src/components/downloads/useDownloadAction'
 import { useMarkActions } from './useItemActions'
@@ -12,14 +15,24 @@ import { useShareActions } from './useShareActions'
 import { useUpNextActions } from './useUpNextActions'
 
 export function ItemSheet({ item: asOpened, extra = [] }: { item: Item; extra?: Actions }): ReactNode {
+  const { t } = useTranslation()
   // A download can end while the sheet is open.
   const item = useItem(asOpened.id, asOpened) ?? asOpened
   const { read, star } = useMarkActions(item)
+  const mute: Action = { icon: 'comment-off-outline', label: t('mutes.add'), onPress: () => showOverlay(<MuteDialog item={item} />) }
 
   return (
     <ActionSheet
       title={useItemFacts(item).title}
-      actions={[...useUpNextActions(item), read, star, useDownloadAction(item), useShareActions(item).share, ...extra]}
+      actions={[
+        ...useUpNextActions(item),
+        read,
+        star,
+        useDownloadAction(item),
+        useShareActions(item).share,
+        !!item.feedId && mute,
+        ...extra
+      ]}
     />
   )
 }

@@ -17,11 +17,12 @@ interface Props {
   /** Uncovered at the leading edge, by a swipe in the reading direction. */
   leading: Action
   trailing: Action
+  isEnabled?: boolean
   /** Told whether a swipe is going on, whose end must not count as a tap. */
   children(isSwiping: boolean): ReactNode
 }
 
-export function SwipeRow({ leading, trailing, children }: Props): ReactNode {
+export function SwipeRow({ leading, trailing, isEnabled = true, children }: Props): ReactNode {
   const { colors } = useTheme()
   const forwards = useDirection() === 'rtl' ? -1 : 1
   const offset = useSharedValue(0)
@@ -35,6 +36,7 @@ export function SwipeRow({ leading, trailing, children }: Props): ReactNode {
   }
 
   const pan = Gesture.Pan()
+    .enabled(isEnabled)
     .activeOffsetX([-16, 16])
     .failOffsetY([-12, 12])
     .onStart(() => scheduleOnRN(setSwiping, true))

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { useServices } from '@/src/context/Services'
+import { useMarks } from '@/src/hooks/marks'
 import { useItemPlaying, usePlayer } from '@/src/hooks/playback'
-import { useAttempt } from '@/src/hooks/useAttempt'
 import type { Item } from '@/src/types/records'
 import { isAudible } from '@/src/utils/listening'
 
@@ -10,18 +9,17 @@ import type { Action } from '../controls/action'
 
 export function useMarkActions(item: Item): { read: Action; star: Action } {
   const { t } = useTranslation()
-  const { library } = useServices()
-  const attempt = useAttempt()
+  const { setRead, setStarred } = useMarks()
   return {
     read: {
       icon: item.read ? 'circle-slice-8' : 'check',
       label: t(item.read ? 'item.markUnread' : 'item.markRead'),
-      onPress: () => attempt(library.setRead([item.id], !item.read))
+      onPress: () => setRead([item.id], !item.read)
     },
     star: {
       icon: item.starred ? 'star' : 'star-outline',
       label: t(item.starred ? 'item.unstar' : 'item.star'),
-      onPress: () => attempt(library.setStarred([item.id], !item.starred))
+      onPress: () => setStarred([item.id], !item.starred)
     }
   }
 }

@@ -11,6 +11,11 @@ interface ItemFacts {
   listeningTime: string | null
 }
 
+/** How far the user has got, from 0 to 1. */
+export function shareDoneOf({ playPositionSec, durationSec, readProgress }: Item): number {
+  return Math.min(playPositionSec / (durationSec || Infinity), 1) || readProgress
+}
+
 export function useItemFacts({ title, season, episode, played, durationSec, playPositionSec }: Item): ItemFacts {
   const { t } = useTranslation()
   const format = useFormat()

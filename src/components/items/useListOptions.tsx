@@ -1,23 +1,34 @@
-import { type ReactNode, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { showOverlay } from '@/src/context/overlays'
+import { useListFacts, useListSort } from '@/src/hooks/lists'
 import { useSettings } from '@/src/hooks/observed'
+import { type ItemListState, useItemList } from '@/src/hooks/useItemList'
 import type { ListQuery, Scope } from '@/src/types/lists'
-import { type Sort, SORTS } from '@/src/types/settings'
+import type { ItemKind } from '@/src/types/records'
+import { LIST_LAYOUTS, type Settings, type Sort, SORTS } from '@/src/types/settings'
+import { isFeedScope, keyOfScope } from '@/src/utils/scopeKey'
 
 import type { Action } from '../controls/action'
-import { Chip, type Choice } from '../controls/Chips'
+import type { Choice } from '../controls/Chips'
 import { ChoiceDialog } from '../overlays/dialogs'
+import type { Filter } from './FilterBar'
 
 export interface ListOptions {
+  list: ItemListState
   query: ListQuery
+  filters: Filter[]
+  mutedCount: number
   sort: Action
   hideRead: Action
-  downloadedOnly: Action
-  /** Shows that the list is filtered, and lifts the filter. */
-  filterChip: ReactNode
+  clearFilters(): void
+}
+
+interface Chosen {
+  kind?: ItemKind
+  downloaded?: boolean
+  muted?: boolean
 }
 
 export function useSortChoices(): Choice<Sort>[] {
@@ -25,40 +36,54 @@ export function useSortChoices(): Choice<Sort>[] {
   return SORTS.map((value) => ({ value, label: t(`sorts.${value}`) }))
 }
 
-/** How a list is sorted and filtered, with the controls that change it. Hide-read is remembered; the rest lasts for the visit. */
-export function useListOptions(scope: Scope): ListOptions {
+export function useLayoutChoices(): Choice<Settings['listLayout']>[] {
   const { t } = useTranslation()
-  const [{ defaultSort, hideRead }, update] = useSettings()
-  const [chosenSort, setSort] = useState<Sort>()
-  const [downloadedOnly, setDownloadedOnly] = useState(false)
+  return LIST_LAYOUTS.map((value) => ({ value, label: t(`list.layouts.${value}`) }))
+}
+
+/** A list, with the controls that sort and filter it. Its sort and hide-read are remembered; its chips last until another list is opened. */
+export function useListOptions(scope: Scope, text?: string): ListOptions {
+  const { t } = useTranslation()
+  const [{ hideRead }, update] = useSettings()
+  const [sort, setSort] = useListSort(scope)
   const choices = useSortChoices()
-  const sort = chosenSort ?? defaultSort
+  const [choice, setChoice] = useState<Chosen & { listKey?: string }>({})
+  const listKey = keyOfScope(scope)
+  const chosen = choice.listKey === listKey ? choice : {}
+  const { kind, downloaded, muted } = chosen
+  const choose = (change: Chosen): void => setChoice({ ...chosen, ...change, listKey })
+  const clearFilters = (): void => setChoice({})
+
+  const unread = hideRead && !downloaded && text === undefined && isFeedScope(scope)
+  const query: ListQuery = { scope, text, kind, sort: sort ?? 'dateDesc', state: { unread, downloaded, muted } }
+  const list = useItemList(query, !!sort)
+  const { hasBothKinds, mutedCount = 0 } = useListFacts(query) ?? {}
+  const ofKind = (value: ItemKind): Filter => ({
+    label: t(`downloads.${value}s`),
+    isOn: kind === value,
+    onPress: () => choose({ kind: kind === value ? undefined : value })
+  })
+  const mutedOnes: Filter = { label: t('mutes.count', { count: mutedCount }), isOn: !!muted, onPress: () => choose({ muted: !muted }) }
 
   return {
-    query: {
-      scope,
-      sort,
-      state: { unread: hideRead && !downloadedOnly && ['all', 'feed', 'folder'].includes(scope.kind), downloaded: downloadedOnly }
-    },
+    ...{ list, query, mutedCount, clearFilters },
+    filters: [
+      { label: t('list.all'), isOn: !kind && !downloaded && !muted, onPress: clearFilters },
+      ...(hasBothKinds || kind ? [ofKind('article'), ofKind('episode')] : []),
+      ...(scope.kind === 'ready'
+        ? []
+        : [{ label: t('downloads.state.done'), isOn: !!downloaded, onPress: () => choose({ downloaded: !downloaded }) }]),
+      ...(mutedCount > 0 || muted ? [mutedOnes] : [])
+    ],
     sort: {
       icon: 'sort',
       label: t('list.sort'),
-      onPress: () => showOverlay(<ChoiceDialog title={t('list.sort')} choices={choices} value={sort} onChange={setSort} />)
+      onPress: () => showOverlay(<ChoiceDialog title={t('list.sort')} choices={choices} value={query.sort} onChange={setSort} />)
     },
     hideRead: {
       icon: hideRead ? 'eye-off-outline' : 'eye-outline',
       label: t(hideRead ? 'list.showRead' : 'list.hideRead'),
       onPress: () => update({ hideRead: !hideRead })
-    },
-    downloadedOnly: {
-      icon: downloadedOnly ? 'filter-off-outline' : 'filter-check-outline',
-      label: t(downloadedOnly ? 'list.showEverything' : 'list.downloadedOnly'),
-      onPress: () => setDownloadedOnly(!downloadedOnly)
-    },
-    filterChip: downloadedOnly && (
-      <Chip selected label={t('list.downloadedOnly')} onPress={() => setDownloadedOnly(false)} style={styles.chip} />
-    )
+    }
   }
 }
-
-const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start', marginHorizontal: 16, marginBottom: 10 } })

@@ -92,6 +92,7 @@ interface ChoiceDialogProps<Value> extends DialogProps {
 export function ChoiceDialog<Value>({ choices, value: chosen, onChange, ...dialog }: ChoiceDialogProps<Value>): ReactNode {
   const { colors } = useTheme()
   const scrollRef = useRef<ScrollView>(null)
+  // A long list opens at the present choice, unless that would scroll an explanation away.
   const bringIntoView = ({ nativeEvent }: LayoutChangeEvent): void =>
     scrollRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ROOM_ABOVE_CHOSEN), animated: false })
 
@@ -99,8 +100,9 @@ export function ChoiceDialog<Value>({ choices, value: chosen, onChange, ...dialo
     <Dialog {...dialog} scrollRef={scrollRef}>
       <View role="radiogroup" aria-label={dialog.title} style={styles.choices}>
         {choices.map(({ value, label }) => (
-          <View key={String(value)} onLayout={value === chosen ? bringIntoView : undefined}>
+          <View key={String(value)} onLayout={value === chosen && !dialog.message ? bringIntoView : undefined}>
             <Row
+              isDense
               role="radio"
               aria-checked={value === chosen}
               label={label}

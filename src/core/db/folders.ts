@@ -23,6 +23,11 @@ export async function updateFolder(db: Db, id: string, fields: Partial<Pick<Fold
   db.announce('feeds')
 }
 
+export async function collapseFolders(db: Db, ids: string[], collapsed: boolean): Promise<void> {
+  await updateRows(db, 'folders', ids, ['collapsed'], { collapsed })
+  db.announce('feeds')
+}
+
 export async function orderFolders(db: Db, ids: string[]): Promise<void> {
   await db.query('UPDATE folders SET position = wanted.key FROM json_each(?) AS wanted WHERE folders.id = wanted.value', [ids])
   db.announce('feeds')

@@ -1,4 +1,5 @@
 import type { ListQuery, Scope } from '@/src/types/lists'
+import { isFeedScope } from '@/src/utils/scopeKey'
 
 import { HAS_NO_FEED, IS_BEGUN, IS_DOWNLOADED, IS_READY } from './conditions'
 import type { Db } from './database'
@@ -25,7 +26,7 @@ const OWN_LISTS: Partial<Record<Scope['kind'], { condition: string; index?: stri
 
 function feedsOf(scope: Scope): { where: string; params: Param[] } | null {
   if (scope.kind === 'shows') return { where: `${feedsIn({ kind: 'all' }).where} AND isShow`, params: [] }
-  return scope.kind === 'all' || scope.kind === 'feed' || scope.kind === 'folder' ? feedsIn(scope) : null
+  return isFeedScope(scope) ? feedsIn(scope) : null
 }
 
 /** What the user has starred, opened or searched for is shown whether or not it is muted. */

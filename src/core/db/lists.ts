@@ -47,7 +47,8 @@ function firstRows(
   const orderBy = (idColumn: string): string =>
     `${key ? `${key} ${isKeyFalling ? 'DESC' : ''},` : ''} ${idColumn} ${isOldestFirst ? '' : 'DESC'}`
   return db.query(
-    `SELECT ${ITEM_FIELDS}, ${key ?? 'read'} AS sortKey FROM items ${ITEM_JOINS}
+    `SELECT ${ITEM_FIELDS}, nullif(items.imageUrl, feeds.imageUrl) NOT NULL AS hasOwnPicture, ${key ?? 'read'} AS sortKey
+     FROM items ${ITEM_JOINS}
      WHERE items.id IN (SELECT ${id} ${from} AND ${condition} ORDER BY ${orderBy(id)} LIMIT ${limit}) ORDER BY ${orderBy('items.id')}`,
     params
   )

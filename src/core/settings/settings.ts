@@ -13,10 +13,13 @@ type Settings = choices.Settings
 /** Each setting's rule, and its default. */
 export const SettingsSchema = v.object({
   theme: v.optional(v.picklist(choices.THEMES), 'system'),
-  accent: v.optional(v.picklist(choices.ACCENTS), 'teal'),
+  accent: v.optional(v.picklist([...choices.ACCENTS, 'wallpaper']), 'teal'),
   language: v.optional(v.picklist(['system', ...Object.keys(LANGUAGES)]), 'system'),
   defaultSort: v.optional(v.picklist(choices.SORTS), 'dateDesc'),
   hideRead: v.optional(v.boolean(), true),
+  listLayout: v.optional(v.picklist(choices.LIST_LAYOUTS), 'comfortable'),
+  markOnScroll: v.optional(v.boolean(), false),
+  opensLastList: v.optional(v.boolean(), false),
   refreshMinutes: v.optional(v.picklist(choices.REFRESH_MINUTES), 60),
   wifiOnly: v.optional(v.boolean(), true),
   trustUnknownNetwork: v.optional(v.boolean(), false),

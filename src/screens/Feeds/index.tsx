@@ -1,82 +1,49 @@
-import { FlashList } from '@shopify/flash-list'
-import { router } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { router, useIsFocused } from 'expo-router'
+import { useScrollToTop } from 'expo-router/react-navigation'
+import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { FAB, useTheme } from 'react-native-paper'
 
 import config from '@/app.json'
 import type { Action } from '@/src/components/controls/action'
 import { Button } from '@/src/components/controls/buttons'
 import { Row } from '@/src/components/controls/Row'
 import { useSearchAction } from '@/src/components/items/useSearchAction'
-import { NameDialog } from '@/src/components/overlays/dialogs'
-import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { RoundIcon } from '@/src/components/RoundIcon'
 import { Screen } from '@/src/components/Screen'
 import { useRefresh } from '@/src/components/useRefresh'
-import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { nameFolder } from '@/src/core/feeds/folders'
 import { useFeeds, useFolders } from '@/src/hooks/feeds'
+import { useLastListAtStart, useQuietNewFeeds, useUnreadCounts } from '@/src/hooks/lists'
 import { useSettings } from '@/src/hooks/observed'
+import { openList } from '@/src/navigation/openList'
 
+import { FeedsHeading, HomeTitle, RefreshLine } from './headings'
 import { NoFeeds } from './NoFeeds'
-import { isCaughtUp, outlineOf } from './outline'
+import { isCaughtUp, outlineOf, type OutlineRow, type Subscriptions } from './outline'
 import { Overview } from './Overview'
-import { OutlineLine } from './rows'
+import { ARTWORK_SIZE, OutlineLine } from './rows'
 
 const ALL = { kind: 'all' } as const
 
-export function FeedsScreen(): ReactNode {
+function Home({ subscriptions, add, importFeeds }: { subscriptions: Subscriptions; add: Action; importFeeds: Action }): ReactNode {
   const { t } = useTranslation()
-  const { colors } = useTheme()
-  const { db } = useServices()
-  const [feeds, folders] = [useFeeds(), useFolders()]
+  const { feeds, folders, unreadIn } = subscriptions
   const [{ hideRead }] = useSettings()
   const [showsRead, setShowsRead] = useState(false)
   const refresh = useRefresh(ALL)
   const search = useSearchAction()
+  const view = useRef<FlashListRef<OutlineRow>>(null)
+  useScrollToTop(view)
 
-  const add: Action = { icon: 'plus', label: t('add.title'), onPress: () => router.navigate('/add') }
-  const importFeeds: Action = { icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }
-  const newFolder: Action = {
-    icon: 'folder-plus-outline',
-    label: t('folders.create'),
-    onPress: () => showOverlay(<NameDialog title={t('folders.create')} onSave={(name) => nameFolder(db, null, name)} />)
-  }
-  const more: Action = {
-    icon: 'dots-vertical',
-    label: t('common.more'),
-    onPress: () => showOverlay(<ActionSheet title={t('feeds.title')} actions={[add, importFeeds, newFolder]} />)
-  }
-
-  if (!feeds?.length || !folders) {
-    return (
-      <Screen isTab title={config.expo.name}>
-        {feeds?.length === 0 && <NoFeeds add={add} importFeeds={importFeeds} />}
-      </Screen>
-    )
-  }
-
-  const visible = feeds.filter(({ hidden }) => !hidden)
   const isHiding = hideRead && !showsRead
+  const caughtUp = feeds.flatMap((feed) => (feed.hidden ? [] : isCaughtUp(feed, subscriptions)))
+  const rows = outlineOf(subscriptions, isHiding)
   return (
-    <Screen
-      isTab
-      title={config.expo.name}
-      actions={[search, refresh.action, more]}
-      floating={
-        <FAB
-          icon={add.icon}
-          accessibilityLabel={add.label}
-          onPress={add.onPress}
-          color={colors.onPrimary}
-          style={[styles.add, { backgroundColor: colors.primary }]}
-        />
-      }>
+    <Screen isTab title={<HomeTitle feeds={feeds} />} actions={[search, refresh.action, add]}>
       <FlashList
-        data={outlineOf(feeds, folders, isHiding)}
+        ref={view}
+        data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <OutlineLine row={item} />}
@@ -84,25 +51,52 @@ export function FeedsScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
-            <Overview feeds={feeds} />
-            {isHiding && visible.every(isCaughtUp) && (
-              <Row leading={<RoundIcon icon="check-all" />} label={t('list.caughtUp')} description={t('list.caughtUpHint')} />
+            <Overview unread={unreadIn(ALL)} />
+            <FeedsHeading
+              folders={folders}
+              shown={rows.flatMap((row) => (row.kind === 'folder' ? row.folder : []))}
+              actions={[add, importFeeds]}
+            />
+            {isHiding && caughtUp.every(Boolean) && (
+              <Row
+                leading={<RoundIcon icon="check-all" size={ARTWORK_SIZE} />}
+                label={t('list.caughtUp')}
+                description={t('list.caughtUpHint')}
+              />
             )}
           </>
         }
         ListFooterComponent={
           <View style={styles.foot}>
-            {hideRead && visible.some(isCaughtUp) && (
+            {hideRead && caughtUp.includes(true) && (
               <Button label={t(showsRead ? 'feeds.hideRead' : 'feeds.showRead')} onPress={() => setShowsRead(!showsRead)} />
             )}
           </View>
         }
       />
+      <RefreshLine />
     </Screen>
   )
 }
 
-const styles = StyleSheet.create({
-  add: { margin: 16 },
-  foot: { alignItems: 'center', paddingTop: 8, paddingBottom: 88 }
-})
+export function FeedsScreen(): ReactNode {
+  const { t } = useTranslation()
+  const [feeds, folders, unreadIn, quiet] = [useFeeds(), useFolders(), useUnreadCounts(), useQuietNewFeeds()]
+  const isFocused = useIsFocused()
+  // A link or a notification that started the app has led elsewhere by then.
+  useLastListAtStart((scope) => isFocused && openList(scope))
+
+  const add: Action = { icon: 'plus', label: t('add.title'), onPress: () => router.navigate('/add') }
+  const importFeeds: Action = { icon: 'import', label: t('import.title'), onPress: () => router.navigate('/import') }
+  if (feeds?.length && folders && unreadIn && quiet) {
+    return <Home subscriptions={{ feeds, folders, unreadIn, quietIds: new Set(quiet) }} add={add} importFeeds={importFeeds} />
+  }
+  return (
+    <Screen isTab title={config.expo.name}>
+      {feeds?.length === 0 && <NoFeeds add={add} importFeeds={importFeeds} />}
+    </Screen>
+  )
+}
+
+// The room below lets the last row be scrolled clear of a snackbar.
+const styles = StyleSheet.create({ foot: { alignItems: 'center', paddingTop: 8, paddingBottom: 64 } })

@@ -1,38 +1,63 @@
+import { type FeedScope, type KindCounts, totalOf } from '@/src/types/lists'
 import type { Feed, Folder } from '@/src/types/records'
+import { groupBy } from '@/src/utils/groupBy'
 
 export type OutlineRow =
-  | { key: string; kind: 'folder'; folder: Folder; unread: number; isFailing: boolean }
-  | { key: string; kind: 'feed'; feed: Feed }
+  | { key: string; kind: 'folder'; folder: Folder; unread: KindCounts; isFailing: boolean; neighbours: Neighbours }
+  | { key: string; kind: 'feed'; feed: Feed; unread: KindCounts }
   | { key: string; kind: 'heading'; title: 'folders.none' | 'feeds.hidden' }
 
-/** Hide-read spares a feed that is failing or has yet to be fetched, so that it stays within reach. */
-export function isCaughtUp({ unread, lastError, lastFetchedAt }: Feed): boolean {
-  return unread === 0 && !lastError && lastFetchedAt !== null
+/** The folders that are shown on either side of one. */
+export type Neighbours = Partial<Record<'above' | 'below', Folder>>
+
+export interface Subscriptions {
+  feeds: Feed[]
+  folders: Folder[]
+  unreadIn(scope: FeedScope): KindCounts
+  /** Feeds that were just added and came with nothing unread. */
+  quietIds: ReadonlySet<string>
 }
 
-export function unreadIn(feeds: Feed[]): number {
-  return feeds.reduce((sum, { unread, hidden }) => sum + (hidden ? 0 : unread), 0)
+/** Hide-read spares a feed that is failing, has yet to be fetched or was just added, so that it stays within reach. */
+export function isCaughtUp({ id, lastError, lastFetchedAt }: Feed, { unreadIn, quietIds }: Subscriptions): boolean {
+  return totalOf(unreadIn({ kind: 'feed', id })) === 0 && !lastError && lastFetchedAt !== null && !quietIds.has(id)
 }
 
 /** The rows of the home screen: folders with their feeds, then feeds in no folder, then hidden ones. */
-export function outlineOf(feeds: Feed[], folders: Folder[], hideRead: boolean): OutlineRow[] {
-  const rowsOf = (some: Feed[]): OutlineRow[] => some.map((feed) => ({ key: `feed ${feed.id}`, kind: 'feed', feed }))
+export function outlineOf(subscriptions: Subscriptions, hideRead: boolean): OutlineRow[] {
+  const { feeds, folders, unreadIn } = subscriptions
+  const groups = groupBy(feeds, ({ folderId, hidden }) => (hidden ? 'hidden' : folderId))
+  const membersOf = (group: string | null): Feed[] => groups.get(group) ?? []
+  const shownIn = (group: string | null): Feed[] => membersOf(group).filter((feed) => !hideRead || !isCaughtUp(feed, subscriptions))
+  const rowOf = (feed: Feed): OutlineRow => ({
+    key: `feed ${feed.id}`,
+    kind: 'feed',
+    feed,
+    unread: unreadIn({ kind: 'feed', id: feed.id })
+  })
   const headed = (title: 'folders.none' | 'feeds.hidden', rows: OutlineRow[]): OutlineRow[] =>
     rows.length > 0 ? [{ key: title, kind: 'heading', title }, ...rows] : []
-  const membersOf = (folderId: string | null): Feed[] => feeds.filter((feed) => !feed.hidden && feed.folderId === folderId)
-  const shown = (some: Feed[]): OutlineRow[] => rowsOf(some.filter((feed) => !hideRead || !isCaughtUp(feed)))
 
-  const filed = folders.flatMap((folder): OutlineRow[] => {
-    const members = membersOf(folder.id)
-    const rows = shown(members)
-    if (members.length > 0 && rows.length === 0) return []
-    const isFailing = folder.collapsed && members.some(({ lastError }) => lastError)
-    return [{ key: `folder ${folder.id}`, kind: 'folder', folder, unread: unreadIn(members), isFailing }, ...(folder.collapsed ? [] : rows)]
-  })
-  const loose = shown(membersOf(null))
+  const filed = folders
+    .filter(({ id }) => membersOf(id).length === 0 || shownIn(id).length > 0)
+    .flatMap((folder, place, shown): OutlineRow[] => {
+      const { id, collapsed } = folder
+      const isFailing = collapsed && membersOf(id).some(({ lastError }) => lastError)
+      const neighbours = { above: shown[place - 1], below: shown[place + 1] }
+      const row: OutlineRow = {
+        key: `folder ${id}`,
+        kind: 'folder',
+        folder,
+        unread: unreadIn({ kind: 'folder', id }),
+        isFailing,
+        neighbours
+      }
+      return [row, ...(collapsed ? [] : shownIn(id).map(rowOf))]
+    })
+  const loose = shownIn(null).map(rowOf)
   return [
     ...filed,
     ...(filed.length > 0 ? headed('folders.none', loose) : loose),
-    ...headed('feeds.hidden', rowsOf(feeds.filter(({ hidden }) => hidden)))
+    ...headed('feeds.hidden', membersOf('hidden').map(rowOf))
   ]
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -12,42 +11,53 @@ import { Heading } from '@/src/components/settings/rows'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
-import { updateFolder } from '@/src/core/db/folders'
-import { useAttempt } from '@/src/hooks/useAttempt'
+import { useFolderCommands } from '@/src/hooks/organizing'
 import { FeedSheet } from '@/src/navigation/FeedSheet'
 import { FolderSheet } from '@/src/navigation/FolderSheet'
+import { openList } from '@/src/navigation/openList'
 import { layout } from '@/src/theme/layout'
+import { type FeedScope, type KindCounts, totalOf } from '@/src/types/lists'
 
 import type { OutlineRow } from './outline'
 
-interface CountedRowProps extends RowProps {
-  count: number
-  counts: 'feeds.unread' | 'units.items'
+export const ARTWORK_SIZE = 32
+
+interface ListRowProps extends RowProps {
+  scope: FeedScope
+  unread: KindCounts
   isFailing?: boolean
-  /** Opens on a long press, and from the row's own button. */
+  /** Opens on a long press. The list's own menu leads to it too. */
   sheet?: ReactNode
 }
 
-export function CountedRow({ count, counts, isFailing, sheet, ...row }: CountedRowProps): ReactNode {
+/** Opens a list. Its episodes are counted apart and more quietly, since a show's archive is not news. */
+export function ListRow({ scope, unread, isFailing, sheet, ...row }: ListRowProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const format = useFormat()
   const more: Action = { icon: 'dots-vertical', label: t('common.moreFor', { name: row.label }), onPress: () => showOverlay(sheet) }
-  const withSheet = { ...screenReaderActions([more]), onLongPress: more.onPress, buttons: <IconAction {...more} size={20} /> }
 
   return (
     <Row
       {...row}
-      {...(sheet ? withSheet : {})}
+      {...(sheet ? { ...screenReaderActions([more]), onLongPress: more.onPress } : {})}
+      isDense
       labelLines={2}
-      aria-label={[row.label, t(counts, { count }), row.description].filter(Boolean).join(', ')}
+      aria-label={[row.label, t('feeds.unread', { count: totalOf(unread) }), row.description].filter(Boolean).join(', ')}
+      accessibilityHint={unread.episode > 0 ? t('units.episodes', { count: unread.episode }) : undefined}
+      onPress={() => openList(scope)}
       trailing={
-        <View style={[layout.row, styles.marks, !sheet && styles.inLineWithOthers]}>
-          {isFailing && <Icon source="alert" size={20} color={colors.error} />}
-          {count > 0 && (
+        <View style={[layout.row, styles.marks]}>
+          {isFailing && <Icon source="alert" size={18} color={colors.error} />}
+          {unread.episode > 0 && (
+            <View style={[layout.row, styles.episodes]}>
+              <Icon source="headphones" size={14} color={colors.outline} />
+              <Text tone="dimmed">{format.number(unread.episode)}</Text>
+            </View>
+          )}
+          {unread.article > 0 && (
             <Text variant="labelLarge" tone="primary">
-              {format.number(count)}
+              {format.number(unread.article)}
             </Text>
           )}
         </View>
@@ -60,45 +70,41 @@ export function OutlineLine({ row }: { row: OutlineRow }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const format = useFormat()
-  const { db } = useServices()
-  const attempt = useAttempt()
+  const { collapse } = useFolderCommands()
   if (row.kind === 'heading') return <Heading>{t(row.title)}</Heading>
 
   if (row.kind === 'feed') {
-    const { feed } = row
+    const { feed, unread } = row
     return (
-      <CountedRow
+      <ListRow
+        scope={{ kind: 'feed', id: feed.id }}
         label={feed.title}
         description={feed.lastError ? format.reason(feed.lastError) : undefined}
         descriptionTone="error"
-        leading={<Artwork of={feed} name={feed.title} size={40} />}
-        count={feed.unread}
-        counts="feeds.unread"
+        leading={<Artwork of={feed} name={feed.title} size={ARTWORK_SIZE} />}
+        unread={unread}
         isFailing={!!feed.lastError}
         sheet={<FeedSheet feed={feed} />}
-        onPress={() => router.navigate({ pathname: '/list', params: { feed: feed.id } })}
       />
     )
   }
 
   const { id, name, collapsed } = row.folder
   return (
-    <View style={[layout.row, styles.folder, { backgroundColor: colors.elevation.level1 }]}>
+    <View style={[layout.row, !collapsed && { backgroundColor: colors.elevation.level1 }]}>
       <IconAction
         icon={collapsed ? 'chevron-right' : 'chevron-down'}
-        iconColor={colors.primary}
         label={t(collapsed ? 'folders.expand' : 'folders.collapse', { name })}
-        onPress={() => attempt(updateFolder(db, id, { collapsed: !collapsed }))}
+        onPress={() => collapse([id], !collapsed)}
         style={styles.toggle}
       />
       <View style={layout.fill}>
-        <CountedRow
+        <ListRow
+          scope={{ kind: 'folder', id }}
           label={name}
-          count={row.unread}
-          counts="feeds.unread"
+          unread={row.unread}
           isFailing={row.isFailing}
-          sheet={<FolderSheet folder={row.folder} />}
-          onPress={() => router.navigate({ pathname: '/list', params: { folder: id } })}
+          sheet={<FolderSheet folder={row.folder} {...row.neighbours} />}
         />
       </View>
     </View>
@@ -106,8 +112,7 @@ export function OutlineLine({ row }: { row: OutlineRow }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  marks: { gap: 8 },
-  inLineWithOthers: { marginEnd: 40 },
-  folder: { marginTop: 4 },
-  toggle: { marginStart: 12, marginEnd: -4 }
+  marks: { gap: 12 },
+  episodes: { gap: 3 },
+  toggle: { marginStart: 8, marginEnd: -8, zIndex: 1 }
 })

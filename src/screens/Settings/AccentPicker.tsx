@@ -6,8 +6,10 @@ import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 import { Row } from '@/src/components/controls/Row'
 import { useSettings } from '@/src/hooks/observed'
 import { TARGET_SIZE } from '@/src/theme/layout'
-import { paletteOf } from '@/src/theme/palettes'
+import { HAS_WALLPAPER_COLORS, paletteOf } from '@/src/theme/palettes'
 import { ACCENTS } from '@/src/types/settings'
+
+const CHOICES = HAS_WALLPAPER_COLORS ? ([...ACCENTS, 'wallpaper'] as const) : ACCENTS
 
 export function AccentPicker(): ReactNode {
   const { t } = useTranslation()
@@ -17,8 +19,9 @@ export function AccentPicker(): ReactNode {
     <>
       <Row label={t('settings.accent')} description={t(`settings.accents.${chosen}`)} />
       <View role="radiogroup" aria-label={t('settings.accent')} style={styles.swatches}>
-        {ACCENTS.map((accent) => {
-          const { primary, onPrimary } = paletteOf(accent, dark)
+        {CHOICES.map((accent) => {
+          const { fill, onFill } = paletteOf(accent, dark)
+          const icon = accent === chosen ? 'check' : accent === 'wallpaper' && 'wallpaper'
           return (
             <TouchableRipple
               key={accent}
@@ -27,8 +30,8 @@ export function AccentPicker(): ReactNode {
               aria-label={t(`settings.accents.${accent}`)}
               aria-checked={accent === chosen}
               onPress={() => update({ accent })}
-              style={[styles.swatch, { backgroundColor: primary }]}>
-              <View>{accent === chosen && <Icon source="check" size={24} color={onPrimary} />}</View>
+              style={[styles.swatch, { backgroundColor: fill }]}>
+              <View>{icon && <Icon source={icon} size={24} color={onFill} />}</View>
             </TouchableRipple>
           )
         })}

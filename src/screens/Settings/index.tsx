@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native'
 
 import config from '@/app.json'
 import { Row } from '@/src/components/controls/Row'
-import { useSortChoices } from '@/src/components/items/useListOptions'
+import { useLayoutChoices, useSortChoices } from '@/src/components/items/useListOptions'
 import { Screen } from '@/src/components/Screen'
 import { ChoiceRow, Section, SwitchRow } from '@/src/components/settings/rows'
 import { KeepUnreadRow } from '@/src/components/settings/KeepUnreadRow'
@@ -47,9 +47,15 @@ export function SettingsScreen(): ReactNode {
             choices={[{ value: 'system', label: t('settings.themes.system') }, ...LANGUAGE_CHOICES]}
           />
         </Section>
-        <Section title={t('settings.reading')}>
+        <Section title={t('settings.lists')}>
+          <ChoiceRow {...bind('listLayout')} title={t('list.layout')} choices={useLayoutChoices()} />
           <ChoiceRow {...bind('defaultSort')} title={t('settings.defaultSort')} choices={useSortChoices()} />
           <SwitchRow {...bind('hideRead')} label={t('list.hideRead')} description={t('settings.hideReadHint')} />
+          <SwitchRow {...bind('markOnScroll')} label={t('settings.markOnScroll')} description={t('settings.markOnScrollHint')} />
+          <SwitchRow {...bind('opensLastList')} label={t('settings.opensLastList')} description={t('settings.opensLastListHint')} />
+          <Row label={t('mutes.title')} description={t('mutes.hint')} onPress={() => router.navigate('/muted')} />
+        </Section>
+        <Section title={t('settings.reading')}>
           <SwitchRow {...bind('stayAwake')} label={t('settings.stayAwake')} description={t('settings.stayAwakeHint')} />
           <TextOptions />
         </Section>

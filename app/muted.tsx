@@ -1,0 +1,1 @@
+export { MutedWordsScreen as default } from '@/src/screens/MutedWords'

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useDownloadActions } from '@/src/components/downloads/useDownloadAction'
+import { useBulkMarks } from '@/src/hooks/marks'
+import { useQueueAll, useSelectionFacts } from '@/src/hooks/useSelection'
+
+import { type Filter, FilterBar } from './FilterBar'
+
+/** What can be done with the selected items. Each action ends the selection. */
+export function SelectionBar({ ids, onDone }: { ids: string[]; onDone(): void }): ReactNode {
+  const { t } = useTranslation()
+  const { setRead, setStarred } = useBulkMarks()
+  const { download } = useDownloadActions(ids)
+  const queueAll = useQueueAll()
+  const facts = useSelectionFacts(ids)
+  if (!facts) return <FilterBar filters={[]} />
+
+  const { hasUnread, hasUnstarred, episodeIds } = facts
+  const actions: Filter[] = [
+    { label: t(hasUnread ? 'item.markRead' : 'item.markUnread'), onPress: () => setRead(ids, hasUnread) },
+    { label: t(hasUnstarred ? 'item.star' : 'item.unstar'), onPress: () => setStarred(ids, hasUnstarred) },
+    download,
+    ...(episodeIds.length > 0 ? [{ label: t('upNext.playLast'), onPress: () => queueAll(episodeIds) }] : [])
+  ]
+  const ending = ({ label, onPress }: Filter): Filter => ({
+    label,
+    onPress() {
+      onPress()
+      onDone()
+    }
+  })
+  return <FilterBar filters={actions.map(ending)} />
+}
