@@ -24,7 +24,7 @@ test('what is packed on Wi-Fi can be found, read and played offline', async () =
   expect(await packStatus(app.db)).toMatchObject({ phase: 'ready', articles: 1, episodes: 1 })
   expect(await app.titles({ sort: 'title', state: { downloaded: true } })).toEqual(['Pier', 'Tides'])
   const [post] = await app.search('harbour')
-  expect((await app.reader.contentOf(post.id)).localImages.get('https://site.example/pier.png')).toMatch(/^data:image\/png;base64,/)
+  expect(await app.reader.pictureForPage((await app.reader.textToShow(post.id)).layout.pictures[0])).toMatch(/^data:image\/png;base64,/)
   await app.playback.play((await app.item('episode')).id)
   await settle()
   await audio.playFor(10)

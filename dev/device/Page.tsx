@@ -1,41 +1,38 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react'
+import { type ReactNode, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react'
 
 import type { PageViewProps } from '@/src/types/views'
 
-import { forwardClicks, linkScrolling } from './pageInput'
+import { BRIDGE, replayTouch } from './pageInput'
 
-/**
- * The reader's page, in a frame that runs no scripts. A frame would keep every drag from the carousel around it,
- * so this one takes no pointer input: it sticks in a scroller of ours, which passes scrolling and clicks on.
- */
-export function Page({ html, label, backgroundColor, startAt, onScroll, onLink }: PageViewProps): ReactNode {
-  const scroller = useRef<HTMLDivElement>(null)
-  const [page, setPage] = useState<Document | null>(null)
-  const start = useEffectEvent(() => startAt)
-  const reportScroll = useEffectEvent(onScroll)
-  const reportLink = useEffectEvent(onLink)
+/** The Reader's page, in a frame that has no origin and so can reach nothing of the app's. */
+export function Page({ ref, html, label, backgroundColor, onMessage }: PageViewProps): ReactNode {
+  const frame = useRef<HTMLIFrameElement>(null)
+  const report = useEffectEvent(onMessage)
+  useImperativeHandle(ref, () => ({ postMessage: (data) => frame.current?.contentWindow?.postMessage(data, '*') }), [])
 
-  useEffect(() => {
-    if (!page || !scroller.current) return
-    const unloaded = new AbortController()
-    const parts = { page, scroller: scroller.current, signal: unloaded.signal }
-    linkScrolling(parts, start(), (offset, progress) => reportScroll(offset, progress))
-    forwardClicks(parts, (url) => reportLink(url))
-    return () => unloaded.abort()
-  }, [page])
+  useLayoutEffect(() => {
+    function hear({ source, data }: MessageEvent): void {
+      if (!frame.current || source !== frame.current.contentWindow) return
+      if (typeof data === 'string') report(data)
+      // Until it has been drawn, the frame would swallow touches without passing them on.
+      else if (data.type === 'drawn') frame.current.style.pointerEvents = 'auto'
+      else replayTouch(frame.current, data)
+    }
+    function passKeyOn({ key, target, altKey, metaKey }: KeyboardEvent): void {
+      const isCovered = frame.current?.closest('[aria-hidden=true]') || document.querySelector('[aria-modal=true]')
+      if (!isCovered && !altKey && !metaKey && !(target instanceof HTMLInputElement))
+        frame.current?.contentWindow?.postMessage({ key }, '*')
+    }
+    const listening = new AbortController()
+    addEventListener('message', hear, listening)
+    addEventListener('keydown', passKeyOn, listening)
+    return () => listening.abort()
+  }, [])
 
   return (
-    <div ref={scroller} className="page" role="group" aria-label={label} tabIndex={0} style={{ backgroundColor }}>
-      <div>
-        {/* A new frame for each document, since loading into the old one would add to the browser's history. */}
-        <iframe
-          key={html}
-          title={label}
-          sandbox="allow-same-origin"
-          srcDoc={html}
-          onLoad={(event) => setPage(event.currentTarget.contentDocument)}
-        />
-      </div>
+    <div className="page" role="group" aria-label={label} style={{ backgroundColor }}>
+      {/* A new frame for each document, since loading into the old one would add to the browser's history. */}
+      <iframe key={html} ref={frame} title={label} sandbox="allow-scripts" srcDoc={html.replace('<head>', `<head>${BRIDGE}`)} />
     </div>
   )
 }

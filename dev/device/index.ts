@@ -6,6 +6,7 @@ import { createOnScreen } from '@/src/device/onScreen'
 import { settingsStore } from '@/src/device/settingsStore'
 import type { Device } from '@/src/types/device'
 import type { PageViewProps, VideoViewProps } from '@/src/types/views'
+import { createStore } from '@/src/utils/observable'
 
 import { record } from '../log'
 import { createBrowserAudio } from './audio'
@@ -55,6 +56,8 @@ export function createBrowserDevice(): BrowserDevice {
       network,
       systemSeesInternet,
       onScreen,
+      // A browser does not tell.
+      screenReader: createStore(false),
       background: { runEvery: async (minutes) => record('schedule', `Background task every ${minutes} minutes`) },
       sharing,
       clock: movable(createClock(onScreen)),

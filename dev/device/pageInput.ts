@@ -1,61 +1,43 @@
-import type { PageViewProps } from '@/src/types/views'
-
-const TAP_SLOP = 10
-
-interface PageParts {
-  page: Document
-  scroller: HTMLElement
-  signal: AbortSignal
+interface FrameTouch {
+  type: string
+  pointerId: number
+  isPrimary: boolean
+  clientX: number
+  clientY: number
+  screenX: number
+  screenY: number
+  /** Since 1970, because each document counts from its own start. */
+  time: number
 }
 
-/** Makes the scroller as long as the page, and keeps the two at the same place. */
-export function linkScrolling({ page, scroller, signal }: PageParts, startAt: number, onScroll: PageViewProps['onScroll']): void {
-  const content = page.scrollingElement ?? page.documentElement
-  const range = (): number => content.scrollHeight - content.clientHeight
-  const fit = (): void => scroller.style.setProperty('--page-height', `${content.scrollHeight}px`)
-  page.documentElement.style.scrollbarWidth = 'none'
-  fit()
-  // Our own window's observer would report a loop for an element of another document.
-  const sizes = new (page.defaultView ?? window).ResizeObserver(fit)
-  sizes.observe(page.body)
-  signal.addEventListener('abort', () => sizes.disconnect())
-  page.defaultView?.addEventListener('resize', fit, { signal })
-
-  let pageTop = 0
-  const align = (): void => {
-    // The page also moves by itself, for a footnote or a focused link.
-    if (content.scrollTop !== pageTop) scroller.scrollTop = content.scrollTop
-    else content.scrollTo({ top: scroller.scrollTop, behavior: 'instant' })
-    pageTop = content.scrollTop
-  }
-  const report = (): void => onScroll(pageTop, range() > 0 ? Math.min(1, pageTop / range()) : 0)
-  scroller.addEventListener('scroll', align, { signal })
-  page.addEventListener('scroll', align, { signal })
-  page.addEventListener('scroll', report, { signal })
-  scroller.scrollTop = startAt * range()
-  align()
+/** Stands in for the web view's bridge, and passes touches out of the frame. It comes before the page's policy, which would refuse it. */
+export const BRIDGE = `<style>html { touch-action: pan-y; scrollbar-width: none; overscroll-behavior: none }</style><script>
+window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, '*') }
+for (const type of ['pointerdown', 'pointermove', 'pointerup', 'pointercancel']) {
+  addEventListener(type, ({ pointerType, pointerId, isPrimary, clientX, clientY, screenX, screenY, timeStamp }) => {
+    const time = performance.timeOrigin + timeStamp
+    if (pointerType === 'touch') parent.postMessage({ type, pointerId, isPrimary, clientX, clientY, screenX, screenY, time }, '*')
+  }, true)
 }
+requestAnimationFrame(() => requestAnimationFrame(() => parent.postMessage({ type: 'drawn' }, '*')))
+addEventListener('message', ({ data }) => data.key && dispatchEvent(new KeyboardEvent('keydown', data)))
+</script>`
 
-export function forwardClicks({ page, scroller, signal }: PageParts, onLink: PageViewProps['onLink']): void {
-  function activate(target: Element | null): void {
-    const href = target?.closest('a[href]')?.getAttribute('href')
-    if (!href) target?.closest('summary')?.parentElement?.toggleAttribute('open')
-    else if (href.startsWith('#')) page.location.replace(`about:srcdoc${href}`)
-    else onLink(href)
-  }
+const NO_CAPTURE = { setPointerCapture() {}, releasePointerCapture() {}, hasPointerCapture: () => true }
 
-  let pressedAtX = 0
-  const press = ({ clientX }: MouseEvent): void => void (pressedAtX = clientX)
-  const pointerClick = ({ clientX, clientY }: MouseEvent): void => {
-    const { left, top } = scroller.getBoundingClientRect()
-    // A mouse drag that turns the page also ends in a click.
-    if (Math.abs(clientX - pressedAtX) <= TAP_SLOP) activate(page.elementFromPoint(clientX - left, clientY - top))
+/** From the screen's corner to the window's. */
+let windowOffset = { x: 0, y: 0 }
+
+/** On a phone the carousel sees the touches on a web view. A frame keeps its own, so they are played again on the element around it. */
+export function replayTouch(frame: HTMLIFrameElement, { type, time, ...touch }: FrameTouch): void {
+  // The frame moves with the finger, so only positions on the screen hold still.
+  if (type === 'pointerdown') {
+    const { left, top } = frame.getBoundingClientRect()
+    windowOffset = { x: touch.screenX - touch.clientX - left, y: touch.screenY - touch.clientY - top }
   }
-  const keyboardClick = (event: MouseEvent): void => {
-    event.preventDefault()
-    activate(event.target as Element)
-  }
-  scroller.addEventListener('pointerdown', press, { signal })
-  scroller.addEventListener('click', pointerClick, { signal })
-  page.addEventListener('click', keyboardClick, { signal })
+  const position = { clientX: touch.screenX - windowOffset.x, clientY: touch.screenY - windowOffset.y }
+  const event = new PointerEvent(type, { ...touch, ...position, pointerType: 'touch', bubbles: true })
+  Object.defineProperty(event, 'timeStamp', { value: time - performance.timeOrigin })
+  // This document knows no such pointer, and capturing it would throw.
+  Object.assign(frame.parentElement ?? frame, NO_CAPTURE).dispatchEvent(event)
 }

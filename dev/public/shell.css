@@ -99,23 +99,12 @@ input,
 
 .page {
   flex: 1;
-  height: 100%;
   min-height: 0;
-  overflow: hidden auto;
-  container-type: size;
-  touch-action: pan-y;
-  scrollbar-width: none;
-  outline-offset: -2px;
-}
-.page > div {
-  height: var(--page-height, 100%);
 }
 .page iframe {
-  position: sticky;
-  top: 0;
   display: block;
   width: 100%;
-  height: 100cqh;
+  height: 100%;
   border: 0;
   pointer-events: none;
 }

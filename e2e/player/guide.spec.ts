@@ -61,7 +61,7 @@ test('offline, a search finds what was said and plays from that moment', async (
   await expect(app.rows).toHaveCount(1)
   await app.item(TIDES).tap()
   await expect(textOf(page, TIDES).getByText('In this episode')).toBeVisible()
-  await expect(app.button('Play')).toBeInViewport({ ratio: 1 })
+  await expect(textOf(page, TIDES).getByRole('button', { name: 'Play' })).toBeInViewport({ ratio: 1 })
 
   await app.button('Back').tap()
   await app.button('Play from 0:48').tap()

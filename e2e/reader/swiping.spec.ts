@@ -62,3 +62,11 @@ test('buttons turn the pages too, on toolbars that stay in place', async ({ page
   await expect(pageOf(page, FOURTH)).toBeInViewport({ ratio: 1 })
   for (const button of buttons) expect(await button?.isVisible()).toBe(true)
 })
+
+test('every page of a quick run of swipes is read', async ({ page, app, touch }) => {
+  await app.item(FIRST).tap()
+  await expect(pageOf(page, FIRST)).toBeInViewport({ ratio: 1 })
+  while (await app.button('Next item').isEnabled()) await touch.swipe(page.locator('body'), { x: -260 })
+  await app.button('Back').tap()
+  for (const title of STORIES) await expect(app.item(title)).not.toHaveAccessibleName(/Unread/)
+})

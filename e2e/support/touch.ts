@@ -15,7 +15,7 @@ export interface Touch {
   /** Takes hold of the middle of the target, moves it by this many points, and stops before letting go. */
   drag(target: Locator, by: Partial<Point>): Promise<void>
   longPress(target: Locator): Promise<void>
-  /** Taps where the target is. Unlike `locator.tap()`, this reaches into the reader's page, whose frame takes no input itself. */
+  /** Taps where the target is, whatever lies over it. */
   tap(target: Locator): Promise<void>
 }
 

@@ -66,7 +66,7 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await stop('change-feed', t('list.recent'))
   await app.choose(NEWS)
   await app.item(/wind farm/).tap()
-  await stop('reader-teaser', t('reader.loadFull'))
+  await stop('reader-teaser', /wind farm/)
   await tap(t('item.star'))
   await back()
   await back()

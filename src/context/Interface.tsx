@@ -12,7 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { createFormat, type Format } from '@/src/locales/format'
 import type { SettingsService } from '@/src/core/settings/settings'
 import { layout } from '@/src/theme/layout'
-import { BACKDROP, paletteOf } from '@/src/theme/palettes'
+import { BACKDROP, blackPaletteOf, paletteOf } from '@/src/theme/palettes'
 
 import { useProvided } from './useProvided'
 
@@ -45,7 +45,7 @@ export function InterfaceProvider({ settings, children }: { settings: SettingsSe
   const systemScheme = useColorScheme()
   const scheme = theme === 'system' ? 'unspecified' : theme === 'light' ? 'light' : 'dark'
   const isDark = (theme === 'system' ? systemScheme : scheme) === 'dark'
-  const colors = { ...paletteOf(accent, isDark), backdrop: BACKDROP }
+  const colors = { ...(theme === 'black' ? blackPaletteOf(accent) : paletteOf(accent, isDark)), backdrop: BACKDROP }
   const animation = { scale: useReducedMotion() ? 0 : 1 }
   const direction = i18n.dir(i18n.language)
 

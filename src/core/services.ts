@@ -36,7 +36,7 @@ import type { Device } from '@/src/types/device'
 import { createGestures, type Gestures } from '@/src/utils/gestures'
 import { createEmitter, type Emitter } from '@/src/utils/observable'
 
-export interface Services extends Pick<Device, 'network' | 'onScreen' | 'notifier' | 'files'> {
+export interface Services extends Pick<Device, 'network' | 'onScreen' | 'screenReader' | 'notifier' | 'files'> {
   db: Database
   clock: CheckedClock
   settings: SettingsService
@@ -109,7 +109,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
   const fetchPart = createPartFetcher({ db, http, logins, cache, articles, extras, downloader, files, clock, onScreen })
   const queue = createQueue({ db, settings, cache, fetchPart, network, clock, report })
   const downloads = createDownloads({ db, queue, cache, settings, network, clock })
-  const reader = createReader({ db, files, clock })
+  const reader = createReader({ db, files, clock, network })
   const playback = await createPlayback({ ...device, clock, network, db, http, logins, settings, downloads, reader, extras, report })
 
   const ingest = createIngest({ db, clock })
@@ -140,6 +140,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
 
   return {
     ...{ clock, network, onScreen, notifier, files },
+    screenReader: device.screenReader,
     ...{ db, settings, logins, library, articles, playback, extras, cleanUp, packer, scheduler, gestures, errors },
     subscriptions,
     notifications,

@@ -13,6 +13,7 @@ import { systemLanguages } from './languages'
 import { createNetwork } from './network'
 import { createNotifier } from './notifier'
 import { createOnScreen } from './onScreen'
+import { createScreenReader } from './screenReader'
 import { Page } from './Page'
 import { secrets } from './secrets'
 import { settingsStore } from './settingsStore'
@@ -46,6 +47,7 @@ export function createPhone(catalog: Catalog): Phone {
       notifier: createNotifier(),
       ...createNetwork(),
       onScreen,
+      screenReader: createScreenReader(),
       background,
       sharing,
       clock: createClock(onScreen),

@@ -21,3 +21,7 @@ export function useSettings(): [Settings, (change: Partial<Settings>) => void] {
 export function useIsOffline(): boolean {
   return useObserved(useServices().network) === 'offline'
 }
+
+export function useScreenReader(): boolean {
+  return useObserved(useServices().screenReader)
+}

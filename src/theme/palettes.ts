@@ -24,6 +24,13 @@ export const HAS_WALLPAPER_COLORS = isDynamicThemeSupported
 /** Behind dialogs, to match the sheets. */
 export const BACKDROP = 'rgba(0, 0, 0, 0.5)'
 
+/** Under controls that lie over a picture. */
+export const OVER_PICTURE = 'rgba(0, 0, 0, 0.72)'
+/** What a picture with no ground of its own was drawn for. */
+export const PAPER = '#ffffff'
+
+const BLACK = '#000000'
+
 const made: Partial<Record<Settings['accent'], Material3Theme>> = {}
 
 function schemeOf(accent: Settings['accent'], mode: 'light' | 'dark'): Material3Scheme {
@@ -38,4 +45,17 @@ export function paletteOf(accent: Settings['accent'], isDark: boolean): Palette 
   const bright = !isDark && accent !== 'wallpaper' && ACCENT_COLORS[accent].isBright && ACCENT_COLORS[accent].seed
   const dimmed = isDark ? '#a0a3a5' : '#626668'
   return { ...scheme, dimmed, fill: bright || scheme.primary, onFill: bright ? scheme.onSurface : scheme.onPrimary }
+}
+
+/** The dark palette on a ground that an OLED screen leaves unlit. Bars, sheets and cards are darker to match. */
+export function blackPaletteOf(accent: Settings['accent']): Palette {
+  const dark = paletteOf(accent, true)
+  const { level0, level1, level2, level3 } = dark.elevation
+  const elevation = { level0, level1: dark.surface, level2: dark.surface, level3: level1, level4: level2, level5: level3 }
+  return { ...dark, background: BLACK, surface: BLACK, elevation }
+}
+
+/** A marker pen's yellow, whatever the accent. */
+export function highlightColor(isDark: boolean): string {
+  return paletteOf('amber', isDark).primaryContainer
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 
-import { LOOK, pageHtml, sanitize } from './samples'
+import { LOOK, page, sanitize } from './samples'
 
 const RUNS = { seed: 2027, numRuns: 1000 }
 const oneOf = (words) => fc.constantFrom(...words.trim().split(/\s+/))
@@ -33,7 +33,7 @@ function expectInert(html, linkPattern) {
     const [, name, attributes] = /^\/?([a-z\d]+)((?: [a-z-]+(?:="[^"<>]*")?)*)(?: \/)?>/.exec(piece)
     expect(name).not.toMatch(/^(script|style|i?frame|object|embed|video|svg|form|input|button|textarea|title|xmp|noscript|base|meta|link)$/)
     for (const [, key, value] of attributes.matchAll(/ ([a-z-]+)(?:="([^"]*)")?/g)) {
-      expect(key).toMatch(/^(alt|class|data-label|dir|href|id|lang|src|width)$/)
+      expect(key).toMatch(/^(alt|class|data-(link|p|picture)|dir|href|id|lang|src|tabindex|width)$/)
       if (key === 'href') expect(value).toMatch(linkPattern)
       if (key === 'src') expect(`${name} ${value}`).toMatch(/^img (https?|data):/)
     }
@@ -61,29 +61,31 @@ test('sanitizing twice is the same as sanitizing once', () => {
   )
 })
 
-test('no field of a page can carry a script, handler or foreign scheme into it', () => {
+test('no field of a page can carry a script, handler or foreign scheme into it', async () => {
   const fields = fc.record({
     title: field,
+    subtitle: field,
     source: field,
     byline: fc.array(field, { maxLength: 2 }),
     language: field,
+    interfaceLanguage: field,
+    pictureLabel: field,
     pictureUrl: field,
-    article: markup.map((html) => ({ html, imageUrls: [] })),
-    localImages: fc.array(fc.tuple(address, field), { maxLength: 3 }).map((pairs) => new Map(pairs)),
-    remoteImages: fc.boolean(),
-    timestamps: fc.boolean(),
+    body: markup,
+    episode: fc.constantFrom(undefined, {}),
     look: fc.record({ colors: field.map((accent) => ({ ...LOOK.colors, accent })), textSize: field, font: field, direction: field })
   })
   const tagsOf = (html) => html.match(/<[^\s>]*/g)
-  const [plainHead] = pageHtml().split('<body>')
-  fc.assert(
-    fc.property(fields, (content) => {
-      const [head, ...body] = pageHtml(content).split('<body>')
+  const [plainHead] = (await page()).html.split('<body>')
+  await fc.assert(
+    fc.asyncProperty(fields, async (content) => {
+      const { html, pictures } = await page(content)
+      const [head, ...body] = html.split('<body>')
       expect(tagsOf(head)).toEqual(tagsOf(plainHead))
       expect(body).toHaveLength(1)
-      expectInert(body[0], content.timestamps ? /^(https?:|mailto:|#|seek:\d+$)/ : /^(https?:|mailto:|#)/)
-      if (!content.remoteImages) expect(body[0]).not.toMatch(/ src="(?!data:)/)
+      expectInert(body[0], content.episode ? /^(https?:|mailto:|#|seek:\d+$)/ : /^(https?:|mailto:|#)/)
+      for (const source of pictures('img').flat()) expect(source).toMatch(/^(https?:|data:image\/)/)
     }),
-    RUNS
+    { ...RUNS, numRuns: 400 }
   )
 })

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 
-import { sanitize, select } from './samples'
+import { page, sanitize, select } from './samples'
 
 // Articles are grown from the wrappers that real sites use, around numbered words and pictures whose order is therefore known.
 const WRAPPERS = [
@@ -64,5 +64,17 @@ test('sanitizing keeps every visible word and picture in order, and nothing that
       expect(article.html).not.toContain('run')
     }),
     { seed: 2027, numRuns: 500 }
+  )
+})
+
+test('the page shows all of them too, whichever picture stands for the item', async () => {
+  await fc.assert(
+    fc.asyncProperty(articles, fc.nat(), async ({ html, words, pictures }, pick) => {
+      const pictureUrl = pictures.length > 0 ? `https://harbour.example/${pictures[pick % pictures.length]}-150x150.jpg` : null
+      const shown = await page({ body: `${html}<p>${'ending '.repeat(40)}</p>`, pictureUrl })
+      expect(wordsIn(shown.html, '.lead, article').sort()).toEqual([...Array(40).fill('ending'), ...words.sort()])
+      expect(namesOf(shown.pictures('img').map(([address]) => address))).toEqual(pictures)
+    }),
+    { seed: 2027, numRuns: 300 }
   )
 })

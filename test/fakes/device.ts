@@ -47,6 +47,7 @@ export function createFakeDevice(overrides = {}) {
     notifier: createFakeNotifier(),
     sharing: createFakeSharing(),
     onScreen: createStore(true),
+    screenReader: createStore(false),
     background: { intervals, runEvery: async (minutes) => void intervals.push(minutes) },
     catalog: { version: 'empty', load: async () => [] },
     systemLanguages: () => ['en-GB'],

@@ -17,7 +17,7 @@ test.each(['wifi', 'offline'])(
   async (connection) => {
     await app.connect(connection)
     const content = await app.content('short')
-    expect(content).toMatchObject({ isTeaser: true, isDownloaded: false, fullText: null })
+    expect(content).toMatchObject({ shape: { kind: 'teaser' }, isDownloaded: false, fullText: null })
     expect(htmlToText(content.feedText.html)).toBe('On day 0 we walked along the…')
     expect(app.device.web.requests.map(({ url }) => url)).toEqual([at('feed.xml')])
   }
@@ -26,7 +26,7 @@ test.each(['wifi', 'offline'])(
 test('a downloaded article has its pictures in the page, and no second text when the feed gave it whole', async () => {
   await app.download('whole')
   const localImages = new Map([[at('a.png'), `data:image/png;base64,${png().toString('base64')}`]])
-  expect(await app.content('whole')).toMatchObject({ isTeaser: false, isDownloaded: true, fullText: null, localImages })
+  expect(await app.content('whole')).toMatchObject({ shape: { kind: 'whole' }, isDownloaded: true, fullText: null, localImages })
 })
 
 test('"Load full article" works on cellular, and leaves the pictures for Wi-Fi', async () => {
@@ -65,7 +65,7 @@ test('an article that is deleted while it loads still opens, with the text of th
   const { files } = app.device
   const { size } = files
   files.size = (path) => size(path).finally(() => files.remove(path))
-  expect(await app.content('short')).toMatchObject({ fullText: null, isTeaser: true })
+  expect(await app.content('short')).toMatchObject({ fullText: null, shape: { kind: 'teaser' } })
   expect((await app.content('whole')).localImages.size).toBe(0)
   await app.downloads.remove(await app.ids('short'))
 })
@@ -76,10 +76,36 @@ test('opening an item marks it read', async () => {
 })
 
 test.each([
-  [0.05, 0],
-  [0.5, 0.5],
-  [0.95, 0]
-])('leaving an article at %d keeps its place as %d', async (progress, kept) => {
-  await app.reader.saveProgress(await app.id('whole'), progress)
-  expect((await app.item('whole')).readProgress).toBe(kept)
+  [0.05, 9, 0.05],
+  [0.95, 92, 0.95],
+  [1, 99, 0]
+])('leaving an article at %d keeps paragraph %i, and the progress %d', async (progress, readPlace, readProgress) => {
+  await app.reader.saveProgress(await app.id('whole'), progress, readPlace)
+  expect(await app.item('whole')).toMatchObject({ readPlace, readProgress })
+})
+
+test('a picture comes from the device under any of its addresses, else from the web, and offline not at all', async () => {
+  const picture = [at('large.png'), at('a.png')]
+  expect(await app.reader.pictureForPage(picture)).toBe(at('large.png'))
+  await app.download('whole')
+  await app.connect('offline')
+  expect(await app.reader.pictureForPage(picture)).toMatch(/^data:image\/png/)
+  expect(await app.reader.pictureForPage([at('large.png')])).toBeNull()
+})
+
+test('every downloaded picture is shown, however large they are together', async () => {
+  const names = ['one.png', 'two.png', 'three.png']
+  await app.publish(app.offer([article('essay', ...names)]))
+  for (const name of names) app.device.web.serve(at(name), png(12_000_000))
+  await app.download('essay')
+  await app.connect('offline')
+  expect([...(await app.content('essay')).localImages.keys()]).toEqual(names.map(at))
+})
+
+test('a feed that always opens the full article asks for it until it is stored, and never for an episode', async () => {
+  const asks = async (guid) => (await app.content(guid)).opensFullArticle
+  await app.subscriptions.configure([(await app.item('short')).feedId], { opensFullArticle: true })
+  expect([await asks('short'), await asks('show')]).toEqual([true, false])
+  await app.download('short')
+  expect(await asks('short')).toBe(false)
 })

@@ -46,7 +46,17 @@ export async function launch(device = createFakeDevice()) {
         .map(({ url }) => url.replace(at(''), '')),
     upNext: async () => (await listUpNext(base.db)).map(({ guid }) => guid),
     position: async (guid) => (await base.item(guid)).playPositionSec,
-    content: async (guid) => base.reader.contentOf(await id(guid)),
+    /** What the Reader has of an item, with the pictures that its page would be given from the device. */
+    async content(guid) {
+      const content = await base.reader.contentOf(await id(guid))
+      if (!content) return null
+      const localImages = new Map()
+      for (const url of [content.item.imageUrl ?? [], content.fullText?.imageUrls ?? [], content.feedText.imageUrls].flat()) {
+        const source = await base.reader.pictureForPage([url])
+        if (source?.startsWith('data:')) localImages.set(url, source)
+      }
+      return { ...content, localImages }
+    },
 
     download: async (...guids) => base.downloads.request(await ids(...guids)).then(settle),
     /** Also waits until that can no longer be undone. */

@@ -1,5 +1,3 @@
-import { htmlToText } from '@/src/core/parsing/text'
-
 const WORDS_PER_MINUTE = 230
 
 /** Scripts written without spaces, and how many of their characters take as long to read as an English word. */
@@ -9,8 +7,8 @@ const UNSPACED = [
   { runs: /[\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Script=Tibetan}]+/gu, perWord: 5 }
 ]
 
-export function readingMinutes(html: string): number {
-  return Math.max(1, Math.round(lengthInWords(htmlToText(html)) / WORDS_PER_MINUTE))
+export function readingMinutes(words: number): number {
+  return Math.round(words / WORDS_PER_MINUTE)
 }
 
 /** A length that means the same in every script. */

@@ -3,7 +3,7 @@ import type { Chapter, Cue, ItemBody } from '@/src/types/records'
 
 import type { Db } from './database'
 import { feedToken, indexedForm } from './searchTerms'
-import { IDS, insertRows, queryNumber, queryOne, updateRows } from './statements'
+import { IDS, insertRows, queryOne, updateRows } from './statements'
 
 export const BODY_COLUMNS = [
   'baseUrl',
@@ -38,16 +38,6 @@ interface Source {
 
 export function getBody(db: Db, itemId: string): Promise<ItemBody | null> {
   return queryOne(db, `SELECT ${BODY_COLUMNS.join()} FROM bodies WHERE itemId = ?`, [itemId])
-}
-
-/** The size of an item's markup: the feed's, and any that was downloaded. */
-export function textBytes(db: Db, itemId: string): Promise<number> {
-  return queryNumber(
-    db,
-    `SELECT total(octet_length(contentHtml)) + (SELECT total(bytes) FROM item_files JOIN files USING (path, role) WHERE itemId = ?1 AND role = 'text')
-     FROM bodies WHERE itemId = ?1`,
-    [itemId]
-  )
 }
 
 export function getExtras(db: Db, itemId: string): Promise<Extras | null> {

@@ -17,7 +17,7 @@ import type { Logins } from '@/src/core/settings/logins'
 import type { Device } from '@/src/types/device'
 import { PRIORITY, type Transfer } from '@/src/types/downloads'
 import type { Item, ItemBody } from '@/src/types/records'
-import { Failure, problemOf } from '@/src/utils/failure'
+import { problemOf } from '@/src/utils/failure'
 import type { Gestures } from '@/src/utils/gestures'
 import { hashText } from '@/src/utils/hash'
 import { LIMITS } from '@/src/utils/limits'
@@ -32,8 +32,8 @@ export interface ArticleDownloads {
   /** Stores the feed's text if it is whole, and queues the item's other parts. */
   runText(transfer: Transfer, item: Item): Promise<void>
   runPage(transfer: Transfer, item: Item, signal: AbortSignal): Promise<void>
-  /** Fetches and saves the page's text at once, for someone who is waiting to read it. Its pictures join the queue. */
-  loadFullText(item: Item): Promise<void>
+  /** Fetches and saves the page's text at once, for someone who is waiting to read it. False when the page holds no more than the feed gave. */
+  loadFullText(item: Item): Promise<boolean>
   saveFullText(item: Item, article: Article): Promise<void>
 }
 
@@ -174,8 +174,8 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
       const body = await getBody(db, item.id)
       const pageUrl = body && (shapeOf({ ...item, ...body }).pageUrl ?? item.link)
       const article = body && pageUrl && (await storyOf(item, body, pageUrl))
-      if (!article) throw new Failure('noArticle')
-      await saveFullText(item, article)
+      if (article) await saveFullText(item, article)
+      return !!article
     }
   }
 }

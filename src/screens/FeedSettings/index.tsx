@@ -40,6 +40,14 @@ function Options({ feed }: { feed: Feed }): ReactNode {
           description={folder?.name ?? t('folders.none')}
           onPress={() => showOverlay(<MoveFeedDialog feed={feed} />)}
         />
+        {!feed.isShow && (
+          <SwitchRow
+            label={t('feedSettings.fullArticle')}
+            description={t('feedSettings.fullArticleHint')}
+            value={feed.opensFullArticle}
+            onChange={(opensFullArticle) => configure({ opensFullArticle })}
+          />
+        )}
         <SwitchRow
           label={t('feeds.hidden')}
           description={t('feedSettings.hiddenHint')}

@@ -1,9 +1,12 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { PanGesture } from 'react-native-gesture-handler'
+import type { SharedValue } from 'react-native-reanimated'
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel'
 
 import { useDirection } from '@/src/context/Interface'
 import { layout } from '@/src/theme/layout'
+import type { Band } from '@/src/types/page'
 
 const TURN = { type: 'timing', duration: 250 } as const
 
@@ -16,12 +19,19 @@ interface Props {
   /** These may grow at the end. */
   ids: string[]
   currentId: string
+  /** Where the current page scrolls sideways by itself. */
+  sidewaysBands: SharedValue<Band[]>
   onSettle(id: string): void
   renderPage(id: string): ReactNode
 }
 
-function leaveVerticalDragsAlone(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-16, 16]).failOffsetY([-12, 12])
+function leavePagesTheirDrags(gesture: CarouselPanGesture, sidewaysBands: SharedValue<Band[]>): void {
+  // The carousel hands over its own pan gesture, under a type that leaves out the touch callbacks.
+  const pan = gesture.activeOffsetX([-16, 16]).failOffsetY([-12, 12]).maxPointers(1) as unknown as PanGesture
+  pan.onTouchesDown(({ allTouches: [touch] }, state) => {
+    'worklet'
+    if (touch && sidewaysBands.get().some(([top, bottom]) => touch.y >= top && touch.y <= bottom)) state.fail()
+  })
 }
 
 /** Given a bare view, the carousel would hold it to its first height, whatever bars come and go around it. */
@@ -33,7 +43,7 @@ function Slide({ isCurrent, children }: { isCurrent: boolean; children: ReactNod
   )
 }
 
-export function Pager({ ref, ids, currentId, onSettle, renderPage }: Props): ReactNode {
+export function Pager({ ref, ids, currentId, sidewaysBands, onSettle, renderPage }: Props): ReactNode {
   const direction = useDirection()
   const carousel = useRef<CarouselRef>(null)
   const [shownIds, setShownIds] = useState(ids)
@@ -61,8 +71,10 @@ export function Pager({ ref, ids, currentId, onSettle, renderPage }: Props): Rea
   }))
 
   function begin(): void {
-    place.current.from = Math.round(place.current.now)
+    place.current.from = Math.min(Math.max(Math.round(place.current.now), 0), pages.length - 1)
     setTurning(true)
+    // A swipe that cuts the last turn short would otherwise keep that page from ever settling.
+    onSettle(pages[place.current.from])
   }
 
   function follow(progress: number): void {
@@ -89,7 +101,7 @@ export function Pager({ ref, ids, currentId, onSettle, renderPage }: Props): Rea
         snapMode={isPastHalfway ? 'nearest' : 'page'}
         snapMomentum={0}
         animation={TURN}
-        onConfigurePanGesture={leaveVerticalDragsAlone}
+        onConfigurePanGesture={(gesture) => leavePagesTheirDrags(gesture, sidewaysBands)}
         onScrollStart={begin}
         onProgressChange={follow}
         onSnapToItem={settle}

@@ -1,9 +1,7 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useTheme } from 'react-native-paper'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
-import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { IconAction } from '@/src/components/controls/buttons'
 import { ItemSheet } from '@/src/components/items/ItemSheet'
@@ -14,25 +12,31 @@ import { Toolbar } from '@/src/components/Screen'
 import { TextOptions } from '@/src/components/settings/TextOptions'
 import { OutsideText } from '@/src/components/Text'
 import { showOverlay } from '@/src/context/overlays'
+import type { ShownText } from '@/src/core/library/reading'
 import { usePlayer } from '@/src/hooks/playback'
+import { useShownText, useTextChoice } from '@/src/hooks/readerText'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
-import { layout } from '@/src/theme/layout'
+import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
 
-import { useShownText } from './useShownText'
+const PADDING = 4
 
-function MoreSheet({ item }: { item: Item }): ReactNode {
+/** Material's, without the status bar. */
+export const TOP_BAR_HEIGHT = 64
+export const BOTTOM_BAR_HEIGHT = TARGET_SIZE + 2 * PADDING
+
+function MoreSheet({ item, shown }: { item: Item; shown: ShownText }): ReactNode {
   const { t } = useTranslation()
-  const { shown, showFull, showFeedText } = useShownText(item.id)
-  const isFull = !!shown && shown.article === shown.content.fullText
-  // Under an episode's notes, Play has the place of this offer.
-  const hasPage = !isFull && !!item.enclosureUrl && !!item.link && shown?.content.isTeaser
+  const { status, showFull, showFeedText } = useTextChoice(shown)
+  const { isFull, shape } = shown
+  // A text that looks whole may still be an excerpt.
+  const mayHaveMore = !isFull && status.kind === 'whole' && !!item.link && shape.kind !== 'social' && shape.kind !== 'video'
   return (
     <ItemSheet
       item={item}
       extra={[
         isFull && { icon: 'text-short', label: t('reader.showFeedText'), onPress: showFeedText },
-        hasPage && { icon: 'text-long', label: t('reader.loadFull'), onPress: showFull }
+        mayHaveMore && { icon: 'text-long', label: t('reader.loadFull'), onPress: showFull }
       ]}
     />
   )
@@ -41,7 +45,9 @@ function MoreSheet({ item }: { item: Item }): ReactNode {
 /** The title fades in once the page's own headline has scrolled away. */
 export function TopBar({ item, showsTitle }: { item: Item; showsTitle: boolean }): ReactNode {
   const { t } = useTranslation()
+  const shown = useShownText(item.id)
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(showsTitle ? 1 : 0) }))
+  const showMore = (): void => showOverlay(shown ? <MoreSheet item={item} shown={shown} /> : <ItemSheet item={item} />)
   return (
     <Toolbar
       title={
@@ -54,22 +60,26 @@ export function TopBar({ item, showsTitle }: { item: Item; showsTitle: boolean }
       actions={[
         useMarkActions(item).star,
         useShareActions(item).share,
-        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<MoreSheet item={item} />) }
+        { icon: 'dots-vertical', label: t('common.more'), onPress: showMore }
       ]}
     />
   )
+}
+
+/** A little narrower than other buttons, so that seven fit on a screen of 320 points. */
+function BarButton(props: ComponentProps<typeof IconAction>): ReactNode {
+  return <IconAction {...props} style={styles.button} />
 }
 
 function ItemButtons({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation()
   const { readAloud } = usePlayer()
   const openLink = useOpenLink(item.id)
-
   return (
     <>
-      <IconAction icon="account-voice" label={t('reader.readAloud')} onPress={() => readAloud(item.id)} />
-      <IconAction {...useShareActions(item).email} />
-      <IconAction icon="open-in-new" label={t('reader.openOriginal')} disabled={!item.link} onPress={() => openLink(item.link ?? '')} />
+      <BarButton icon="account-voice" label={t('reader.readAloud')} onPress={() => readAloud(item.id)} />
+      <BarButton {...useShareActions(item).email} />
+      <BarButton icon="open-in-new" label={t('reader.openOriginal')} disabled={!item.link} onPress={() => openLink(item.link ?? '')} />
     </>
   )
 }
@@ -84,24 +94,20 @@ interface BottomBarProps {
 
 export function BottomBar({ item, isFirst, isLast, onTurn, onFullScreen }: BottomBarProps): ReactNode {
   const { t } = useTranslation()
-  const { colors } = useTheme()
   const textOptions = (
     <Sheet title={t('reader.textOptions')}>
       <TextOptions />
     </Sheet>
   )
-
   return (
-    <SafeAreaView edges={['bottom']} style={{ backgroundColor: colors.elevation.level2 }}>
-      <View role="toolbar" style={[layout.row, layout.column, styles.bar]}>
-        <IconAction repeats icon="chevron-left" label={t('reader.previous')} disabled={isFirst} onPress={() => onTurn(-1)} />
-        <IconAction icon="format-size" label={t('reader.textOptions')} onPress={() => showOverlay(textOptions)} />
-        {item && <ItemButtons item={item} />}
-        <IconAction icon="fullscreen" label={t('reader.fullScreen')} onPress={onFullScreen} />
-        <IconAction repeats icon="chevron-right" label={t('reader.next')} disabled={isLast} onPress={() => onTurn(1)} />
-      </View>
-    </SafeAreaView>
+    <View role="toolbar" style={[layout.row, layout.column, styles.bar]}>
+      <BarButton repeats icon="chevron-left" label={t('reader.previous')} disabled={isFirst} onPress={() => onTurn(-1)} />
+      <BarButton icon="format-size" label={t('reader.textOptions')} onPress={() => showOverlay(textOptions)} />
+      {item && <ItemButtons item={item} />}
+      <BarButton icon="fullscreen" label={t('reader.fullScreen')} onPress={onFullScreen} />
+      <BarButton repeats icon="chevron-right" label={t('reader.next')} disabled={isLast} onPress={() => onTurn(1)} />
+    </View>
   )
 }
 
-const styles = StyleSheet.create({ bar: { justifyContent: 'space-between', padding: 4 } })
+const styles = StyleSheet.create({ bar: { justifyContent: 'space-between', padding: PADDING }, button: { width: 44 } })

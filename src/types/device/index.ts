@@ -36,6 +36,8 @@ export interface Device {
   /** False while the system's own test finds no internet behind the network. Only Android makes one. */
   systemSeesInternet: Observable<boolean>
   onScreen: Observable<boolean>
+  /** Whether TalkBack or VoiceOver is on. */
+  screenReader: Observable<boolean>
   background: BackgroundScheduler
   sharing: Sharing
   clock: Clock

@@ -1,0 +1,51 @@
+import { expect } from '../support'
+import { OWN_POST, placeIn, scrollTo, test } from './steps'
+
+const FILLER = 'The path follows the river for a mile and then climbs through the wood. '.repeat(6)
+const paragraphs = (count: number, write: (index: number) => string) => Array.from({ length: count }, (_, index) => write(index)).join('')
+
+test('a long article opens again at the paragraph where it was left, however near either end', async ({ page, app, touch, openPost }) => {
+  const text = await openPost(paragraphs(100, (index) => `<p>Stage ${index}. ${FILLER}</p>`))
+  for (const place of [9, 92]) {
+    await scrollTo(text.getByText(`Stage ${place}.`))
+    await touch.tap(page.locator('body'))
+    await app.button('Back').tap()
+    await app.item(OWN_POST).tap()
+    await expect.poll(() => placeIn(page, OWN_POST)).toBe(place)
+  }
+})
+
+test('a photo essay keeps its paragraph through larger text, other spacing and a turn of the phone', async ({
+  page,
+  dev,
+  app,
+  touch,
+  openPost
+}) => {
+  const media = `${await dev.address('home')}media/`
+  const text = await openPost(paragraphs(30, (index) => `<p>Stage ${index}. ${FILLER}</p><p><img src="${media}dunes.jpg?${index}"></p>`))
+  await scrollTo(text.getByText('Stage 12.'))
+  await touch.tap(text.getByText('Stage 12.'))
+  const place = await placeIn(page, OWN_POST)
+
+  await app.button('Text options').tap()
+  for (let step = 0; step < 4; step++) await app.button('Larger text').tap()
+  await app.button('Serif').tap()
+  await app.button('Loose').tap()
+  await expect(text.getByText('Stage 12.')).toHaveCSS('font', /^30px \/ 55.5px .*(?<!sans-)serif$/)
+  await expect.poll(() => placeIn(page, OWN_POST)).toBe(place)
+  await page.setViewportSize({ width: 844, height: 390 })
+  await expect.poll(() => text.getByRole('main').evaluate(({ clientWidth }) => clientWidth)).toBeGreaterThan(400)
+  await expect.poll(() => placeIn(page, OWN_POST)).toBe(place)
+  await expect(text.getByText('Stage 12.')).toBeInViewport()
+})
+
+test('reading aloud marks its sentence, and the page follows', async ({ dev, app, openPost }) => {
+  const picture = `<img src="${await dev.address('home')}media/dunes.jpg" width="1200" height="800">`
+  const text = await openPost(
+    `<p>We set off.</p>${picture.repeat(5)}<p>It rained. Then <b>the sun</b> came out${', and stayed out'.repeat(12)}.</p>`
+  )
+  await app.button('Read aloud').tap()
+  await expect(text.locator('mark')).toHaveText(['Then', 'the sun', /^ ?came out.*out\.$/])
+  await expect(text.locator('mark').first()).toBeInViewport()
+})

@@ -1,0 +1,126 @@
+import { openingWords } from '@/src/core/parsing/text'
+import { runWithPauses, type Steps } from '@/src/utils/steps'
+
+import { directionOf } from '../direction'
+import { paragraphsIn, withParagraphs } from '../paragraphs'
+import { lengthInWords, readingMinutes } from '../readingTime'
+import type { Article } from '../sanitize'
+import { renderInSections } from '../sections'
+import type { PostShape } from '../shape'
+import { withTimestampLinks } from '../timestamps'
+import { element, elementsOf, type HtmlElement, type HtmlNode, parseInSteps, renderHtml, replaceElements, textOf } from '../tree'
+import { copyOf, splitLead } from './lead'
+import { type PagePicture, withNumberedPictures } from './pictures'
+import { withTexMarked } from './tex'
+
+export interface Subject {
+  title: string
+  pictureUrl: string | null
+  /** Already sanitized. */
+  article: Article
+  shape: PostShape
+  /** These are an episode's notes: times become links, and the picture is its square artwork. */
+  episode?: { durationSec: number | null; ownUrls: (string | null)[] }
+}
+
+/** An article as markup for the Reader's page. Nothing in it depends on the app's look or language. */
+export interface Layout {
+  lead: string
+  text: string
+  /** Styles that only this article needs. */
+  rules: string
+  /** The page asks for each by its index, as it comes near. */
+  pictures: PagePicture[]
+  hasHeadline: boolean
+  /** The time that it takes to read, rounded. */
+  minutes: number
+}
+
+/** A cell with more than this gets room for several words a line. */
+const LONGEST_FIGURE = 50
+
+export async function layOut(subject: Subject, pause: () => Promise<void>): Promise<Layout> {
+  const nodes = await runWithPauses(numbered(subject.article.html), pause)
+  const { marked, formulas } = withTexMarked(nodes, subject.article.html)
+  const rules = formulas.length > 0 ? await runWithPauses((await import('./typeset')).typeset(formulas), pause) : ''
+  return { ...(await runWithPauses(arranged(marked, subject), pause)), rules }
+}
+
+function* numbered(html: string): Steps<HtmlNode[]> {
+  const nodes = withParagraphs(yield* parseInSteps(html))
+  yield
+  paragraphsIn(nodes).forEach(({ attributes }, index) => (attributes['data-p'] = String(index)))
+  yield
+  return nodes
+}
+
+function* arranged(nodes: HtmlNode[], subject: Subject): Steps<Omit<Layout, 'rules'>> {
+  const { episode, pictureUrl } = subject
+  const hasHeadline = !isOpeningOfText(subject)
+  const { lead, body } = withLead(hasHeadline ? withoutRepeats(nodes, subject) : nodes, subject)
+  yield
+  const pictures: PagePicture[] = []
+  const leadHtml = renderHtml(withNumberedPictures(lead, pictures, pictureUrl))
+  const illustrated = withNumberedPictures([...body, ...hoverText(body, subject.title)], pictures, pictureUrl)
+  yield
+  let words = 0
+  const text = yield* renderInSections(withReadingAids(illustrated), (section) => {
+    words += lengthInWords(
+      paragraphsIn(section)
+        .map((paragraph) => textOf([paragraph]))
+        .join(' ')
+    )
+    return renderHtml(episode ? withTimestampLinks(section, episode.durationSec, episode.ownUrls) : section)
+  })
+  return { lead: leadHtml, text, pictures, hasHeadline, minutes: readingMinutes(words) }
+}
+
+function withLead(nodes: HtmlNode[], { pictureUrl, shape, episode }: Subject): { lead: HtmlNode[]; body: HtmlNode[] } {
+  if (!pictureUrl) return { lead: [], body: nodes }
+  const picture = element('img', { src: pictureUrl })
+  const copy = copyOf(pictureUrl, nodes)
+  if (episode) return { lead: copy ? [] : [element('figure', { class: 'lead artwork' }, [picture])], body: nodes }
+  if (shape.kind === 'social') return { lead: [], body: copy ? nodes : [...nodes, picture] }
+  if (shape.kind !== 'video') return splitLead(nodes, picture, copy)
+  const lead = element('figure', { class: 'lead video', 'data-button': 'watch' }, [picture])
+  return { lead: [lead], body: replaceElements(nodes, (node) => (node === copy ? [] : null)) }
+}
+
+/** A post with no title is listed under its opening words, which need no headline as well. */
+function isOpeningOfText({ title, article, shape }: Subject): boolean {
+  if (shape.kind === 'social') return true
+  return title.endsWith('…') && openingWords(article.html, title.length + 100).startsWith(title.slice(0, -1))
+}
+
+/** Leaves out a first paragraph that says the headline again, or that is only the link for which there is a Comments button. */
+function withoutRepeats(nodes: HtmlNode[], { title, shape }: Subject): HtmlNode[] {
+  const lettersOf = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '')
+  const first = paragraphsIn(nodes).find((paragraph) => textOf([paragraph]).trim())
+  if (!first || elementsOf([first], 'img').length > 0) return nodes
+  const comments = elementsOf([first], 'a').filter(({ attributes }) => attributes.href === shape.commentsUrl)
+  const isRepeat = [title, textOf(comments)].some((text) => text && lettersOf(text) === lettersOf(textOf([first]).slice(0, 2000)))
+  return isRepeat ? replaceElements(nodes, (node) => (node === first ? [] : null)) : nodes
+}
+
+/** A comic keeps its last line in the picture's title, which nobody can hover over on a phone. */
+function hoverText(nodes: HtmlNode[], headline: string): HtmlNode[] {
+  const [picture, other] = elementsOf(nodes, 'img')
+  const title = picture?.attributes.title
+  return title && title !== headline && !other && !textOf(nodes).trim() ? [element('figcaption', { dir: directionOf(title) }, [title])] : []
+}
+
+/** Lets wide blocks scroll sideways, also by keyboard, and tells the marks of footnotes from other links. */
+function withReadingAids(nodes: HtmlNode[]): HtmlNode[] {
+  const scroller = (node: HtmlElement, tag: string): HtmlElement =>
+    element(tag, { class: 'wide', tabindex: '0', dir: node.attributes.dir }, [node])
+  return replaceElements(nodes, (node) => {
+    const { tag, attributes, children } = node
+    if (tag === 'pre') return [element(tag, { ...attributes, class: 'wide', tabindex: '0' }, children)]
+    if (tag === 'table') return [scroller(element(tag, attributes, withReadingAids(children)), 'div')]
+    if (tag === 'math') return [attributes.display === 'block' ? scroller(node, 'span') : node]
+    if (tag === 'td' && textOf(children).length > LONGEST_FIGURE) attributes.class = 'prose'
+    if (attributes['data-p'] && !attributes.dir) attributes.dir = directionOf(textOf(children).slice(0, 500))
+    if (attributes.href?.startsWith('#') && !/\p{L}{2}/u.test(textOf(children))) attributes.class = 'note-mark'
+    return null
+  })
+}
