@@ -1,36 +1,56 @@
-import { DAY } from '@/src/utils/time'
+import { DAY, SECOND } from '@/src/utils/time'
 
 export const KEEP_READ_DAYS = 7
-const EXPLAINED = ['offline', 'unreachable', 'status', 'busy', 'notFeed', 'cutShort', 'needsDownload', 'diskFull']
+const LATELY = 30 * DAY
+const EXPLAINED = ['offline', 'interrupted', 'status', 'busy', 'askedToWait', 'notFeed', 'cutShort', 'needsDownload', 'diskFull']
 
 const repeatsIn = (values) => values.filter((value, index) => values.indexOf(value) !== index)
+const isWithin = (span, time, { phone }) => time > phone.device.clock.trueTime() - span
 
 /** The stories whose mark has a value that the user did not give it. */
 const withWrong = (mark, { model, after }) => after.items.filter((item) => !model.marksOf(item.word)[mark].includes(item[mark]))
 
+/** The stories that have gone while their feed stayed. */
+const prunedIn = ({ model, gone }) => gone.filter(({ site }) => !model.mayBeSubscribed(site, false))
+
 /** The stories that have gone though a mark of theirs was not the one that lets them go. Deleting a feed spares only stars. */
-const goneWithout = (mark, value, { model, gone }) =>
-  gone.filter(({ word, site }) => !model.marksOf(word)[mark].includes(value) && (mark === 'starred' || !model.mayBeSubscribed(site, false)))
+const goneWithout = (mark, value, step) =>
+  (mark === 'starred' ? step.gone : prunedIn(step)).filter(({ word }) => !step.model.marksOf(word)[mark].includes(value))
+
+function isLatelyBegun({ word }, step) {
+  const { position, progress } = step.model.marksOf(word)
+  return !(position.includes(0) && progress.includes(0)) && isWithin(LATELY, step.model.leftOffAt.get(word), step)
+}
 
 /** Each check gives what is wrong after a step. */
 export const CHECKS = {
   'no star is lost': (step) => [...withWrong('starred', step), ...goneWithout('starred', 0, step)],
   'no unread item is lost': (step) => [...withWrong('read', step).filter(({ read }) => read), ...goneWithout('read', 1, step)],
-  'no position is lost': (step) => [
+  'played changes only by playing or by hand': (step) => withWrong('played', step),
+  'no place is lost': (step) => [
     ...withWrong('position', step),
-    ...goneWithout('position', 0, step).filter(({ leftOffAt }) => leftOffAt > step.phone.device.clock.now() - 30 * DAY)
+    ...withWrong('progress', step),
+    ...prunedIn(step).filter((item) => isLatelyBegun(item, step))
   ],
   'Up next is kept': (step) => [...withWrong('queued', step), ...goneWithout('queued', 0, step)],
+
+  'no saved link is lost': ({ model, phone }) =>
+    [...model.savedLinks].filter((id) => !phone.device.sql.raw.get('SELECT 1 FROM states WHERE id = ? AND starred', [id])),
 
   'nothing read returns unread': (step) => [
     ...withWrong('read', step).filter(({ read }) => !read),
     ...step.arrived.filter(({ word }) => step.model.pruned.has(word))
   ],
 
-  'nothing is pruned early': ({ model, gone, phone }) =>
-    gone.filter(
-      ({ site, publishedAt }) => !model.mayBeSubscribed(site, false) && publishedAt > phone.device.clock.now() - KEEP_READ_DAYS * DAY
+  'nothing is pruned early': (step) =>
+    prunedIn(step).filter(({ word, publishedAt }) =>
+      [publishedAt, step.model.openedAt.get(word)].some((time) => isWithin(KEEP_READ_DAYS * DAY, time, step))
     ),
+
+  'an episode stays while its feed offers it'(step) {
+    const offered = step.world.sites.flatMap(({ stories }) => stories).flatMap(({ word, audio }) => (audio ? word : []))
+    return prunedIn(step).filter(({ word, enclosureUrl }) => enclosureUrl && offered.includes(word))
+  },
 
   'no subscription is lost': ({ model, world, after }) =>
     world.sites.flatMap(({ name }) => {
@@ -38,32 +58,20 @@ export const CHECKS = {
       return model.mayBeSubscribed(name, isSubscribed) ? [] : name
     }),
 
-  'all that a feed delivers is stored'({ model, world, before, after, wasCalm }) {
-    const known = new Set([...before.items, ...after.items].map(({ word }) => word))
-    const sites = wasCalm ? [...world.delivered].filter(({ name }) => !model.mayBeSubscribed(name, false)) : []
-    return sites.flatMap(({ stories }) => stories).filter(({ word }) => !known.has(word) && !model.pruned.has(word))
-  },
-
   'nothing is duplicated': ({ after }) => repeatsIn([...after.items.map(({ word }) => word), ...after.feeds.map(({ site }) => site)]),
 
-  'nothing is announced twice'({ model: { news }, phone, before, arrived }) {
-    const notifying = before.feeds.filter(({ notify, deleted }) => notify && !deleted).map(({ site }) => site)
-    const fresh = arrived.filter(({ site }) => notifying.includes(site))
-    for (const { word } of fresh) news.unseen.add(word)
-    news.untold += fresh.length
-    // On screen a notification makes no sound, and may only be correcting its count.
-    return phone.notifications.filter(({ count, onScreen }) => count > news.unseen.size || (!onScreen && --news.untold < 0))
-  },
+  'nothing is misdated': ({ world, arrived }) =>
+    arrived.filter(({ word, publishedAt }) => Math.abs(world.stories.get(word).date - publishedAt) >= SECOND),
 
-  'nothing downloads on cellular with Wi-Fi-only on': ({ phone }) =>
-    phone.downloads.filter(({ connection, wifiOnly }) => wifiOnly && connection !== 'wifi'),
-
-  'no unread or starred download goes unasked'({ model, before, after }) {
-    const kept = new Set(after.items.flatMap(({ paths }) => paths))
-    return before.items.filter(({ word, site, paths }) => {
-      const { read, starred } = model.marksOf(word)
-      const mayGo = model.deletedDownloads.has(word) || (starred.includes(0) && (read.includes(1) || model.mayBeSubscribed(site, false)))
-      return !mayGo && paths.some((path) => !kept.has(path))
+  'no download that is unread or held goes unasked'(step) {
+    const { model, before, after } = step
+    const kept = new Map(after.items.map(({ word, paths }) => [word, paths.length]))
+    return before.items.filter((item) => {
+      const { read, played, starred, queued } = model.marksOf(item.word)
+      const isDone = read.includes(1) && queued.includes(0) && !isLatelyBegun(item, step) && (!item.packed || played.includes(1))
+      const mayGo = starred.includes(0) && (isDone || (read.includes(1) && step.name === 'pack') || model.mayBeSubscribed(item.site, false))
+      const wasAsked = model.deletedDownloads.has(item.word) || model.deletedWhileFull.has(item.id)
+      return !mayGo && !wasAsked && (kept.get(item.word) ?? 0) < item.paths.length
     })
   },
 

@@ -1,16 +1,17 @@
-const UNTOUCHED = { read: 0, starred: 0, position: 0, queued: 0 }
+const UNTOUCHED = { read: 0, played: 0, starred: 0, position: 0, progress: 0, queued: 0 }
 
 /** What the phone holds, read behind the app's back. */
 export function observe({ sql }) {
   const items = sql.raw.all(`
-    SELECT CAST(items.id AS TEXT) AS id, items.title, feeds.title AS site, publishedAt, read, starred, playPositionSec AS position,
-      items.id IN (SELECT itemId FROM up_next) AS queued, enclosureUrl, leftOffAt,
+    SELECT CAST(items.id AS TEXT) AS id, items.title, feeds.title AS site, publishedAt, read, played, starred,
+      playPositionSec AS position, readProgress AS progress, enclosureUrl,
+      items.id IN (SELECT itemId FROM up_next) AS queued, items.id IN (SELECT itemId FROM pack WHERE withMedia) AS packed,
       coalesce((SELECT state FROM downloads WHERE itemId = items.id), 'none') AS cachedState,
       (SELECT group_concat(path, ' ') FROM item_files WHERE itemId = items.id AND role <> 'picture') AS paths
     FROM items JOIN states USING (id, feedId) JOIN feeds ON feeds.id = feedId`)
   return {
     items: items.map((item) => ({ ...item, word: item.title.split(' ')[0], paths: item.paths?.split(' ') ?? [] })),
-    feeds: sql.raw.all('SELECT CAST(id AS TEXT) AS id, title AS site, url, deleted, notify, unread FROM feeds')
+    feeds: sql.raw.all('SELECT CAST(id AS TEXT) AS id, title AS site, url, deleted, notify, unread, failures, lastError FROM feeds')
   }
 }
 
@@ -25,6 +26,10 @@ export function createModel() {
     /** The site of each story that was read and has been pruned. */
     pruned: new Map(),
     subscribed: new Map(),
+    /** By each story's word, when it was last opened or played, and when its place was last moved. */
+    openedAt: new Map(),
+    leftOffAt: new Map(),
+    savedLinks: new Set(),
     deletedDownloads: new Set(),
     deletedWhileFull: new Set(),
     /** Arrivals that no notification has counted, and the words of those that no list has shown. */
@@ -53,6 +58,7 @@ export function createModel() {
       model.subscribed = new Map(feeds.filter(({ deleted }) => !deleted).map(({ site }) => [site, [true]]))
       for (const { word, site } of before.items) if (!model.marks.has(word)) model.pruned.set(word, site)
       for (const [word, site] of model.pruned) if (!model.subscribed.has(site)) model.pruned.delete(word)
+      for (const times of [model.openedAt, model.leftOffAt]) for (const word of times.keys()) if (!model.marks.has(word)) times.delete(word)
       model.deletedDownloads.clear()
     }
   }

@@ -1,4 +1,5 @@
 import { Failure } from '@/src/utils/failure'
+import { SECOND } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { startApp } from '../support/app'
@@ -10,6 +11,7 @@ export const PHONE_EVENTS = [
   'fileFull',
   'killInTransaction',
   'killInDownload',
+  'suspendedInRequest',
   'episodeFetched',
   'pageFetched',
   'announced'
@@ -20,6 +22,7 @@ export function createPhone({ device, world, chance, note, tamper }) {
   const { sql, files, web, network, notifier } = device
   const tripwire = createTripwire()
   let process
+  let suspensions = 0
 
   // With a write-ahead log, a full disk can refuse any write or commit, and still take the next.
   for (const name of ['all', 'exec']) {
@@ -33,9 +36,12 @@ export function createPhone({ device, world, chance, note, tamper }) {
 
   /** Bytes take a moment to arrive, in which the app can call them off. */
   async function carry(url, signal) {
+    const before = suspensions
     await settle()
     tripwire.passes++
-    if (signal.aborted || network.get() === 'offline') throw new Failure('unreachable')
+    if (suspensions > before) note('suspendedInRequest')
+    if (signal.aborted || suspensions > before || network.get() === 'offline' || web.internet !== 'working')
+      throw new Failure('unreachable')
     if (url.endsWith('feed.xml') || url.endsWith('/')) return
     phone.downloads.push({ url, connection: network.get(), wifiOnly: phone.wifiOnly })
     if (!url.endsWith('.png')) note(url.endsWith('.mp3') ? 'episodeFetched' : 'pageFetched')
@@ -67,7 +73,6 @@ export function createPhone({ device, world, chance, note, tamper }) {
         const bytes = world.mediaAt(url)
         for (const size of [bytes.length >> 1, bytes.length]) {
           await connections.receive(url, signal)
-          if (chance.percent(3)) throw new Failure('unreachable')
           if (files.isFull) note('fileFull')
           await files.write(path, bytes.subarray(0, size))
           onProgress(size, bytes.length)
@@ -94,7 +99,8 @@ export function createPhone({ device, world, chance, note, tamper }) {
     async start() {
       const [{ seenByApp, kill }, { close, fetch, download }] = [createProcess(device), createConnections()]
       process = { kill, close }
-      phone.app = await startApp({ ...seenByApp, fetch, downloader: { download }, ...tamper?.(seenByApp) })
+      const wired = { ...seenByApp, fetch, downloader: { download } }
+      phone.app = await startApp({ ...wired, ...tamper?.(wired) })
       phone.app.errors.subscribe(phone.report)
     },
 
@@ -105,6 +111,15 @@ export function createPhone({ device, world, chance, note, tamper }) {
       process?.close()
       device.clock.dropTimers()
       process = phone.app = null
+    },
+
+    /** Time passes with no timer firing, and the requests that were under way are lost. */
+    suspend() {
+      const wasOnScreen = device.onScreen.get()
+      suspensions++
+      device.onScreen.set(false)
+      device.clock.jump(30 * SECOND)
+      device.onScreen.set(wasOnScreen)
     },
 
     /** Waits until work has ended or died with the process, and the app has stopped calling the device. */

@@ -5,28 +5,31 @@ import { ALL } from '../support/app'
 import { createChance } from './chance'
 import { CHECKS, KEEP_READ_DAYS } from './checks'
 import { createModel, observe } from './model'
+import { NETWORK_CHECKS } from './networkChecks'
 import { createPhone, PHONE_EVENTS } from './phone'
 import { STORAGE_CHECKS } from './storageChecks'
 import { createUser, HABITS } from './user'
 import { createWorld, WORLD_EVENTS } from './world'
 
 const SEASON = 90 * DAY
-const MISHAPS = { kill: 10, offline: 2, cellular: 4, diskFull: 2 }
+const MISHAPS = { kill: 10, suspension: 8, offline: 2, noInternet: 3, cellular: 4, diskFull: 2 }
 // A kind of call, and how far into a step a mishap may fall. Statements so outnumber the rest that these need aiming at.
 const TARGETS = [
   ...[10, 60, 150, 400].map((reach) => ['database', reach]),
   ['files', 12],
   ['files', 40],
+  ['network', 5],
   ['network', 12],
-  ['transfer', 3],
+  ['transfer', 4],
   ['notifier', 2]
 ]
-const OWN_EVENTS = ['open', 'backgroundRun', 'wifi', 'pruned', 'evicted', 'waitedForWifi']
+const OWN_EVENTS = ['open', 'backgroundRun', 'wifi', 'clockAhead', 'clockBehind', 'pruned', 'evicted', 'waitedForWifi']
 
+export const ALL_CHECKS = { ...CHECKS, ...NETWORK_CHECKS, ...STORAGE_CHECKS }
 export const EVENTS = [...WORLD_EVENTS, ...PHONE_EVENTS, ...Object.keys({ ...HABITS, ...MISHAPS }), ...OWN_EVENTS]
 
 /** Lives through a season, and gives how often each event happened and the first step after which a check failed, if any did. */
-export async function simulate(seed, fault = {}) {
+export async function simulate(seed, { checks = ALL_CHECKS, ...fault } = {}) {
   const counts = {}
   const note = (event) => void (counts[event] = (counts[event] ?? 0) + 1)
   const [chance, device, model] = [createChance(seed), createFakeDevice(), createModel()]
@@ -39,18 +42,25 @@ export async function simulate(seed, fault = {}) {
   let failure = null
   let mounted = null
 
+  function setInternet(works) {
+    device.web.internet = works ? 'working' : 'none'
+    device.systemSeesInternet.set(works)
+  }
+
   const mishaps = {
+    suspension: phone.suspend,
+    noInternet: () => setInternet(false),
     kill: () => (phone.kill(), 'killed'),
     offline: () => network.set('offline'),
     cellular: () => network.set('cellular'),
     diskFull: () => void (files.isFull = true)
   }
 
-  function check(wasCalm) {
+  function check(name, wasCalm) {
     const [before, after] = [seen, observe(device)]
     const onlyIn = (one, other) => one.items.filter(({ word }) => !other.items.some((item) => item.word === word))
-    const step = { phone, world, model, wasCalm, before, after, gone: onlyIn(before, after), arrived: onlyIn(after, before) }
-    const results = Object.entries({ ...CHECKS, ...STORAGE_CHECKS }).map(([name, find]) => [name, find(step)])
+    const step = { name, phone, world, model, wasCalm, before, after, gone: onlyIn(before, after), arrived: onlyIn(after, before) }
+    const results = Object.entries(checks).map(([name, find]) => [name, find(step)])
     const broken = results.filter(([, found]) => found.length > 0)
     if (broken.length > 0) failure = { seed, step: trail.length, lastSteps: trail.slice(-8), broken: Object.fromEntries(broken) }
 
@@ -61,6 +71,7 @@ export async function simulate(seed, fault = {}) {
 
     model.accept(before, (seen = after))
     world.delivered.clear()
+    world.failed.clear()
     Object.assign(phone, { downloads: [], notifications: [], errors: [] })
   }
 
@@ -76,12 +87,12 @@ export async function simulate(seed, fault = {}) {
       trail.push(`${trail.pop()} (${mishap})`)
       return mishaps[mishap]()
     }
-    const [kind, reach] = chance.pick(TARGETS)
+    const [kind, reach] = ['download', 'pack'].includes(name) && chance.percent(50) ? ['transfer', 4] : chance.pick(TARGETS)
     if (chance.percent(risk)) phone.tripwire.arm(kind, chance.below(reach), strike)
     await phone.rest(work().then((outcome) => outcome !== false && note(name)))
     phone.tripwire.disarm()
     fault.afterStep?.(device)
-    check(wasCalm)
+    check(name, wasCalm)
   }
 
   async function open() {
@@ -114,10 +125,14 @@ export async function simulate(seed, fault = {}) {
   await step('open', open, 0)
   for (let left = world.sites.length; left > 0; left--) await step('addFeed', () => user.addFeed(phone.app), 0)
 
-  for (const end = clock.now() + SEASON; clock.now() < end && !failure;) {
+  for (const end = clock.trueTime() + SEASON; clock.trueTime() < end && !failure;) {
     clock.jump(HOUR + chance.below(22 * HOUR))
     world.change()
-    if (network.get() !== 'wifi' && chance.percent(40)) await step('wifi', async () => network.set('wifi'), 0)
+    const years = chance.percent(10) ? chance.pick([1, -1]) : 0
+    if (years) note(years > 0 ? 'clockAhead' : 'clockBehind')
+    clock.setError(years * 365 * DAY)
+    const isAway = network.get() !== 'wifi' || device.web.internet !== 'working'
+    if (isAway && chance.percent(40)) await step('wifi', async () => (setInternet(true), network.set('wifi')), 0)
     if (files.isFull && chance.percent(50)) files.isFull = false
     await (chance.percent(55) ? visit() : step('backgroundRun', backgroundRun))
   }

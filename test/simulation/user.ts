@@ -1,6 +1,6 @@
 import { lastArrival } from '@/src/core/db/lists'
 import { addToUpNext } from '@/src/core/db/upNext'
-import { MINUTE } from '@/src/utils/time'
+import { DAY, SECOND } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { ALL, listOf } from '../support/app'
@@ -8,8 +8,12 @@ import { addressOf } from './world'
 
 export const HABITS = {
   ...{ read: 10, markUnread: 2, markAllRead: 3, star: 5, unstar: 2, play: 7, finish: 4, enqueue: 3, download: 5, deleteDownload: 3 },
+  ...{ halfRead: 3, markPlayed: 2, saveLink: 1, lookAtList: 4 },
   ...{ pack: 2, refresh: 8, wait: 2, deleteFeed: 1, addFeed: 6, switchWifiOnly: 2, backUpAndRestore: 1 }
 }
+
+const REWIND_SEC = 5
+const EPISODE_SEC = 600
 
 const secondsFrom = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
@@ -22,7 +26,15 @@ export function createUser({ phone, world, model, chance }) {
   }
   const isEpisode = ({ enclosureUrl }) => enclosureUrl
   const setStarred = (starred) => (app, item) => model.attempt([item], { starred }, () => app.library.setStarred([item.id], !!starred))
-  const start = (app, item) => model.attempt([item], {}, () => app.playback.play(item.id)).then(settle)
+  const noteTime = (times, { word }) => {
+    const { now, trueTime } = phone.device.clock
+    // With no server to ask, the app cannot know how much time passed before its clock jumped.
+    const time = trueTime() - (now() !== trueTime() ? 2 * DAY : 0)
+    return () => void times.set(word, time)
+  }
+  const open = (app, item) => model.attempt([item], { read: 1 }, () => app.reader.open(item.id)).then(noteTime(model.openedAt, item))
+  const allowRewind = (item) => model.allow([item], { position: Math.max(0, item.position - REWIND_SEC) })
+  const start = (app, item) => (allowRewind(item), app.playback.play(item.id).then(noteTime(model.openedAt, item)).then(settle))
   // On a full disk the player can be ahead of what is stored, so the user gives up on it.
   const pause = ({ playback }) => playback.pause().finally(() => phone.device.files.isFull && playback.close())
 
@@ -30,11 +42,27 @@ export function createUser({ phone, world, model, chance }) {
     read: onAny(
       ({ read }) => !read,
       async (app, item) => {
-        await model.attempt([item], { read: 1 }, () => app.reader.open(item.id))
+        await open(app, item)
         if (chance.percent(30)) await app.reader.keep((await app.reader.contentOf(item.id)).item)
         await app.reader.close()
       }
     ),
+    halfRead: onAny(
+      (item) => !isEpisode(item) && item.paths.length > 0,
+      async (app, item) => {
+        await open(app, item)
+        await model.attempt([item], { progress: 0.5 }, () => app.reader.saveProgress(item.id, 0.5)).then(noteTime(model.leftOffAt, item))
+        await app.reader.close()
+      }
+    ),
+    markPlayed: onAny(isEpisode, (app, item) => model.attempt([item], { played: 1 }, () => app.library.setPlayed([item.id], true))),
+    async saveLink({ savedLinks }) {
+      model.savedLinks.add(await savedLinks.save(`https://pages.example/essay${model.savedLinks.size}`))
+    },
+    async lookAtList(app, { items }) {
+      await app.notifications.markListed(listOf(), await lastArrival(app.db))
+      for (const { word } of items) model.news.unseen.delete(word)
+    },
     markUnread: onAny(
       ({ read }) => read,
       (app, item) => model.attempt([item], { read: 0 }, () => app.library.setRead([item.id], false))
@@ -50,26 +78,36 @@ export function createUser({ phone, world, model, chance }) {
     star: onAny(({ starred }) => !starred, setStarred(1)),
     unstar: onAny(({ starred }) => starred, setStarred(0)),
 
-    play: onAny(isEpisode, async (app, item) => {
-      await start(app, item)
-      const end = item.position + 1 + chance.below(12)
-      for (let position = item.position + 1; position <= end && phone.app === app; position++) {
-        model.allow([item], { position })
-        await app.device.audio.playFor(1)
-        const isSaving = phone.app === app && !phone.device.files.isFull
-        if (isSaving) model.require([item], { position: secondsFrom(Math.max(item.position, position - 5), position) })
+    play: onAny(
+      (item) => isEpisode(item) && item.position < EPISODE_SEC / 2,
+      async (app, item) => {
+        await start(app, item)
+        const from = app.playback.get().positionSec
+        const end = from + 1 + chance.below(12)
+        for (let position = from + 1; position <= end && phone.app === app; position++) {
+          model.allow([item], { position })
+          await app.device.audio.playFor(1)
+          // A stream cannot start without a network.
+          if (app.playback.get().positionSec < position) return pause(app)
+          const isSaving = phone.app === app && !phone.device.files.isFull && position > from + 5
+          if (isSaving) model.require([item], { position: secondsFrom(position - 5, position) })
+        }
+        if (phone.app !== app) return
+        if (chance.percent(20)) return phone.kill()
+        await pause(app)
+        if (phone.app !== app || phone.device.files.isFull) return
+        model.require([item], { position: end })
+        model.leftOffAt.set(item.word, model.openedAt.get(item.word))
       }
-      if (phone.app !== app) return
-      if (chance.percent(20)) return phone.kill()
-      await model.attempt([item], { position: end }, () => pause(app))
-    }),
+    ),
     finish: onAny(
       (item) => isEpisode(item) && (item.position || item.queued || item.paths.length),
       async (app, item, { items }) => {
+        const finished = { read: 1, played: 1, position: 0, queued: 0 }
+        model.allow([item], { ...finished, position: [0, EPISODE_SEC], progress: 0 })
+        items.filter(({ queued }) => queued).forEach(allowRewind)
         await start(app, item)
-        const finished = { read: 1, position: 0 }
-        model.allow([item], finished)
-        model.allow(items, { queued: 0 })
+        if (app.playback.get()?.state !== 'playing') return pause(app)
         await app.device.audio.finish()
         await pause(app)
         if (phone.app === app && !phone.device.files.isFull) model.require([item], finished)
@@ -94,7 +132,9 @@ export function createUser({ phone, world, model, chance }) {
     },
 
     refresh: (app) => app.scheduler.refresh(ALL),
-    wait: () => phone.device.clock.advance(MINUTE),
+    async wait() {
+      for (let left = 60; left > 0; left--) await phone.device.clock.advance(SECOND)
+    },
 
     async deleteFeed(app, { feeds, items }) {
       const feed = chance.pick(feeds.filter(({ deleted }) => !deleted))

@@ -16,10 +16,13 @@ const OUTAGES = [
 export const WORLD_EVENTS = [...Object.keys(CHANGES), 'dropOldest', 'outage']
 export const addressOf = ({ name, moves }) => `https://${name}${moves}.example/feed.xml`
 
+const permalink = (site, word) => new URL(word, addressOf(site)).href
+const serial = (site, word) => `${site.guidSeries}-${word}`
+
 /** A story is known by the first word of its title, whatever else changes. */
 function documentOf(site) {
   const entries = site.stories.map(({ word, draft, audio, date }) => ({
-    guid: site.hasGuids ? `${site.guidSeries}-${word}` : undefined,
+    guid: site.guidOf?.(site, word),
     title: `${word} draft${draft}`,
     link: `https://pages.example/${word}`,
     html: site.hasWholeTexts
@@ -35,27 +38,29 @@ function documentOf(site) {
 /** The publishers, who know nothing of the app. */
 export function createWorld({ chance, clock, note }) {
   const sites = [
-    { name: 'blog', audioShare: 10, hasGuids: true, hasWholeTexts: true },
-    { name: 'news', audioShare: 0, hasGuids: false },
-    { name: 'radio', audioShare: 100, hasGuids: true },
-    { name: 'talks', audioShare: 70, hasGuids: true }
-  ].map((site) => ({ ...site, stories: [], edition: 0, guidSeries: 0, moves: 0, unseenChange: null }))
+    { name: 'blog', audioShare: 10, guidOf: permalink, hasWholeTexts: true },
+    { name: 'news', audioShare: 0 },
+    { name: 'radio', audioShare: 100, guidOf: serial },
+    { name: 'talks', audioShare: 70, guidOf: serial }
+  ].map((site) => ({ ...site, stories: [], edition: 0, guidSeries: 0, moves: 0 }))
   const etagOf = (site) => `"${site.edition}"`
-  let storyCount = 0
-
-  // A story whose guid changes together with its title or audio is a new one to any reader.
-  const mayChange = (site, what) => (site.unseenChange ??= what) === what
+  const stories = new Map()
 
   const changes = {
     publish(site) {
-      site.stories.unshift({ word: `story${++storyCount}`, draft: 0, audio: Number(chance.percent(site.audioShare)), date: clock.now() })
+      site.stories.unshift({
+        word: `story${stories.size + 1}`,
+        draft: 0,
+        audio: Number(chance.percent(site.audioShare)),
+        date: clock.trueTime()
+      })
+      stories.set(site.stories[0].word, site.stories[0])
       if (site.stories.splice(LISTED).length > 0) note('dropOldest')
       return true
     },
-    edit: (site) => mayChange(site, 'stories') && ++chance.pick(site.stories).draft,
-    changeGuids: (site) => site.hasGuids && mayChange(site, 'guids') && ++site.guidSeries,
+    edit: (site) => ++chance.pick(site.stories).draft,
+    changeGuids: (site) => site.guidOf === serial && ++site.guidSeries,
     changeAudio(site) {
-      if (!mayChange(site, 'stories')) return false
       const story = chance.pick(site.stories)
       story.audio = story.audio && chance.percent(50) ? 0 : story.audio + 1
       return true
@@ -66,14 +71,16 @@ export function createWorld({ chance, clock, note }) {
 
   const world = {
     sites,
+    stories,
     /** The sites that have given their feed whole, or said that it is unchanged. */
     delivered: new Set(),
+    failed: new Set(),
 
     change() {
       const [site, name] = [chance.pick(sites), chance.weighted(CHANGES)]
       if (!changes[name](site)) return
       note(name)
-      if (name !== 'move') site.edition++
+      site.edition++
     },
 
     answer({ url, headers }) {
@@ -81,8 +88,9 @@ export function createWorld({ chance, clock, note }) {
       const site = sites.find(({ name }) => url.startsWith(`https://${name}`))
       if (!site) return webPage(longText('estuary'))
       if (url !== addressOf(site)) return { status: 301, headers: { location: addressOf(site) } }
-      if (chance.percent(5)) return (note('outage'), chance.pick(OUTAGES)(site))
-      if (headers['If-None-Match'] === etagOf(site)) site.unseenChange = null
+      site.askedAt = clock.trueTime()
+      site.isDown = chance.percent(5)
+      if (site.isDown) return (note('outage'), world.failed.add(site.name), chance.pick(OUTAGES)(site))
       world.delivered.add(site)
       return { body: documentOf(site), headers: { etag: etagOf(site) } }
     },

@@ -31,8 +31,11 @@ export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedC
     compareWith(url, time) {
       const offset = time - clock.now()
       isUnproven &&= Math.abs(offset) >= DAY
-      if (Math.abs(time - trustedNow()) < DAY) return
+      const lag = time - trustedNow()
       if (Math.abs(offset) < DAY) return void (trusted = shown)
+      // The time that passed before the device's clock jumped is missing from the trusted time.
+      if (trusted !== shown && isPlausibleStep(lag)) return void (trusted = Math.max(trusted, time))
+      if (Math.abs(lag) < DAY) return
       // A server's clock can be wrong too, so it takes two to overrule the device.
       if (dissenter && dissenter.host !== hostOf(url) && Math.abs(offset - dissenter.offset) < HOUR) trusted = time
       dissenter = { host: hostOf(url), offset }

@@ -76,9 +76,14 @@ export function createCache({ db, files, settings, clock }: Parts): Cache {
       disk.runExclusive(async () => {
         const path = `${FOLDERS[role]}/${name}`
         // A text or a picture is named by its content or address, and another download may be using it.
-        if (role === 'media' || (await files.size(path)) !== bytes)
-          await write(path).catch((error) => files.remove(path).then(() => Promise.reject(error)))
-        await db.transaction((tx) => registerFile(tx, { path, role, bytes }).then(() => attach(tx, path)))
+        const isNew = role === 'media' || (await files.size(path)) !== bytes
+        try {
+          if (isNew) await write(path)
+          await db.transaction((tx) => registerFile(tx, { path, role, bytes }).then(() => attach(tx, path)))
+        } catch (error) {
+          if (isNew) await files.remove(path)
+          throw error
+        }
       }),
 
     async remove(itemIds) {
