@@ -5,7 +5,7 @@ import type { RawDocument } from '@/src/types/parsed'
 
 export type EncodedText = Pick<RawDocument, 'bytes' | 'charset'>
 
-const CHUNK_BYTES = 32 * 1024
+const CHUNK_BYTES = 16 * 1024
 const META_TAG_BYTES = 1024
 const XML_DECLARATION_BYTES = 128
 const SPACES = [0x09, 0x0a, 0x0d, 0x20]
