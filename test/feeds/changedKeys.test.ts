@@ -23,7 +23,7 @@ test.each([
   ['gives its posts new paths', (site, number) => ({ ...permalink(site, number), link: `${site}/${site.length}/${number}` })],
   [
     'makes guids from headlines that it edits',
-    (site, number) => ({ ...permalink(OLD, number), guid: site + number, title: site + number })
+    (site, number) => ({ ...permalink(OLD, number), guid: number + site, title: site + number })
   ],
   [
     'edits headlines, and adds a slash and a campaign to links',
@@ -35,22 +35,22 @@ test.each([
   ],
   [
     'changes guids and audio addresses together',
-    (site, number) => ({ guid: site + number, title: `Part ${number}`, date: day(number), audio: `${site}/${site.length}/${number}.mp3` })
+    (site, number) => ({ guid: number + site, title: `Part ${number}`, date: day(number), audio: `${site}/${site.length}/${number}.mp3` })
   ],
-  ['changes guids and titles of episodes', (site, number) => ({ guid: site + number, date: day(number), audio: `${site}/${number}.mp3` })],
-  ['moves undated episodes', (site, number) => ({ guid: site + number, title: `Part ${number}`, audio: `${site}/${number}.mp3` })],
+  ['changes guids and titles of episodes', (site, number) => ({ guid: number + site, date: day(number), audio: `${site}/${number}.mp3` })],
+  ['moves undated episodes', (site, number) => ({ guid: number + site, title: `Part ${number}`, audio: `${site}/${number}.mp3` })],
   [
     'changes the guids of a bulletin',
-    (site, number) => ({ guid: site + number, title: 'News', date: day(number), audio: `${OLD}/latest.mp3` })
+    (site, number) => ({ guid: number + site, title: 'News', date: day(number), audio: `${OLD}/latest.mp3` })
   ],
   [
     'changes the guids of notes that differ only in their text',
-    (site, number) => ({ guid: site + number, title: 'Notice', link: OLD, date: day(1), html: `Gate ${number}` })
+    (site, number) => ({ guid: number + site, title: 'Notice', date: day(1), html: `Gate ${number}` })
   ],
-  ['does the same without dates', (site, number) => ({ guid: site + number, title: 'Notice', link: OLD, html: `Gate ${number}` })],
+  ['does the same without dates', (site, number) => ({ guid: number + site, title: 'Notice', link: OLD, html: `Gate ${number}` })],
   [
     'changes the guids of posts that share a title or a link',
-    (site, number) => ({ guid: site + number, title: `Post ${number >> 1}`, link: `${OLD}/${number % 2}`, date: day(1) })
+    (site, number) => ({ guid: number + site, title: `Post ${number >> 1}`, link: `${OLD}/${number % 2}`, date: day(1) })
   ]
 ])('items and marks stay, and nothing is announced or downloaded, when a site %s', async (_, entry) => {
   const entries = (site) => [3, 2, 1].map((number) => entry(site, number))
@@ -65,7 +65,7 @@ test.each([
 })
 
 test('entries that are alike but for their guids do not multiply when those change', async () => {
-  const twins = (site) => [1, 2].map((number) => ({ ...permalink(OLD, 1), guid: site + number }))
+  const twins = (site) => [1, 2].map((number) => ({ ...permalink(OLD, 1), guid: number + site }))
   await app.subscribe(twins(OLD))
   await app.publish(twins(NEW))
   expect(await app.titles()).toHaveLength(2)
@@ -140,8 +140,8 @@ describe('with one story listed twice', () => {
     ['an entry that returns keeps its own item', [twins('a'), twins('b')], ['a', 'b']],
     ['an entry that returns is not taken over', [twins('a'), twins('c', 'a', 'b')], ['c', 'a', 'b']]
   ])('%s', async (_, documents, expected) => {
-    await app.subscribe(twins('a', 'b'))
+    const id = await app.subscribe(twins('a', 'b'))
     for (const entries of documents) await app.publish(entries)
-    expect(await guids()).toEqual(expected)
+    expect([await guids(), (await app.feed(id)).lastError]).toEqual([expected, null])
   })
 })

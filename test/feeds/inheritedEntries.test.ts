@@ -2,6 +2,7 @@ import { insertEntries } from '@/src/core/db/entries'
 import { storyOf } from '@/src/core/feeds/identity'
 
 import { startApp } from '../support/app'
+import { numbered } from './helpers'
 
 const OLD = 'http://old.example'
 const NEW = 'https://new.example'
@@ -79,4 +80,12 @@ test.each([
     { ...story, guid: 'copy' }
   ])
   expect((await app.items()).map((item) => item.guid)).toEqual(['copy', guid])
+})
+
+test('an inherited story keeps its item when a copy of it is stored in an earlier batch', async () => {
+  const story = { guid: 'a', title: 'Tides', link: OLD, date: day(1) }
+  await inherit([story])
+  const [id] = await ids()
+  await app.publish([{ ...story, guid: 'copy' }, ...numbered(300, (guid) => ({ guid })), story])
+  expect(await app.item('a')).toMatchObject({ id })
 })

@@ -8,16 +8,15 @@ import { type Compared, compared, type Traits } from './traits'
 
 const ENTRIES_PER_STEP = 500
 
-/** The traits that show two entries to be one story, the surest first. Those without a date count only where an entry lacks one. */
+/** The traits that show two entries to be one story, the surest first. */
 const SIGNS: (keyof Traits)[][] = [
-  ['date', 'title', 'link'],
+  ['title', 'audio'],
+  ['title', 'link'],
+  ['title', 'link', 'text'],
   ['date', 'title', 'text'],
   ['date', 'audio'],
   ['date', 'link'],
-  ['date', 'title'],
-  ['title', 'link', 'text'],
-  ['title', 'audio'],
-  ['title', 'link']
+  ['date', 'title']
 ]
 
 /** For each of the listed entries with a new key, the key of the departed entry that tells the same story, if there is one. */
@@ -55,7 +54,7 @@ function isOneStory(entries: Compared<KnownEntry>[]): boolean {
   return entries.every(({ traits }) => !differ(entries[0].traits, traits, 'date', 'title', 'link', 'audio', 'text'))
 }
 
-/** Another title rules it out together with other audio, or under a guid or link that the feed gives to one story after another. */
+/** Another date rules it out. So does another title, with other audio or under a guid or link that several stories share. */
 function cannotBeOneStory(a: Compared<KnownEntry>, b: Compared<KnownEntry>): boolean {
   const differs = (name: keyof Traits): boolean => differ(a.traits, b.traits, name)
   return differs('date') || (differs('title') && (differs('audio') || baseOf(a.guid) === baseOf(b.guid)))
