@@ -84,6 +84,18 @@ test('paragraphs keep the numbers that the voice and the saved place use, whatev
   expect(shown.select('article [data-p]')).toEqual(numbers.map((number) => paragraphs[number]))
 })
 
+test('headings skip no level for a screen reader, and a whole paragraph is no heading', async () => {
+  const shown = await page({
+    body: `<h4>One</h4><h6>Two</h6><h4>Three</h4><h2>Four</h2><h5>Five</h5><h2>${'Loud words. '.repeat(30)}</h2>`
+  })
+  expect(shown.select('article :is(h2, h4, h5, h6)', 'aria-level')).toEqual(['2', '3', '2', '2', '3'])
+})
+
+test('a row of dashes is drawn as a rule', async () => {
+  const shown = await page({ body: `<p>Notes</p><p>${'-'.repeat(90)}</p><p>-- Ann</p>` })
+  expect([shown.select('article p'), shown.select('hr', 'data-p')]).toEqual([['Notes', '-- Ann'], ['1']])
+})
+
 describe('the lead picture', () => {
   test('is the copy that opens the body, with its caption, under either address', async () => {
     const shown = await page({
@@ -156,6 +168,15 @@ describe('the page suits', () => {
     expect((await page({ shape: { kind: 'link', commentsUrl }, body: `<a href="${commentsUrl}">Comments</a>` })).select('article')).toEqual(
       ['']
     )
+  })
+
+  test('a link post that closes with a line of credits and links, but not one that speaks of its comments', async () => {
+    const shape = { kind: 'link', pageUrl: 'https://a.example/story', commentsUrl: 'https://b.example/thread' }
+    const links = `<a href="${shape.pageUrl}">[link]</a> <a href="${shape.commentsUrl}">[comments]</a>`
+    expect((await page({ shape, body: `<p>Worth a look.</p>sent by <a href="/u/a">a</a><br>${links}` })).select('article')).toEqual([
+      'Worth a look.'
+    ])
+    expect((await page({ shape, body: `Do read <a href="${shape.commentsUrl}">the replies</a>` })).select('article p')).toHaveLength(1)
   })
 
   test("a comic, by showing its hover text and no other picture's", async () => {

@@ -33,7 +33,7 @@ function expectInert(html, linkPattern) {
     const [, name, attributes] = /^\/?([a-z\d]+)((?: [a-z-]+(?:="[^"<>]*")?)*)(?: \/)?>/.exec(piece)
     expect(name).not.toMatch(/^(script|style|i?frame|object|embed|video|svg|form|input|button|textarea|title|xmp|noscript|base|meta|link)$/)
     for (const [, key, value] of attributes.matchAll(/ ([a-z-]+)(?:="([^"]*)")?/g)) {
-      expect(key).toMatch(/^(alt|class|data-(link|p|picture)|dir|href|id|lang|src|tabindex|width)$/)
+      expect(key).toMatch(/^(alt|aria-level|class|data-(link|p|picture)|dir|href|id|lang|role|src|tabindex|width)$/)
       if (key === 'href') expect(value).toMatch(linkPattern)
       if (key === 'src') expect(`${name} ${value}`).toMatch(/^img (https?|data):/)
     }

@@ -104,3 +104,16 @@ describe('direction', () => {
     expect(select(html, 'blockquote, ul', 'dir')).toEqual(['rtl', 'rtl'])
   })
 })
+
+test('a style sheet that was pasted in as text is left out, unless it is shown as code', () => {
+  const sheet = '&lt;!-- /* Fonts */ p.Normal { margin: 0cm; font-size: 11pt } --&gt;'
+  const kept = `<p>Write &lt;!-- a note --&gt; there</p><pre>${sheet}</pre>`
+  expect(sanitize(`<p>Dear all,${sheet} hello</p>${sheet}${kept}`)).toEqual(sanitize(`<p>Dear all, hello</p>${kept}`))
+  expect(sanitize(kept).html).toMatch(/a note.*font-size/)
+})
+
+test('one very long run of text stays one paragraph, with its words and addresses whole', () => {
+  const text = 'See https://a.example/tides for more. '.repeat(2000)
+  const { html } = sanitize(`<p>${text}</p>`)
+  expect([select(html, 'p'), [...new Set(select(html, 'a'))]]).toEqual([[text], ['https://a.example/tides']])
+})

@@ -6,7 +6,9 @@ import { withoutLineNumbers } from './cleaning/code'
 import { embedLink, EMBEDS } from './cleaning/embeds'
 import { formulaIn } from './cleaning/formulas'
 import { isShareButton, linkResolver, withBareAddressesLinked } from './cleaning/links'
+import { withWholeLists } from './cleaning/lists'
 import { simplify } from './cleaning/simplify'
+import { withoutStyleSheets } from './cleaning/styleSheets'
 import { markDirections } from './direction'
 import { withPlainImages } from './images'
 import { renderInSections } from './sections'
@@ -33,11 +35,12 @@ export function* sanitizeInSteps(html: string, baseUrl: string): Steps<Article> 
 export function* sanitizeParsed(parsed: HtmlNode[], baseUrl: string): Steps<Article> {
   const base = webAddress(baseUrl) ?? undefined
   let nodes = parsed
-  for (const clean of [contentOf, withPlainImages, withoutLineNumbers, simplify]) {
+  for (const clean of [contentOf, withoutStyleSheets, withPlainImages, withoutLineNumbers, simplify, withWholeLists]) {
     nodes = clean(nodes, base)
     yield
   }
   const resolveLinks = linkResolver(nodes, base)
+  yield
   const sources = elementsOf(nodes, 'img').flatMap(({ attributes: { src } }) => (src?.startsWith('http') ? src : []))
   const render = (section: HtmlNode[]): string => {
     const linked = withBareAddressesLinked(section)

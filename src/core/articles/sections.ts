@@ -14,6 +14,7 @@ interface Section {
 /** Writes a long text a section at a time. Each section is well-formed, and an element that a cut divides is joined again. */
 export function* renderInSections(nodes: HtmlNode[], render: (section: HtmlNode[]) => string): Steps<string> {
   const parts = ['']
+  yield
   for (const section of sectionsOf(nodes)) {
     yield
     let [before, html] = [parts.pop() ?? '', render(section.nodes)]
@@ -39,10 +40,19 @@ function sectionsOf(nodes: HtmlNode[]): Section[] {
     length = 0
   }
 
+  function addText(text: string): void {
+    for (let start = 0, end = 0; start < text.length; start = end) {
+      if (start > 0) cut()
+      end = text.indexOf(' ', start + SECTION_LENGTH) + 1 || text.length
+      length += end - start
+      open[open.length - 1].children.push(text.slice(start, end))
+    }
+  }
+
   function add(node: HtmlNode): void {
-    if (length > SECTION_LENGTH && typeof node !== 'string') cut()
-    length += typeof node === 'string' ? node.length : LENGTH_OF_A_TAG
-    if (typeof node === 'string') return void open[open.length - 1].children.push(node)
+    if (typeof node === 'string') return addText(node)
+    if (length > SECTION_LENGTH) cut()
+    length += LENGTH_OF_A_TAG
     const copy = element(node.tag, node.attributes)
     open[open.length - 1].children.push(copy)
     open.push(copy)

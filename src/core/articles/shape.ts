@@ -2,6 +2,7 @@ import { htmlToText } from '@/src/core/parsing/text'
 import type { Item, ItemBody } from '@/src/types/records'
 import { webAddress } from '@/src/utils/address'
 
+import { withoutBase64 } from './base64'
 import { isSamePage } from './extraction/addresses'
 import { lengthInWords } from './readingTime'
 import { endingOf, picturesOf } from './teaser'
@@ -40,6 +41,7 @@ const LONGEST_TEASER_WORDS = 600
 const LONGEST_PICTURE_TITLE_WORDS = 4
 /** Of a longer post only the end is read, which is where it would break off. */
 const MOST_HTML_READ = 30_000
+const LONGEST_EXCERPT_HTML = 200_000
 
 /** Paths come before hosts here, since PeerTube and YouTube's mirrors run on any host. */
 const VIDEO_PAGES = [
@@ -51,6 +53,8 @@ const PERMALINK_SIGN = /^[★☆✪∞¶⌘◆#]$/
 const STATUS_PAGE = /\/(@[^/]+|status(es)?|profile\/[^/]+\/post)\/[a-z]*\d\w*\/?([?#]|$)/i
 
 export function shapeOf(post: Post): PostShape {
+  if (withoutBase64(post.contentHtml ?? '').html.length > LONGEST_EXCERPT_HTML)
+    return { kind: 'whole', pageUrl: null, commentsUrl: post.commentsUrl }
   const content = contentOf(post)
   const { storyUrl, commentsUrl } = discussionOf(post, content) ?? { storyUrl: undefined, commentsUrl: post.commentsUrl }
   const pageUrl = storyUrl === undefined ? post.link : storyUrl

@@ -26,6 +26,7 @@ const VOID = tagSet('area base br col embed hr img input link meta param source 
 const NEVER_READ = tagSet('annotation annotation-xml noembed noframes script select style template textarea')
 const DEEPEST = 100
 const PARSED_AT_ONCE = 32_000
+const TAG_OR_SPACE = /[< ]/g
 
 export function element(tag: string, attributes: Attributes = {}, children: HtmlNode[] = []): HtmlElement {
   return { tag, attributes, children }
@@ -81,8 +82,8 @@ function* parseUntilTooDeep(html: string, root: HtmlElement, restore: (text: str
     ontext: (text) => append(open[open.length - 1].children, restore(text))
   })
   for (let start = 0; start < html.length && !rest;) {
-    const nextTag = html.indexOf('<', start + PARSED_AT_ONCE)
-    const end = nextTag < 0 ? html.length : nextTag
+    TAG_OR_SPACE.lastIndex = start + PARSED_AT_ONCE
+    const end = TAG_OR_SPACE.exec(html)?.index ?? html.length
     parser.write(html.slice(start, end))
     start = end
     yield
@@ -117,7 +118,9 @@ export function elementsOf(nodes: HtmlNode[], tag?: string): HtmlElement[] {
 }
 
 export function textOf(nodes: HtmlNode[]): string {
-  return nodes.map((node) => (typeof node === 'string' ? node : textOf(node.children))).join('')
+  let text = ''
+  for (const node of nodes) text += typeof node === 'string' ? node : textOf(node.children)
+  return text
 }
 
 /** White space or a line break. */
@@ -127,7 +130,11 @@ export function isBlank(node: HtmlNode): boolean {
 
 /** Puts what `replace` gives in an element's place. Where it gives null, the element stays and its children are offered in turn. */
 export function replaceElements(nodes: HtmlNode[], replace: (node: HtmlElement) => HtmlNode[] | null): HtmlNode[] {
-  return nodes.flatMap((node) =>
-    typeof node === 'string' ? node : (replace(node) ?? element(node.tag, node.attributes, replaceElements(node.children, replace)))
-  )
+  const result: HtmlNode[] = []
+  for (const node of nodes) {
+    const replacement = typeof node !== 'string' && replace(node)
+    if (replacement) for (const part of replacement) result.push(part)
+    else result.push(typeof node === 'string' ? node : element(node.tag, node.attributes, replaceElements(node.children, replace)))
+  }
+  return result
 }

@@ -75,11 +75,14 @@ function ItemButtons({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation()
   const { readAloud } = usePlayer()
   const openLink = useOpenLink(item.id)
+  const shape = useShownText(item.id)?.shape
+  // A link post's own page is behind its Comments button.
+  const original = shape?.kind === 'link' ? shape.pageUrl : item.link
   return (
     <>
       <BarButton icon="account-voice" label={t('reader.readAloud')} onPress={() => readAloud(item.id)} />
       <BarButton {...useShareActions(item).email} />
-      <BarButton icon="open-in-new" label={t('reader.openOriginal')} disabled={!item.link} onPress={() => openLink(item.link ?? '')} />
+      <BarButton icon="open-in-new" label={t('reader.openOriginal')} disabled={!original} onPress={() => openLink(original ?? '')} />
     </>
   )
 }

@@ -1,6 +1,5 @@
 import { append, BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, isBlank, tagSet } from '../tree'
 import { ALLOWED_TAGS } from './allowlist'
-import { withWholeLists } from './lists'
 import { asFlowingText, isLayoutTable } from './tables'
 
 const MEANINGFUL_WHEN_EMPTY = tagSet('br hr img mi mo mprescripts mrow mspace mtd mtext none td th wbr')
@@ -9,10 +8,6 @@ const CAPTION_CLASS = /(^|[\s_-])caption(-text)?(\s|$)/
 
 /** Leaves only allowed tags, and drops what is empty. */
 export function simplify(nodes: HtmlNode[]): HtmlNode[] {
-  return withWholeLists(simplifyAll(nodes))
-}
-
-function simplifyAll(nodes: HtmlNode[]): HtmlNode[] {
   const simple: HtmlNode[] = []
   for (const node of nodes) {
     if (typeof node === 'string') append(simple, node)
@@ -22,7 +17,7 @@ function simplifyAll(nodes: HtmlNode[]): HtmlNode[] {
 }
 
 function simplifyElement(node: HtmlElement): HtmlNode[] {
-  const children = simplifyAll(node.children)
+  const children = simplify(node.children)
   const id = node.attributes.id || (node.tag === 'a' ? node.attributes.name : undefined)
   if (!id && !MEANINGFUL_WHEN_EMPTY.has(node.tag) && children.every(isBlank)) return BLOCKS.has(node.tag) ? ['\n'] : children
   const tag = allowedTag(node, children)

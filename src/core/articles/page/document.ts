@@ -55,7 +55,7 @@ function header({ hasHeadline }: Layout, { title, subtitle, source, byline }: He
   const isolated = (text: string): HtmlElement => element('bdi', {}, [text])
   const size = HEADLINE_STEPS.find(({ longerThan }) => widthOf(title) > longerThan)?.size
   return element('header', { dir: directionOf(title), class: hasHeadline ? undefined : 'untitled' }, [
-    element('p', { class: 'source' }, [isolated(source)]),
+    element('p', { class: 'source', ...(!hasHeadline && { role: 'heading', 'aria-level': '1' }) }, [isolated(source)]),
     hasHeadline ? element('h1', { lang, class: size, 'data-p': '-1' }, [title]) : '',
     subtitle ? element('p', { lang, class: 'subtitle', dir: directionOf(subtitle) }, [subtitle]) : '',
     element(

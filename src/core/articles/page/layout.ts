@@ -10,6 +10,7 @@ import type { PostShape } from '../shape'
 import { withTimestampLinks } from '../timestamps'
 import { element, elementsOf, type HtmlElement, type HtmlNode, parseInSteps, renderHtml, replaceElements, textOf } from '../tree'
 import { copyOf, splitLead } from './lead'
+import { withOutline } from './outline'
 import { type PagePicture, withNumberedPictures } from './pictures'
 import { withTexMarked } from './tex'
 
@@ -38,10 +39,13 @@ export interface Layout {
 
 /** A cell with more than this gets room for several words a line. */
 const LONGEST_FIGURE = 50
+const LONGEST_FOOTER_WORDS = 10
+const TYPED_RULE = /^\s*[-_=*~—–]{10,}\s*$/
 
 export async function layOut(subject: Subject, pause: () => Promise<void>): Promise<Layout> {
   const nodes = await runWithPauses(numbered(subject.article.html), pause)
   const { marked, formulas } = withTexMarked(nodes, subject.article.html)
+  await pause()
   const rules = formulas.length > 0 ? await runWithPauses((await import('./typeset')).typeset(formulas), pause) : ''
   return { ...(await runWithPauses(arranged(marked, subject), pause)), rules }
 }
@@ -57,7 +61,9 @@ function* numbered(html: string): Steps<HtmlNode[]> {
 function* arranged(nodes: HtmlNode[], subject: Subject): Steps<Omit<Layout, 'rules'>> {
   const { episode, pictureUrl } = subject
   const hasHeadline = !isOpeningOfText(subject)
-  const { lead, body } = withLead(hasHeadline ? withoutRepeats(nodes, subject) : nodes, subject)
+  const outlined = withOutline(hasHeadline ? withoutRepeats(nodes, subject) : nodes)
+  yield
+  const { lead, body } = withLead(outlined, subject)
   yield
   const pictures: PagePicture[] = []
   const leadHtml = renderHtml(withNumberedPictures(lead, pictures, pictureUrl))
@@ -92,14 +98,28 @@ function isOpeningOfText({ title, article, shape }: Subject): boolean {
   return title.endsWith('…') && openingWords(article.html, title.length + 100).startsWith(title.slice(0, -1))
 }
 
-/** Leaves out a first paragraph that says the headline again, or that is only the link for which there is a Comments button. */
+/** Leaves out a first paragraph that says the headline again, and a last one of links for which the page has buttons. */
 function withoutRepeats(nodes: HtmlNode[], { title, shape }: Subject): HtmlNode[] {
-  const lettersOf = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '')
-  const first = paragraphsIn(nodes).find((paragraph) => textOf([paragraph]).trim())
-  if (!first || elementsOf([first], 'img').length > 0) return nodes
-  const comments = elementsOf([first], 'a').filter(({ attributes }) => attributes.href === shape.commentsUrl)
-  const isRepeat = [title, textOf(comments)].some((text) => text && lettersOf(text) === lettersOf(textOf([first]).slice(0, 2000)))
-  return isRepeat ? replaceElements(nodes, (node) => (node === first ? [] : null)) : nodes
+  const lettersOf = (text: string): string =>
+    text
+      .slice(0, 2000)
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]+/gu, '')
+  const hasWords = (paragraph: HtmlElement): boolean => !!textOf([paragraph]).trim()
+  function isFooter(paragraph: HtmlElement): boolean {
+    const links = elementsOf([paragraph], 'a')
+    if (links.at(-1)?.attributes.href !== shape.commentsUrl) return false
+    const namesStory = links.length > 1 && [shape.pageUrl, shape.commentsUrl].includes(links[links.length - 2].attributes.href ?? '')
+    return namesStory
+      ? lengthInWords(textOf([paragraph])) <= LONGEST_FOOTER_WORDS
+      : lettersOf(textOf([paragraph])) === lettersOf(textOf(links.slice(-1)))
+  }
+  const paragraphs = paragraphsIn(nodes)
+  const [first, last] = [paragraphs.find(hasWords), paragraphs.findLast(hasWords)]
+  if (!first || !last) return nodes
+  const repeats = [lettersOf(title) && lettersOf(title) === lettersOf(textOf([first])) ? first : [], isFooter(last) ? last : []].flat()
+  const isLeftOut = (node: HtmlElement): boolean => repeats.includes(node) && elementsOf([node], 'img').length === 0
+  return repeats.length > 0 ? replaceElements(nodes, (node) => (isLeftOut(node) ? [] : null)) : nodes
 }
 
 /** A comic keeps its last line in the picture's title, which nobody can hover over on a phone. */
@@ -109,7 +129,7 @@ function hoverText(nodes: HtmlNode[], headline: string): HtmlNode[] {
   return title && title !== headline && !other && !textOf(nodes).trim() ? [element('figcaption', { dir: directionOf(title) }, [title])] : []
 }
 
-/** Lets wide blocks scroll sideways, also by keyboard, and tells the marks of footnotes from other links. */
+/** Lets wide blocks scroll sideways, also by keyboard, draws a row of dashes as a rule, and tells the marks of footnotes from other links. */
 function withReadingAids(nodes: HtmlNode[]): HtmlNode[] {
   const scroller = (node: HtmlElement, tag: string): HtmlElement =>
     element(tag, { class: 'wide', tabindex: '0', dir: node.attributes.dir }, [node])
@@ -118,6 +138,7 @@ function withReadingAids(nodes: HtmlNode[]): HtmlNode[] {
     if (tag === 'pre') return [element(tag, { ...attributes, class: 'wide', tabindex: '0' }, children)]
     if (tag === 'table') return [scroller(element(tag, attributes, withReadingAids(children)), 'div')]
     if (tag === 'math') return [attributes.display === 'block' ? scroller(node, 'span') : node]
+    if (tag === 'p' && TYPED_RULE.test(textOf(children)) && elementsOf(children, 'img').length === 0) return [element('hr', attributes)]
     if (tag === 'td' && textOf(children).length > LONGEST_FIGURE) attributes.class = 'prose'
     if (attributes['data-p'] && !attributes.dir) attributes.dir = directionOf(textOf(children).slice(0, 500))
     if (attributes.href?.startsWith('#') && !/\p{L}{2}/u.test(textOf(children))) attributes.class = 'note-mark'

@@ -43,7 +43,7 @@ const HEAD = `
 .cropped > img, .video > img { aspect-ratio: 3 / 2; max-height: 50vh; object-fit: cover; object-position: 50% 30% }
 .cropped > img.broad { aspect-ratio: auto }
 .lead:not(.video) > img.small { width: auto; max-width: 100%; aspect-ratio: auto; margin: 20px 0 0; border-radius: 8px }
-main .lead.artwork > img[alt] { width: 112px; height: 112px; margin: 20px 0 0; border-radius: 16px; object-fit: cover }
+main .lead.artwork > img[data-picture] { width: 112px; height: 112px; margin: 20px 0 0; border-radius: 16px; object-fit: cover }
 .video { cursor: pointer; ${icon('play')} }
 .video > img { aspect-ratio: 16 / 9; object-position: center }
 .video::before, .video::after { content: ""; position: absolute; inset: 0; margin: auto; color: white }
@@ -124,6 +124,8 @@ const WIDE_BLOCKS = `
 pre, code, kbd, samp { border-radius: 4px; background: var(--raised); font-family: ui-monospace, Menlo, monospace }
 code, kbd, samp { padding: 0.1em 0.3em; font-size: 0.85em; unicode-bidi: plaintext }
 pre { padding: 14px 16px; border-radius: 12px; font-size: max(12px, 0.76rem); line-height: 1.5; tab-size: 2 }
+/* A post that is one preformatted block is a letter or a change log. */
+article > pre:only-child:not(:has(code)) { white-space: pre-wrap }
 pre :is(code, kbd, samp, div, p, pre) { margin: 0; padding: 0; font-size: inherit }
 table { min-width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
 th, td { padding: 8px 10px; border-bottom: 1px solid var(--rule); text-align: start; vertical-align: top }
