@@ -5,6 +5,12 @@ const PARTS = [
   () => import('@/src/core/exchange/import/read')
 ]
 
+/** The library loads each parser only on meeting a file of its kind. */
+async function loadChapterParsers(): Promise<void> {
+  const { parseBuffer } = await import('music-metadata')
+  await Promise.allSettled(['audio/mpeg', 'audio/mp4'].map((type) => parseBuffer(new Uint8Array(256), type)))
+}
+
 export function preload(): void {
-  requestIdleCallback(() => PARTS.forEach((load) => load().catch(() => {})))
+  requestIdleCallback(() => [...PARTS, loadChapterParsers].forEach((load) => load().catch(() => {})))
 }

@@ -102,7 +102,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
   const gestures = createGestures(device)
   const logins = createLogins(db, device.secrets)
 
-  const extras = createEpisodeExtras({ db, http, logins })
+  const extras = createEpisodeExtras({ db, http, logins, files })
 
   const cache = createCache({ db, files, settings, clock })
   const articles = createArticleDownloads({ db, http, logins, files, clock, cache, gestures })

@@ -1,11 +1,12 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 
 import { useServices } from '@/src/context/Services'
 import { type NoteBlock, notesOf } from '@/src/core/articles/notes'
 import { sanitizeArticle } from '@/src/core/articles/sanitize'
+import { getGuide, guideSourcesOf } from '@/src/core/db/guides'
 import { getBody } from '@/src/core/db/texts'
-import type { EpisodeGuide } from '@/src/core/playback/extras'
 import { positionOf, type Script } from '@/src/core/playback/script'
+import type { EpisodeGuide } from '@/src/types/playback'
 import type { Item } from '@/src/types/records'
 
 import { useIsOffline } from './observed'
@@ -18,14 +19,18 @@ export function useShowNotes({ id, durationSec, link, enclosureUrl }: Item): Not
   })
 }
 
-export function useEpisodeGuide({ id, feedId, cachedState }: Item): EpisodeGuide {
-  const { extras } = useServices()
-  const { data } = useQuery({
-    queryKey: ['guide', id, useIsOffline(), cachedState === 'cached'],
-    queryFn: () => extras.load({ id, feedId }),
-    placeholderData: keepPreviousData
-  })
-  return data ?? { chapters: [], cues: [] }
+/** An episode's stored chapters and transcript. What is missing or outdated is fetched, and shows as it arrives. */
+export function useEpisodeGuide({ id, feedId, hasMedia }: Item): EpisodeGuide {
+  const { extras, errors } = useServices()
+  const isOffline = useIsOffline()
+  // A transcript is large, so it is read again only when its source has changed.
+  const sources = useStored(['guideSources', id], ['items'], (db) => guideSourcesOf(db, id))
+  const { chaptersUrl, transcriptUrl } = sources ?? {}
+  const isKnown = !!sources
+  useEffect(() => {
+    if (isKnown) extras.load({ id, feedId }).catch(errors.emit)
+  }, [extras, errors, id, feedId, hasMedia, isOffline, isKnown, chaptersUrl, transcriptUrl])
+  return useStored(['guide', id, sources], [], async (db) => (isKnown ? getGuide(db, id) : null)) ?? { chapters: [], cues: [] }
 }
 
 /** What the voice says for an article, and the place that it would start from. */

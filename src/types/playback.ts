@@ -1,4 +1,4 @@
-import type { Problem } from './records'
+import type { Chapter, Cue, Problem } from './records'
 
 export interface SpokenSentence {
   /** Its index among the article's paragraphs, or -1 for the title. */
@@ -27,6 +27,11 @@ export interface NowPlaying extends Progress {
   feedId: string | null
   /** The item's text is read aloud. */
   isSpoken: boolean
+}
+
+export interface EpisodeGuide {
+  chapters: Chapter[]
+  cues: Cue[]
 }
 
 /** Minutes, or the end of what is playing. */

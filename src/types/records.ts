@@ -128,9 +128,10 @@ export interface Chapter {
   title: string
 }
 
-/** One timed passage of a transcript. */
+/** One passage of a transcript. */
 export interface Cue {
-  startSec: number
+  /** Null in a transcript without times. */
+  startSec: number | null
   text: string
   speaker?: string
 }

@@ -87,8 +87,8 @@ test.each(['The tide is\nin at 10:30.\n\nIs 1 < 2?', '<p>The tide is <b>in</b> a
   'reads %j as paragraphs without times',
   (source) => {
     expect(parseTranscript(documentOf(source))).toEqual([
-      { startSec: 0, text: 'The tide is in at 10:30.' },
-      { startSec: 0, text: 'Is 1 < 2?' }
+      { startSec: null, text: 'The tide is in at 10:30.' },
+      { startSec: null, text: 'Is 1 < 2?' }
     ])
   }
 )

@@ -16,7 +16,7 @@ import { followShowOptions } from './automatic'
 import { type Cache, PARTIAL_FOLDER } from './cache'
 import { BYTES_TO_JUDGE, mediaExtension } from './fileTypes'
 import { watchPace } from './pace'
-import { type FileVersion, isSameFile, rangeOf } from './ranges'
+import { type FileVersion, isSameFile, rangeOf } from '@/src/core/http/ranges'
 import { NoRoom } from './rules'
 
 // Shows that insert adverts can serve two files under one validator, so the end of a partial file is fetched again and compared.

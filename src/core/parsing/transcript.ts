@@ -115,7 +115,7 @@ function toParagraphs(lines: string[]): Cue[] {
   for (const text of lines) {
     const last = paragraphs.at(-1)
     if (last && isUnfinished(last) && !NAME_AND_COLON.test(text)) append(last, text)
-    else paragraphs.push({ startSec: 0, text })
+    else paragraphs.push({ startSec: null, text })
   }
   return paragraphs
 }

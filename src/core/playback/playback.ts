@@ -65,6 +65,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   const react = (work: () => Promise<unknown>): void => void lock.runExclusive(work).catch(report)
   const sleepTimer = createSleepTimer(clock, () => react(pause))
   let session: Session | null = null
+  let lastHeard: Session | null = null
   /** Up next chose what is in the player, and nothing of it has been heard yet. */
   let isOnTrial = false
   let isPausedOnPurpose = false
@@ -74,13 +75,20 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     return item && trackOf(parts, item, isSpoken)
   }
 
+  function noteHeard({ itemId, feedId, isSpoken }: NowPlaying): void {
+    isOnTrial = false
+    upNext.noteHeard(itemId)
+    // With its transcript stored, a search finds what was heard.
+    if (session !== lastHeard && !isSpoken) extras.load({ id: itemId, feedId }, true).catch(report)
+    lastHeard = session
+  }
+
   function onProgress(progress: Progress): void {
     const before = now.get()
     if (!before) return
     now.follow(progress).catch(report)
     if (before.state === 'playing' && progress.state === 'playing' && progress.positionSec > before.positionSec) {
-      isOnTrial = false
-      upNext.noteHeard(before.itemId)
+      noteHeard(before)
     }
     if (progress.problem && (isOnTrial || progress.problem.code === 'needsScreen')) {
       const failed = session
@@ -98,9 +106,8 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   function openSession(track: Track): Session {
     const events = { onProgress, onFinish: () => react(() => finish(track, opened)) }
     const opened = track.script ? openSpeech(parts, track, track.script, events) : openEpisode(parts, track, events)
-    // The lock screen has no hold on the voice. An episode's transcript is fetched so that a search finds what was heard.
+    // The lock screen has no hold on the voice.
     if (track.script) audio.dismiss()
-    else extras.load(track.item).catch(report)
     return opened
   }
 

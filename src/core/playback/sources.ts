@@ -52,7 +52,10 @@ export async function fileSource(parts: SourceParts, itemId: string): Promise<So
 }
 
 /** The address is read afresh each time, since a refresh may have mended it. */
-async function enclosureOf({ db, logins }: SourceParts, itemId: string): Promise<{ item: Item; url: string; login: SiteLogin | null }> {
+export async function enclosureOf(
+  { db, logins }: Pick<SourceParts, 'db' | 'logins'>,
+  itemId: string
+): Promise<{ item: Item; url: string; login: SiteLogin | null }> {
   const item = await getItem(db, itemId)
   if (!item?.enclosureUrl) throw new Failure('badAddress')
   return { item, url: item.enclosureUrl, login: splitLogin(item.enclosureUrl).login ?? (await logins.of(item.feedId)) }

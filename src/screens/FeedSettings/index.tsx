@@ -15,6 +15,7 @@ import { GoHome } from '@/src/navigation/stacks'
 import type { Feed } from '@/src/types/records'
 
 import { Health } from './Health'
+import { SkipOptions } from './SkipOptions'
 
 const EPISODE_LIMITS = [0, 1, 2, 3, 5, 10]
 
@@ -76,6 +77,7 @@ function Options({ feed }: { feed: Feed }): ReactNode {
             value={feed.deleteWhenPlayed}
             onChange={(deleteWhenPlayed) => configure({ deleteWhenPlayed })}
           />
+          <SkipOptions feed={feed} />
         </Section>
       )}
       {!isHealthFirst && <Health feed={feed} />}

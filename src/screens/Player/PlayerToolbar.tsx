@@ -15,7 +15,7 @@ import type { Playable } from './playable'
 
 export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: Playable }): ReactNode {
   const { t } = useTranslation()
-  const { id, link } = item
+  const { id, feedId, link } = item
   const openLink = useOpenLink(id)
   const extra: Actions = [
     {
@@ -23,7 +23,12 @@ export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: 
       label: t('player.openInReader'),
       onPress: () => router.replace({ pathname: '/reader/[id]', params: { id } })
     },
-    !!link && { icon: 'open-in-new', label: t('reader.openOriginal'), onPress: () => openLink(link) }
+    !!link && { icon: 'open-in-new', label: t('reader.openOriginal'), onPress: () => openLink(link) },
+    !!feedId && {
+      icon: 'cog-outline',
+      label: t('feedSettings.title'),
+      onPress: () => router.push({ pathname: '/feed/[id]', params: { id: feedId } })
+    }
   ]
   return (
     <Toolbar

@@ -19,6 +19,7 @@ import { useObstacle, useUpNextEditor } from '@/src/hooks/upNext'
 import { factLine } from '@/src/locales/format'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Item } from '@/src/types/records'
+import { timeLeftSec } from '@/src/utils/listening'
 
 function QueuedSheet({ item, edits }: { item: Item; edits: Action[] }): ReactNode {
   return <ActionSheet title={useItemFacts(item).title} actions={[usePlayAction(item.id), ...edits, useDownloadAction(item)]} />
@@ -36,7 +37,10 @@ export function QueuedRow({ item, onMoveUp, onMoveDown }: Props): ReactNode {
   const { colors } = useTheme()
   const format = useFormat()
   const { remove } = useUpNextEditor()
-  const { title, listeningTime } = useItemFacts(item)
+  const { title } = useItemFacts(item)
+  const time = timeLeftSec(item) > 0 && format.duration(timeLeftSec(item))
+  const isBegun = (item.kind === 'article' ? item.readProgress : item.playPositionSec) > 0
+  const listeningTime = time && isBegun ? t('player.timeLeft', { time }) : time
   const obstacle = useObstacle(item)
   const reason = obstacle && format.reason(obstacle)
   const isArticle = item.kind === 'article'

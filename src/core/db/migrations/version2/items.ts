@@ -68,6 +68,8 @@ export const ITEMS = `
 
   ALTER TABLE bodies ADD COLUMN subtitle TEXT;
   ALTER TABLE bodies ADD COLUMN commentsUrl TEXT;
+  ALTER TABLE extras ADD COLUMN chaptersFrom TEXT;
+  ALTER TABLE extras ADD COLUMN cuesFrom TEXT;
 
   CREATE INDEX states_by_date ON states (muted, read, kind, id, feedId);
   CREATE INDEX states_by_title ON states (muted, read, kind, titleRank, id DESC, feedId);
