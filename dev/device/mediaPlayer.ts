@@ -34,8 +34,6 @@ export function createMediaPlayer(media: HTMLMediaElement): MediaPlayer {
       media.removeAttribute('src')
       media.load()
     },
-    // A media element sends no login at all.
-    guardsLogin: () => false,
     subscribe
   }
 }

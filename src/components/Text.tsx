@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Text as PaperText, type TextProps, useTheme } from 'react-native-paper'
 
-import { directionOf } from '@/src/core/articles/direction'
+import { directionOf } from '@/src/utils/direction'
 import { useDirection } from '@/src/context/Interface'
 import type { Palette } from '@/src/theme/palettes'
 

@@ -6,7 +6,7 @@ import type { MediaPlayer, MediaSource, PlayerStatus } from '@/src/types/device'
 import { createEmitter } from '@/src/utils/observable'
 
 import { LOADING } from './playerStatus'
-import { guardsLogin, nativeSource } from './streaming'
+import { nativeSource } from './streaming'
 
 /** Our patch adds what the player was last asked to do, by the app or by the system. */
 type PatchedStatus = AudioStatus & { playWhenReady?: boolean }
@@ -112,5 +112,5 @@ export function createAudio(): MediaPlayer {
     player?.setPlaybackRate(rate, PITCH_QUALITY)
   }
 
-  return { load, play, pause, seek: async (positionSec) => player?.seekTo(positionSec, 0, 0), setRate, dismiss, guardsLogin, subscribe }
+  return { load, play, pause, seek: async (positionSec) => player?.seekTo(positionSec, 0, 0), setRate, dismiss, subscribe }
 }

@@ -7,7 +7,7 @@ import type { VideoViewProps } from '@/src/types/views'
 import { createEmitter, createStore } from '@/src/utils/observable'
 
 import { LOADING } from './playerStatus'
-import { guardsLogin, nativeSource } from './streaming'
+import { nativeSource } from './streaming'
 
 interface Clip {
   native: VideoPlayer
@@ -76,7 +76,6 @@ export function createVideo(): { player: MediaPlayer; View: ComponentType<VideoV
   const player: MediaPlayer = {
     load: async (source) => replace(openClip(source, emit)),
     dismiss: () => replace(null),
-    guardsLogin,
     play,
     pause: () => current.get()?.native.pause(),
     seek: async (positionSec) => current.get()?.seek(positionSec),

@@ -19,7 +19,6 @@ export function createFakePlayer(clock) {
     refused: new Set(),
     loads: [],
     isOnLockScreen: false,
-    guardsLogin: () => true,
 
     report(change, moment = {}) {
       const { source } = player

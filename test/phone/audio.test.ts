@@ -87,11 +87,6 @@ test('escapes an address that the system would refuse', async () => {
   expect(native.source).toEqual({ uri: 'https://show.example/%5B2%5D.mp3', headers: { Accept: '*/*' } })
 })
 
-test('is trusted with a login only for a single file over https on Android', () => {
-  const streams = ['https://show.example/1.mp3', 'http://show.example/1.mp3', 'https://show.example/1.m3u8?a']
-  expect(streams.map(player.guardsLogin)).toEqual([isAndroid, false, false])
-})
-
 test('says nothing of the previous source once the next is asked for', async () => {
   const loading = player.load(episode('Two'))
   native.send({ currentTime: 60 }, { didJustFinish: true })

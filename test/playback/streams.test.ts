@@ -182,28 +182,42 @@ test('offline, a paused stream goes on for as long as it has sound in store', as
 })
 
 describe('an episode behind a login', () => {
-  const LOGIN = { Authorization: `Basic ${btoa('ada:secret')}` }
-  beforeEach(async () => {
-    await app.logins.save(app.feedId, { origin: 'https://site.example', username: 'ada', password: 'secret' })
-    audio.guardsLogin = () => false
-  })
+  const forMembers = (answer) => (request) => (request.headers.Authorization === `Basic ${btoa('ada:secret')}` ? answer : { status: 401 })
+  const loaded = () => audio.loads.map(({ uri }) => uri)
+  beforeEach(() => app.logins.save(app.feedId, { origin: 'https://site.example', username: 'ada', password: 'secret' }))
+  afterEach(() => expect(JSON.stringify(audio.loads)).not.toMatch(/Authorization|secret/))
 
-  test('is streamed with it by a player that keeps it to its host', async () => {
-    audio.guardsLogin = () => true
+  test('is streamed when its host serves it to anyone', async () => {
+    app.device.web.serve(at('one.mp3'), 'ID3')
     await app.play('one')
-    expect(audio.source).toMatchObject({ uri: at('one.mp3'), headers: LOGIN })
+    expect(loaded()).toEqual([at('one.mp3')])
   })
 
-  test('is streamed without it from another host that it leads to', async () => {
-    app.device.web.serve(at('one.mp3'), { status: 302, headers: { location: 'https://cdn.example/signed.mp3' } })
+  test('is streamed from another host that it leads to', async () => {
+    app.device.web.serve(at('one.mp3'), forMembers({ status: 302, headers: { location: 'https://cdn.example/signed.mp3' } }))
     app.device.web.serve('https://cdn.example/signed.mp3', 'ID3')
     await app.play('one')
-    expect([audio.source.uri, audio.source.headers.Authorization]).toEqual(['https://cdn.example/signed.mp3', undefined])
+    expect(loaded()).toEqual(['https://cdn.example/signed.mp3'])
   })
 
   test('is otherwise downloaded, and then plays', async () => {
-    app.device.web.serve(at('one.mp3'), 'ID3')
+    app.device.web.serve(at('one.mp3'), forMembers('ID3'))
     await app.play('one')
-    expect([playback.get().state, audio.loads.map(({ uri }) => uri)]).toEqual(['playing', [expect.stringMatching(/^file:/)]])
+    expect([playback.get().state, loaded()]).toEqual(['playing', [expect.stringMatching(/^file:/)]])
+  })
+
+  test.each([
+    ['is waited for', 'wifi', ['two'], 'two'],
+    ['is passed over when downloads have to wait', 'cellular', [], 'open']
+  ])('in Up next %s, and fetches no other', async (_, connection, fetched, playing) => {
+    await app.publish(app.offer([episode('three'), episode('open', { audio: 'https://cdn.example/open.mp3' })]))
+    app.device.web.serve(at('one.mp3'), 'ID3')
+    for (const name of ['two.mp3', 'three.mp3']) app.device.web.serve(at(name), forMembers('ID3'))
+    await app.connect(connection)
+    await app.enqueue('three', 'open')
+    await app.play('one')
+    await audio.finish()
+    expect(playback.get()).toMatchObject({ itemId: await app.id(playing), state: 'playing' })
+    expect([await app.inState('cached'), await app.inState('queued')]).toEqual([fetched, []])
   })
 })

@@ -57,19 +57,19 @@ export function openEpisode(parts: EpisodeParts, track: Track, { onProgress, onF
     loaded = null
   }
 
-  async function findSource(player: MediaPlayer, signal: AbortSignal): Promise<Source> {
+  async function findSource(signal: AbortSignal): Promise<Source> {
     const file = isFileBad && network.get() !== 'offline' ? null : await fileSource(parts, item.id)
-    return file ?? streamSource(parts, item.id, player, signal)
+    return file ?? streamSource(parts, item.id, signal)
   }
 
   /** What is loaded stays until there is something to take its place, since it may still have sound in store. */
   function connect(): void {
     attempt.abort()
     const { signal } = (attempt = new AbortController())
-    const player = fittingPlayer()
-    findSource(player, signal).then(
+    findSource(signal).then(
       (source) => {
         if (signal.aborted) return
+        const player = fittingPlayer()
         loaded?.close()
         if (player === video) audio.dismiss()
         loaded = loadSource(

@@ -94,7 +94,11 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
       const failed = session
       isOnTrial = false
       upNext.passOver(before.itemId, progress.problem)
-      react(async () => session === failed && !isPausedOnPurpose && playNext())
+      react(async () => {
+        // An episode that is being fetched is waited for. Going on could start a download for every entry.
+        const isOnItsWay = progress.problem?.code === 'downloadFirst' && !(await parts.downloads.holdUp())
+        if (session === failed && !isPausedOnPurpose && !isOnItsWay) await playNext()
+      })
     }
     if (before.state !== 'paused') sleepTimer.check()
     else if (isAudible(progress)) {

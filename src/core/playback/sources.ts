@@ -1,9 +1,10 @@
 import type { Db } from '@/src/core/db/database'
 import { forgetFiles, pathOf } from '@/src/core/db/files'
 import { getItem } from '@/src/core/db/items'
-import { type Answer, type Http, requestFor } from '@/src/core/http/client'
+import { type Http, requestFor } from '@/src/core/http/client'
 import type { Logins } from '@/src/core/settings/logins'
-import type { Device, MediaPlayer, MediaSource } from '@/src/types/device'
+import type { Device, MediaSource } from '@/src/types/device'
+import type { WaitReason } from '@/src/types/downloads'
 import type { Item, Problem, ProblemCode, SiteLogin } from '@/src/types/records'
 import { splitLogin } from '@/src/utils/address'
 import { Failure, problemOf } from '@/src/utils/failure'
@@ -18,7 +19,7 @@ export interface SourceParts extends Pick<Device, 'files' | 'network' | 'onScree
   db: Db
   http: Http
   logins: Logins
-  downloads: { request(itemIds: string[]): Promise<void> }
+  downloads: { request(itemIds: string[]): Promise<void>; holdUp(): Promise<WaitReason | null> }
 }
 
 /** The path of an item's downloaded text or episode, if the file is really there. One that has vanished is recorded as not downloaded. */
@@ -61,29 +62,39 @@ export async function enclosureOf(
   return { item, url: item.enclosureUrl, login: splitLogin(item.enclosureUrl).login ?? (await logins.of(item.feedId)) }
 }
 
-/** Asks for an episode's first bytes with our own client, which follows redirects without leaking the login. */
-async function probe(parts: SourceParts, itemId: string, signal: AbortSignal): Promise<Pick<Answer, 'url' | 'headers'>> {
-  const { url, login } = await enclosureOf(parts, itemId)
-  return parts.http.stream(url, { login, signal, headers: { Range: 'bytes=0-1' } }, async (answer) => answer)
+/** Asks for an episode's first bytes with our own client, which follows redirects without leaking the login. Gives where they led. */
+async function probe({ http }: SourceParts, url: string, login: SiteLogin | null, signal: AbortSignal): Promise<string> {
+  const answer = await http.stream(url, { login, signal, headers: { Range: 'bytes=0-1' } }, async (first) => first)
+  if (answer.headers.get('content-type')?.includes('html')) throw new Failure('wrongFileType')
+  return answer.url
 }
 
-/** A player that might carry a login to another host never gets one. Unless the episode is served without it, it is downloaded instead. */
-export async function streamSource(parts: SourceParts, itemId: string, player: MediaPlayer, signal: AbortSignal): Promise<Source> {
-  if (parts.network.get() === 'offline') throw new Failure('offline')
+/** An address that serves an episode without its login, if it has or leads to one. */
+async function openAddress(parts: SourceParts, url: string, login: SiteLogin | null, signal: AbortSignal): Promise<string | null> {
+  const getsLogin = (address: string): boolean => !!requestFor(address, login).headers.Authorization
+  const target = getsLogin(url) ? await probe(parts, url, login, signal) : url
+  return getsLogin(target) ? probe(parts, target, null, signal).catch(() => null) : target
+}
+
+/** A player follows redirects by itself and might take a login along, so it never gets one. Such an episode is downloaded instead. */
+export async function streamSource(parts: SourceParts, itemId: string, signal: AbortSignal): Promise<Source> {
+  const { network, downloads } = parts
+  if (network.get() === 'offline') throw new Failure('offline')
   const { item, url, login } = await enclosureOf(parts, itemId)
-  const isSafe = (request: ReturnType<typeof requestFor>): boolean => !request.headers.Authorization || player.guardsLogin(request.url)
-  const request = requestFor(isSafe(requestFor(url, login)) ? url : (await probe(parts, itemId, signal)).url, login)
-  if (isSafe(request)) return { ...(await labelsOf(parts, item)), uri: request.url, headers: request.headers, isLocal: false }
-  await parts.downloads.request([itemId])
-  throw new Failure('downloadFirst')
+  const address = await openAddress(parts, url, login, signal)
+  if (!address) {
+    if (!signal.aborted && !(await downloads.holdUp())) await downloads.request([itemId])
+    throw new Failure('downloadFirst')
+  }
+  const { url: uri, headers } = requestFor(address)
+  return { ...(await labelsOf(parts, item)), uri, headers, isLocal: false }
 }
 
 /** Players do not say why a stream failed, so the host is asked. */
 export function streamProblem(parts: SourceParts, itemId: string, signal: AbortSignal): Promise<Problem> {
-  return probe(parts, itemId, signal).then(
-    ({ headers }) => ({ code: headers.get('content-type')?.includes('html') ? 'wrongFileType' : 'unplayable' }),
-    problemOf
-  )
+  return enclosureOf(parts, itemId)
+    .then(({ url, login }) => probe(parts, url, login, signal))
+    .then(() => ({ code: 'unplayable' }), problemOf)
 }
 
 /** Whether the same request may well succeed a little later. */

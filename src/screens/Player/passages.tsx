@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Text as Span, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { directionOf } from '@/src/core/articles/direction'
+import { directionOf } from '@/src/utils/direction'
 import type { NoteBlock } from '@/src/core/articles/notes'
 import { Row } from '@/src/components/controls/Row'
 import { OutsideText, Text } from '@/src/components/Text'

@@ -33,8 +33,6 @@ export interface MediaPlayer {
   setRate(rate: number): void
   /** Takes the player off the lock screen, and lets go of what it can. */
   dismiss(): void
-  /** Whether a login that goes with this stream is sure to reach no other host. */
-  guardsLogin(uri: string): boolean
   subscribe(listener: (status: PlayerStatus) => void): Unsubscribe
 }
 

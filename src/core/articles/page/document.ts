@@ -1,6 +1,6 @@
 import type { PageLook } from '@/src/types/page'
 
-import { directionOf } from '../direction'
+import { directionOf } from '@/src/utils/direction'
 import { element, type HtmlElement, renderHtml } from '../tree'
 import type { Layout } from './layout'
 import script from './script.json'

@@ -1,7 +1,7 @@
 import { openingWords } from '@/src/core/parsing/text'
 import { runWithPauses, type Steps } from '@/src/utils/steps'
 
-import { directionOf } from '../direction'
+import { directionOf } from '@/src/utils/direction'
 import { paragraphsIn, withParagraphs } from '../paragraphs'
 import { lengthInWords, readingMinutes } from '../readingTime'
 import type { Article } from '../sanitize'
