@@ -32,7 +32,7 @@ describe('a serial', () => {
     await app.connect('offline')
     await app.play('1')
     await app.device.audio.finish()
-    expect([await playing(), await start(), app.reported[0].problem]).toEqual([undefined, '2', { code: 'needsDownload' }])
+    expect([await playing(), await start(), app.reported[0].problem]).toEqual([undefined, '2', { code: 'nextNeedsDownload' }])
   })
 
   test('in Up next does not go on past an episode that fails, though other things do', async () => {

@@ -46,7 +46,7 @@ test('offline, entries that are not downloaded are passed over and stay queued',
   expect(app.playback.get()).toMatchObject({ itemId: await app.id('c'), state: 'playing' })
   await app.device.audio.finish()
   expect([app.playback.get(), await app.upNext()]).toEqual([null, ['b']])
-  expect(app.reported.map(({ problem }) => problem)).toEqual([{ code: 'needsDownload' }])
+  expect(app.reported.map(({ problem }) => problem)).toEqual([{ code: 'nextNeedsDownload' }])
 })
 
 test('an entry that answers 404 stays queued with the reason, and the one after it plays, with no timer', async () => {
@@ -85,7 +85,7 @@ test('Next leaves an episode playing when nothing else can', async () => {
   await app.enqueue('a', 'b')
   await app.connect('offline')
   await app.play('a')
-  await expect(app.playback.next()).rejects.toMatchObject({ problem: { code: 'needsDownload' } })
+  await expect(app.playback.next()).rejects.toMatchObject({ problem: { code: 'nextNeedsDownload' } })
   expect([app.device.audio.status.playing, await app.upNext()]).toEqual([true, ['a', 'b']])
 })
 

@@ -36,7 +36,7 @@ export function createUpNext(parts: SourceParts): UpNext {
         const obstacle = await obstacleTo(parts, item, item.kind === 'article')
         if (!obstacle) return { item }
         explain(item.id, obstacle)
-        problem ??= obstacle
+        problem ??= obstacle.code === 'needsDownload' ? { code: 'nextNeedsDownload' } : obstacle
       }
       if (item.kind === 'episode' && (await getFeed(db, item.feedId))?.isSerial) haltedSerials.add(item.feedId)
     }

@@ -47,7 +47,8 @@ export function SeekBar({ item }: { item: Playable }): ReactNode {
           value={drag?.from ?? Math.min(positionSec, durationSec)}
           onSlidingStart={() => setDrag({ from: positionSec, to: positionSec })}
           onValueChange={(to) => setDrag((held) => held && { ...held, to })}
-          onSlidingComplete={(to) => seek(item, to).then(() => setDrag(null))}
+          // The very end is no place to play from.
+          onSlidingComplete={(to) => seek(item, Math.min(to, durationSec - 1)).then(() => setDrag(null))}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.primary}

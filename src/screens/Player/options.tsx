@@ -9,6 +9,7 @@ import { Sheet, SheetStart, useCloseSheet } from '@/src/components/overlays/Shee
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
+import { useItem } from '@/src/hooks/items'
 import { usePosition, useSleepTimer, useSpeed } from '@/src/hooks/playback'
 import { TARGET_SIZE } from '@/src/theme/layout'
 import type { SleepChoice } from '@/src/types/playback'
@@ -85,7 +86,9 @@ export function SleepButton({ isSpoken }: { isSpoken: boolean }): ReactNode {
   return <Chip mode="flat" icon="power-sleep" label={state} accessibilityLabel={`${label}, ${state}`} onPress={open} style={styles.chip} />
 }
 
-function SheetChapters({ item }: { item: Playable }): ReactNode {
+function SheetChapters({ item: asOpened }: { item: Playable }): ReactNode {
+  // A seek can be stored just after the sheet has opened.
+  const item = { ...asOpened, ...useItem(asOpened.id) }
   const close = useCloseSheet()
   const [openedAt] = useState(usePosition(item, (positionSec) => indexAt(item.chapters, positionSec)))
   return item.chapters.map((_, index) => {

@@ -86,7 +86,7 @@ export function QueuedRow({ item, onMoveUp, onMoveDown }: Props): ReactNode {
               </Text>
             </View>
             {reason && (
-              <Text variant="bodySmall" tone="error">
+              <Text variant="bodySmall" tone={obstacle.code === 'needsDownload' ? 'onSurfaceVariant' : 'error'}>
                 {reason}
               </Text>
             )}
