@@ -11,7 +11,8 @@ test.beforeEach(async ({ dev, app }) => {
 })
 
 test('a show’s page describes it, and plays an episode from its row', async ({ page, app, sound }) => {
-  await expectPictures(app.button(/One thing that you can see from your own doorstep/), 1)
+  const header = app.button(/One thing that you can see from your own doorstep/).locator('..')
+  await expectPictures(header, 1)
   await expect(app.row(THUNDER)).toContainText('S2 E1')
 
   await app.row(THUNDER).getByRole('button', { name: 'Play, 1 min' }).tap()

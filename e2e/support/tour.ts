@@ -107,8 +107,7 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await stop('feeds', t('continue.title'))
   for (const [list, showing] of [
     ['continue', /two tides/],
-    ['history', /night train/],
-    ['upNext', /thunder/]
+    ['history', /night train/]
   ] as const) {
     await tap(t(`${list}.title`))
     await stop(list, showing)
@@ -122,6 +121,12 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await app.openSheet(PODCAST)
   await app.choose(t('feedSettings.title'))
   await stop('feed-settings', t('feedSettings.health'))
+  await back()
+
+  await app.tab(t('add.podcasts')).tap()
+  await stop('podcasts', t('podcasts.shows'))
+  await tap(t('upNext.title'))
+  await stop('upNext', /thunder/)
   await back()
 
   await openTab('starred')

@@ -45,7 +45,7 @@ export function Picture({ source, style }: { source: PictureSource; style: Style
   )
 }
 
-const square = (size: number): ViewStyle => ({ width: size, height: size, borderRadius: Math.min(size / 4, 24) })
+const square = (size: number): ViewStyle => ({ width: size, height: size, borderRadius: Math.min(size / 4, Math.max(size / 12, 12)) })
 
 /** A square picture, or the name's initial on a colour of its own. */
 export function Artwork({ of, name, size }: { of: Pictured; name: string; size: number }): ReactNode {

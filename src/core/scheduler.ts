@@ -5,6 +5,7 @@ import { followShowOptions } from './offline/automatic'
 import type { Cache } from './offline/cache'
 import type { Packer } from './offline/packer'
 import type { Queue } from './offline/queue'
+import type { OlderPages } from './feeds/olderPages'
 import type { Refresher } from './feeds/refresh'
 import { isDue, nextFetchAt } from './feeds/schedule'
 import type { SettingsService } from './settings/settings'
@@ -38,6 +39,7 @@ interface Parts extends Pick<Device, 'network' | 'onScreen' | 'background'> {
   settings: SettingsService
   refresher: Refresher
   notifications: Notifications
+  olderPages: OlderPages
   queue: Queue
   cache: Cache
   cleanUp: CleanUp
@@ -61,6 +63,8 @@ export function createScheduler(parts: Parts): Scheduler {
     await refresher.refresh(feeds, deadline)
     // A call that joined a longer refresh leaves the one notification to that.
     if (!refresher.progress.get()) await announce()
+    // A page that fails is tried again at the next refresh, and the show's list gives the reason.
+    for (const { id, isSerial } of feeds) if (isSerial) await parts.olderPages.loadBeginning(id).catch(() => 0)
     if (feeds.length > 0) await followShowOptions(db, clock.trustedNow())
   }
 

@@ -114,6 +114,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
 
   const ingest = createIngest({ db, clock })
   const refresher = createRefresher({ db, http, ingest, logins, clock, network })
+  const olderPages = createOlderPages({ db, http, ingest, logins })
   const subscriptions = createSubscriptions({ db, http, ingest, logins, clock })
   const notifications = createNotifications({ db, notifier, onScreen, report })
   const directory = createDirectory(db, device)
@@ -126,6 +127,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     db,
     settings,
     refresher,
+    olderPages,
     queue,
     cache,
     cleanUp,
@@ -145,7 +147,7 @@ async function createServices(device: Device, settings: SettingsService): Promis
     subscriptions,
     notifications,
     directory,
-    olderPages: createOlderPages({ db, http, ingest, logins }),
+    olderPages,
     finder: createFinder({ subscriptions, directory, clock }),
     imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
     opml: createOpml(db, sharing),

@@ -1,6 +1,9 @@
+import { useEffect, useEffectEvent } from 'react'
+
 import { useServices } from '@/src/context/Services'
 import type { Feed } from '@/src/types/records'
 
+import type { ItemListState } from './useItemList'
 import { useTask } from './useTask'
 
 export interface OlderItems {
@@ -10,8 +13,15 @@ export interface OlderItems {
   error: unknown
 }
 
-/** The items on a feed's older pages, which are fetched only when the user reaches the end of its list. */
-export function useOlderItems(feed: Pick<Feed, 'id' | 'olderUrl'> | null | undefined): OlderItems {
-  const { start, isRunning, error } = useTask(useServices().olderPages.loadOlder)
-  return { hasMore: !!feed?.olderUrl, load: () => void (feed?.olderUrl && start(feed.id)), isLoading: isRunning, error }
+/** Brings a feed's older pages into its list when asked to. A serial's come at once, since it begins on the last of them. */
+export function useOlderItems(feed: Feed | undefined, list: ItemListState): OlderItems {
+  const { olderPages } = useServices()
+  const { start, isRunning, error } = useTask(({ id, isSerial }: Feed): Promise<unknown> =>
+    (isSerial ? olderPages.loadBeginning(id) : olderPages.loadOlder(id)).finally(list.reload)
+  )
+  const load = (): void => void (feed?.olderUrl && start(feed))
+  const serialId = feed?.isSerial && feed.id
+  const onSerialOpened = useEffectEvent(load)
+  useEffect(() => void (serialId && onSerialOpened()), [serialId])
+  return { hasMore: !!feed?.olderUrl || isRunning, load, isLoading: isRunning, error }
 }

@@ -11,6 +11,7 @@ import { useConfigureFeeds, useFolders } from '@/src/hooks/feeds'
 import { useBulkMarks } from '@/src/hooks/marks'
 import { useFeedCommands, useFolderCommands } from '@/src/hooks/organizing'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { usePlayedMarks } from '@/src/hooks/shows'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
 
@@ -55,6 +56,8 @@ export function RenameFeedDialog({ feed }: { feed: Feed }): ReactNode {
 
 export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
+  const markAll = useMarkAllAction({ kind: 'feed', id: feed.id })
+  const { markShow } = usePlayedMarks()
   const { setHidden, contents, remove } = useFeedCommands(feed.id)
   const attempt = useAttempt()
 
@@ -84,7 +87,7 @@ export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
     <ActionSheet
       title={feed.title}
       actions={[
-        useMarkAllAction({ kind: 'feed', id: feed.id }),
+        feed.isShow ? { ...markAll, label: t('podcasts.markAll'), onPress: () => markShow(feed.id) } : markAll,
         usePackAction({ kind: 'feed', id: feed.id }),
         { icon: 'pencil-outline', label: t('common.rename'), onPress: () => showOverlay(<RenameFeedDialog feed={feed} />) },
         { icon: 'folder-move-outline', label: t('folders.moveTo'), onPress: () => showOverlay(<MoveFeedDialog feed={feed} />) },

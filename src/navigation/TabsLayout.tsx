@@ -11,6 +11,7 @@ import { layout } from '@/src/theme/layout'
 
 const TABS = [
   { name: '(feeds)', label: 'feeds.title', focusedIcon: 'rss-box', unfocusedIcon: 'rss' },
+  { name: 'podcasts', label: 'add.podcasts', focusedIcon: 'podcast', unfocusedIcon: 'podcast' },
   { name: 'starred', label: 'starred.title', focusedIcon: 'star', unfocusedIcon: 'star-outline' },
   { name: 'downloads', label: 'downloads.title', focusedIcon: 'arrow-down-circle', unfocusedIcon: 'arrow-down-circle-outline' },
   { name: 'settings', label: 'settings.title', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 export const TARGET_SIZE = 48
-const COLUMN_WIDTH = 720
+export const COLUMN_WIDTH = 720
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

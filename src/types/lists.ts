@@ -12,6 +12,7 @@ export type Scope = FeedScope | { kind: 'library' | 'shows' | 'starred' | 'ready
 export interface ListQuery {
   scope: Scope
   kind?: ItemKind
+  season?: number
   /** Words to search for. Results are always newest first. */
   text?: string
   state?: {
@@ -23,6 +24,9 @@ export interface ListQuery {
   }
   sort: Sort
 }
+
+/** The mark that dims a row, and that a swipe sets. Lists of episodes go by `played`. */
+export type RowMark = 'read' | 'played'
 
 /** The last row of a page, from which the next page goes on. */
 export interface Cursor {
@@ -68,6 +72,7 @@ export interface ListFacts {
 /** Which actions would change some of the selected items. */
 export interface SelectionFacts {
   hasUnread: boolean
+  hasUnplayed: boolean
   hasUnstarred: boolean
   episodeIds: string[]
 }

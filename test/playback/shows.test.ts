@@ -82,6 +82,9 @@ describe('any other show', () => {
     expect(await start()).toBe('1')
     await app.device.clock.advance(MINUTE)
     await markPlayed('3')
+    expect(await start()).toBe('1')
+    await app.play('3')
+    await app.device.audio.finish()
     expect(await start()).toBe('2')
   })
 

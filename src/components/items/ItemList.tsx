@@ -12,6 +12,7 @@ import type { ItemListState } from '@/src/hooks/useItemList'
 import { useNow } from '@/src/hooks/useNow'
 import { openReader } from '@/src/hooks/useReaderOrder'
 import { layout } from '@/src/theme/layout'
+import type { RowMark } from '@/src/types/lists'
 import type { Item } from '@/src/types/records'
 import { problemOf } from '@/src/utils/failure'
 
@@ -29,6 +30,7 @@ import { useListPlace, useMarkOnScroll } from './useListScroll'
 
 interface Props {
   list: ItemListState
+  mark?: RowMark
   empty: ReactElement
   header?: ReactElement | null
   /** Shown under the last row, once that has loaded. */
@@ -50,7 +52,7 @@ function DateLine({ kind, time }: DateHeading): ReactNode {
   )
 }
 
-export function ItemList({ list, empty, header, footer, isBusy, refreshControl, extraActions, onScroll }: Props): ReactNode {
+export function ItemList({ list, mark = 'read', empty, header, footer, isBusy, refreshControl, extraActions, onScroll }: Props): ReactNode {
   const { t } = useTranslation()
   const [{ listLayout }] = useSettings()
   const selection = use(SelectionContext)
@@ -68,7 +70,12 @@ export function ItemList({ list, empty, header, footer, isBusy, refreshControl, 
   if (error) return <ErrorState problem={problemOf(error)} onRetry={list.restart} />
   if (!items || hasRunDry || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
 
-  const look = { isOwnFeed: source.scope.kind === 'feed', isCompact: listLayout === 'compact', dating: datingOf(source) ?? 'publishedAt' }
+  const look = {
+    mark,
+    isOwnFeed: source.scope.kind === 'feed',
+    isCompact: listLayout === 'compact',
+    dating: datingOf(source) ?? 'publishedAt'
+  }
 
   function open(item: Item): void {
     if (selection?.ids) selection.toggle(item.id)
@@ -80,7 +87,7 @@ export function ItemList({ list, empty, header, footer, isBusy, refreshControl, 
     const select: Actions = [
       selection && { icon: 'checkbox-multiple-marked-outline', label: t('list.select'), onPress: () => selection.start([item.id]) }
     ]
-    showOverlay(<ItemSheet item={item} extra={[...select, ...(extraActions?.(item) ?? [])]} />)
+    showOverlay(<ItemSheet item={item} mark={mark} extra={[...select, ...(extraActions?.(item) ?? [])]} />)
   }
 
   return (
@@ -107,7 +114,7 @@ export function ItemList({ list, empty, header, footer, isBusy, refreshControl, 
         onEndReachedThreshold={2}
         onScroll={({ nativeEvent }) => {
           noticeScroll()
-          if (!selection?.ids) markPassed()
+          if (!selection?.ids && mark === 'read') markPassed()
           onScroll?.(nativeEvent.contentOffset.y)
         }}
         keyboardShouldPersistTaps="handled"

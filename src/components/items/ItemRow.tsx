@@ -34,16 +34,24 @@ interface Props extends RowLook {
 export function ItemRow(props: Props): ReactNode {
   const item = useItem(props.listed.id, props.listed)
   // In History a row keeps the time that it is listed under.
-  return item && <PresentRow {...props} item={{ ...props.listed, ...item, openedAt: props.listed.openedAt }} />
+  return (
+    item && (
+      <PresentRow
+        {...props}
+        mark={item.kind === 'episode' ? props.mark : 'read'}
+        item={{ ...props.listed, ...item, openedAt: props.listed.openedAt }}
+      />
+    )
+  )
 }
 
-function PresentRow({ item, isOwnFeed, dating, isCompact, isSelected, onOpen, onMore }: Props & { item: ListedItem }): ReactNode {
+function PresentRow({ item, isOwnFeed, dating, mark, isCompact, isSelected, onOpen, onMore }: Props & { item: ListedItem }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const isStacked = useWindowDimensions().fontScale > STACKED_FROM_FONT_SCALE
-  const picture = usePicture(isCompact || (isOwnFeed && !item.hasOwnPicture) ? {} : item)
-  const label = useRowLabel(item, dating)
-  const { read, star } = useMarkActions(item)
+  const picture = usePicture(isCompact || (isOwnFeed && (mark === 'played' || !item.hasOwnPicture)) ? {} : item)
+  const label = useRowLabel(item, { dating, mark })
+  const { [mark]: finish, star } = useMarkActions(item)
   const more: Action = { icon: 'dots-vertical', label: t('common.more'), onPress: () => onMore(item) }
   const isSelecting = isSelected !== undefined
   // A result needs room to show why it was found, and large text the whole width.
@@ -55,19 +63,19 @@ function PresentRow({ item, isOwnFeed, dating, isCompact, isSelected, onOpen, on
   )
 
   const content = isSlim ? (
-    <CompactSummary item={item} isOwnFeed={isOwnFeed} dating={dating} trailing={tick} />
+    <CompactSummary item={item} isOwnFeed={isOwnFeed} dating={dating} mark={mark} trailing={tick} />
   ) : (
     <View style={!isStacked && styles.sideBySide}>
-      {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item.read && styles.faded]} />}
+      {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item[mark] && styles.faded]} />}
       <View style={[styles.texts, !isStacked && layout.fill, plays && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1) }]}>
-        <ItemSummary item={item} isOwnFeed={isOwnFeed} dating={dating} />
+        <ItemSummary item={item} isOwnFeed={isOwnFeed} dating={dating} mark={mark} />
       </View>
       <View style={styles.tick}>{tick}</View>
     </View>
   )
 
   return (
-    <SwipeRow leading={read} trailing={star} isEnabled={!isSelecting}>
+    <SwipeRow leading={finish} trailing={star} isEnabled={!isSelecting}>
       {(isSwiping) => (
         <View
           role="article"
@@ -76,7 +84,7 @@ function PresentRow({ item, isOwnFeed, dating, isCompact, isSelected, onOpen, on
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelected}
             aria-label={label}
-            {...screenReaderActions([read, star, more])}
+            {...screenReaderActions([finish, star, more])}
             onPress={singleTap({ onPress: () => isSwiping || onOpen(item) })}
             onLongPress={() => isSwiping || (isSelecting ? onOpen : onMore)(item)}>
             {content}

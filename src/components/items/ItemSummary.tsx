@@ -6,7 +6,7 @@ import { Icon, useTheme } from 'react-native-paper'
 import { useFormat } from '@/src/context/Interface'
 import { useNow } from '@/src/hooks/useNow'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
-import type { Excerpt, ListedItem } from '@/src/types/lists'
+import type { Excerpt, ListedItem, RowMark } from '@/src/types/lists'
 import type { Item } from '@/src/types/records'
 
 import { OutsideText, Text } from '../Text'
@@ -25,17 +25,17 @@ export interface RowLook {
   /** In a feed's own list, a line of summary takes the place of its name and cover. */
   isOwnFeed: boolean
   dating: 'publishedAt' | 'openedAt'
+  mark: RowMark
 }
 
 /** All that a row shows, as one label for screen readers. */
-export function useRowLabel(item: Item, dating: RowLook['dating'] = 'publishedAt'): string {
+export function useRowLabel(item: Item, { dating, mark }: Omit<RowLook, 'isOwnFeed'>): string {
   const { t } = useTranslation()
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item[dating], useNow())
   const download = item.cachedState !== 'none' && t(`downloads.state.${DOWNLOAD_BADGES[item.cachedState].state}`)
-  return [title, item.sourceName, numbering, age, !item.read && t('item.unread'), item.starred && t('item.starred'), download]
-    .filter(Boolean)
-    .join(', ')
+  const standing = !item[mark] && t(mark === 'read' ? 'item.unread' : 'podcasts.unplayedOnly')
+  return [title, item.sourceName, numbering, age, standing, item.starred && t('item.starred'), download].filter(Boolean).join(', ')
 }
 
 function Highlighted({ before, match, after }: Excerpt): ReactNode {
@@ -54,7 +54,7 @@ function UnreadDot({ isShown }: { isShown: boolean }): ReactNode {
   return <View style={[styles.dot, isShown && { backgroundColor: colors.primary }]} />
 }
 
-function Badges({ item: { starred, cachedState }, hasButton }: { item: Item; hasButton?: boolean }): ReactNode {
+export function Badges({ item: { starred, cachedState }, hasButton }: { item: Item; hasButton?: boolean }): ReactNode {
   const { colors } = useTheme()
   const download = cachedState !== 'none' && !(hasButton && cachedState !== 'textOnly') && DOWNLOAD_BADGES[cachedState]
   return (
@@ -66,7 +66,7 @@ function Badges({ item: { starred, cachedState }, hasButton }: { item: Item; has
 }
 
 /** The words and badges of a row. */
-export function ItemSummary({ item, isOwnFeed, dating }: RowLook & { item: ListedItem }): ReactNode {
+export function ItemSummary({ item, isOwnFeed, dating, mark }: RowLook & { item: ListedItem }): ReactNode {
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item[dating], useNow())
   const { excerpt, summary } = item
@@ -75,11 +75,11 @@ export function ItemSummary({ item, isOwnFeed, dating }: RowLook & { item: Liste
   // An untitled post is headed by its opening words already.
   const showsSummary = isOwnFeed && !excerpt && !!summary && !summary.startsWith(title.replace(/…$/, ''))
   const origin = isOwnFeed ? numbering : item.sourceName
-  const lesser = item.read ? 'dimmed' : 'onSurfaceVariant'
+  const lesser = item[mark] ? 'dimmed' : 'onSurfaceVariant'
 
   return (
     <>
-      <OutsideText text={title} variant="bodyLarge" tone={item.read ? 'dimmed' : 'onSurface'} style={styles.title}>
+      <OutsideText text={title} variant="bodyLarge" tone={item[mark] ? 'dimmed' : 'onSurface'} style={styles.title}>
         {excerpt && isMatchInTitle ? <Highlighted {...excerpt} /> : title}
       </OutsideText>
       {excerpt && !isMatchInTitle && (
@@ -93,7 +93,7 @@ export function ItemSummary({ item, isOwnFeed, dating }: RowLook & { item: Liste
         </OutsideText>
       )}
       <View style={[layout.row, styles.facts, item.kind === 'article' && styles.besideButton]}>
-        {!item.read && <UnreadDot isShown />}
+        {!item[mark] && <UnreadDot isShown />}
         {!!origin && (
           <OutsideText variant="labelMedium" tone={lesser} numberOfLines={1} style={[layout.shrink, styles.tight]}>
             {origin}
@@ -109,22 +109,22 @@ export function ItemSummary({ item, isOwnFeed, dating }: RowLook & { item: Liste
 }
 
 /** The same in the height of one target, with the facts in a column at the far end. */
-export function CompactSummary({ item, isOwnFeed, dating, trailing }: RowLook & { item: Item; trailing: ReactNode }): ReactNode {
+export function CompactSummary({ item, isOwnFeed, dating, mark, trailing }: RowLook & { item: Item; trailing: ReactNode }): ReactNode {
   const { colors } = useTheme()
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item[dating], useNow())
   const origin = isOwnFeed ? numbering : item.sourceName
   return (
     <View style={[layout.row, styles.compact]}>
-      <UnreadDot isShown={!item.read} />
-      <OutsideText tone={item.read ? 'dimmed' : 'onSurface'} numberOfLines={2} style={[layout.fill, styles.compactTitle]}>
+      <UnreadDot isShown={!item[mark]} />
+      <OutsideText tone={item[mark] ? 'dimmed' : 'onSurface'} numberOfLines={2} style={[layout.fill, styles.compactTitle]}>
         {title}
       </OutsideText>
       <Badges item={item} />
       {item.kind === 'episode' && <Icon source="headphones" size={16} color={colors.onSurfaceVariant} />}
       <View style={[styles.column, !!origin && styles.named]}>
         {!!origin && (
-          <OutsideText variant="labelMedium" tone={item.read ? 'dimmed' : 'onSurfaceVariant'} numberOfLines={1} style={styles.tight}>
+          <OutsideText variant="labelMedium" tone={item[mark] ? 'dimmed' : 'onSurfaceVariant'} numberOfLines={1} style={styles.tight}>
             {origin}
           </OutsideText>
         )}

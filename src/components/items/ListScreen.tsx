@@ -5,6 +5,7 @@ import { showOverlay } from '@/src/context/overlays'
 import { useSettings } from '@/src/hooks/observed'
 import type { ItemListState } from '@/src/hooks/useItemList'
 import { type Selection, useSelection } from '@/src/hooks/useSelection'
+import type { RowMark } from '@/src/types/lists'
 
 import type { Action, Actions } from '../controls/action'
 import { ChoiceDialog } from '../overlays/dialogs'
@@ -22,7 +23,9 @@ interface Props extends Partial<ComponentProps<typeof Screen>> {
   /** Heads the menu, and the screen unless there is a `title`. */
   name: string
   isCovering?: boolean
-  filters: Filter[]
+  mark?: RowMark
+  /** Left out by a list that has its chips in its own header. */
+  filters?: Filter[]
   /** Buttons beside the chips. */
   filterActions?: Actions
   menu?: Actions
@@ -31,7 +34,18 @@ interface Props extends Partial<ComponentProps<typeof Screen>> {
 }
 
 /** What every screen with an `ItemList` has around it: Search, a menu, chips, and the bars for selecting. */
-export function ListScreen({ list, name, isCovering, filters, filterActions, menu = [], above, children, ...screen }: Props): ReactNode {
+export function ListScreen({
+  list,
+  name,
+  isCovering,
+  mark,
+  filters,
+  filterActions,
+  menu = [],
+  above,
+  children,
+  ...screen
+}: Props): ReactNode {
   const { t } = useTranslation()
   const [{ listLayout }, update] = useSettings()
   const layouts = useLayoutChoices()
@@ -66,7 +80,11 @@ export function ListScreen({ list, name, isCovering, filters, filterActions, men
   return (
     <Frame {...toolbar}>
       {above}
-      {ids?.size ? <SelectionBar ids={[...ids]} onDone={selection.end} /> : <FilterBar filters={filters} actions={filterActions} />}
+      {ids?.size ? (
+        <SelectionBar ids={[...ids]} mark={mark} onDone={selection.end} />
+      ) : (
+        (filters || ids) && <FilterBar filters={filters ?? []} actions={filterActions} />
+      )}
       <SelectionContext value={selection}>{children}</SelectionContext>
     </Frame>
   )

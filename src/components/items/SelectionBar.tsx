@@ -3,22 +3,27 @@ import { useTranslation } from 'react-i18next'
 
 import { useDownloadActions } from '@/src/components/downloads/useDownloadAction'
 import { useBulkMarks } from '@/src/hooks/marks'
+import { usePlayedMarks } from '@/src/hooks/shows'
 import { useQueueAll, useSelectionFacts } from '@/src/hooks/useSelection'
+import type { RowMark } from '@/src/types/lists'
 
 import { type Filter, FilterBar } from './FilterBar'
 
 /** What can be done with the selected items. Each action ends the selection. */
-export function SelectionBar({ ids, onDone }: { ids: string[]; onDone(): void }): ReactNode {
+export function SelectionBar({ ids, mark, onDone }: { ids: string[]; mark?: RowMark; onDone(): void }): ReactNode {
   const { t } = useTranslation()
   const { setRead, setStarred } = useBulkMarks()
+  const { setPlayed } = usePlayedMarks()
   const { download } = useDownloadActions(ids)
   const queueAll = useQueueAll()
   const facts = useSelectionFacts(ids)
   if (!facts) return <FilterBar filters={[]} />
 
-  const { hasUnread, hasUnstarred, episodeIds } = facts
+  const { hasUnread, hasUnplayed, hasUnstarred, episodeIds } = facts
   const actions: Filter[] = [
-    { label: t(hasUnread ? 'item.markRead' : 'item.markUnread'), onPress: () => setRead(ids, hasUnread) },
+    mark === 'played' && episodeIds.length > 0
+      ? { label: t(hasUnplayed ? 'podcasts.markPlayed' : 'podcasts.markUnplayed'), onPress: () => setPlayed(ids, hasUnplayed) }
+      : { label: t(hasUnread ? 'item.markRead' : 'item.markUnread'), onPress: () => setRead(ids, hasUnread) },
     { label: t(hasUnstarred ? 'item.star' : 'item.unstar'), onPress: () => setStarred(ids, hasUnstarred) },
     download,
     ...(episodeIds.length > 0 ? [{ label: t('upNext.playLast'), onPress: () => queueAll(episodeIds) }] : [])

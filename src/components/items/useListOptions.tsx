@@ -45,7 +45,8 @@ export function useLayoutChoices(): Choice<Settings['listLayout']>[] {
 export function useListOptions(scope: Scope, text?: string): ListOptions {
   const { t } = useTranslation()
   const [{ hideRead }, update] = useSettings()
-  const [sort, setSort] = useListSort(scope)
+  const unplayed = scope.kind === 'shows' && text === undefined
+  const [sort, setSort] = useListSort(scope, unplayed ? 'dateDesc' : undefined)
   const choices = useSortChoices()
   const [choice, setChoice] = useState<Chosen & { listKey?: string }>({})
   const listKey = keyOfScope(scope)
@@ -55,7 +56,7 @@ export function useListOptions(scope: Scope, text?: string): ListOptions {
   const clearFilters = (): void => setChoice({})
 
   const unread = hideRead && !downloaded && text === undefined && isFeedScope(scope)
-  const query: ListQuery = { scope, text, kind, sort: sort ?? 'dateDesc', state: { unread, downloaded, muted } }
+  const query: ListQuery = { scope, text, kind, sort: sort ?? 'dateDesc', state: { unread, unplayed, downloaded, muted } }
   const list = useItemList(query, !!sort)
   const { hasBothKinds, mutedCount = 0 } = useListFacts(query) ?? {}
   const ofKind = (value: ItemKind): Filter => ({
@@ -69,7 +70,7 @@ export function useListOptions(scope: Scope, text?: string): ListOptions {
     ...{ list, query, mutedCount, clearFilters },
     filters: [
       { label: t('list.all'), isOn: !kind && !downloaded && !muted, onPress: clearFilters },
-      ...(hasBothKinds || kind ? [ofKind('article'), ofKind('episode')] : []),
+      ...((hasBothKinds && !unplayed) || kind ? [ofKind('article'), ofKind('episode')] : []),
       ...(scope.kind === 'ready'
         ? []
         : [{ label: t('downloads.state.done'), isOn: !!downloaded, onPress: () => choose({ downloaded: !downloaded }) }]),

@@ -1,7 +1,7 @@
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed, Item } from '@/src/types/records'
 
-import { hasFile, IS_BEGUN, IS_FINISHED, IS_PACKED_AND_UNFINISHED, IS_READABLE } from './conditions'
+import { hasFile, IS_BEGUN, IS_FINISHED, IS_PACKED_AND_UNFINISHED, IS_READABLE, WAS_HEARD } from './conditions'
 import type { Db } from './database'
 import { feedsIn } from './feeds'
 import { idBefore } from './itemIds'
@@ -58,9 +58,9 @@ export function newestUnplayedEpisodes(db: Db, scope: FeedScope, perFeed: number
   return ofEachFeed(db, scope, 'NOT isSerial AND unplayed > 0', newest(UNPLAYED, perFeed, since), 'items.id DESC')
 }
 
-/** Each serial's next unplayed episodes, in order, going on from the one that was played last. The serial heard latest is first. */
+/** Each serial's next unplayed episodes, in order, going on from the one that was heard last. The serial heard latest is first. */
 export function nextOfSerials(db: Db, scope: FeedScope, perFeed: number): Promise<Candidate[]> {
-  const lastPlayed = `SELECT id FROM states WHERE feedId = source.id AND played ORDER BY playedAt DESC, id DESC LIMIT 1`
+  const lastPlayed = `SELECT id FROM states WHERE feedId = source.id AND ${WAS_HEARD} ORDER BY playedAt DESC, id DESC LIMIT 1`
   const picks = `SELECT id ${UNPLAYED} AND id > coalesce((${lastPlayed}), ${idBefore(-Infinity)}) ORDER BY id LIMIT ${perFeed}`
   return ofEachFeed(db, scope, 'isSerial', picks, '(SELECT max(playedAt) FROM states WHERE feedId = source.id) DESC, items.id')
 }

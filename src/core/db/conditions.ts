@@ -11,6 +11,9 @@ const LENGTH_OF_A_NOTE = 500
 
 export const IS_BEGUN = 'playPositionSec + readProgress > 0'
 
+/** It was played here, and not just marked so to skip it. */
+export const WAS_HEARD = '(played AND states.openedAt > 0)'
+
 /** There is nothing left of it to read or play. */
 export const IS_FINISHED = `(iif(states.kind = 'episode', played, read) AND NOT ${IS_BEGUN})`
 

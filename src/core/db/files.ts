@@ -59,8 +59,13 @@ export async function attachFile(db: Db, itemId: string, role: 'text' | 'media',
 /** Gives a picture to every item that waits for it. */
 export function attachPicture(db: Db, url: string, path: string): Promise<void> {
   return db.transaction(async (tx) => {
-    const waiting = await tx.query<{ itemId: string }>(`DELETE FROM transfers WHERE url = ? AND ${IS_PICTURE} RETURNING itemId`, [url])
+    const waiting = await tx.query<{ itemId: string; part: string }>(
+      `DELETE FROM transfers WHERE url = ? AND ${IS_PICTURE} RETURNING itemId, part`,
+      [url]
+    )
     const ids = waiting.map(({ itemId }) => itemId)
+    const isNewArtwork = waiting.some(({ part }) => part === 'artwork') && (await storedPictures(tx, [url])).length === 0
+    if (isNewArtwork) tx.announce('feeds')
     await changeDownloads(tx, ids, () =>
       tx.query(`INSERT OR IGNORE INTO item_files SELECT *, 'picture', ?, ? FROM ${IDS}`, [url, path, ids])
     )

@@ -60,7 +60,7 @@ export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
 }
 
 export function itemsOf(list: PreparedList, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
-  const { scope, kind, text, state = {} } = list
+  const { scope, kind, season, text, state = {} } = list
   const feeds = feedsOf(scope)
   const storiesOnce = text === undefined && scope.kind !== 'feed' ? feeds : null
   const isIndex = typeof start === 'string'
@@ -80,6 +80,7 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
     `states.kind IN (${kind ? `'${kind}'` : "'article', 'episode'"})`,
     feeds ? `${feedId} IN (SELECT id FROM feeds WHERE ${feeds.where})` : `(starred = 1 OR NOT ${HAS_NO_FEED})`,
     OWN_LISTS[scope.kind]?.condition,
+    season !== undefined && `(SELECT season FROM items AS numbered WHERE numbered.id = states.id) = ${Number(season)}`,
     state.unplayed && "states.kind = 'episode' AND played = 0",
     state.downloaded && `+${IS_DOWNLOADED}`,
     storiesOnce && standsForItsStory(`other.muted = states.muted AND other.feedId IN (SELECT id FROM feeds WHERE ${storiesOnce.where})`),

@@ -136,6 +136,7 @@ export async function selectionFacts(db: Db, ids: string[]): Promise<SelectionFa
   const has = async (condition: string): Promise<boolean> => (await queryNumber(db, `SELECT 1 ${from} WHERE ${condition}`, [ids])) === 1
   return {
     hasUnread: await has('NOT read'),
+    hasUnplayed: await has("+kind = 'episode' AND NOT played"),
     hasUnstarred: await has('NOT starred'),
     episodeIds: await queryIds(db, `SELECT states.id ${from} WHERE +kind = 'episode' ORDER BY key`, [ids])
   }

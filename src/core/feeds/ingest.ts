@@ -19,6 +19,7 @@ import { kindOf } from '@/src/utils/kindOf'
 import { SECOND } from '@/src/utils/time'
 
 import { archiveIn } from './archive'
+import { withTiesByNumber } from './episodeOrder'
 import { type Arrival, compareKeys, type Match, matchEntries, withFingerprints } from './identity'
 
 const FULL_BATCH = { items: 200, characters: 500_000 }
@@ -104,7 +105,7 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
     await storeEdits(tx, feed, matches, clock.trustedNow())
 
     // An entry with no item was pruned, and stays away.
-    const added = matches
+    const arrived = matches
       .filter(({ entry }) => !entry || (entry.awaitedState && !entry.itemId))
       .map(({ item, entry }) => ({
         ...item,
@@ -112,6 +113,7 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
         read: (item.publishedAt ?? Infinity) < (feed.readBefore ?? -Infinity),
         ...entry?.awaitedState
       }))
+    const added = withTiesByNumber(arrived)
     const ids = await insertItems(tx, feed.id, added, supplyIds, clock.trustedNow())
     return added.map((item, index) => Object.assign(item, { id: ids[index] }))
   }

@@ -17,6 +17,8 @@ const NO_SUCH_PAGE = [404, 410]
 export interface OlderPages {
   /** Loads a feed's older pages until one adds items, and gives their number. A call made meanwhile joins that one. */
   loadOlder(feedId: string): Promise<number>
+  /** The same for a serial, which goes on towards the last page, where its story begins. */
+  loadBeginning(feedId: string): Promise<number>
 }
 
 export function createOlderPages({ db, http, ingest, logins }: { db: Db; http: Http; ingest: Ingest; logins: Logins }): OlderPages {
@@ -34,9 +36,9 @@ export function createOlderPages({ db, http, ingest, logins }: { db: Db; http: H
     }
   }
 
-  async function load(feedId: string): Promise<number> {
+  async function load(feedId: string, wanted: number): Promise<number> {
     let count = 0
-    for (let page = 0; page < PAGES_PER_CALL && count === 0; page++) {
+    for (let page = 0; page < PAGES_PER_CALL && count < wanted; page++) {
       const feed = await getFeed(db, feedId)
       if (!feed?.olderUrl || feed.deleted) break
       count = await loadPage(feed, feed.olderUrl)
@@ -44,11 +46,11 @@ export function createOlderPages({ db, http, ingest, logins }: { db: Db; http: H
     return count
   }
 
-  return {
-    loadOlder(feedId) {
-      const work = running.get(feedId) ?? load(feedId).finally(() => running.delete(feedId))
-      running.set(feedId, work)
-      return work
-    }
+  function loadOnce(feedId: string, wanted: number): Promise<number> {
+    const work = running.get(feedId) ?? load(feedId, wanted).finally(() => running.delete(feedId))
+    running.set(feedId, work)
+    return work
   }
+
+  return { loadOlder: (feedId) => loadOnce(feedId, 1), loadBeginning: (feedId) => loadOnce(feedId, Infinity) }
 }

@@ -2,9 +2,11 @@ import type { Db } from '@/src/core/db/database'
 import { requestDownloads } from '@/src/core/db/downloads'
 import { articlesAmong } from '@/src/core/db/enclosures'
 import { listIds, listPage } from '@/src/core/db/lists'
+import { setPlayed } from '@/src/core/db/played'
 import { termPatterns } from '@/src/core/db/searchTerms'
 import { holdForUndo, type Mark, setItemState, setMark } from '@/src/core/db/states'
 import { searchableItems } from '@/src/core/db/texts'
+import { takeFromUpNext } from '@/src/core/db/upNext'
 import type { Clock } from '@/src/types/device'
 import { PRIORITY } from '@/src/types/downloads'
 import type { Cursor, ItemPage, ListQuery } from '@/src/types/lists'
@@ -27,6 +29,7 @@ export interface Marked {
 export interface Library {
   page(list: ListQuery, cursor?: Cursor | null): Promise<ItemPage>
   setRead(itemIds: string[], read: boolean): Promise<Marked>
+  /** A played episode is also read, loses its place and leaves Up next, as when it is heard to its end. */
   setPlayed(itemIds: string[], played: boolean): Promise<Marked>
   /** A starred article is also queued for download. */
   setStarred(itemIds: string[], starred: boolean): Promise<Marked>
@@ -63,8 +66,13 @@ export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library 
 
   return {
     setRead: (itemIds, read) => mark(itemIds, 'read', read),
-    setPlayed: (itemIds, played) => mark(itemIds, 'played', played),
     setStarred: (itemIds, starred) => mark(itemIds, 'starred', starred),
+
+    async setPlayed(itemIds, played) {
+      const { ids, undo } = await setPlayed(db, itemIds, played, clock.now())
+      const queueAgain = played ? await takeFromUpNext(db, ids, clock.now()) : null
+      return { count: ids.length, undo: () => undo().then(queueAgain) }
+    },
 
     async markListRead(list, arrivedBy, olderThanDays) {
       const unread = { ...list, state: { ...list.state, unread: true } }

@@ -19,7 +19,7 @@ import { SourceRow } from './rows'
 
 const CHIPS_IN_VIEW = 12
 
-export function Shelves({ onSelect }: { onSelect(shelf: Choice<Shelf>): void }): ReactNode {
+export function Shelves({ onlyPodcasts, onSelect }: { onlyPodcasts: boolean; onSelect(shelf: Choice<Shelf>): void }): ReactNode {
   const { t } = useTranslation()
   const shelves = useShelves()
   if (!shelves) return <Spinner />
@@ -29,7 +29,7 @@ export function Shelves({ onSelect }: { onSelect(shelf: Choice<Shelf>): void }):
       const label = shelf.category ? categoryName(shelf.category) : t('add.allPodcasts')
       return { label, value: { label, value: shelf } }
     })
-  const siteShelves = shelves.filter(({ podcasts }) => !podcasts)
+  const siteShelves = onlyPodcasts ? [] : shelves.filter(({ podcasts }) => !podcasts)
   const podcastShelves = [{ category: null, podcasts: true }, ...shelves.filter(({ podcasts }) => podcasts)]
 
   return (
@@ -38,7 +38,12 @@ export function Shelves({ onSelect }: { onSelect(shelf: Choice<Shelf>): void }):
         {t('add.hint')}
       </Text>
       <ChipGroup title={t('add.sites')} choices={choicesOf(siteShelves)} foldAfter={CHIPS_IN_VIEW} onSelect={onSelect} />
-      <ChipGroup title={t('add.podcasts')} choices={choicesOf(podcastShelves)} foldAfter={CHIPS_IN_VIEW} onSelect={onSelect} />
+      <ChipGroup
+        title={t('add.podcasts')}
+        choices={choicesOf(podcastShelves)}
+        foldAfter={onlyPodcasts ? undefined : CHIPS_IN_VIEW}
+        onSelect={onSelect}
+      />
     </ScrollView>
   )
 }

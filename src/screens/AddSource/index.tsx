@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
@@ -25,6 +25,7 @@ function AddSource({ initialText }: { initialText: string }): ReactNode {
   const [typed, setTyped] = useState(initialText)
   const [lookups, setLookups] = useState(0)
   const [opened, setOpened] = useState<LookupTarget | null>(null)
+  const onlyPodcasts = useLocalSearchParams().shelf === 'podcasts'
   const [shelf, setShelf] = useState<Choice<Shelf> | null>(null)
   const words = useSettledText(typed).trim()
   const address = pastedAddress(typed)
@@ -72,7 +73,7 @@ function AddSource({ initialText }: { initialText: string }): ReactNode {
             </View>
           )}
           {openShelf && <Heading>{openShelf.label}</Heading>}
-          {wanted ? <Sources wanted={wanted} saysWhenEmpty={!address} /> : <Shelves onSelect={setShelf} />}
+          {wanted ? <Sources wanted={wanted} saysWhenEmpty={!address} /> : <Shelves onlyPodcasts={onlyPodcasts} onSelect={setShelf} />}
         </>
       )}
     </CoveringScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { Action, Actions } from '@/src/components/controls/action'
 import { ItemList } from '@/src/components/items/ItemList'
 import { ListScreen } from '@/src/components/items/ListScreen'
+import { OlderItemsButton } from '@/src/components/items/OlderItemsButton'
 import { useListOptions } from '@/src/components/items/useListOptions'
 import { usePackAction } from '@/src/components/pack/PackSheet'
 import { useRefresh } from '@/src/components/useRefresh'
@@ -11,6 +12,7 @@ import { showOverlay } from '@/src/context/overlays'
 import { useFeeds, useFolders } from '@/src/hooks/feeds'
 import { useListOpening, useNumberLeft } from '@/src/hooks/lists'
 import { useBulkMarks } from '@/src/hooks/marks'
+import { useOlderItems } from '@/src/hooks/useOlderItems'
 import { useScopeName } from '@/src/hooks/useScopeName'
 import { factLine } from '@/src/locales/format'
 import { FeedSheet, useFeedSettingsAction } from '@/src/navigation/FeedSheet'
@@ -19,9 +21,11 @@ import { useListScope } from '@/src/navigation/openList'
 import { GoHome } from '@/src/navigation/stacks'
 import { type FeedScope, totalOf } from '@/src/types/lists'
 import type { Feed, Item } from '@/src/types/records'
+import { keyOfScope } from '@/src/utils/scopeKey'
 
+import { Show } from '../Show'
 import { EmptyList, ListEnd } from './endings'
-import { FeedHeader } from './FeedHeader'
+import { FeedTrouble } from './FeedTrouble'
 import { NewItemsChip } from './NewItemsChip'
 import { ScopeTitle } from './ScopeTitle'
 
@@ -39,6 +43,7 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
   const options = useListOptions(scope)
   const { list, query, mutedCount } = options
   const left = useNumberLeft({ ...query, scope })
+  const older = useOlderItems(feed, list)
   const [isAtTop, setAtTop] = useState(true)
   const refresh = useRefresh(scope, () => isAtTop && list.restart())
   // Where read rows stay in the list, so does the reader's place.
@@ -79,15 +84,20 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
       ]}>
       <ItemList
         list={list}
-        header={feed?.lastFetchedAt ? <FeedHeader feed={feed} /> : null}
-        footer={left && <ListEnd scope={scope} markAll={totalOf(left) > 0 ? markings[0] : null} />}
+        header={feed?.lastFetchedAt ? <FeedTrouble feed={feed} /> : null}
+        footer={
+          <>
+            <OlderItemsButton {...older} />
+            {left && <ListEnd scope={scope} markAll={totalOf(left) > 0 ? markings[0] : null} />}
+          </>
+        }
         empty={<EmptyList scope={scope} options={options} refresh={refresh.action} feed={feed} />}
         isBusy={refresh.isRefreshing || marks.isMarking}
         refreshControl={refresh.pullControl}
         extraActions={markAbove}
         onScroll={(offset) => setAtTop(offset < NEAR_TOP)}
       />
-      <NewItemsChip list={list} isAtTop={isAtTop} />
+      {!older.isLoading && <NewItemsChip list={list} isAtTop={isAtTop} />}
     </ListScreen>
   )
 }
@@ -98,5 +108,6 @@ export function ArticleListScreen(): ReactNode {
   const feed = useFeeds()?.find(({ id }) => scope.kind === 'feed' && id === scope.id)
   useListOpening(scope, feed)
   if (name === null) return <GoHome />
-  return <ArticleList scope={scope} name={name ?? ''} feed={feed} />
+  if (feed?.isShow) return <Show id={feed.id} title={<ScopeTitle scope={scope} title={feed.title} />} />
+  return <ArticleList key={keyOfScope(scope)} scope={scope} name={name ?? ''} feed={feed} />
 }

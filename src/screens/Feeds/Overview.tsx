@@ -9,7 +9,6 @@ import { RoundIcon } from '@/src/components/RoundIcon'
 import { Text } from '@/src/components/Text'
 import { type IconName, useFormat } from '@/src/context/Interface'
 import { useItemCount } from '@/src/hooks/items'
-import { useUpNext } from '@/src/hooks/upNext'
 import type { KindCounts } from '@/src/types/lists'
 
 import { ContinueShelf } from './ContinueShelf'
@@ -22,7 +21,6 @@ export function Overview({ unread }: { unread: KindCounts }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const starred = useItemCount({ scope: { kind: 'starred' }, sort: 'dateDesc' }) ?? 0
-  const upNext = useUpNext()?.length ?? 0
   return (
     <>
       <View style={styles.card}>
@@ -39,15 +37,6 @@ export function Overview({ unread }: { unread: KindCounts }): ReactNode {
         onPress={() => router.navigate('/starred')}
       />
       <Row isDense label={t('history.title')} leading={iconOf('history')} onPress={() => router.navigate('/history')} />
-      {upNext > 0 && (
-        <Row
-          isDense
-          label={t('upNext.title')}
-          aria-label={`${t('upNext.title')}, ${t('units.items', { count: upNext })}`}
-          leading={iconOf('playlist-play')}
-          onPress={() => router.navigate('/up-next')}
-        />
-      )}
     </>
   )
 }

@@ -1,0 +1,3 @@
+export { ScreenStack as default } from '@/src/navigation/stacks'
+
+export const unstable_settings = { anchor: 'index' }

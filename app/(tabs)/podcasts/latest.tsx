@@ -1,0 +1,1 @@
+export { LatestEpisodesScreen as default } from '@/src/screens/LatestEpisodes'
