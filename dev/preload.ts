@@ -1,6 +1,7 @@
 // A phone has the whole app on it. The browser fetches these parts on first use, which would fail once it is offline.
 const PARTS = [
   () => import('@/src/core/articles/page/typeset'),
+  () => import('@/src/core/exchange/backup/version1'),
   () => import('@/src/core/http/cookies'),
   () => import('@/src/core/exchange/import/read')
 ]

@@ -59,3 +59,34 @@ test('a link to nothing leads home', async ({ app, page }) => {
     await expect(app.text('No feeds yet')).toBeVisible()
   }
 })
+
+test('the app opens after a reload in the middle of a long statement', async ({ app, dev, page }) => {
+  await dev.subscribe('news')
+  await page.evaluate(async () => {
+    const { db } = await window.haversack.runtime.services()
+    void db.query('WITH RECURSIVE serial (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM serial) SELECT count(*) FROM serial')
+    await new Promise((resolve) => setTimeout(resolve, 200))
+  })
+  await page.reload()
+  await expect(app.button(`${NEWS}, 5 unread`)).toBeVisible({ timeout: 30_000 })
+})
+
+test('a damaged library is repaired, and the log tells of it', async ({ app, dev, page }) => {
+  await dev.subscribe('news')
+  await page.evaluate(async () => {
+    const { db, backups } = await window.haversack.runtime.services()
+    await backups.saveIfDue()
+    await db.query('PRAGMA writable_schema = ON')
+    await db.query("UPDATE sqlite_schema SET sql = 'CREATE TABLE' WHERE name = 'feeds'")
+  })
+  await page.reload()
+  await expect(app.text('Your library is damaged')).toBeVisible()
+  await app.button('Repair').tap()
+  await expect(app.text('Backup restored')).toBeVisible()
+  await expect(app.button(`${NEWS}, 5 unread`)).toBeVisible()
+
+  await app.tab('Settings').tap()
+  await expect(app.button(/^Automatic backup/)).toBeVisible()
+  await app.button(/^About/).tap()
+  expect(await app.saveFile(/^Export error log/)).toContain('damagedDatabase')
+})

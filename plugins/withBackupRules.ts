@@ -1,22 +1,20 @@
 import { AndroidConfig, withAndroidManifest, withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins'
 import { join } from 'node:path'
 
-const exclusions = {
-  exclude: [
-    // Android stops backing up an app that holds over 25 MB.
-    { $: { domain: 'file', path: 'media' } },
-    // The key to these never leaves the phone, so a restored copy could not be read.
-    { $: { domain: 'sharedpref', path: 'SecureStore.xml' } }
-  ]
-}
+const excluded = (domain: string, ...paths: string[]): XML.XMLObject[] => paths.map((path) => ({ $: { domain, path } }))
 
-const RULE_FILES = {
+// The key to SecureStore never leaves the phone, so a restored copy could not be read.
+const transfer = { exclude: [...excluded('file', 'media', 'local'), ...excluded('sharedpref', 'SecureStore.xml')] }
+// Android stops backing up an app that holds over 25 MB, so the automatic backup stands in for the database.
+const cloud = { exclude: [...transfer.exclude, ...excluded('file', 'SQLite')] }
+
+export const RULE_FILES = {
   // Up to Android 11.
-  backup_rules: { 'full-backup-content': exclusions },
-  data_extraction_rules: { 'data-extraction-rules': { 'cloud-backup': exclusions, 'device-transfer': exclusions } }
+  backup_rules: { 'full-backup-content': cloud },
+  data_extraction_rules: { 'data-extraction-rules': { 'cloud-backup': cloud, 'device-transfer': transfer } }
 }
 
-/** Keeps downloads and passwords out of Android's backup. */
+/** Says what Android's backup leaves out. */
 const withBackupRules: ConfigPlugin = (config) => {
   const withFiles = withDangerousMod(config, [
     'android',

@@ -1,14 +1,18 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
-import { loadAsync } from 'expo-font'
+import { useFonts } from 'expo-font'
 import { ExpoRoot } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 
 import { InterfaceProvider } from '@/src/context/Interface'
+import { showNotice } from '@/src/context/overlays'
+import { RuntimeContext } from '@/src/context/Runtime'
 import { ServicesProvider, type Views } from '@/src/context/Services'
+import { useObserved } from '@/src/hooks/observed'
 import { i18n } from '@/src/locales/i18n'
-import { StartupFailedScreen } from '@/src/screens/Failed'
+import { RecoveringScreen, StartupFailedScreen } from '@/src/screens/Failed'
+import { Failure } from '@/src/utils/failure'
 import type { Runtime, Services } from './core/services'
 
 void SplashScreen.preventAutoHideAsync()
@@ -18,27 +22,45 @@ const routes = require.context('../app', true, /\.tsx?$/)
 type Start = PromiseSettledResult<Services>
 
 async function startUp(runtime: Runtime): Promise<Start> {
-  const [services] = await Promise.allSettled([runtime.services(), loadAsync(MaterialCommunityIcons.font)])
-  return services
+  return (await Promise.allSettled([runtime.services()]))[0]
+}
+
+function Started({ services, views }: { services: Services; views: Views }): ReactNode {
+  const { db, recovered } = services
+  const isDamaged = useObserved(db.isDamaged)
+  const [isRepairPutOff, setRepairPutOff] = useState(false)
+  useEffect(() => {
+    if (recovered) showNotice(i18n.t(recovered === 'whole' ? 'settings.restored' : 'startup.restoredInPart'))
+  }, [recovered])
+
+  // Damage that only work in the background meets would otherwise never lead to Repair.
+  if (isDamaged && !isRepairPutOff)
+    return <StartupFailedScreen error={new Failure('damagedDatabase')} retry={async () => setRepairPutOff(true)} />
+  return (
+    <ServicesProvider services={services} views={views}>
+      <ExpoRoot context={routes} />
+    </ServicesProvider>
+  )
 }
 
 export function App({ runtime, views }: { runtime: Runtime; views: Views }): ReactNode {
   const [start, setStart] = useState<Start | null>(null)
+  const hasTriedFont = useFonts(MaterialCommunityIcons.font).some(Boolean)
+  const recoveredShare = useObserved(runtime.recoveredShare)
+  const isReady = hasTriedFont && (start !== null || recoveredShare !== null)
   useEffect(() => void startUp(runtime).then(setStart), [runtime])
-  useEffect(() => void (start && SplashScreen.hide()), [start])
-  if (!start) return null
+  useEffect(() => void (isReady && SplashScreen.hide()), [isReady])
+  if (!isReady) return null
 
   return (
-    <I18nextProvider i18n={i18n}>
-      <InterfaceProvider settings={runtime.settings}>
-        {start.status === 'fulfilled' ? (
-          <ServicesProvider services={start.value} views={views}>
-            <ExpoRoot context={routes} />
-          </ServicesProvider>
-        ) : (
-          <StartupFailedScreen error={start.reason} retry={() => startUp(runtime).then(setStart)} />
-        )}
-      </InterfaceProvider>
-    </I18nextProvider>
+    <RuntimeContext value={runtime}>
+      <I18nextProvider i18n={i18n}>
+        <InterfaceProvider settings={runtime.settings}>
+          {!start && <RecoveringScreen share={recoveredShare ?? 0} />}
+          {start?.status === 'fulfilled' && <Started services={start.value} views={views} />}
+          {start?.status === 'rejected' && <StartupFailedScreen error={start.reason} retry={() => startUp(runtime).then(setStart)} />}
+        </InterfaceProvider>
+      </I18nextProvider>
+    </RuntimeContext>
   )
 }

@@ -22,7 +22,7 @@ function forget(path: string): void {
 const read = async (path: string): Promise<File> => (await fileAt(path)).getFile()
 const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer())
 
-export const files: Files = {
+export const documents: Files = {
   size: (path) =>
     whenWritten(path)
       .then(() => read(path))
@@ -58,4 +58,19 @@ export const files: Files = {
     blobUrls.set(path, url)
     return url
   }
+}
+
+const MEDIA = 'media/'
+
+export const files: Files = {
+  size: (path) => documents.size(MEDIA + path),
+  list: async (folder) => (await documents.list(MEDIA + folder)).map((path) => path.slice(MEDIA.length)),
+  readText: (path) => documents.readText(MEDIA + path),
+  readBase64: (path) => documents.readBase64(MEDIA + path),
+  readBytes: (path, start, count) => documents.readBytes(MEDIA + path, start, count),
+  write: (path, bytes) => documents.write(MEDIA + path, bytes),
+  append: (path, bytes) => documents.append(MEDIA + path, bytes),
+  move: (from, to) => documents.move(MEDIA + from, MEDIA + to),
+  remove: (path) => documents.remove(MEDIA + path),
+  uri: (path) => documents.uri(MEDIA + path)
 }

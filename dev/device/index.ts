@@ -15,7 +15,7 @@ import { movable } from './clock'
 import { keepCoveredScreensLaidOut } from './coveredScreens'
 import { createDownloader } from './downloader'
 import { createRelayedFetch } from './fetch'
-import { files } from './files'
+import { documents, files } from './files'
 import { network, systemSeesInternet } from './network'
 import { notifier } from './notifier'
 import { switchable } from './onScreen'
@@ -24,7 +24,7 @@ import { secrets } from './secrets'
 import { sharing } from './sharing'
 import { slowable } from './slowFetch'
 import { speech } from './speech'
-import { openSql } from './sql'
+import { deleteSql, openSql } from './sql'
 import { openSqlFile } from './sqlFile'
 import { createVideo } from './video'
 
@@ -43,12 +43,14 @@ export function createBrowserDevice(): BrowserDevice {
     views: { Page, Video: video.View },
     device: {
       openSql,
+      deleteSql,
       openSqlFile,
       settingsStore,
       secrets,
       fetch,
       files,
       downloader: createDownloader(fetch, files),
+      documents,
       audio: createBrowserAudio(),
       video: video.player,
       speech,
@@ -62,7 +64,8 @@ export function createBrowserDevice(): BrowserDevice {
       sharing,
       clock: movable(createClock(onScreen)),
       catalog,
-      systemLanguages
+      systemLanguages,
+      restart: async () => location.reload()
     }
   }
 }

@@ -4,12 +4,12 @@ const writer = new Worker('/files-worker.js')
 const writes = new Map<string, Promise<void>>()
 const folders = new Map<string, FileSystemDirectoryHandle>()
 
-/** A folder under the media folder, in the browser's private file system. */
+/** A folder in the browser's private file system. */
 export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   const known = folders.get(path)
   if (known) return known
   let folder = await navigator.storage.getDirectory()
-  for (const name of ['media', ...path.split('/').filter(Boolean)]) folder = await folder.getDirectoryHandle(name, { create })
+  for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, { create })
   folders.set(path, folder)
   return folder
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 
 import { routeForLink } from '@/src/core/exchange/incomingLinks'
 import { copy } from '@/src/device/clipboard'
-import { pickFile } from '@/src/device/pickFile'
+import { pickDocument } from '@/src/device/pickFile'
 import type { Sharing } from '@/src/types/device'
 
 import { record } from '../log'
@@ -45,5 +45,12 @@ export const sharing: Sharing = {
     record('export', name)
   },
   takeIncoming: () => incoming.splice(0),
-  pickFile
+  async pickFile() {
+    const file = (await pickDocument())?.file
+    if (!file) return null
+    return {
+      size: file.size,
+      bytes: async (start = 0, count = file.size) => new Uint8Array(await file.slice(start, start + count).arrayBuffer())
+    }
+  }
 }

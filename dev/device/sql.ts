@@ -19,16 +19,22 @@ const turn = new Promise<void>((resolve) => {
   })
 })
 
-let connection: Promise<SqlConnection> | undefined
+type Connection = SqlConnection & { startOver(): Promise<void> }
 
-export function openSql(): Promise<SqlConnection> {
+let connection: Promise<Connection> | undefined
+
+export function openSql(): Promise<Connection> {
   return (connection ??= turn.then(connect))
 }
 
-async function connect(): Promise<SqlConnection> {
+export async function deleteSql(): Promise<void> {
+  await (await openSql()).startOver()
+}
+
+async function connect(): Promise<Connection> {
   const worker = new Worker('/sqlite-worker.js', { type: 'module' })
 
-  function ask<Result>(operation: 'open' | 'exec' | 'all', sql?: string, params?: SqlValue[]): Promise<Result> {
+  function ask<Result>(operation: 'open' | 'startOver' | 'exec' | 'all', sql?: string, params?: SqlValue[]): Promise<Result> {
     const { port1: replies, port2 } = new MessageChannel()
     return new Promise<Result>((resolve, reject) => {
       replies.onmessage = ({ data }) => ('error' in data ? reject(new Error(data.error)) : resolve(data.result))
@@ -44,5 +50,5 @@ async function connect(): Promise<SqlConnection> {
     connection = undefined
     throw error
   }
-  return { exec: (sql) => ask('exec', sql), all: (sql, params) => ask('all', sql, params) }
+  return { exec: (sql) => ask('exec', sql), all: (sql, params) => ask('all', sql, params), startOver: () => ask('startOver') }
 }

@@ -1,6 +1,7 @@
 import type { Database } from './db/database'
 import { listFeeds } from './db/feeds'
 import { upgradeItems } from './db/upgrade'
+import type { Backups } from './exchange/backup/backups'
 import { followShowOptions } from './offline/automatic'
 import type { Cache } from './offline/cache'
 import type { Packer } from './offline/packer'
@@ -44,12 +45,14 @@ interface Parts extends Pick<Device, 'network' | 'onScreen' | 'background'> {
   cache: Cache
   cleanUp: CleanUp
   packer: Packer
+  backups: Backups
   clock: CheckedClock
   report(error: unknown): void
 }
 
 export function createScheduler(parts: Parts): Scheduler {
-  const { db, settings, refresher, notifications, queue, cache, cleanUp, packer, clock, network, onScreen, background, report } = parts
+  const { db, settings, refresher, notifications, queue, cache, cleanUp, packer, backups, clock, network, onScreen, background, report } =
+    parts
   let hasInterface = false
   let recovery: Promise<void> | undefined
 
@@ -84,7 +87,7 @@ export function createScheduler(parts: Parts): Scheduler {
       if (!hasInterface || !onScreen.get()) return
       cancelTimer = clock.after(CHECK_EVERY, catchUp)
       refreshDue().catch(report)
-      cleanUp.pruneIfDue().then(queue.wake, report)
+      void cleanUp.pruneIfDue().then(queue.wake, report).then(backups.saveIfDue)
     }
 
     function welcomeBack(): void {
@@ -129,6 +132,7 @@ export function createScheduler(parts: Parts): Scheduler {
       await cleanUp.pruneIfDue()
       queue.open()
       await waitUntil(startedAt + BACKGROUND_TIME, refreshed.then(queue.whenIdle))
+      await backups.saveIfDue()
     } finally {
       // The system is about to end the process, which must not find a transaction open.
       if (!hasInterface) queue.close()

@@ -1,5 +1,8 @@
 import { type Backups, createBackups } from './exchange/backup/backups'
-import { type Database, openDatabase } from './db/database'
+import type { Recovered } from './exchange/backup/automatic'
+import { openLibrary, requestRepair } from './exchange/backup/repair'
+import { createErrorLog, type ErrorLog } from './exchange/errorLog'
+import type { Database } from './db/database'
 import { loadKnownSites } from './db/knownSites'
 import { type ArticleDownloads, createArticleDownloads } from './offline/articles'
 import { createCache } from './offline/cache'
@@ -32,9 +35,10 @@ import { createLogins, type Logins } from './settings/logins'
 import { createSettings, type SettingsService } from './settings/settings'
 import { createSharer, type Sharer } from './exchange/sharing'
 import type { CheckedClock } from '@/src/types/clock'
-import type { Device } from '@/src/types/device'
+import type { Device, Observable } from '@/src/types/device'
+import { logUnexpectedErrorsTo } from '@/src/utils/failure'
 import { createGestures, type Gestures } from '@/src/utils/gestures'
-import { createEmitter, type Emitter } from '@/src/utils/observable'
+import { createEmitter, createStore, type Emitter } from '@/src/utils/observable'
 
 export interface Services extends Pick<Device, 'network' | 'onScreen' | 'screenReader' | 'notifier' | 'files'> {
   db: Database
@@ -60,6 +64,8 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'screenR
   extras: EpisodeExtras
   sharer: Sharer
   backups: Backups
+  /** Set when this start filled a new database from the backups on the device. */
+  recovered: Recovered | null
   cleanUp: CleanUp
   scheduler: Scheduler
   packer: Packer
@@ -72,12 +78,31 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'screenR
 export interface Runtime {
   /** Apart from the rest, so that even the screen for a database that will not open has its language and theme. */
   settings: SettingsService
+  errorLog: ErrorLog
+  /** How far the start has come in filling a new database from the backups on the device, if it has had to. */
+  recoveredShare: Observable<number | null>
   services(): Promise<Services>
+  /** Restarts the app with a new database in place of a damaged one. */
+  repair(): Promise<void>
 }
 
 export function createRuntime(device: Device): Runtime {
   const settings = createSettings(device)
-  return { settings, services: untilItWorks(() => settings.load().then(() => createServices(device, settings))) }
+  const errorLog = createErrorLog(device)
+  const recoveredShare = createStore<number | null>(null)
+  logUnexpectedErrorsTo(errorLog.record)
+
+  async function start(): Promise<Services> {
+    try {
+      await settings.load()
+      return await createServices(device, settings, errorLog, recoveredShare.set)
+    } catch (error) {
+      errorLog.record(error)
+      throw error
+    }
+  }
+
+  return { settings, errorLog, recoveredShare, services: untilItWorks(start), repair: () => requestRepair(device) }
 }
 
 /** Keeps the first result, and tries again on the next call after a failure. */
@@ -90,11 +115,17 @@ function untilItWorks<Result>(create: () => Promise<Result>): () => Promise<Resu
     }))
 }
 
-async function createServices(device: Device, settings: SettingsService): Promise<Services> {
+async function createServices(
+  device: Device,
+  settings: SettingsService,
+  { record: log }: ErrorLog,
+  onRecovering: (share: number) => void
+): Promise<Services> {
   const { onScreen, notifier, files, sharing, downloader, background } = device
-  const [db] = await Promise.all([device.openSql().then((connection) => openDatabase(connection)), device.network.check()])
+  const [db] = await Promise.all([openLibrary(device, settings, log), device.network.check()])
   const clock = await createCheckedClock(db, device.clock)
   const errors = createEmitter<unknown>()
+  errors.subscribe(log)
   const report = errors.emit
   const http = createHttp(device, await loadKnownSites(db))
   const { network } = http
@@ -123,7 +154,11 @@ async function createServices(device: Device, settings: SettingsService): Promis
   const sharer = createSharer(db, sharing)
   const cleanUp = createCleanUp({ db, settings, cache, playback, logins, clock })
   const packer = createPacker({ db, settings, cache, clock, network, report, refreshFeeds: (scope) => scheduler.refresh(scope) })
+  const backups = createBackups({ db, settings, ingest, articles, logins, files, documents: device.documents, sharing, clock, log })
+  // Before anything can take the downloaded files for leftovers.
+  const recovered = await backups.recover(onRecovering)
   const scheduler = createScheduler({
+    backups,
     db,
     settings,
     refresher,
@@ -157,7 +192,8 @@ async function createServices(device: Device, settings: SettingsService): Promis
     sharer,
     highlights,
     exportHighlights: createHighlightExport(highlights, sharer, sharing),
-    backups: createBackups({ db, settings, ingest, articles, files, sharing, clock }),
+    backups,
+    recovered,
     savedLinks: createSavedLinks({ db, clock })
   }
 }

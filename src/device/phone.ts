@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo'
 import type { ComponentType } from 'react'
 
 import type { Catalog, Device } from '@/src/types/device'
@@ -8,7 +9,7 @@ import { background } from './background'
 import { createClock } from './clock'
 import { downloader } from './downloader'
 import { fetchOnce } from './fetch'
-import { files } from './files'
+import { documents, files } from './files'
 import { systemLanguages } from './languages'
 import { createNetwork } from './network'
 import { createNotifier } from './notifier'
@@ -19,7 +20,7 @@ import { secrets } from './secrets'
 import { settingsStore } from './settingsStore'
 import { sharing } from './sharing'
 import { speech } from './speech'
-import { openSql } from './sql'
+import { deleteSql, openSql } from './sql'
 import { openSqlFile } from './sqlFile'
 import { createVideo } from './video'
 
@@ -35,11 +36,13 @@ export function createPhone(catalog: Catalog): Phone {
   return {
     device: {
       openSql,
+      deleteSql,
       openSqlFile,
       settingsStore,
       secrets,
       fetch: fetchOnce,
       files,
+      documents,
       downloader,
       audio: createAudio(),
       video: video.player,
@@ -52,7 +55,8 @@ export function createPhone(catalog: Catalog): Phone {
       sharing,
       clock: createClock(onScreen),
       catalog,
-      systemLanguages
+      systemLanguages,
+      restart: () => reloadAppAsync()
     },
     views: { Page, Video: video.View }
   }

@@ -9,7 +9,8 @@ import { webAddress } from '@/src/utils/address'
 
 import { copy } from './clipboard'
 import { writing } from './diskFull'
-import { pickFile } from './pickFile'
+import { readPart } from './files'
+import { pickDocument } from './pickFile'
 
 async function open(url: string): Promise<boolean> {
   try {
@@ -45,5 +46,10 @@ export const sharing: Sharing = {
     clearSharedPayloads()
     return texts
   },
-  pickFile
+  async pickFile() {
+    const picked = await pickDocument()
+    if (!picked) return null
+    const file = new File(picked.uri)
+    return { size: file.size, bytes: (start = 0, count = file.size) => readPart(file, start, count) }
+  }
 }

@@ -1,11 +1,17 @@
+import { Directory, Paths } from 'expo-file-system'
 import { openDatabaseAsync } from 'expo-sqlite'
 
 import type { SqlConnection, SqlValue } from '@/src/types/device'
 
+// Where expo-sqlite keeps databases. Its own function for deleting one would leave the write-ahead log behind.
+const FOLDER = 'SQLite'
+
+type Connection = SqlConnection & { close(): Promise<void> }
+
 // iOS cuts a bound string short at a NUL.
 const withoutNuls = (value: SqlValue): SqlValue => (typeof value === 'string' ? value.replaceAll('\0', '') : value)
 
-async function connect(): Promise<SqlConnection> {
+async function connect(): Promise<Connection> {
   const database = await openDatabaseAsync('haversack.db', {
     // Android destroys a shared handle when any one of its owners is collected.
     useNewConnection: true,
@@ -14,11 +20,12 @@ async function connect(): Promise<SqlConnection> {
   })
   return {
     exec: (sql) => database.execAsync(sql),
-    all: (sql, params) => database.getAllAsync(sql, params.map(withoutNuls))
+    all: (sql, params) => database.getAllAsync(sql, params.map(withoutNuls)),
+    close: () => database.closeAsync()
   }
 }
 
-let connection: Promise<SqlConnection> | undefined
+let connection: Promise<Connection> | undefined
 
 export function openSql(): Promise<SqlConnection> {
   connection ??= connect().catch((error: unknown) => {
@@ -26,4 +33,12 @@ export function openSql(): Promise<SqlConnection> {
     throw error
   })
   return connection
+}
+
+export async function deleteSql(): Promise<void> {
+  // A damaged database may not close cleanly.
+  await connection?.then(({ close }) => close()).catch(() => {})
+  connection = undefined
+  const folder = new Directory(Paths.document, FOLDER)
+  if (folder.exists) folder.delete()
 }

@@ -11,6 +11,8 @@ import { CoveringScreen } from '@/src/components/Screen'
 import { OutsideText, Text } from '@/src/components/Text'
 import { showOverlay } from '@/src/context/overlays'
 import notices from '@/src/core/feeds/catalog/notices.json'
+import { useExportErrorLog } from '@/src/hooks/trouble'
+import { useAttempt } from '@/src/hooks/useAttempt'
 import { layout } from '@/src/theme/layout'
 
 const CATALOG_CREDITS =
@@ -24,6 +26,8 @@ const SOFTWARE_CREDITS =
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation()
   const { name, version } = config.expo
+  const attempt = useAttempt()
+  const exportErrorLog = useExportErrorLog()
   const licences = (
     <Sheet title={t('about.licences')}>
       <OutsideText isParagraph variant="bodySmall" style={layout.padded}>
@@ -53,6 +57,12 @@ export function AboutScreen(): ReactNode {
         <Row label={t('about.software')} description={SOFTWARE_CREDITS} />
         <Row label={t('about.catalog')} description={`${t('about.catalogText')}\n${CATALOG_CREDITS}`} />
         <Row icon="scale-balance" label={t('about.licences')} onPress={() => showOverlay(licences)} />
+        <Row
+          icon="bug-outline"
+          label={t('about.errorLog')}
+          description={t('about.errorLogHint')}
+          onPress={() => attempt(exportErrorLog())}
+        />
       </ScrollView>
     </CoveringScreen>
   )

@@ -1,25 +1,39 @@
 import { type ErrorBoundaryProps, usePathname } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/src/components/controls/buttons'
 import { EmptyState } from '@/src/components/EmptyState'
+import { ProblemText } from '@/src/components/Problem'
+import { Progress } from '@/src/components/Progress'
 import { useFormat } from '@/src/context/Interface'
 import { closeOverlay } from '@/src/context/overlays'
+import { useExportErrorLog, useRepair } from '@/src/hooks/trouble'
 import { useGoHome } from '@/src/hooks/useGoHome'
 import { problemOf } from '@/src/utils/failure'
 
 function Failed({ title, error, retry, children }: ErrorBoundaryProps & { title: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
+  const [repair, exportErrorLog] = [useRepair(), useExportErrorLog()]
+  // There may be no snackbar to show it in.
+  const [ownError, setOwnError] = useState<unknown>()
   const problem = problemOf(error)
-  const hint = [problem.code !== 'unexpected' && format.reason(problem), t('startup.nothingLost')].filter(Boolean).join('\n')
+  const isDamaged = problem.code === 'damagedDatabase'
+  const texts = isDamaged
+    ? { title: format.reason(problem), hint: t('startup.repairHint') }
+    : { title, hint: [problem.code !== 'unexpected' && format.reason(problem), t('startup.nothingLost')].filter(Boolean).join('\n') }
   return (
     <View style={styles.screen}>
-      <EmptyState icon="alert-circle-outline" title={title} hint={hint}>
-        <Button mode="contained" icon="refresh" label={t('common.retry')} onPress={retry} />
+      <EmptyState icon="alert-circle-outline" {...texts}>
+        {isDamaged && (
+          <Button mode="contained" icon="wrench-outline" label={t('startup.repair')} onPress={() => repair().catch(setOwnError)} />
+        )}
+        <Button mode={isDamaged ? 'outlined' : 'contained'} icon="refresh" label={t('common.retry')} onPress={retry} />
         {children}
+        <Button label={t('about.errorLog')} onPress={() => exportErrorLog().catch(setOwnError)} />
+        {!!ownError && <ProblemText error={ownError} />}
       </EmptyState>
     </View>
   )
@@ -28,6 +42,17 @@ function Failed({ title, error, retry, children }: ErrorBoundaryProps & { title:
 export function StartupFailedScreen(props: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation()
   return <Failed {...props} title={t('startup.failed')} />
+}
+
+export function RecoveringScreen({ share }: { share: number }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.screen}>
+      <EmptyState icon="backup-restore" title={t('startup.restoring')}>
+        <Progress label={t('startup.restoring')} share={share} />
+      </EmptyState>
+    </View>
+  )
 }
 
 /** Takes the place of a screen that threw, while the rest of the app carries on. */
@@ -57,4 +82,4 @@ export function AppCrashedScreen({ error, retry }: ErrorBoundaryProps): ReactNod
   )
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, paddingTop: 96 } })
+const styles = StyleSheet.create({ screen: { flex: 1, paddingTop: 48 } })

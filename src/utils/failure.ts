@@ -10,7 +10,16 @@ export class Failure extends Error {
   }
 }
 
+let logUnexpected: ((error: unknown) => void) | undefined
+
+/** Every error that becomes "Something went wrong" goes to this log, wherever it was caught. */
+export function logUnexpectedErrorsTo(log: (error: unknown) => void): void {
+  logUnexpected = log
+}
+
 /** Other errors lose their message here, since it can hold a private address. */
 export function problemOf(error: unknown): Problem {
-  return error instanceof Failure ? error.problem : { code: 'unexpected' }
+  if (error instanceof Failure) return error.problem
+  logUnexpected?.(error)
+  return { code: 'unexpected' }
 }

@@ -12,7 +12,7 @@ export const LIMITS = {
   imageMb: 15,
   episodeMb: 4000,
   slowestKbPerSec: 2,
-  backupMb: 200,
+  backupMb: 500,
   imagesPerArticle: 200,
   redirects: 10,
   elementsPerItem: 5000,

@@ -1,16 +1,17 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { MEGABYTE } from '@/src/utils/limits'
+import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
 import { problemWith } from '../feeds/helpers'
 import { FEED_URL } from '../support/app'
 import { article, at, episode, launch, launchWith, teaser, webPage } from '../support/offline'
 import { longText, png, rss } from '../support/samples'
-import { backupOf, everythingIn, expectMarks, expectRestored, fetchFeeds, POSTS, restore, withNewGuid } from './helpers'
+import { backupOf, everythingIn, expectMarks, expectRestored, fetchFeeds, fileOf, POSTS, recordsIn, restore, withNewGuid } from './helpers'
 
 // As an app of that version wrote it. Never regenerate it: people keep their backups.
 const VERSION_1 = readFileSync(join(__dirname, 'version-1.backup'), 'utf8')
+const VERSION_2 = readFileSync(join(__dirname, 'version-2.backup'), 'utf8')
 
 function edited(change) {
   const backup = JSON.parse(VERSION_1)
@@ -19,14 +20,24 @@ function edited(change) {
 }
 const withLastItem = (fields) => edited(({ feeds }) => Object.assign(feeds.at(-1).items[0], fields))
 
+/** With a checksum that fits the change. */
+function rewritten(change) {
+  const records = recordsIn(VERSION_2).slice(0, -1)
+  change(records)
+  return fileOf(records)
+}
+
 test.each([
-  ['as it was written', VERSION_1],
-  ['with a byte order mark', `\ufeff${VERSION_1}`],
-  ['as UTF-16', Buffer.from(`\ufeff${VERSION_1}`, 'utf16le')],
-  ['with CRLF line ends', VERSION_1.replaceAll('\n', '\r\n')],
-  ['with CR line ends', VERSION_1.replaceAll('\n', '\r')],
-  ['indented', `\n${JSON.stringify(JSON.parse(VERSION_1), null, '\t')}`]
-])('a backup of version 1 restores %s', async (_, file) => {
+  ...[VERSION_1, VERSION_2].flatMap((text, index) => [
+    [index + 1, 'as it was written', text],
+    [index + 1, 'with a byte order mark', `\ufeff${text}`],
+    [index + 1, 'as UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le')],
+    [index + 1, 'with CRLF line ends', text.replaceAll('\n', '\r\n')],
+    [index + 1, 'with CR line ends', text.replaceAll('\n', '\r')],
+    [index + 1, 'without its last line end', text.trimEnd()]
+  ]),
+  [1, 'indented', `\n${JSON.stringify(JSON.parse(VERSION_1), null, '\t')}`]
+])('a backup of version %i restores %s', async (_, __, file) => {
   const app = await launch()
   await restore(app, file)
   await expectRestored(app)
@@ -50,26 +61,38 @@ describe('a file that cannot be used changes nothing', () => {
     ['JSON that is no object', 'null'],
     ['a backup of no known version', edited((backup) => (backup.version = 0))],
     ['a backup without settings', edited((backup) => delete backup.settings)],
+    ['a backup with a setting that is no choice', edited(({ settings }) => (settings.keepReadDays = 91))],
     ['a backup with a nameless folder', edited(({ folders }) => folders.push(' '))],
     ['a backup with a zeroed block', Buffer.from(VERSION_1).fill(0, 1024, 1536)],
     ['a backup whose last item has no title', withLastItem({ title: undefined })],
     ['a backup whose last item has an impossible position', withLastItem({ playPositionSec: -1 })],
-    ['a backup whose last item has no web address', withLastItem({ link: 'javascript:void 0' })]
+    ['a backup whose last item has no web address', withLastItem({ link: 'javascript:void 0' })],
+    ['a backup with an item that would fill the memory', withLastItem({ summary: 'x'.repeat(13_000_000) })],
+    ['version 2 with one letter changed', VERSION_2.replace('harbour', 'harboor')],
+    ['version 2 with a setting changed to another choice', VERSION_2.replace('"keepReadDays":90', '"keepReadDays":30')],
+    ['version 2 without one line', VERSION_2.replace(/.*"guid":"read".*\n/, '')],
+    ['version 2 with two lines swapped', VERSION_2.replace(/(.*"guid":"starred".*\n)(.*\n)/, '$2$1')],
+    ['version 2 twice in one file', VERSION_2 + VERSION_2],
+    ['version 2 with a setting that is no choice', rewritten(([{ settings }]) => (settings.keepReadDays = 91))],
+    ['version 2 with a misspelt mark', rewritten((records) => (records.at(-1).state.stared = true))],
+    ['version 2 with a line of no known type', rewritten((records) => records.push({ type: 'playlist' }))],
+    ['version 2 with an item that would fill the memory', rewritten((records) => (records.at(-1).fullHtml = 'x'.repeat(13_000_000)))]
   ])('%s is refused as not a backup', async (_, file) => expect(await problemWith(restore(app, file))).toEqual({ code: 'notBackup' }))
 
-  test('a backup is refused wherever it is cut short', async () => {
-    const ends = [...VERSION_1.trimEnd().matchAll(/[\n\]}]/g)].map(({ index }) => index)
-    for (const end of ends) expect(await problemWith(restore(app, VERSION_1.slice(0, end)))).toEqual({ code: 'notBackup' })
+  test.each([1, 2])('a backup of version %i is refused wherever it is cut short', async (version) => {
+    const text = [VERSION_1, VERSION_2][version - 1]
+    const ends = [...text.trimEnd().matchAll(/[\n\]}]/g)].map(({ index }) => index)
+    for (const end of ends) expect(await problemWith(restore(app, text.slice(0, end)))).toEqual({ code: 'notBackup' })
   })
 
   test('a newer backup is refused as newer, whatever its shape', async () => {
-    expect(await problemWith(restore(app, '{"format":"haversack-backup","version":2}'))).toEqual({ code: 'newerBackup' })
+    expect(await problemWith(restore(app, '{"format":"haversack-backup","version":3}'))).toEqual({ code: 'newerBackup' })
   })
 
-  test('a file over 200 MB is refused unread', async () => {
+  test('a file over 500 MB is refused unread', async () => {
     const bytes = jest.fn()
-    jest.spyOn(app.device.sharing, 'pickFile').mockResolvedValueOnce({ size: 200 * MEGABYTE + 1, bytes })
-    expect(await problemWith(app.backups.pick())).toEqual({ code: 'tooLarge', value: 200 })
+    jest.spyOn(app.device.sharing, 'pickFile').mockResolvedValueOnce({ size: 500 * MEGABYTE + 1, bytes })
+    expect(await problemWith(app.backups.pick())).toEqual({ code: 'tooLarge', value: 500 })
     expect(bytes).not.toHaveBeenCalled()
   })
 })
@@ -109,7 +132,7 @@ test("a starred item whose file has vanished is backed up with the feed's text",
   await app.library.setStarred([(await app.item('post')).id], true)
   await app.downloads.whenIdle()
   app.device.files.contents.clear()
-  expect(JSON.parse(await backupOf(app)).feeds[0].items).toMatchObject([{ contentHtml: longText('post'), fullHtml: null }])
+  expect(recordsIn(await backupOf(app))[2]).toMatchObject({ content: { contentHtml: longText('post') }, fullHtml: null })
 })
 
 test('starred items with odd values are written and come back the same', async () => {
@@ -125,4 +148,54 @@ test('starred items with odd values are written and come back the same', async (
   const file = await backupOf(old)
   await restore(app, file)
   expect([(await app.items()).length, await backupOf(app)]).toEqual([odd.length, file])
+})
+
+test('a setting that a backup does not name stays as it is', async () => {
+  const app = await launch()
+  await app.settings.update({ keepUnreadDays: 365, keepReadDays: 90 })
+  await restore(
+    app,
+    edited(({ settings }) => Object.assign(settings, { keepReadDays: undefined, keepScreenOn: true }))
+  )
+  expect(app.settings.get()).toMatchObject({ keepUnreadDays: 365, keepReadDays: 90, stayAwake: true, theme: 'dark' })
+})
+
+test.each([1, 2])('a long file of version %i is read in small pieces, which split no character', async (version) => {
+  const app = await launch()
+  const summary = '海𝄞é'.repeat(200_000)
+  const bytes = Buffer.from(version === 1 ? withLastItem({ summary }) : rewritten((records) => (records.at(-1).content.summary = summary)))
+  const file = { size: bytes.length, bytes: jest.fn(async (start, count) => bytes.subarray(start, start + count)) }
+  jest.spyOn(app.device.sharing, 'pickFile').mockResolvedValue(file)
+  await restore(app, null)
+  expect((await app.items({ scope: { kind: 'starred' } })).at(-1).summary === summary).toBe(true)
+  expect(Math.max(...file.bytes.mock.calls.map(([, count]) => count))).toBeLessThan(bytes.length / 10)
+})
+
+test('an item too long to be read back is written without its text, and the file restores', async () => {
+  const [old, app] = [await launchWith([article('post')]), await launch()]
+  await old.library.setStarred(await old.ids('post'), true)
+  await old.downloads.whenIdle()
+  await old.db.query("UPDATE bodies SET contentHtml = printf('%.*c', 13000000, 'x')")
+  await restore(app, await backupOf(old))
+  expect(await app.item('post')).toMatchObject({ starred: true })
+})
+
+test('a library past the limit is refused when it is backed up, and not when it is needed', async () => {
+  const app = await launchWith(POSTS)
+  const limit = jest.replaceProperty(LIMITS, 'backupMb', 0.0001)
+  expect([await problemWith(app.backups.exportAll()), app.device.sharing.exported]).toEqual([{ code: 'tooLarge', value: 0.0001 }, []])
+  limit.restore()
+})
+
+test("a picked file cannot lay claim to the device's files or logins", async () => {
+  const app = await launchWith([episode('own')])
+  await app.download('own')
+  const files = [{ role: 'media', url: '', path: [...app.device.files.contents.keys()][0] }]
+  app.device.secrets.values.set('login.9', '{}')
+  const claim = (records) => {
+    records.findLast(({ type }) => type === 'feed').onDevice = { id: '9', hasLogin: true }
+    records.at(-1).onDevice = { priority: 4, isFromPage: false, files }
+  }
+  await restore(app, rewritten(claim))
+  expect(await app.db.query("SELECT 1 FROM item_files WHERE role = 'media' UNION ALL SELECT 1 FROM feeds WHERE hasLogin")).toHaveLength(1)
 })

@@ -1,5 +1,6 @@
 import { listFeeds } from '@/src/core/db/feeds'
 import { listFolders } from '@/src/core/db/folders'
+import { lastLine, nextChecksum } from '@/src/core/exchange/backup/format'
 import { ensureFolder, moveFolder } from '@/src/core/feeds/folders'
 
 import { settle } from '../fakes/clock'
@@ -20,8 +21,8 @@ export const EPISODES = dated(
 const PAGE_TEXT = '<p>On day 0 we walked along the estuary, and wrote down all that we saw there.</p>'.repeat(8)
 
 /** A phone with one of everything that a backup holds. */
-export async function usedPhone() {
-  const app = await launch()
+export async function usedPhone(device) {
+  const app = await launch(device)
   const folders = []
   for (const name of ['Coast', 'Empty', 'Radio']) folders.push((await ensureFolder(app.db, name)).id)
   await moveFolder(app.db, folders[2], -2)
@@ -54,6 +55,17 @@ export async function usedPhone() {
 export async function backupOf(app) {
   await app.backups.exportAll()
   return app.device.sharing.exported.at(-1).text
+}
+
+export const recordsIn = (file) =>
+  file
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line))
+
+export function fileOf(records) {
+  const lines = records.map((record) => JSON.stringify(record))
+  return [...lines, lastLine(lines.reduce(nextChecksum, ''))].join('\n')
 }
 
 export async function restore(app, file) {

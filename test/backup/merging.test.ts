@@ -1,5 +1,7 @@
 import { listFeeds } from '@/src/core/db/feeds'
 import { listFolders } from '@/src/core/db/folders'
+import { insertMute, listMutes } from '@/src/core/db/mutes'
+import { setItemState } from '@/src/core/db/states'
 import { ensureFolder } from '@/src/core/feeds/folders'
 import { DAY, HOUR } from '@/src/utils/time'
 
@@ -150,4 +152,68 @@ test('a feed that was deleted here is subscribed again, and one that was deleted
     { guid: 'extracted' },
     { guid: 'orphan' }
   ])
+})
+
+test('a mark that was taken off since the backup stays off, and one that the backup took off later goes', async () => {
+  const old = await launch()
+  for (const phone of [old, app]) {
+    await phone.subscribe(POSTS)
+    await phone.library.setStarred(await phone.ids('starred', 'read'), true)
+    await phone.markRead('starred', 'read')
+  }
+  for (const [phone, guid] of [
+    [old, 'read'],
+    [app, 'starred']
+  ]) {
+    await phone.library.setStarred(await phone.ids(guid), false)
+    await phone.library.setRead(await phone.ids(guid), false)
+  }
+  await restore(app, await backupOf(old))
+  expect((await app.items()).filter(({ read, starred }) => read || starred)).toEqual([])
+})
+
+test('an episode that was begun here and finished later on the other phone is finished', async () => {
+  await app.subscribe(EPISODES, { url: SHOW_URL })
+  app.device.clock.jump(-HOUR)
+  await setItemState(app.db, await app.ids('played'), { playPositionSec: 30, leftOffAt: app.clock.now() })
+  await restore(app, file)
+  expect(await app.item('played')).toMatchObject({ played: true, playPositionSec: 0 })
+})
+
+test('an article that was half read in the backup, and has been finished and pruned since, stays away', async () => {
+  await app.subscribe(POSTS)
+  await app.markRead('halfRead')
+  app.device.clock.jump(40 * DAY)
+  await app.scheduler.runInBackground()
+  await restore(app, file)
+  await fetchFeeds(app, (entry) => ({ ...entry, html: 'Edited' }))
+  expect(await app.item('halfRead')).toBeUndefined()
+})
+
+test('two backups give the same library in either order, before their feeds are fetched too', async () => {
+  const later = await usedPhone()
+  later.device.clock.jump(HOUR)
+  await later.library.setStarred(await later.ids('starred'), false)
+  await later.library.setRead(await later.ids('read'), false)
+  await later.library.setPlayed(await later.ids('begun'), true)
+  await setItemState(later.db, await later.ids('begun'), { playPositionSec: 0, leftOffAt: later.clock.now() })
+  const newer = await backupOf(later)
+  for (const files of [
+    [file, newer],
+    [newer, file]
+  ]) {
+    app = await launch()
+    for (const each of files) await restore(app, each)
+    await fetchFeeds(app)
+    const items = await Promise.all(['starred', 'read', 'begun'].map(app.item))
+    expect(items).toMatchObject([{ starred: false }, { read: false }, { played: true, playPositionSec: 0 }])
+  }
+})
+
+test("the backup's muted words hide the items that are here", async () => {
+  const old = await launch()
+  await insertMute(old.db, { phrase: 'unread', feedId: null, endsAt: null })
+  await app.subscribe(POSTS.slice(0, 2))
+  for (let time = 0; time < 2; time++) await restore(app, await backupOf(old))
+  expect([await app.titles(), (await listMutes(app.db)).length]).toEqual([['Story read'], 1])
 })

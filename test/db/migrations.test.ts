@@ -49,11 +49,11 @@ test('a migration that fails halfway leaves the old version whole, and can be tr
 test('a database from a newer app is refused and untouched', () => expectRefusal(fileOfVersion(2), 'newerDatabase'))
 
 test.each([
-  ['has lost its header', (bytes) => bytes.fill(7, 0, 100), 'not a database'],
-  ['has lost its list of tables', (bytes) => bytes.fill(7, 100, 4096), 'malformed'],
-  ['is cut short', (bytes) => bytes.subarray(0, 4096), 'malformed']
-])('a database that %s is refused and untouched', async (_, damage, message) => {
+  ['has lost its header', (bytes) => bytes.fill(7, 0, 100)],
+  ['has lost its list of tables', (bytes) => bytes.fill(7, 100, 4096)],
+  ['is cut short', (bytes) => bytes.subarray(0, 4096)]
+])('a database that %s is refused as damaged, and untouched', async (_, damage) => {
   const file = fileOfVersion(1)
   writeFileSync(file, damage(readFileSync(file)))
-  await expectRefusal(file, message)
+  await expectRefusal(file, 'damagedDatabase')
 })

@@ -33,6 +33,7 @@ export function createFakeDevice(overrides = {}) {
     network,
     systemSeesInternet: createStore(true),
     files,
+    documents: createFakeFiles(),
     web,
     sql,
     openSql: async () => sql,

@@ -22,7 +22,7 @@ export function createFakeSharing() {
     takeIncoming: () => [],
     async pickFile() {
       const bytes = sharing.picked === null ? null : new Uint8Array(Buffer.from(sharing.picked))
-      return bytes && { size: bytes.length, bytes: async () => bytes }
+      return bytes && { size: bytes.length, bytes: async (start = 0, count = bytes.length) => bytes.subarray(start, start + count) }
     }
   }
   return sharing

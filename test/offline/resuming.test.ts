@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 
-import { storageUsed } from '@/src/core/db/files'
+import { pathOf, storageUsed } from '@/src/core/db/files'
 import { MEGABYTE } from '@/src/utils/limits'
 import { MINUTE, SECOND } from '@/src/utils/time'
 
@@ -20,7 +20,7 @@ afterEach(() => expectStorageInOrder(app))
 
 const lastRange = () => app.device.web.requests.findLast(({ url }) => url === URL).headers.Range
 const expectStored = async (expected) =>
-  expect(app.device.files.contents.get(`episodes/${await app.id('one')}.mp3`)?.equals(expected)).toBe(true)
+  expect(app.device.files.contents.get(await pathOf(app.db, await app.id('one'), 'media'))?.equals(expected)).toBe(true)
 
 async function breakHalfway(options) {
   const stalled = app.device.downloader.stall(URL, bytes, options)

@@ -40,7 +40,7 @@ export async function openApp({ link = null, ...parts } = {}) {
     url: 'https://show.example/rss',
     channel: { title: 'Sea Radio' }
   })
-  render(<App runtime={{ settings: app.settings, services: async () => app }} views={{ Page, Video: createVideo().View }} />)
+  render(<App runtime={app.runtime} views={{ Page, Video: createVideo().View }} />)
   await step()
   return app
 }

@@ -1,3 +1,4 @@
+import { pathOf } from '@/src/core/db/files'
 import { MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -17,7 +18,7 @@ describe.each(['audio', 'video'])('%s', (kind) => {
     app.device.downloader.complete(at('one'), mp3())
     player = app.device[kind]
   })
-  const fileOfOne = async () => `file:///documents/episodes/${await app.id('one')}.mp3`
+  const fileOfOne = async () => `file:///documents/${await pathOf(app.db, await app.id('one'), 'media')}`
 
   test('after a kill the episode is back in the player, paused within 5 seconds of its place', async () => {
     await app.play('one')

@@ -10,7 +10,8 @@ export const listOf = (changes) => ({ scope: ALL, sort: 'dateDesc', ...changes }
 
 /** The real services on a fake device, with shorthands for what most tests do. */
 export async function startApp(device = createFakeDevice()) {
-  const services = await createRuntime(device).services()
+  const runtime = createRuntime(device)
+  const services = await runtime.services()
 
   async function itemsOf(source) {
     const items = []
@@ -27,6 +28,7 @@ export async function startApp(device = createFakeDevice()) {
 
   return {
     ...services,
+    runtime,
     device,
     items,
     titles: async (list) => (await items(list)).map(({ title }) => title),

@@ -5,7 +5,7 @@ import { createFakePlayer } from '../fakes/player'
 export function createProcess(device) {
   let isAlive = true
   const mortal = (call) => (typeof call === 'function' ? (...args) => (isAlive ? call(...args.map(mortal)) : new Promise(() => {})) : call)
-  const parts = ['sql', 'files', 'clock', 'network', 'systemSeesInternet', 'onScreen', 'settingsStore', 'secrets', 'notifier']
+  const parts = ['sql', 'files', 'documents', 'clock', 'network', 'systemSeesInternet', 'onScreen', 'settingsStore', 'secrets', 'notifier']
   const own = Object.fromEntries(parts.map((name) => [name, new Proxy(device[name], { get: (part, key) => mortal(part[key]) })]))
   own.clock = { ...own.clock, after: (ms, callback) => device.clock.after(ms, mortal(callback)) }
   const fresh = {

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex'
 
-import type { SqlConnection, Unsubscribe } from '@/src/types/device'
+import type { Observable, SqlConnection, Unsubscribe } from '@/src/types/device'
 import { Failure } from '@/src/utils/failure'
-import { createEmitter } from '@/src/utils/observable'
+import { createEmitter, createStore } from '@/src/utils/observable'
 
 import { MIGRATIONS } from './migrations'
 import { fromStored, type Param, toStored } from './values'
@@ -25,6 +25,7 @@ export type Topic =
   | 'upNext'
   | 'highlights'
   | 'mutes'
+  | 'backup'
 
 export interface Db {
   query<Row = never>(sql: string, params?: Param[]): Promise<Row[]>
@@ -36,14 +37,31 @@ export interface Db {
 
 export interface Database extends Db {
   onChange(listener: (topics: Topic[]) => void): Unsubscribe
+  /** Turns true when a statement first meets damage in the file. */
+  isDamaged: Observable<boolean>
+  /** Reads a table and its indexes through, and fails if they are damaged. */
+  check(table: string): Promise<void>
   /** Resolves once no statement is waiting. */
   drain(): Promise<void>
 }
+
+const DAMAGE = /disk image is malformed|malformed database schema|file is not a database|fts5: corruption/
 
 export async function openDatabase(connection: SqlConnection, migrations: readonly string[] = MIGRATIONS): Promise<Database> {
   // One lock for everything, since a statement on the shared connection would join whichever transaction is open.
   const lock = new Mutex()
   const changes = createEmitter<Topic[]>()
+  const isDamaged = createStore(false)
+
+  function damage(): Failure {
+    isDamaged.set(true)
+    return new Failure('damagedDatabase')
+  }
+
+  function explain(error: unknown): never {
+    if (/database or disk is full/.test(String(error))) throw new Failure('diskFull')
+    throw DAMAGE.test(String(error)) ? damage() : error
+  }
 
   async function query<Row>(sql: string, params: Param[] = []): Promise<Row[]> {
     return fromStored<Row>(await connection.all<Record<string, unknown>>(sql, params.map(toStored)).catch(explain))
@@ -92,10 +110,11 @@ export async function openDatabase(connection: SqlConnection, migrations: readon
     },
     announce: (...topics) => changes.emit(topics),
     onChange: changes.subscribe,
+    isDamaged,
+    async check(table) {
+      const [{ quick_check: verdict }] = await lock.runExclusive(() => query<{ quick_check: string }>(`PRAGMA quick_check(${table})`))
+      if (verdict !== 'ok') throw damage()
+    },
     drain: () => lock.waitForUnlock()
   }
-}
-
-function explain(error: unknown): never {
-  throw /database or disk is full/.test(String(error)) ? new Failure('diskFull') : error
 }

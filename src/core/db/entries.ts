@@ -98,15 +98,6 @@ export async function forgetEntriesGoneSince(db: Db, time: number): Promise<void
   await db.query(`DELETE FROM entries WHERE leftFeedAt < ? AND ${ITEM_ID} IS NULL`, [time])
 }
 
-/** Read items, and pruned ones, which were read too. */
-export function readEntries(db: Db, feedId: string): Promise<(Pick<Entry, 'guid' | 'story' | 'publishedAt'> & { played: boolean })[]> {
-  return db.query(
-    `SELECT guid, story, entries.publishedAt, coalesce(played, awaitedState ->> 'played', 0) AS played
-     FROM entries LEFT JOIN items USING (feedId, guid) LEFT JOIN states USING (id, feedId) WHERE feedId = ? AND read IS NOT 0`,
-    [feedId]
-  )
-}
-
 /** Whether most of what a feed lists are episodes. */
 export async function listsMostlyEpisodes(db: Db, feedId: string): Promise<boolean> {
   const share = await queryNumber(

@@ -15,7 +15,7 @@ import { PAGE_REQUEST } from '@/src/core/http/documents'
 import { htmlToText } from '@/src/core/parsing/text'
 import type { Logins } from '@/src/core/settings/logins'
 import type { Device } from '@/src/types/device'
-import { PRIORITY, type Transfer } from '@/src/types/downloads'
+import { PRIORITY, type Priority, type Transfer } from '@/src/types/downloads'
 import type { Item, ItemBody } from '@/src/types/records'
 import { problemOf } from '@/src/utils/failure'
 import type { Gestures } from '@/src/utils/gestures'
@@ -34,7 +34,7 @@ export interface ArticleDownloads {
   runPage(transfer: Transfer, item: Item, signal: AbortSignal): Promise<void>
   /** Fetches and saves the page's text at once, for someone who is waiting to read it. False when the page holds no more than the feed gave. */
   loadFullText(item: Item): Promise<boolean>
-  saveFullText(item: Item, article: Article): Promise<void>
+  saveFullText(item: Item, article: Article, priority?: Priority): Promise<void>
 }
 
 interface Parts extends Pick<Device, 'files' | 'clock'> {
@@ -125,9 +125,9 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
     )
   }
 
-  function saveFullText(item: Item, article: Article): Promise<void> {
+  function saveFullText(item: Item, article: Article, priority: Priority = PRIORITY.manual): Promise<void> {
     return save(item, article, true, async (tx, attach) => {
-      await requestDownloads(tx, [item.id], { priority: PRIORITY.manual, now: clock.now(), textOnlyIds: [item.id] })
+      await requestDownloads(tx, [item.id], { priority, now: clock.now(), textOnlyIds: [item.id] })
       await changeDownloads(tx, [item.id], attach)
     })
   }

@@ -9,6 +9,7 @@ import type { Transfer, TransferProgress } from '@/src/types/downloads'
 import type { Item } from '@/src/types/records'
 import { joinBytes } from '@/src/utils/bytes'
 import { Failure, problemOf } from '@/src/utils/failure'
+import { hashText } from '@/src/utils/hash'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
 import { createAppender } from './appender'
@@ -152,7 +153,8 @@ export async function downloadEpisode(parts: EpisodeParts, transfer: Transfer, i
     await (hasLogin || bytesBefore > 0 || transfer.attempts > 0 ? throughClient() : throughSystem())
     const bytes = await bytesOnDisk()
     if (bytes === 0 || bytes < (version.bytesTotal ?? 0)) throw new Failure('cutShort')
-    const name = `${item.id}.${extensionOf(await files.readBytes(path, 0, BYTES_TO_JUDGE))}`
+    // After a repair the item that had this id may go by another, and still have its file.
+    const name = `${item.id}-${hashText(transfer.url)}.${extensionOf(await files.readBytes(path, 0, BYTES_TO_JUDGE))}`
     await makeRoomFor(bytes)
     await cache.add({ role: 'media', name, bytes, write: (finalPath) => files.move(path, finalPath) }, async (tx, finalPath) => {
       await finishTransfer(tx, transfer, () => attachFile(tx, item.id, 'media', finalPath))

@@ -24,15 +24,21 @@ export function declaresEncoding(document: EncodedText): boolean {
   return encodingOf(document, XML_DECLARATION_BYTES, 'utf-8') === encodingOf(document, XML_DECLARATION_BYTES, 'windows-1252')
 }
 
-function* decode(document: EncodedText, chunkBytes: number, maxBytes: number): Generator<string, void> {
-  const { bytes } = document
+/** For a file that is read in pieces, of which `document` is the first. */
+export function createDecoder(document: EncodedText, maxBytes = XML_DECLARATION_BYTES): (bytes: Uint8Array, isLast: boolean) => string {
   const encoding = encodingOf(document, maxBytes, 'utf-8')
   // The Encoding Standard gives this name to retired encodings, which hold no readable text.
-  if (encoding === 'replacement') return
+  if (encoding === 'replacement') return () => ''
   const decoder = new TextDecoder(encoding)
+  return (bytes, isLast) => decoder.decode(bytes, { stream: !isLast })
+}
+
+function* decode(document: EncodedText, chunkBytes: number, maxBytes: number): Generator<string, void> {
+  const { bytes } = document
+  const decodeNext = createDecoder(document, maxBytes)
   for (let start = 0; start < bytes.length; start += chunkBytes) {
     const end = start + chunkBytes
-    yield decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
+    yield decodeNext(bytes.subarray(start, end), end >= bytes.length)
   }
 }
 

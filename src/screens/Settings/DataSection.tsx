@@ -1,37 +1,35 @@
-import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
-import type { BackupContents } from '@/src/core/exchange/backup/format'
 import { Row } from '@/src/components/controls/Row'
 import { ConfirmDialog } from '@/src/components/overlays/dialogs'
+import { Progress } from '@/src/components/Progress'
 import { Section, TaskRow } from '@/src/components/settings/rows'
+import { useFormat } from '@/src/context/Interface'
 import { showNotice, showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
+import type { CheckedBackup } from '@/src/core/exchange/backup/backups'
+import { useAutomaticBackupTime, useExportBackup, useExportOpml, usePickBackup, useRestore } from '@/src/hooks/backups'
 
 export function DataSection(): ReactNode {
   const { t, i18n } = useTranslation()
-  const { opml, backups, scheduler, errors } = useServices()
-  const restoring = useMutation({
-    async mutationFn(backup: BackupContents) {
-      await backups.restore(backup)
-      // The backup may have changed the language since this was rendered.
-      showNotice(i18n.t('settings.restored'))
-      scheduler.refreshDue().catch(errors.emit)
-    },
-    onError: errors.emit
-  })
+  const format = useFormat()
+  const [exportOpml, exportBackup] = [useExportOpml(), useExportBackup()]
+  const [picking, restoring] = [usePickBackup(), useRestore()]
+  const automaticTime = useAutomaticBackupTime()
+  // The file is not being checked for as long as the picker is open.
+  const running = restoring.isRunning ? restoring : picking.isRunning && picking.share > 0 && picking
 
-  async function pickBackup(): Promise<void> {
-    const backup = await backups.pick()
-    if (!backup) return
+  function confirm(backup: CheckedBackup | 'automatic', madeAt: number | null): void {
+    const made = madeAt !== null && t('settings.backupMade', { date: format.date(madeAt) })
     showOverlay(
       <ConfirmDialog
         title={t('settings.restoreTitle')}
-        message={t('settings.restoreWarning')}
+        message={[made, t('settings.restoreWarning')].filter(Boolean).join('\n\n')}
         label={t('settings.restore')}
-        onConfirm={() => restoring.mutate(backup)}
+        // The backup may have changed the language since this was rendered.
+        onConfirm={() => restoring.start(backup, () => showNotice(i18n.t('settings.restored')))}
       />
     )
   }
@@ -39,9 +37,27 @@ export function DataSection(): ReactNode {
   return (
     <Section title={t('settings.data')}>
       <Row label={t('settings.importOpml')} description={t('settings.importOpmlHint')} onPress={() => router.navigate('/import')} />
-      <TaskRow label={t('settings.exportOpml')} description={t('settings.exportOpmlHint')} task={opml.exportAll} />
-      <TaskRow label={t('settings.backup')} description={t('settings.backupHint')} task={backups.exportAll} />
-      <TaskRow label={t('settings.restore')} description={t('settings.restoreHint')} task={pickBackup} isBusy={restoring.isPending} />
+      <TaskRow label={t('settings.exportOpml')} description={t('settings.exportOpmlHint')} task={exportOpml} />
+      <TaskRow label={t('settings.backup')} description={t('settings.backupHint')} task={exportBackup} />
+      <Row
+        label={t('settings.restore')}
+        description={t('settings.restoreHint')}
+        onPress={() => running || picking.start(undefined, (backup) => backup && confirm(backup, backup.madeAt))}
+      />
+      {!!automaticTime && (
+        <Row
+          label={t('settings.automaticBackup')}
+          description={t('settings.automaticBackupHint', { date: format.dateAndTime(automaticTime) })}
+          onPress={() => running || confirm('automatic', automaticTime)}
+        />
+      )}
+      {running && (
+        <View style={styles.progress}>
+          <Progress label={t('settings.restore')} share={running.share} />
+        </View>
+      )}
     </Section>
   )
 }
+
+const styles = StyleSheet.create({ progress: { paddingHorizontal: 16, paddingVertical: 8 } })

@@ -1,4 +1,4 @@
-/** Paths are relative to the media folder, as in `images/1a2b.jpg`. Folders are made as needed. A full disk is a `diskFull` Failure. */
+/** Paths are relative to one folder, as in `images/1a2b.jpg`. Folders are made as needed. A full disk is a `diskFull` Failure. */
 export interface Files {
   /** The size in bytes, or null when there is no such file. */
   size(path: string): Promise<number | null>

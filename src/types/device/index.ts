@@ -22,11 +22,16 @@ export type * from './system'
 export interface Device {
   /** Gives the same connection on every call, and tries again after a failure. */
   openSql(): Promise<SqlConnection>
+  /** Closes and deletes the database, so that the next connection is to an empty one. */
+  deleteSql(): Promise<void>
   openSqlFile: OpenSqlFile
   settingsStore: KeyValueStore
   secrets: KeyValueStore
   fetch: Fetch
+  /** The media folder. */
   files: Files
+  /** The app's other files. Of these, the system's backup carries `backup` and skips `local`. */
+  documents: Files
   downloader: Downloader
   audio: MediaPlayer
   video: MediaPlayer
@@ -44,4 +49,6 @@ export interface Device {
   catalog: Catalog
   /** The user's languages as BCP 47 tags, best first. */
   systemLanguages(): string[]
+  /** Starts the app's JavaScript afresh. */
+  restart(): Promise<void>
 }

@@ -1,6 +1,7 @@
 export interface PickedFile {
   size: number
-  bytes(): Promise<Uint8Array>
+  /** All of them unless told otherwise, and fewer where the file ends. */
+  bytes(start?: number, count?: number): Promise<Uint8Array>
 }
 
 export interface Sharing {

@@ -1,73 +1,86 @@
-import { sanitizeArticle } from '@/src/core/articles/sanitize'
-import type { Db } from '@/src/core/db/database'
-import { getItem } from '@/src/core/db/items'
-import { getExtras } from '@/src/core/db/texts'
-import { addToUpNext, listUpNext } from '@/src/core/db/upNext'
-import type { ArticleDownloads } from '@/src/core/offline/articles'
-import { ensureFolder } from '@/src/core/feeds/folders'
-import type { Ingest } from '@/src/core/feeds/ingest'
-import type { SettingsService } from '@/src/core/settings/settings'
-import type { Device } from '@/src/types/device'
-import { LIMITS } from '@/src/utils/limits'
-import { pickBytes } from '@/src/utils/pickBytes'
+import type { PickedFile, Sharing } from '@/src/types/device'
+import { Failure } from '@/src/utils/failure'
+import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
-import { type BackupContents, readBackup } from './format'
-import { mergeFeed, type RestoredItem } from './merge'
-import { writeBackup } from './write'
+import { type AutomaticBackup, type AutomaticParts, createAutomaticBackup } from './automatic'
+import { readBackup } from './read'
+import { restoreBackup } from './restore'
+import { automaticBackupTime, openAutomatic } from './stored'
+import { type Contents, writeBackup } from './write'
 
-export interface Backups {
+const FOR_ANY_DEVICE: Contents = { texts: true, pastMarks: true, onDevice: false }
+
+type OnProgress = (share: number) => void
+
+/** A file that has been read to its end and found sound. */
+export interface CheckedBackup {
+  file: PickedFile
+  /** Version 1 does not say. */
+  madeAt: number | null
+}
+
+export interface Backups extends Pick<AutomaticBackup, 'saveIfDue' | 'recover'> {
   exportAll(): Promise<void>
-  /** Reads and checks a file that the user picks; null for none. */
-  pick(): Promise<BackupContents | null>
-  /** Merges a backup into the library. Restoring it again changes nothing more, so an interrupted run can be repeated. */
-  restore(backup: BackupContents): Promise<void>
+  /** Checks a file that the user picks; null for none. */
+  pick(onProgress?: OnProgress): Promise<CheckedBackup | null>
+  restore(backup: CheckedBackup, onProgress?: OnProgress): Promise<void>
+  /** When the automatic backup was made, if there is one. */
+  automaticTime(): Promise<number | null>
+  restoreAutomatic(onProgress?: OnProgress): Promise<void>
 }
 
-interface Parts extends Pick<Device, 'files' | 'sharing' | 'clock'> {
-  db: Db
-  settings: SettingsService
-  ingest: Ingest
-  articles: ArticleDownloads
-}
-
-export function createBackups(parts: Parts): Backups {
-  const { db, settings, ingest, articles, sharing, clock } = parts
-
-  async function restoreUpNext(items: RestoredItem[]): Promise<void> {
-    const queued = new Set((await listUpNext(db)).map(({ id }) => id))
-    const missing = items.flatMap(({ id, upNextPosition }) => (upNextPosition === null || queued.has(id) ? [] : { id, upNextPosition }))
-    for (const { id } of missing.sort((one, other) => one.upNextPosition - other.upNextPosition)) await addToUpNext(db, id, 'last')
+/** So that no file is handed out which would be refused later. */
+async function* withinLimit(texts: AsyncIterable<string>): AsyncGenerator<string> {
+  const encoder = new TextEncoder()
+  let bytes = 0
+  for await (const text of texts) {
+    bytes += encoder.encode(text).length
+    if (bytes > LIMITS.backupMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.backupMb)
+    yield text
   }
+}
 
-  async function restoreFullText({ id, fullHtml, baseUrl }: RestoredItem): Promise<void> {
-    const item = fullHtml && !(await getExtras(db, id))?.fullText ? await getItem(db, id) : null
-    if (item && fullHtml) await articles.saveFullText(item, sanitizeArticle(fullHtml, baseUrl))
+export function createBackups(parts: AutomaticParts & { sharing: Sharing }): Backups {
+  const { sharing, documents, clock } = parts
+  const { saveIfDue, recover, whileUnchanged } = createAutomaticBackup(parts)
+
+  /** Reads the whole file, so that a damaged one is refused before anything changes. */
+  async function check(file: PickedFile, onProgress?: OnProgress): Promise<CheckedBackup> {
+    let madeAt: number | null = null
+    for await (const { records, share } of readBackup(file)) {
+      if (records[0]?.type === 'header') madeAt = records[0].madeAt
+      onProgress?.(share)
+      await clock.yieldToScreen()
+    }
+    return { file, madeAt }
   }
 
   return {
+    saveIfDue,
+    recover,
+    automaticTime: () => automaticBackupTime(documents),
+
     exportAll: () =>
       sharing.exportFile({
-        name: `haversack-backup-${new Date(clock.now()).toISOString().slice(0, 10)}.json`,
-        mimeType: 'application/json',
-        parts: writeBackup(parts, settings.get())
+        name: `haversack-backup-${new Date(clock.now()).toISOString().slice(0, 10)}.jsonl`,
+        mimeType: 'application/octet-stream',
+        parts: withinLimit(writeBackup(parts, FOR_ANY_DEVICE))
       }),
 
-    async pick() {
-      const bytes = await pickBytes(sharing, LIMITS.backupMb)
-      return bytes && readBackup(bytes, clock.yieldToScreen)
+    async pick(onProgress) {
+      const file = await sharing.pickFile()
+      if (file && file.size > LIMITS.backupMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.backupMb)
+      return file && check(file, onProgress)
     },
 
-    async restore(backup) {
-      for (const name of backup.folders) await ensureFolder(db, name)
-      const byFeed: RestoredItem[][] = []
-      for (const feed of backup.feeds) {
-        byFeed.push(await ingest.withLock(() => mergeFeed(db, feed, clock.now())))
-        await clock.yieldToScreen()
-      }
-      const items = byFeed.flat()
-      await restoreUpNext(items)
-      await settings.update(backup.settings)
-      for (const item of items) await restoreFullText(item)
-    }
+    restore: ({ file }, onProgress = () => {}) => restoreBackup(parts, file, { withSettings: true, isOwn: false, onProgress }),
+
+    restoreAutomatic: (onProgress = () => {}) =>
+      whileUnchanged(async () => {
+        const file = await openAutomatic(documents)
+        if (!file) throw new Failure('notBackup')
+        await check(file)
+        await restoreBackup(parts, file, { withSettings: true, isOwn: true, onProgress })
+      })
   }
 }

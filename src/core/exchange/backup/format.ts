@@ -1,31 +1,89 @@
 import * as v from 'valibot'
 
 import { isFolderName } from '@/src/core/feeds/folders'
-import { decodeText } from '@/src/core/parsing/decode'
-import { SettingsSchema, upgradeSettings } from '@/src/core/settings/settings'
+import { SettingsSchema } from '@/src/core/settings/settings'
+import { PRIORITY } from '@/src/types/downloads'
 import { AUTO_DOWNLOAD_CHOICES } from '@/src/types/records'
+import { type Settings, SORTS } from '@/src/types/settings'
 import { splitLogin, webAddress } from '@/src/utils/address'
-import { chunks } from '@/src/utils/chunks'
 import { Failure } from '@/src/utils/failure'
+import { hashText } from '@/src/utils/hash'
 
-export const BACKUP_HEADER = { format: 'haversack-backup', version: 1 } as const
-const FEEDS_PER_STEP = 10
+// A backup is one JSON object a line: the header, the saved links, each feed followed by its items, and the checksum of all of those.
+// The schemas apply to writing too, where they drop every field that is not listed and any login in an address.
 
-const Address = v.pipe(
+export const FORMAT = 'haversack-backup'
+export const VERSION = 2
+/** In characters. It bounds the memory that reading takes. */
+export const LONGEST_RECORD = 12_000_000
+
+export const Address = v.pipe(
   v.string(),
   v.check((text) => webAddress(text) !== null),
-  v.transform((address) => splitLogin(address).url)
+  v.transform((address) => (address.includes('@') ? splitLogin(address).url : address))
 )
-const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
-const Time = v.pipe(v.number(), v.integer(), v.minValue(-8e15), v.maxValue(8e15))
-const between = (least: number, most: number): v.GenericSchema<number> => v.pipe(v.number(), v.minValue(least), v.maxValue(most))
-const FolderName = v.pipe(v.string(), v.check(isFolderName))
+export const between = (least: number, most: number): v.GenericSchema<number> => v.pipe(v.number(), v.minValue(least), v.maxValue(most))
+export const Time = between(-8e15, 8e15)
+export const Amount = between(0, Number.MAX_VALUE)
+export const FolderName = v.pipe(v.string(), v.check(isFolderName))
+const Sort = v.nullish(v.picklist(SORTS), null)
+const Mutes = v.array(v.object({ phrase: v.pipe(v.string(), v.nonEmpty()), endsAt: v.nullable(Time) }))
 
-const ItemSchema = v.object({
-  guid: v.string(),
-  /** A hash of its title and address, and the date that its feed last gave. They find the item under another guid. */
-  story: v.string(),
-  listedDate: v.nullable(Time),
+/** A setting that a backup does not name stays as it is, and does not go back to its default. */
+export const NamedSettings = v.pipe(
+  v.looseObject({}),
+  v.check((settings) => v.is(SettingsSchema, settings)),
+  v.transform((settings): Partial<Settings> => {
+    const named = Object.keys(SettingsSchema.entries).filter((name) => settings[name] !== undefined)
+    return Object.fromEntries(named.map((name) => [name, settings[name]]))
+  })
+)
+
+export const HeaderSchema = v.object({
+  format: v.literal(FORMAT),
+  version: v.literal(VERSION),
+  type: v.literal('header'),
+  madeAt: v.nullable(Time),
+  settings: NamedSettings,
+  folders: v.array(v.object({ name: FolderName, collapsed: v.boolean(), sort: Sort })),
+  /** Those of the lists that are neither feeds nor folders. */
+  sorts: v.record(v.string(), v.optional(v.picklist(SORTS))),
+  mutes: Mutes
+})
+
+export const FeedSchema = v.object({
+  type: v.literal('feed'),
+  url: Address,
+  formerUrls: v.array(Address),
+  title: v.string(),
+  customTitle: v.nullable(v.string()),
+  siteUrl: v.nullable(Address),
+  imageUrl: v.nullable(Address),
+  description: v.string(),
+  language: v.nullable(v.string()),
+  kind: v.picklist(['article', 'podcast']),
+  isShow: v.boolean(),
+  isSerial: v.boolean(),
+  folder: v.nullable(FolderName),
+  /** Listed only as the source of starred items. */
+  deleted: v.boolean(),
+  hidden: v.boolean(),
+  notify: v.boolean(),
+  autoDownload: v.picklist(AUTO_DOWNLOAD_CHOICES),
+  keepEpisodes: v.pipe(Amount, v.safeInteger()),
+  deleteWhenPlayed: v.boolean(),
+  speed: between(0.5, 2),
+  skipStartSec: Amount,
+  skipEndSec: Amount,
+  opensFullArticle: v.boolean(),
+  readBefore: v.nullable(Time),
+  sort: Sort,
+  mutes: Mutes,
+  /** Only in the automatic backup. The device keeps a feed's login under its id. */
+  onDevice: v.optional(v.object({ id: v.pipe(v.string(), v.digits()), hasLogin: v.boolean() }))
+})
+
+export const ContentSchema = v.object({
   title: v.string(),
   link: v.nullable(Address),
   author: v.nullable(v.string()),
@@ -33,79 +91,80 @@ const ItemSchema = v.object({
   imageUrl: v.nullable(Address),
   enclosureUrl: v.nullable(Address),
   enclosureType: v.nullable(v.string()),
-  enclosureBytes: v.nullable(v.number()),
-  durationSec: v.nullable(v.number()),
-  season: v.nullable(v.number()),
-  episode: v.nullable(v.number()),
+  enclosureBytes: v.nullable(Amount),
+  durationSec: v.nullable(Amount),
+  season: v.nullable(Amount),
+  episode: v.nullable(Amount),
   summary: v.string(),
-  subtitle: v.nullish(v.string(), null),
-  commentsUrl: v.nullish(Address, null),
+  subtitle: v.nullable(v.string()),
+  commentsUrl: v.nullable(Address),
   contentHtml: v.nullable(v.string()),
   baseUrl: Address,
   chapters: v.array(v.object({ startSec: v.number(), title: v.string() })),
   chaptersUrl: v.nullable(Address),
-  transcriptUrl: v.nullable(Address),
+  transcriptUrl: v.nullable(Address)
+})
+
+const StateSchema = v.partial(
+  v.strictObject({
+    read: v.boolean(),
+    readAt: Time,
+    played: v.boolean(),
+    playedAt: Time,
+    starred: v.boolean(),
+    starredAt: Time,
+    openedAt: Time,
+    playPositionSec: Amount,
+    fileDurationSec: v.nullable(Amount),
+    readProgress: between(0, 1),
+    readPlace: Amount,
+    leftOffAt: Time
+  })
+)
+
+const HighlightSchema = v.object({
+  quote: v.string(),
+  prefix: v.string(),
+  suffix: v.string(),
+  atSec: v.nullable(Amount),
+  comment: v.string(),
+  createdAt: Time,
+  editedAt: Time
+})
+
+const DownloadSchema = v.object({
+  priority: v.picklist(Object.values(PRIORITY)),
+  isFromPage: v.boolean(),
+  files: v.array(v.object({ role: v.picklist(['text', 'media', 'picture']), url: v.string(), path: v.string() }))
+})
+
+/** An item that is not held has nothing after `pruned`. */
+export const ItemSchema = v.object({
+  type: v.literal('item'),
+  guid: v.string(),
+  story: v.string(),
+  listedDate: v.nullable(Time),
+  state: StateSchema,
+  pruned: v.optional(v.literal(true)),
+  content: v.optional(ContentSchema),
   /** The downloaded text, where it came from the page or holds more than the feed now gives. */
-  fullHtml: v.nullable(v.string()),
-  read: v.boolean(),
-  starred: v.boolean(),
-  played: v.boolean(),
-  playPositionSec: Count,
-  readProgress: between(0, 1),
-  leftOffAt: Time,
-  upNextPosition: v.nullable(v.number())
+  fullHtml: v.nullish(v.string()),
+  highlights: v.optional(v.array(HighlightSchema)),
+  upNextPosition: v.nullish(v.number()),
+  /** Only in the automatic backup: the files that the device has for it. */
+  onDevice: v.optional(DownloadSchema)
 })
 
-/** Also applied when writing, where it drops every field that is not listed here and any login in an address. */
-export const FeedSchema = v.object({
-  url: Address,
-  formerUrls: v.array(Address),
-  title: v.string(),
-  customTitle: v.nullable(v.string()),
-  siteUrl: v.nullable(Address),
-  imageUrl: v.nullable(Address),
-  kind: v.picklist(['article', 'podcast']),
-  folder: v.nullable(FolderName),
-  /** Listed only as the source of starred items. */
-  deleted: v.boolean(),
-  hidden: v.boolean(),
-  notify: v.boolean(),
-  autoDownload: v.picklist(AUTO_DOWNLOAD_CHOICES),
-  keepEpisodes: Count,
-  deleteWhenPlayed: v.boolean(),
-  speed: between(0.5, 2),
-  /** For each read item: its guid, story and listed date, and whether it was played. */
-  read: v.array(v.tuple([v.string(), v.string(), v.nullable(Time), v.boolean()])),
-  items: v.array(ItemSchema)
-})
-
-const BackupSchema = v.object({
-  version: v.literal(BACKUP_HEADER.version),
-  settings: v.pipe(v.looseObject({}), v.transform(upgradeSettings), SettingsSchema),
-  folders: v.array(FolderName),
-  feeds: v.array(v.unknown())
-})
-const Envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ format: v.literal(BACKUP_HEADER.format), version: Count }))
-
-export type BackupItem = v.InferOutput<typeof ItemSchema>
+export type BackupHeader = v.InferOutput<typeof HeaderSchema>
 export type BackupFeed = v.InferOutput<typeof FeedSchema>
-export type BackupContents = Omit<v.InferOutput<typeof BackupSchema>, 'feeds'> & { feeds: BackupFeed[] }
+export type BackupItem = v.InferOutput<typeof ItemSchema>
+export type BackupRecord = BackupHeader | BackupFeed | BackupItem
 
-function checked<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
+export const nextChecksum = (checksum: string, line: string): string => hashText(checksum + hashText(line))
+export const lastLine = (checksum: string): string => JSON.stringify({ type: 'end', checksum })
+
+export function checked<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
   const result = v.safeParse(schema, input, { abortEarly: true })
   if (!result.success) throw new Failure('notBackup')
   return result.output
-}
-
-/** Checks the whole file, so that a damaged one is refused before anything changes. */
-export async function readBackup(bytes: Uint8Array, yieldToScreen: () => Promise<void>): Promise<BackupContents> {
-  const envelope = checked(Envelope, decodeText({ bytes, charset: 'utf-8' }))
-  if (envelope.version > BACKUP_HEADER.version) throw new Failure('newerBackup')
-  const backup = checked(BackupSchema, envelope)
-  const feeds: BackupFeed[] = []
-  for (const part of chunks(backup.feeds, FEEDS_PER_STEP)) {
-    await yieldToScreen()
-    feeds.push(...part.map((feed) => checked(FeedSchema, feed)))
-  }
-  return { ...backup, feeds }
 }

@@ -1,57 +1,117 @@
-import { parse } from 'valibot'
+import { is, parse } from 'valibot'
 
 import { isRicher } from '@/src/core/articles/teaser'
-import { type KeptItem, keptItems } from '@/src/core/db/backups'
+import * as stored from '@/src/core/db/backups'
 import type { Db } from '@/src/core/db/database'
-import { findEntries, readEntries } from '@/src/core/db/entries'
-import { listStoredFeeds, type StoredFeed } from '@/src/core/db/feeds'
-import { pathOf } from '@/src/core/db/files'
 import { listFolders } from '@/src/core/db/folders'
 import { formerAddresses } from '@/src/core/db/formerAddresses'
-import { getExtras } from '@/src/core/db/texts'
+import { highlightsOf } from '@/src/core/db/highlights'
+import { readNote } from '@/src/core/db/notes'
 import { storyOf } from '@/src/core/feeds/identity'
-import type { Files } from '@/src/types/device'
-import type { Settings } from '@/src/types/settings'
+import type { SettingsService } from '@/src/core/settings/settings'
+import type { Device } from '@/src/types/device'
 
-import { BACKUP_HEADER, type BackupFeed, FeedSchema } from './format'
+import { touchedFields } from '../mergeState'
+import * as format from './format'
 
-interface Parts {
+const CHARACTERS_PER_WRITE = 256 * 1024
+
+export interface Contents {
+  /** The text of held items. */
+  texts: boolean
+  /** The marks of items that their feeds no longer list. They count only in a library that has those items too. */
+  pastMarks: boolean
+  /** Where this device keeps logins and downloads, and every item that is downloaded. */
+  onDevice: boolean
+}
+
+export interface WriterParts extends Pick<Device, 'files' | 'clock'> {
   db: Db
-  files: Files
+  settings: SettingsService
 }
 
-async function fullHtmlOf(parts: Parts, { id, contentHtml }: KeptItem): Promise<string | null> {
-  const path = await pathOf(parts.db, id, 'text')
+async function wholeRecord({ db, files }: WriterParts, id: string, contents: Contents): Promise<format.BackupItem | null> {
+  const item = await stored.wholeItem(db, id)
+  if (!item) return null
+  const downloaded = await stored.downloadedFiles(db, id)
+  const textPath = downloaded.find(({ role }) => role === 'text')?.path
+  const isFromPage = !!textPath && (await stored.hasFullText(db, id))
+  const highlights = await highlightsOf(db, [id])
+  // The device has the downloaded text already, but the system's backup leaves that file behind.
+  const needsCopy = contents.texts && (!contents.onDevice || item.starred || highlights.length > 0)
   // A file can have vanished, or be evicted while the backup is written.
-  const saved = path ? await parts.files.readText(path).catch(() => null) : null
-  return saved && ((await getExtras(parts.db, id))?.fullText || isRicher(saved, contentHtml)) ? saved : null
-}
-
-async function backupOf(parts: Parts, feed: StoredFeed, folder: string | null): Promise<BackupFeed> {
-  // Read in one go, since a refresh in between could change the guids.
-  const { marks, kept, entries } = await parts.db.transaction(async (tx) => {
-    const kept = await keptItems(tx, feed.id)
-    const guids = kept.map(({ guid }) => guid)
-    const entries = new Map((await findEntries(tx, feed.id, 'guid', guids)).map((entry) => [entry.guid, entry]))
-    return { kept, entries, marks: feed.deleted ? [] : await readEntries(tx, feed.id) }
+  const saved = needsCopy && textPath ? await files.readText(textPath).catch(() => null) : null
+  return parse(format.ItemSchema, {
+    ...item,
+    type: 'item',
+    story: item.story ?? storyOf(item),
+    state: touchedFields(item),
+    content: { ...item, contentHtml: contents.texts ? item.contentHtml : null },
+    fullHtml: saved && (isFromPage || isRicher(saved, item.contentHtml)) ? saved : null,
+    highlights,
+    onDevice: contents.onDevice && downloaded.length > 0 ? { priority: downloaded[0].priority, isFromPage, files: downloaded } : undefined
   })
-  const read = marks.map(({ guid, story, publishedAt, played }) => [guid, story, publishedAt, played])
-  const items = []
-  for (const item of kept) {
-    const { story = storyOf(item), publishedAt: listedDate = null } = entries.get(item.guid) ?? {}
-    items.push({ ...item, story, listedDate, fullHtml: await fullHtmlOf(parts, item) })
-  }
-  return parse(FeedSchema, { ...feed, title: feed.ownTitle, formerUrls: await formerAddresses(parts.db, feed.id), folder, read, items })
 }
 
-/** One JSON document, a feed at a time, so that a large library is never in memory whole. */
-export async function* writeBackup(parts: Parts, settings: Settings): AsyncGenerator<string> {
-  const folders = await listFolders(parts.db)
-  const head = JSON.stringify({ ...BACKUP_HEADER, settings, folders: folders.map(({ name }) => name) })
-  yield `${head.slice(0, -1)},"feeds":[`
-  for (const [index, feed] of (await listStoredFeeds(parts.db)).entries()) {
-    const folder = folders.find(({ id }) => id === feed.folderId)?.name ?? null
-    yield `${index > 0 ? ',' : ''}\n${JSON.stringify(await backupOf(parts, feed, folder))}`
+function markRecord(entry: stored.MarkedEntry): format.BackupItem {
+  const { id, guid, story, listedDate, awaitedState } = entry
+  const state = id ? touchedFields(entry) : awaitedState
+  return parse(format.ItemSchema, { type: 'item', guid, story, listedDate, state: state ?? {}, pruned: state ? undefined : true })
+}
+
+async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerator<format.BackupRecord[]> {
+  const { db, clock } = parts
+  const folders = await listFolders(db)
+  const settings = Object.fromEntries(
+    Object.entries(parts.settings.get()).filter(([name, value]) => is(format.NamedSettings, { [name]: value }))
+  )
+  const header = { format: format.FORMAT, version: format.VERSION, type: 'header', madeAt: clock.now(), sorts: await readNote(db, 'sorts') }
+  yield [parse(format.HeaderSchema, { ...header, settings, folders, mutes: await stored.mutesOf(db, null) })]
+
+  const folderNames = new Map<string | null, string>(folders.map(({ id, name }) => [id, name]))
+  for (const feed of [null, ...(await stored.feedRows(db))]) {
+    if (feed) {
+      const more = { formerUrls: await formerAddresses(db, feed.id), mutes: await stored.mutesOf(db, feed.id) }
+      const folder = folderNames.get(feed.folderId) ?? null
+      yield [parse(format.FeedSchema, { ...feed, ...more, type: 'feed', folder, onDevice: contents.onDevice ? feed : undefined })]
+    }
+    const wholeIds = new Set<string | null>()
+    for (const id of await stored.heldItemIds(db, feed?.id ?? null, { orDownloaded: contents.onDevice })) {
+      const record = await wholeRecord(parts, id, contents)
+      if (!record) continue
+      wholeIds.add(id)
+      yield [record]
+    }
+    for (let after = feed && !feed.deleted ? '' : undefined; feed && after !== undefined;) {
+      const entries = await stored.markedEntries(db, feed.id, after, { onlyCurrent: !contents.pastMarks })
+      yield entries.filter(({ id }) => !wholeIds.has(id)).map(markRecord)
+      after = entries.at(-1)?.guid
+    }
   }
-  yield '\n]}\n'
+}
+
+/** An item that is too long to be read back goes without its downloaded text, and if need be without the feed's. */
+function lineOf(record: format.BackupRecord): string {
+  const line = JSON.stringify(record)
+  if (line.length <= format.LONGEST_RECORD) return line
+  if (record.type === 'item' && record.fullHtml) return lineOf({ ...record, fullHtml: null })
+  if (record.type === 'item' && record.content?.contentHtml) return lineOf({ ...record, content: { ...record.content, contentHtml: null } })
+  throw new Error(`A backup's ${record.type} has ${line.length} characters`)
+}
+
+/** The library as the text of a backup, in pieces, so that it is never in memory whole. */
+export async function* writeBackup(parts: WriterParts, contents: Contents): AsyncGenerator<string> {
+  let [text, checksum] = ['', '']
+  for await (const records of recordsOf(parts, contents)) {
+    for (const line of records.map(lineOf)) {
+      checksum = format.nextChecksum(checksum, line)
+      text += `${line}\n`
+    }
+    if (text.length >= CHARACTERS_PER_WRITE) {
+      yield text
+      text = ''
+    }
+    await parts.clock.yieldToScreen()
+  }
+  yield `${text}${format.lastLine(checksum)}\n`
 }
