@@ -30,7 +30,7 @@ export function useShownText(itemId: string): ShownText | null | undefined {
 }
 
 /** The choice between the feed's text and the full article, which a feed's setting can make at once. */
-export function useTextChoice(shown: ShownText): TextChoice {
+export function useTextChoice(shown: ShownText, isCurrent = true): TextChoice {
   const { reader, articles } = useServices()
   const client = useQueryClient()
   const attempt = useAttempt()
@@ -41,7 +41,8 @@ export function useTextChoice(shown: ShownText): TextChoice {
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['fullText', item.id],
-    enabled: opensFullArticle && !isOffline,
+    // Opening a saved link asks for its page, and not for its neighbours'.
+    enabled: opensFullArticle && !isOffline && (isCurrent || item.feedId !== null),
     async queryFn() {
       const stored = await reader.textToShow(item.id)
       const isSettled = !stored || stored.isFull || (stored.isDownloaded && !isDownloaded && !!shape.pageUrl)

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { ViewTabs } from '@/src/components/controls/ViewTabs'
 import { EmptyState } from '@/src/components/EmptyState'
 import { ItemList } from '@/src/components/items/ItemList'
 import { ListScreen } from '@/src/components/items/ListScreen'
@@ -8,13 +9,15 @@ import { NothingListed } from '@/src/components/items/NothingListed'
 import { useListOptions } from '@/src/components/items/useListOptions'
 import { useReloadOnReturn } from '@/src/hooks/useItemList'
 
-export function StarredScreen(): ReactNode {
+import { HighlightsView } from './Highlights'
+
+function StarredItems({ tabs }: { tabs: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const options = useListOptions({ kind: 'starred' })
   const { list, filters, sort } = options
   useReloadOnReturn(list)
   return (
-    <ListScreen isTab list={list} name={t('starred.title')} filters={filters} filterActions={[sort]}>
+    <ListScreen isTab list={list} name={t('starred.title')} above={tabs} filters={filters} filterActions={[sort]}>
       <ItemList
         list={list}
         empty={
@@ -25,4 +28,15 @@ export function StarredScreen(): ReactNode {
       />
     </ListScreen>
   )
+}
+
+export function StarredScreen(): ReactNode {
+  const { t } = useTranslation()
+  const [showsHighlights, setShowsHighlights] = useState(false)
+  const choices = [
+    { value: false, label: t('starred.items') },
+    { value: true, label: t('highlights.title') }
+  ]
+  const tabs = <ViewTabs choices={choices} value={showsHighlights} onChange={setShowsHighlights} />
+  return showsHighlights ? <HighlightsView tabs={tabs} /> : <StarredItems tabs={tabs} />
 }

@@ -104,6 +104,8 @@ test('a page with no feed is offered for reading if it holds an article, and ref
   web.serve('https://site.example/story', `<title>Tides</title>${longText('shore')}`)
   web.serve('https://site.example/login', '<p>Sign in</p>')
   expect(await find('site.example/story')).toEqual({ kind: 'page', feeds: [], readable: 'Tides' })
+  web.serve('https://site.example/poem', '<title>Ebb</title><article>Out, and in again.</article>')
+  expect(await find('site.example/poem')).toMatchObject({ readable: 'Ebb' })
   expect(await problemWith(find('site.example/login'))).toEqual({ code: 'notFeed' })
 })
 

@@ -28,7 +28,7 @@ export interface ReaderContent {
   /** The downloaded text, where it came from the page or holds more than the feed now gives. */
   fullText: Article | null
   isDownloaded: boolean
-  /** Its feed is set to open the full article, and that has yet to be fetched. */
+  /** It is a saved link, or its feed is set to open the full article, and that has yet to be fetched. */
   opensFullArticle: boolean
 }
 
@@ -76,7 +76,7 @@ export function createReader({ db, files, clock, network }: { db: Db } & Pick<De
       ...{ item, shape, feedText, fullText, isDownloaded },
       subtitle: body.subtitle,
       language: feed?.language ?? null,
-      opensFullArticle: !!feed?.opensFullArticle && hasUntriedPage
+      opensFullArticle: (feed?.opensFullArticle ?? true) && hasUntriedPage
     }
   }
 

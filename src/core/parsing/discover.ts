@@ -34,7 +34,7 @@ export async function examinePage(page: RawDocument, yieldToScreen: () => Promis
   let anchor: Link | null = null
   let [element, text] = ['', '']
   let [isInParagraph, saysArticle] = [false, false]
-  let proseLength = 0
+  let [proseLength, articleCount] = [0, 0]
 
   await walkHtml(
     decodeText(page),
@@ -43,6 +43,7 @@ export async function examinePage(page: RawDocument, yieldToScreen: () => Promis
         element = name
         text = ''
         if (name === 'p') isInParagraph = true
+        else if (name === 'article') articleCount++
         else if (name === 'a') anchor = { href, title }
         else if (name === 'base') base ??= href
         else if (name === 'link' && attributes.rel === 'canonical') canonical ??= href
@@ -72,7 +73,7 @@ export async function examinePage(page: RawDocument, yieldToScreen: () => Promis
   return {
     title: titleOf(title ?? ''),
     canonicalUrl: resolveLink(canonical, baseUrl),
-    holdsArticle: !FRONT_PAGE.test(page.url) && (saysArticle || proseLength >= SHORTEST_ARTICLE),
+    holdsArticle: !FRONT_PAGE.test(page.url) && (saysArticle || articleCount === 1 || proseLength >= SHORTEST_ARTICLE),
     advertised: resolved(advertised, baseUrl),
     likelyFeeds: resolved(likely, baseUrl).map(({ url }) => url)
   }

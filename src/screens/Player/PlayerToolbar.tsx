@@ -12,6 +12,7 @@ import { showOverlay } from '@/src/context/overlays'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 
 import type { Playable } from './playable'
+import { useSaveLinkAction } from './useSaveLinkAction'
 
 export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: Playable }): ReactNode {
   const { t } = useTranslation()
@@ -23,6 +24,7 @@ export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: 
       label: t('player.openInReader'),
       onPress: () => router.replace({ pathname: '/reader/[id]', params: { id } })
     },
+    useSaveLinkAction(item),
     !!link && { icon: 'open-in-new', label: t('reader.openOriginal'), onPress: () => openLink(link) },
     !!feedId && {
       icon: 'cog-outline',

@@ -16,6 +16,7 @@ import { useHasNext } from '@/src/hooks/upNext'
 import { layout } from '@/src/theme/layout'
 import { SKIP_SEC } from '@/src/utils/listening'
 
+import { BookmarkButton } from './BookmarkButton'
 import { ChaptersButton, SleepButton, SpeedButton } from './options'
 import type { Playable } from './playable'
 import { SeekBar } from './SeekBar'
@@ -83,6 +84,7 @@ export function TransportCard({ item }: { item: Playable }): ReactNode {
         <View style={[layout.row, styles.spread, styles.options]}>
           <SleepButton isSpoken={item.isSpoken} />
           {item.chapters.length > 0 && <ChaptersButton item={item} />}
+          <BookmarkButton item={item} />
           <DownloadButton item={item} />
           <IconAction icon="playlist-play" label={t('upNext.title')} onPress={() => router.navigate('/up-next')} />
         </View>

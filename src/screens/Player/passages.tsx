@@ -5,12 +5,15 @@ import { useTheme } from 'react-native-paper'
 import { directionOf } from '@/src/utils/direction'
 import type { NoteBlock } from '@/src/core/articles/notes'
 import { Row } from '@/src/components/controls/Row'
+import { LinkSheet } from '@/src/components/overlays/LinkSheet'
 import { OutsideText, Text } from '@/src/components/Text'
 import { useDirection, useFormat } from '@/src/context/Interface'
+import { showOverlay } from '@/src/context/overlays'
 import { usePlayer, usePosition } from '@/src/hooks/playback'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 import { layout } from '@/src/theme/layout'
 import type { Chapter, Cue, Item } from '@/src/types/records'
+import { webAddress } from '@/src/utils/address'
 import { indexAt } from '@/src/utils/listening'
 
 interface CueRowProps {
@@ -78,6 +81,7 @@ export function Note({ itemId, block: { kind, marker, spans } }: { itemId: strin
             key={index}
             role={href ? 'link' : undefined}
             onPress={href ? () => openLink(href) : undefined}
+            onLongPress={href && webAddress(href) ? () => showOverlay(<LinkSheet itemId={itemId} url={href} label={text} />) : undefined}
             style={[bold && styles.bold, italic && styles.italic, !!href && [styles.link, { color: colors.primary }]]}>
             {text}
           </Span>

@@ -1,9 +1,13 @@
+import { useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
 import type { SharedValue } from 'react-native-reanimated'
 
+import { HighlightSheet } from '@/src/components/highlights/HighlightSheet'
+import { LinkSheet } from '@/src/components/overlays/LinkSheet'
 import { showOverlay } from '@/src/context/overlays'
 import { useViews } from '@/src/context/Services'
 import type { ShownText } from '@/src/core/library/reading'
+import { useHighlightsOf } from '@/src/hooks/highlights'
 import { useIsOffline } from '@/src/hooks/observed'
 import { useSpokenSentence } from '@/src/hooks/playback'
 import { usePageChannel, usePageDocument, usePagePictures } from '@/src/hooks/readerPage'
@@ -14,7 +18,6 @@ import { useOpenLink } from '@/src/hooks/useOpenLink'
 import type { Band, MessageToPage, PageLook } from '@/src/types/page'
 
 import { useHeading, usePageLook } from './appearance'
-import { LinkSheet } from './LinkSheet'
 import { PictureViewer } from './PictureViewer'
 import type { Selection } from './SelectionBar'
 import { useOffers } from './useOffers'
@@ -48,9 +51,11 @@ export function Document({ shown, isCurrent, insets, sidewaysBands, onScroll, on
   const look = usePageLook(insets)
   const { html, lookMessage } = usePageDocument(layout, heading, look)
   const missingPictures = useMissingPictures(shown)
-  const { above, below, press } = useOffers(shown, missingPictures)
+  const { above, below, press } = useOffers(shown, missingPictures, isCurrent)
   const place = useReadingPlace(item.kind === 'article' && isFull === hasFullText ? item : null)
   const sentence = useSpokenSentence(item.id)
+  const highlights = useHighlightsOf(item.id)?.filter(({ atSec }) => atSec === null)
+  const { highlight: markId } = useLocalSearchParams<{ highlight?: string }>()
   const bands = useRef<Band[]>([])
 
   const channel = usePageChannel((send) => ({
@@ -68,6 +73,10 @@ export function Document({ shown, isCurrent, insets, sidewaysBands, onScroll, on
       const view = (uri: string | null): unknown => uri && showOverlay(<PictureViewer {...picture} uri={uri} onOpenLink={openLink} />)
       attempt(pictureForViewer(layout.pictures[picture.index] ?? []).then(view))
     },
+    markTapped({ id }) {
+      const tapped = highlights?.find((highlight) => highlight.id === id)
+      if (tapped) showOverlay(<HighlightSheet highlight={tapped} />)
+    },
     buttonTapped: ({ id }) => press(id),
     selection: ({ passage }) => onSelect(passage && { itemId: item.id, passage, clear: () => send({ type: 'deselect' }) }),
     arrowKey: ({ side }) => onArrowKey(side)
@@ -77,8 +86,10 @@ export function Document({ shown, isCurrent, insets, sidewaysBands, onScroll, on
   const spoken = sentence ? [{ id: 'spoken', paragraph: sentence.paragraph, quote: sentence.text, prefix: '', suffix: '' }] : []
   useTold(channel, lookMessage)
   useTold(channel, { type: 'offers', above, below })
-  const start = useEffectEvent(() => send({ type: 'start', place: place.get() }))
-  useEffect(() => void (loads > 0 && start()), [loads])
+  useTold(channel, { type: 'marks', kind: 'highlight', marks: highlights ?? [] })
+  const start = useEffectEvent(() => send({ type: 'start', place: place.get(), markId }))
+  const canStart = !markId || !!highlights
+  useEffect(() => void (loads > 0 && canStart && start()), [loads, canStart])
   useTold(channel, { type: 'marks', kind: 'spoken', marks: isFull === hasFullText ? spoken : [] })
   useTold(channel, { type: 'retryPictures' }, [useIsOffline(), missingPictures])
   useTold(channel, { type: 'deselect' }, isCurrent)

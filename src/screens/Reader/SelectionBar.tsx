@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { Action } from '@/src/components/controls/action'
-import { IconAction } from '@/src/components/controls/buttons'
-import { OutsideText } from '@/src/components/Text'
+import { Button, IconAction } from '@/src/components/controls/buttons'
+import { useAddHighlight } from '@/src/components/highlights/useAddHighlight'
 import { useShareText } from '@/src/hooks/useShareText'
 import { layout } from '@/src/theme/layout'
 import type { Passage } from '@/src/types/page'
@@ -16,8 +16,9 @@ export interface Selection {
 }
 
 /** Takes the bottom bar's place while text is selected. */
-export function SelectionBar({ passage, clear }: Selection): ReactNode {
+export function SelectionBar({ itemId, passage, clear }: Selection): ReactNode {
   const { t } = useTranslation()
+  const { highlight } = useAddHighlight()
   const { copy, share } = useShareText()
   const actions: Action[] = [
     { icon: 'content-copy', label: t('reader.copy'), onPress: () => copy(passage.quote) },
@@ -26,9 +27,17 @@ export function SelectionBar({ passage, clear }: Selection): ReactNode {
   return (
     <View role="toolbar" style={[layout.row, layout.column, styles.bar]}>
       <IconAction icon="close" label={t('common.cancel')} onPress={clear} />
-      <OutsideText tone="onSurfaceVariant" numberOfLines={1} maxFontSizeMultiplier={1.5} style={layout.fill}>
-        {passage.quote.slice(0, 200)}
-      </OutsideText>
+      <View style={styles.main}>
+        <Button
+          mode="contained-tonal"
+          icon="marker"
+          label={t('highlights.highlight')}
+          onPress={() => {
+            highlight(itemId, passage)
+            clear()
+          }}
+        />
+      </View>
       {actions.map((action) => (
         <IconAction
           key={action.label}
@@ -43,4 +52,4 @@ export function SelectionBar({ passage, clear }: Selection): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ bar: { padding: 4, gap: 4 } })
+const styles = StyleSheet.create({ bar: { padding: 4, gap: 4 }, main: { flex: 1, alignItems: 'flex-end' } })

@@ -35,7 +35,7 @@ function MoreSheet({ item, shown }: { item: Item; shown: ShownText }): ReactNode
     <ItemSheet
       item={item}
       extra={[
-        isFull && { icon: 'text-short', label: t('reader.showFeedText'), onPress: showFeedText },
+        isFull && !!item.feedId && { icon: 'text-short', label: t('reader.showFeedText'), onPress: showFeedText },
         mayHaveMore && { icon: 'text-long', label: t('reader.loadFull'), onPress: showFull }
       ]}
     />

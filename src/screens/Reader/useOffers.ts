@@ -20,7 +20,7 @@ interface Offers {
 const present = (...buttons: (PageButton | false)[]): PageButton[] => buttons.filter((button) => !!button)
 
 /** Above the text stand the item's own action and what its download lacks. Below stands what there is beyond that text. */
-export function useOffers(shown: ShownText, missingPictures: number): Offers {
+export function useOffers(shown: ShownText, missingPictures: number, isCurrent: boolean): Offers {
   const { t } = useTranslation()
   const { item, shape, layout } = shown
   const format = useFormat()
@@ -31,7 +31,7 @@ export function useOffers(shown: ShownText, missingPictures: number): Offers {
   const download = useDownloadSummary(item.id)
   const downloads = useDownloadCommands()
   const shortfallOf = useShortfall()
-  const { status, isLoadingFull, showFull } = useTextChoice(shown)
+  const { status, isLoadingFull, showFull } = useTextChoice(shown, isCurrent)
   const isLinkPost = shape.kind === 'link' || shape.kind === 'video'
   const lacksParts = download?.cachedState === 'incomplete'
 

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import native from 'expo-sharing/build/SharingNativeModule'
 import { Linking } from 'react-native'
 
+import { closeOverlay } from '@/src/context/overlays'
 import { sharing } from '@/src/device/sharing'
 
-import { openApp, press, step } from './app'
+import { episode } from '../support/offline'
+import { openApp, press, step, visit } from './app'
 
 jest.mock('expo-sharing/build/SharingNativeModule', () => {
   const module = { payloads: [], getSharedPayloads: () => module.payloads, clearSharedPayloads: () => void (module.payloads = []) }
@@ -36,4 +38,31 @@ test('each share that comes while the app runs is shown', async () => {
     await step(() => onLink({ url: SHARE_LINK }))
     expect(screen.getByDisplayValue(url)).toBeTruthy()
   }
+})
+
+test("a link in show notes is saved by a long press, or from the Player's menu", async () => {
+  const app = await openApp()
+  const html = '<p><a href="https://paper.example/map">The map</a>, and <a href="https://paper.example/book">the <i>book</i></a></p>'
+  await step(() => app.publish([episode('walks', { html })]))
+  await visit(`/player/${(await app.item('walks')).id}`)
+  await step(() => fireEvent(screen.getByRole('link', { name: 'The map' }), 'longPress'))
+  await press(/Save for later/)
+  // A sheet has no size here, so it never finishes sliding away.
+  await step(closeOverlay)
+  await press('More options')
+  await press(/Save a link/)
+  await press(/the book/)
+  expect((await starred(app)).map(({ link }) => link).sort()).toEqual(['https://paper.example/book', 'https://paper.example/map'])
+})
+
+test('a note whose screen goes away under it can still be saved', async () => {
+  const app = await openApp()
+  await visit(`/player/${(await app.item('tides')).id}`)
+  await press('Bookmark')
+  await press('Add note')
+  await step(() => fireEvent.changeText(screen.getByLabelText('Note'), 'Hear this again.'))
+  await visit('/settings')
+  expect(screen.getByText('Note not saved')).toBeTruthy()
+  await press('Save')
+  expect(await app.db.query('SELECT comment FROM highlights')).toEqual([{ comment: 'Hear this again.' }])
 })
