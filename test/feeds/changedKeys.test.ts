@@ -38,6 +38,16 @@ test.each([
     (site, number) => ({ guid: number + site, title: `Part ${number}`, date: day(number), audio: `${site}/${site.length}/${number}.mp3` })
   ],
   ['changes guids and titles of episodes', (site, number) => ({ guid: number + site, date: day(number), audio: `${site}/${number}.mp3` })],
+  [
+    'changes guids and audio addresses of untitled episodes',
+    (site, number) => ({
+      guid: number + site,
+      title: null,
+      html: 'Hello',
+      date: day(number),
+      audio: `${site}/${site.length}/${number}.mp3`
+    })
+  ],
   ['moves undated episodes', (site, number) => ({ guid: number + site, title: `Part ${number}`, audio: `${site}/${number}.mp3` })],
   [
     'changes the guids of a bulletin',

@@ -1,3 +1,5 @@
+import { hashText } from '@/src/utils/hash'
+
 import { read, rss, titlesOf } from './documents'
 
 const HOME = 'https://news.example/'
@@ -13,6 +15,11 @@ describe('in one document', () => {
     const dated = (day) => `<title>Tide</title><pubDate>${day} Jan 2025</pubDate>`
     const { guids } = await read(rss(['<guid>007</guid>', '<guid>7</guid>', linked('Tide'), dated(1), dated(2), dated(2) + EDIT]))
     expect(guids).toEqual(['007', '7', HOME, expect.any(String), expect.any(String)])
+  })
+
+  test.each(['title', 'description'])('keys an entry that has only a %s as database 1 did', async (tag) => {
+    const { guids } = await read(rss([`<${tag}><![CDATA[Plot of 9 m<sup>2</sup>]]></${tag}><pubDate>1 Jan 2025</pubDate>`]))
+    expect(guids).toEqual([hashText('\nPlot of 9 m2\n1 Jan 2025')])
   })
 
   test('keeps every story that shares a link', async () => {

@@ -50,8 +50,8 @@ export type FeedHead = Pick<ParsedFeed, 'details' | 'movedTo' | 'olderUrl'>
 /** One pass over a document: its entries a few at a time (at times none), and at the end what it says about itself. */
 export type FeedScan = Generator<UnreadEntry[], FeedHead>
 
-export function summaryOf({ description, content }: Entry): string {
-  return openingWords(description, SUMMARY_LENGTH) || openingWords(content, SUMMARY_LENGTH)
+export function summaryOf({ description, content }: Entry, toText?: (html: string) => string): string {
+  return openingWords(description, SUMMARY_LENGTH, toText) || openingWords(content, SUMMARY_LENGTH, toText)
 }
 
 export function fullTextOf({ description, content }: Entry): string {

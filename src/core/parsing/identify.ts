@@ -3,6 +3,7 @@ import { LIMITS } from '@/src/utils/limits'
 
 import { parseDate } from './dates'
 import { enclosureOf, fullTextOf, summaryOf, type Entry } from './entry'
+import { withoutTags } from './text'
 import { fingerprintOf, traitsOf } from './traits'
 
 /** What is held of a changed entry until the whole document has been seen. */
@@ -20,10 +21,12 @@ export interface Identity {
 /** Null for an entry that holds nothing. `copy` counts the entries above it that are written exactly alike. */
 export function identify(entry: Entry, hash: string, copy: number): Identity | null {
   const { id, link } = entry
-  const title = entry.title || standInForTitle(entry)
+  const words = entry.title || summaryOf(entry, withoutTags) || fullTextOf(entry)
+  const title = entry.title || standInForTitle(entry, words)
   const date = parseDate(entry.published) ?? parseDate(entry.updated)
   const audio = enclosureOf(entry)?.url ?? null
-  const fingerprint = fingerprintOf(hash, traitsOf({ title, date, link, audio, text: fullTextOf(entry) }))
+  // The address of an untitled episode is compared as its audio, and so stays out of its title.
+  const fingerprint = fingerprintOf(hash, traitsOf({ title: (audio && words) || title, date, link, audio, text: fullTextOf(entry) }))
   if (id)
     return { base: id.length > LIMITS.addressLength ? hashText(id) : detached(id), isLink: id === link, standIn: null, fingerprint, date }
 
@@ -35,8 +38,8 @@ export function identify(entry: Entry, hash: string, copy: number): Identity | n
   return { base: detached(link ?? standIn), isLink: !!link, standIn, fingerprint, date }
 }
 
-function standInForTitle(entry: Entry): string {
-  const text = (summaryOf(entry) || fullTextOf(entry)) + (entry.attachments[0]?.url ?? entry.imageUrl ?? '')
+function standInForTitle(entry: Entry, words: string): string {
+  const text = words + (entry.attachments[0]?.url ?? entry.imageUrl ?? '')
   return text || (entry.mediaAudio[0]?.url ?? '')
 }
 

@@ -18,8 +18,14 @@ const NOT_A_CHARACTER = /[\ud800-\udfff\ufffe\uffff]/gu
 const MAYBE_NOT_A_CHARACTER = new RegExp(NOT_A_CHARACTER.source)
 const LONGEST_ENTITY = 34
 
+/** The text as a page would show it. */
 export function htmlToText(html: string): string {
-  const text = html.includes('<') ? asSeen(html.replace(UNSEEN, '')).replace(BLOCK_TAG, ' ').replace(OTHER_TAG, '') : html
+  return withoutTags(html, asSeen)
+}
+
+/** Every character outside the tags. Stored keys hold hashes of titles that were read this way, so its results must not change. */
+export function withoutTags(html: string, prepare: (html: string) => string = String): string {
+  const text = html.includes('<') ? prepare(html.replace(UNSEEN, '')).replace(BLOCK_TAG, ' ').replace(OTHER_TAG, '') : html
   return oneLine(decode(text, { scope: 'attribute' }))
 }
 
@@ -41,7 +47,7 @@ export function guessHtml(text: string): string {
 
 /** The same guess as `guessHtml`, giving one line of plain text. */
 export function guessText(text: string): string {
-  return isHtml(text) ? htmlToText(text) : oneLine(decodeEntities(text))
+  return isHtml(text) ? withoutTags(text) : oneLine(decodeEntities(text))
 }
 
 function isHtml(text: string): boolean {
@@ -69,13 +75,13 @@ export function oneLine(text: string): string {
 }
 
 /** The first words of some HTML as plain text, reading no more of it than they need. */
-export function openingWords(html: string, length: number): string {
+export function openingWords(html: string, length: number, toText = htmlToText): string {
   for (let end = length * 1.5; end < html.length; end *= 2) {
     const lastTag = html.lastIndexOf('<', end)
-    const text = htmlToText(html.slice(0, lastTag > html.lastIndexOf('>', end - 1) ? lastTag : end))
+    const text = toText(html.slice(0, lastTag > html.lastIndexOf('>', end - 1) ? lastTag : end))
     if (text.length > length + LONGEST_ENTITY) return shorten(text, length)
   }
-  return shorten(htmlToText(html), length)
+  return shorten(toText(html), length)
 }
 
 export function shorten(text: string, length: number): string {

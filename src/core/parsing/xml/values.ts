@@ -1,5 +1,5 @@
 import { resolveLink } from '../links'
-import { decodeEntities, escapeHtml, guessHtml, guessText, htmlToText, oneLine, textToHtml } from '../text'
+import { decodeEntities, escapeHtml, guessHtml, guessText, oneLine, textToHtml, withoutTags } from '../text'
 import type { Element } from './element'
 
 const CDATA_START = '<![CDATA['
@@ -17,7 +17,7 @@ export function stringOf({ content }: Element): string {
 /** One line of plain text. */
 export function textOf(element: Element): string {
   const type = typeOf(element)
-  if (type === 'xhtml') return htmlToText(htmlOf(element))
+  if (type === 'xhtml') return withoutTags(htmlOf(element))
   return type === 'text' ? oneLine(stringOf(element)) : guessText(stringOf(element))
 }
 
