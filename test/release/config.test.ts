@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process'
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
 
+import { RULE_FILES } from '@/plugins/withBackupRules'
+import { STORED } from '@/src/core/exchange/backup/stored'
 import { LANGUAGES } from '@/src/locales/languages'
 
 function run(tool, ...args) {
@@ -110,6 +112,14 @@ test('has its own backup rules on Android, and links the module that marks the m
   })
   const { modules } = run('autolinking', 'resolve', '--platform', 'apple')
   expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain('MediaFolderSubscriber')
+})
+
+test("Android's cloud backup carries the automatic backup in place of the database", () => {
+  const { backup_rules: older, data_extraction_rules: newer } = RULE_FILES
+  for (const { exclude } of [older['full-backup-content'], newer['data-extraction-rules']['cloud-backup']]) {
+    expect(exclude.flatMap(({ $ }) => ($.domain === 'file' ? $.path : []))).toEqual(['media', 'local', 'SQLite'])
+  }
+  expect(Object.values(STORED).filter((path) => !path.startsWith('local/'))).toEqual([STORED.carried])
 })
 
 test("offers every language of the app in the system's settings", () => {
