@@ -7,7 +7,6 @@ import { isSamePage } from './extraction/addresses'
 import { lengthInWords } from './readingTime'
 import { elementsOf, type HtmlElement, type HtmlNode, parseHtml } from './tree'
 
-const SHORTEST_WHOLE_WORDS = 120
 const LONGEST_LABEL_WORDS = 6
 const NARROWEST_FULL_PICTURE = 300
 
@@ -15,11 +14,6 @@ const CUT_MARK = /[[(](…|\.\.\.)[\])]$/
 const ELLIPSIS = /(…|\.\.\.)[\])]?$/
 const THUMBNAIL = /thumb|[-_/=][12]?\d\dx\d{2,3}\b/i
 const READ_ON = /[→»›>]$|\b(more|continue|full|weiter\w*|mehr|suite|más|mais|leggi|verder)\b|далее|дальше|全文|続き|더 ?보기|المزيد|ادامه/i
-
-/** Whether the feed seems to give only part of the article. A short text counts, since only its page can tell. */
-export function isTeaser(contentHtml: string | null): boolean {
-  return wordsIn(contentHtml) < SHORTEST_WHOLE_WORDS || endingOf(parseHtml(contentHtml ?? ''), null) !== 'closed'
-}
 
 /** Whether a saved text holds more than the feed gives now. */
 export function isRicher(savedHtml: string, feedHtml: string | null): boolean {
