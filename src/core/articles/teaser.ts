@@ -5,7 +5,7 @@ import { withPlainImages } from './images'
 import { blocksOf, type NoteBlock } from './blocks'
 import { isSamePage } from './extraction/addresses'
 import { lengthInWords } from './readingTime'
-import { elementsOf, type HtmlElement, type HtmlNode, parseHtml } from './tree'
+import { elementsOf, type HtmlElement, type HtmlNode } from './tree'
 
 const LONGEST_LABEL_WORDS = 6
 const NARROWEST_FULL_PICTURE = 300
