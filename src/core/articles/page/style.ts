@@ -88,6 +88,7 @@ li::marker { color: var(--accent) }
 dt, summary { font-weight: 600 }
 blockquote { margin: 1.4em 0; padding-inline-start: 1em; border-inline-start: 3px solid var(--accent); color: var(--muted) }
 :is(li, dd, blockquote) :is(li, dd, blockquote) :is(li, dd, blockquote) :is(li, dd, blockquote) * { margin-inline: 0; padding-inline: 0; border-inline: 0 }
+::selection { background: var(--accent); color: var(--onAccent) }
 mark { background: var(--highlight); color: var(--text) }
 mark.highlight { cursor: pointer }
 mark.spoken { background: var(--tonal); color: var(--onTonal) }`
