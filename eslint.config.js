@@ -83,6 +83,24 @@ module.exports = defineConfig([
       ]
     }
   },
+  {
+    files: ['app', 'src/screens', 'src/navigation', 'src/components'].map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: ['app/+native-intent.ts'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '/core/(?!.*\\.json$)|/context/Services$|/useStored$',
+              allowTypeImports: true,
+              message: 'Reach the core through a named hook.'
+            }
+          ]
+        }
+      ]
+    }
+  },
   { files: ['**/*.js'], languageOptions: { globals: readonly(['__dirname']) } },
   {
     files: ['test/**'],

@@ -19,7 +19,7 @@ async function seriousFaults(page, options) {
 
 async function expectContrastInEachAccent(page) {
   for (const accent of ACCENTS) {
-    await page.evaluate(async (accent) => (await window.haversack.runtime.settings()).update({ accent }), accent)
+    await page.evaluate((accent) => window.haversack.runtime.settings.update({ accent }), accent)
     expect(await seriousFaults(page, { runOnly: ['color-contrast'] }), accent).toEqual([])
   }
 }

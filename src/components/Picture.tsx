@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query'
 import { Image } from 'expo-image'
 import { type ReactNode, useState } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { useServices } from '@/src/context/Services'
 import { useFeed } from '@/src/hooks/feeds'
 import { useIsOffline } from '@/src/hooks/observed'
+import { useFileUri } from '@/src/hooks/useFileUri'
 import { paletteOf } from '@/src/theme/palettes'
 import type { Item } from '@/src/types/records'
 import { ACCENTS } from '@/src/types/settings'
@@ -26,10 +25,9 @@ interface PictureSource {
 
 /** The stored copy of a picture, else its address while online. Null when there is nothing that could be shown. */
 export function usePicture({ imageUrl, imagePath }: Pictured): PictureSource | null {
-  const { files } = useServices()
   const isOffline = useIsOffline()
   const [broken, setBroken] = useState<string[]>([])
-  const stored = useQuery({ queryKey: ['fileUri', imagePath], queryFn: () => files.uri(imagePath ?? ''), enabled: !!imagePath })
+  const stored = useFileUri(imagePath)
 
   const chosen = [!stored.isError && imagePath, !isOffline && imageUrl].find((candidate) => candidate && !broken.includes(candidate))
   if (!chosen) return null

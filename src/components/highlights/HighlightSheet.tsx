@@ -6,7 +6,7 @@ import { showNotice, showOverlay } from '@/src/context/overlays'
 import { useHighlightCommands } from '@/src/hooks/highlights'
 import { useItem } from '@/src/hooks/items'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { useShareText } from '@/src/hooks/useShareText'
+import { useShareText } from '@/src/hooks/sharing'
 import type { Highlight } from '@/src/types/highlights'
 
 import { Sheet, SheetActions } from '../overlays/Sheet'

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
 import { showNotice, showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
+import type { SocialNetwork } from '@/src/core/exchange/sharing'
+import { useShareItem } from '@/src/hooks/sharing'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import type { Shared, SocialNetwork } from '@/src/core/exchange/sharing'
 import type { Item } from '@/src/types/records'
 
 import type { Action } from '../controls/action'
@@ -11,29 +11,26 @@ import { ActionSheet } from '../overlays/Sheet'
 
 export function useShareActions(item: Item): { share: Action; email: Action } {
   const { t } = useTranslation()
-  const { sharer } = useServices()
+  const sharer = useShareItem(item)
   const attempt = useAttempt()
-  const send = (how: (shared: Shared) => Promise<unknown>) => (): void => attempt(sharer.describe(item).then(how))
+  const send = (how: () => Promise<unknown>) => (): void => attempt(how())
 
   const otherApps: Action = { icon: 'share-variant-outline', label: t('share.otherApps'), onPress: send(sharer.showSheet) }
   const copy: Action = {
     icon: 'link-variant',
     label: t('share.copyLink'),
-    onPress: send((shared) => sharer.copy(shared).then(() => showNotice(t('share.copied'))))
+    onPress: send(() => sharer.copy().then(() => showNotice(t('share.copied'))))
   }
   const email: Action = {
     icon: 'email-outline',
     label: t('share.email'),
-    onPress: send(
-      async (shared) => (await sharer.mail(shared)) || showNotice(t('share.noMail'), { label: copy.label, onPress: copy.onPress })
-    )
+    onPress: send(async () => (await sharer.mail()) || showNotice(t('share.noMail'), { label: copy.label, onPress: copy.onPress }))
   }
 
   const postTo = (network: SocialNetwork): (() => void) =>
     send(
-      async (shared) =>
-        (await sharer.post(network, shared)) ||
-        showNotice(t('share.notInstalled'), { label: t('share.useSheet'), onPress: otherApps.onPress })
+      async () =>
+        (await sharer.post(network)) || showNotice(t('share.notInstalled'), { label: t('share.useSheet'), onPress: otherApps.onPress })
     )
   const targets: Action[] = [
     { icon: 'butterfly-outline', label: 'Bluesky', onPress: postTo('bluesky') },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 import { useSaveLink } from '@/src/hooks/useSaveLink'
-import { useShareText } from '@/src/hooks/useShareText'
+import { useShareText } from '@/src/hooks/sharing'
 import { webAddress } from '@/src/utils/address'
 
 import { OutsideText } from '../Text'

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Divider, Switch } from 'react-native-paper'
 
 import { showOverlay } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
+import { useReportError } from '@/src/hooks/useAttempt'
 
 import { Row, type RowProps } from '../controls/Row'
 import { ChoiceDialog } from '../overlays/dialogs'
@@ -55,7 +55,7 @@ export function ChoiceRow<Value>(props: ComponentProps<typeof ChoiceDialog<Value
 
 /** Starts work that takes a while, and shows that it is going on. */
 export function TaskRow({ task, isBusy, ...texts }: Texts & { task(): Promise<void>; isBusy?: boolean }): ReactNode {
-  const { mutate, isPending } = useMutation({ mutationFn: () => task(), onError: useServices().errors.emit })
+  const { mutate, isPending } = useMutation({ mutationFn: () => task(), onError: useReportError() })
   return <Row {...texts} trailing={(isPending || isBusy) && <Spinner />} onPress={() => isPending || isBusy || mutate()} />
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Action } from '@/src/components/controls/action'
 import { Button, IconAction } from '@/src/components/controls/buttons'
 import { useAddHighlight } from '@/src/components/highlights/useAddHighlight'
-import { useShareText } from '@/src/hooks/useShareText'
+import { useShareText } from '@/src/hooks/sharing'
 import { layout } from '@/src/theme/layout'
 import type { Passage } from '@/src/types/page'
 
