@@ -55,6 +55,50 @@ test('a feed’s address changes only to one that works', async ({ app, dev, sit
   await expect(app.text(/^Updated/)).toBeVisible()
 })
 
+test('a different feed’s address shows a preview and asks what to do', async ({ app, dev, site }) => {
+  await dev.subscribeAt(site.serve('/old', feedOf('Lock Keeper', ['Gates'])))
+  await app.chooseFor('Lock Keeper', 'Feed Settings')
+  await app.button(/^Address/).tap()
+  await app.field('Address').fill(site.serve('/other', feedOf('Gull Watch', ['Terns', 'Skuas']).replace(/<pubDate>.*?<\/pubDate>/g, '')))
+  await app.button('Save').tap()
+  await expect(app.overlay).toContainText(/A different feed\?.*Gull Watch.*Terns/)
+  await app.choose('Subscribe')
+  await app.button('Back').tap()
+  await expect(app.button('Lock Keeper, 1 unread')).toBeVisible()
+  await expect(app.button('Gull Watch, 2 unread')).toBeVisible()
+})
+
+test('a login is entered after a 403, given again for the host that its feed moves to, and removed', async ({ app, site }) => {
+  const feed = feedOf('Lock Keeper', ['Gates'])
+  async function signIn(password: string): Promise<void> {
+    await app.field('User name').fill('ann')
+    await app.field('Password').fill(password)
+    await app.field('Password').press('Enter')
+  }
+  await app.button('Add Source').first().tap()
+  await app.field('Address or keywords').fill(site.serve('/old', (login) => (login === 'ann:first' ? feed : 403)))
+  await app.field('Address or keywords').press('Enter')
+  await app.button('Sign in').tap()
+  await signIn('first')
+  await app.button('Subscribe').tap()
+
+  site.serve('/old', { movedTo: site.serve('/new', (login) => (login === 'ann:second' ? feed : 401)).replace('127.0.0.1', 'localhost') })
+  await app.button('Refresh').tap()
+  await app.chooseFor('Lock Keeper', 'Feed Settings')
+  await expect(app.text('localhost asks for a login')).toBeVisible()
+  await app.button('Sign in').tap()
+  await signIn('first')
+  await expect(app.overlay).toContainText(/Login for localhost.*The login is missing or wrong/)
+  await signIn('second')
+  await expect(app.button(/^Address .*localhost.*\/new$/)).toBeVisible()
+
+  await app.button('Login ann').tap()
+  await app.choose('Sign out')
+  await expect(app.button('Login Not signed in')).toBeVisible()
+  await app.button('Undo').tap()
+  await expect(app.button('Login ann')).toBeVisible()
+})
+
 test('a slow answer for one dialog does not close the next', async ({ app, dev, page, site }) => {
   await dev.subscribeAt(site.serve('/old', feedOf('Lock Keeper', ['Gates'])))
   await app.chooseFor('Lock Keeper', 'Feed Settings')

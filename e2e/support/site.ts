@@ -2,22 +2,27 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 
+/** A body, an error status or a permanent redirect. */
+type Answer = string | number | { movedTo: string }
+
 /** A site on loopback whose answers a test decides. */
 export interface Site {
-  /** Answers a path with this body or error status from now on, and gives its address. */
-  serve(path: string, answer: string | number): string
+  /** Answers a path in this way from now on, and gives its address. A function is given the request's `user:password`. */
+  serve(path: string, answer: Answer | ((login: string) => Answer)): string
   /** The paths that were asked for. */
   requests: string[]
   close(): void
 }
 
 export async function startSite(): Promise<Site> {
-  const answers = new Map<string, string | number>()
+  const answers = new Map<string, Parameters<Site['serve']>[1]>()
   const requests: string[] = []
-  const server = createServer(({ url = '' }, response) => {
+  const server = createServer(({ url = '', headers }, response) => {
     requests.push(url)
-    const answer = answers.get(url) ?? 404
-    response.writeHead(typeof answer === 'number' ? answer : 200).end(String(answer))
+    const served = answers.get(url) ?? 404
+    const answer = typeof served === 'function' ? served(atob(headers.authorization?.split(' ')[1] ?? '')) : served
+    if (typeof answer === 'object') response.writeHead(301, { location: answer.movedTo }).end()
+    else response.writeHead(typeof answer === 'number' ? answer : 200).end(String(answer))
   })
   await once(server.listen(0, '127.0.0.1'), 'listening')
   const { port } = server.address() as AddressInfo

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { RefreshControl, type RefreshControlProps } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
+import { useFormat } from '@/src/context/Interface'
 import { showNotice } from '@/src/context/overlays'
-import { useServices } from '@/src/context/Services'
+import { useRefreshByHand } from '@/src/hooks/feedHealth'
+import { useAttempt } from '@/src/hooks/useAttempt'
 import type { FeedScope } from '@/src/types/lists'
 
 import type { Action } from './controls/action'
@@ -20,20 +22,20 @@ interface Refresh {
 export function useRefresh(scope: FeedScope, onRefreshed?: () => void): Refresh {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { scheduler, network, errors } = useServices()
-  const { mutate, isPending, variables } = useMutation<void, Error, 'pulled' | 'pressed'>({
-    mutationFn: async () => (network.get() === 'offline' ? showNotice(t('problems.offline')) : scheduler.refresh(scope)),
-    onSuccess: onRefreshed,
-    onError: errors.emit
+  const format = useFormat()
+  const [refresh, attempt] = [useRefreshByHand(), useAttempt()]
+  const { mutateAsync, isPending, variables } = useMutation<void, Error, 'pulled' | 'pressed'>({
+    mutationFn: () => refresh(scope).then((problem) => void (problem && showNotice(format.reason(problem)))),
+    onSuccess: onRefreshed
   })
 
   return {
     isRefreshing: isPending,
-    action: { icon: 'refresh', label: t('common.refresh'), onPress: () => mutate('pressed') },
+    action: { icon: 'refresh', label: t('common.refresh'), onPress: () => attempt(mutateAsync('pressed')) },
     pullControl: (
       <RefreshControl
         refreshing={isPending && variables === 'pulled'}
-        onRefresh={() => mutate('pulled')}
+        onRefresh={() => attempt(mutateAsync('pulled'))}
         colors={[colors.primary]}
         tintColor={colors.primary}
         progressBackgroundColor={colors.elevation.level3}

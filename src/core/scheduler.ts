@@ -13,7 +13,8 @@ import type { SettingsService } from './settings/settings'
 import type { CheckedClock } from '@/src/types/clock'
 import type { Device, Unsubscribe } from '@/src/types/device'
 import type { FeedScope } from '@/src/types/lists'
-import type { Feed } from '@/src/types/records'
+import type { Feed, Problem } from '@/src/types/records'
+import { originOf } from '@/src/utils/address'
 import { MINUTE } from '@/src/utils/time'
 
 import type { Notifications } from './feeds/notifications'
@@ -28,6 +29,8 @@ export interface Scheduler {
   refreshProgress: Refresher['progress']
   /** Fetches every feed of a scope now, whatever its backoff. */
   refresh(scope: FeedScope): Promise<void>
+  /** The same, for someone who is watching. Gives the reason if feeds could not be asked at all. */
+  refreshByHand(scope: FeedScope): Promise<Problem | null>
   refreshDue(): Promise<void>
   /** Keeps feeds fresh and downloads going for as long as the interface is mounted. */
   runInForeground(): Unsubscribe
@@ -37,6 +40,8 @@ export interface Scheduler {
 
 interface Parts extends Pick<Device, 'network' | 'onScreen' | 'background'> {
   db: Database
+  /** Unlike `network`, this is not offline on a network that leads nowhere. */
+  systemNetwork: Device['network']
   settings: SettingsService
   refresher: Refresher
   notifications: Notifications
@@ -61,7 +66,7 @@ export function createScheduler(parts: Parts): Scheduler {
   const announce = (): Promise<void> => notifications.announce().catch(report)
 
   async function refreshFeeds(feeds: Feed[], deadline?: number): Promise<void> {
-    const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get().refreshMinutes)
+    const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get(), network.get())
     feeds.sort((one, other) => dueAt(one) - dueAt(other))
     await refresher.refresh(feeds, deadline)
     // A call that joined a longer refresh leaves the one notification to that.
@@ -73,9 +78,17 @@ export function createScheduler(parts: Parts): Scheduler {
 
   async function refreshDue(deadline?: number): Promise<void> {
     const feeds = await listFeeds(db, { kind: 'all' })
-    const due = feeds.filter((feed) => isDue(feed, settings.get().refreshMinutes, clock.now()))
+    const due = feeds.filter((feed) => isDue(feed, settings.get(), network.get(), clock.now()))
     await refreshFeeds(due, deadline)
     await packer.topUp()
+  }
+
+  async function refreshByHand(scope: FeedScope): Promise<Problem | null> {
+    if (network.get() === 'offline') await network.check()
+    await refreshFeeds(await listFeeds(db, scope))
+    if (network.get() === 'offline') return { code: parts.systemNetwork.get() === 'offline' ? 'offline' : 'noInternet' }
+    const resting = (await listFeeds(db, scope)).find(({ restUntil }) => (restUntil ?? 0) > clock.now())
+    return resting?.restUntil ? { code: 'askedToWait', value: resting.restUntil, origin: originOf(resting.url) } : null
   }
 
   function runInForeground(): Unsubscribe {
@@ -145,6 +158,7 @@ export function createScheduler(parts: Parts): Scheduler {
   return {
     refreshProgress: refresher.progress,
     refresh: async (scope) => refreshFeeds(await listFeeds(db, scope)),
+    refreshByHand,
     refreshDue: () => refreshDue(),
     runInForeground,
     runInBackground

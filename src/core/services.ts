@@ -14,6 +14,7 @@ import { createFinder, type Finder } from './feeds/finding/finder'
 import { createImports, type Imports } from './exchange/import/imports'
 import { createIngest } from './feeds/ingest'
 import { createOlderPages, type OlderPages } from './feeds/olderPages'
+import { createMoves } from './feeds/moves'
 import { createNotifications, type Notifications } from './feeds/notifications'
 import { createOpml, type Opml } from './exchange/opml'
 import { createRefresher } from './feeds/refresh'
@@ -144,9 +145,10 @@ async function createServices(
   const playback = await createPlayback({ ...device, clock, network, db, http, logins, settings, downloads, reader, extras, report })
 
   const ingest = createIngest({ db, clock })
-  const refresher = createRefresher({ db, http, ingest, logins, clock, network })
   const olderPages = createOlderPages({ db, http, ingest, logins })
-  const subscriptions = createSubscriptions({ db, http, ingest, logins, clock })
+  const moves = createMoves({ db, ingest, logins, clock })
+  const refresher = createRefresher({ db, http, ingest, moves, logins, clock, network })
+  const subscriptions = createSubscriptions({ db, http, ingest, moves, logins, clock })
   const notifications = createNotifications({ db, notifier, onScreen, report })
   const directory = createDirectory(db, device)
   const library = createLibrary({ db, clock })
@@ -169,6 +171,7 @@ async function createServices(
     packer,
     clock,
     network,
+    systemNetwork: device.network,
     onScreen,
     notifications,
     background,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next'
 
 import type { Problem, ProblemCode } from '@/src/types/records'
+import { siteName } from '@/src/utils/address'
 import { DAY, HOUR, MINUTE } from '@/src/utils/time'
 
 const CONNECTION_PROBLEMS: ProblemCode[] = [
@@ -46,7 +47,9 @@ export function createFormat(t: TFunction, language: string): Format {
   let weekdays: Intl.DateTimeFormat | undefined
   let months: Intl.DateTimeFormat | undefined
 
-  function reason({ code, value = 0 }: Problem): string {
+  function reason({ code, value = 0, origin }: Problem): string {
+    if (origin && code === 'needsLogin') return t('add.loginFor', { site: siteName(origin) })
+    if (origin) return factLine(siteName(origin), reason({ code, value }))
     if (code === 'askedToWait') return t('problems.askedToWait', { time: moments.format(value) })
     return t(`problems.${(code === 'status' && STATUS_KEYS[value]) || code}`, { value })
   }

@@ -48,6 +48,8 @@ export interface Feed {
   lastModified: string | null
   /** When the whole feed was last received, as opposed to a 304. */
   lastReceivedAt: number | null
+  /** The average time between its recent posts. Null unless its server sends the whole feed even when nothing has changed. */
+  postGapMs: number | null
   lastFetchedAt: number | null
   lastAttemptAt: number | null
   lastError: Problem | null
@@ -156,4 +158,6 @@ export interface Problem {
   code: ProblemCode
   /** The HTTP status, or the limit that was passed (megabytes, seconds or a count). */
   value?: number
+  /** The site that it came from, where that is not the one that the user would expect. */
+  origin?: string
 }

@@ -23,3 +23,8 @@ export function problemOf(error: unknown): Problem {
   logUnexpected?.(error)
   return { code: 'unexpected' }
 }
+
+/** Some sites answer a missing or stale password with 403. */
+export function mayNeedLogin({ code, value }: Problem): boolean {
+  return code === 'needsLogin' || (code === 'status' && value === 403)
+}

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 
+import { mergeStates, touchedFields } from '@/src/core/db/mergeState'
 import { UNTOUCHED } from '@/src/core/db/states'
-import { mergeStates, touchedFields } from '@/src/core/exchange/mergeState'
 
 const BEGUN = { playPositionSec: 90, leftOffAt: 5 }
 

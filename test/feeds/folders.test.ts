@@ -38,7 +38,7 @@ test.each([
 test('a folder remembers being collapsed', async () => {
   const id = await create('News')
   await updateFolder(app.db, id, { collapsed: true })
-  expect(await listFolders(app.db)).toEqual([{ id, name: 'News', position: 0, collapsed: true }])
+  expect(await listFolders(app.db)).toEqual([{ id, name: 'News', position: 0, collapsed: true, sort: null }])
 })
 
 test('a folder opens and refreshes as one list, without its hidden feeds', async () => {

@@ -1,4 +1,6 @@
+import { settle } from '../fakes/clock'
 import { ALL, FEED_URL, startApp } from '../support/app'
+import { createProcess } from '../support/process'
 import { mp3, rss } from '../support/samples'
 import { column, download, episode, OTHER_URL, problemWith } from './helpers'
 
@@ -80,6 +82,68 @@ test('a feed that starts to ask for a login works again once it is given', async
   await app.subscriptions.reconnect(id, FEED_URL, LOGIN)
   await app.scheduler.refresh(ALL)
   expect((await app.feed(id)).lastError).toBeNull()
+})
+
+describe.each([301, 302])('when a feed with a login leads by a %i to another host that wants one', (status) => {
+  const THERE = { ...LOGIN, origin: 'https://other.example' }
+
+  test.each([
+    ['wants its own first', guarded],
+    ['wants none', (answer) => answer]
+  ])('and the old host %s, the new host is named and the password signs in', async (_, guard) => {
+    const id = await subscribe()
+    web.serve(FEED_URL, guard({ status, headers: { location: OTHER_URL } }))
+    web.serve(OTHER_URL, guarded(rss([])))
+    await app.scheduler.refresh(ALL)
+    expect((await app.feed(id)).lastError).toEqual({ ...NEEDS_LOGIN, origin: THERE.origin })
+    await app.subscriptions.reconnect(id, FEED_URL, THERE)
+    await app.scheduler.refresh(ALL)
+    expect(await app.feed(id)).toMatchObject({ url: status === 301 ? OTHER_URL : FEED_URL, lastError: null })
+  })
+})
+
+test('a stale password that gets a 403 is replaced only by one that works, and can be removed', async () => {
+  const id = await app.subscribe([])
+  const stale = { ...LOGIN, password: 'stale' }
+  await app.subscriptions.reconnect(id, FEED_URL, stale)
+  web.serve(FEED_URL, ({ headers }) => ([BASIC, undefined].includes(headers.Authorization) ? rss([]) : { status: 403 }))
+  expect(await problemWith(app.subscriptions.reconnect(id, FEED_URL, { ...LOGIN, password: 'wrong' }))).toEqual({
+    code: 'status',
+    value: 403
+  })
+  expect(await app.logins.of(id)).toEqual(stale)
+  await app.subscriptions.reconnect(id, FEED_URL, LOGIN)
+  expect(await app.logins.of(id)).toEqual(LOGIN)
+  await app.logins.remove(id)
+  await app.scheduler.refresh(ALL)
+  expect(sent(web.requests.slice(-1))).toEqual({ [FEED_URL]: null })
+})
+
+test('wherever the app is killed while subscribing, there is either no feed or one with its login', async () => {
+  const outcomes = new Set()
+  for (let statements = 0; !outcomes.has('signed in'); statements++) {
+    const { seenByApp, kill } = createProcess(app.device)
+    const sql = await seenByApp.openSql()
+    let left = Infinity
+    const counted =
+      (call) =>
+      (...args) => (left-- === 0 && kill(), call(...args))
+    const doomed = await startApp({ ...seenByApp, openSql: async () => ({ all: counted(sql.all), exec: counted(sql.exec) }) })
+    const preview = await doomed.subscriptions.preview(FEED_URL, LOGIN)
+    left = statements
+    void doomed.subscriptions.subscribe(preview)
+    await settle()
+    const [id] = column(app, 'SELECT id FROM feeds')
+    if (id) expect(await app.logins.of(String(id))).toEqual(LOGIN)
+    outcomes.add(id ? 'signed in' : 'no feed')
+  }
+  expect(outcomes).toContain('no feed')
+})
+
+test('a login that secure storage refuses leaves no feed without it', async () => {
+  app.device.secrets.set = () => Promise.reject(new Error('Keystore is locked'))
+  await expect(subscribe()).rejects.toThrow('locked')
+  expect(column(app, 'SELECT id FROM feeds')).toEqual([])
 })
 
 test('a login that secure storage cannot read is asked for again', async () => {

@@ -59,7 +59,7 @@ test('when the disk fills halfway, the next refresh brings the rest', async () =
 })
 
 test('each failure doubles the wait up to a day, and a success resets it', async () => {
-  const waitAfter = async (answer) => (nextFetchAt(await refreshWith(answer), 60) - clock.now()) / HOUR
+  const waitAfter = async (answer) => (nextFetchAt(await refreshWith(answer), app.settings.get(), 'wifi') - clock.now()) / HOUR
   const hours = []
   for (let failure = 0; failure < 6; failure++) hours.push(await waitAfter({ status: 500 }))
   expect(hours).toEqual([2, 4, 8, 16, 24, 24])

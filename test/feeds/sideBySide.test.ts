@@ -136,6 +136,6 @@ test('a feed that is passed over for its resting host has its next try when the 
   await app.scheduler.refresh({ kind: 'feed', id: busy })
   clock.jump(HOUR)
   await app.scheduler.refreshDue()
-  expect(nextFetchAt(await app.feed(neighbour), 60)).toBe(clock.now() + 9 * HOUR)
+  expect(nextFetchAt(await app.feed(neighbour), app.settings.get(), 'wifi')).toBe(clock.now() + 9 * HOUR)
   expect((await app.feed(neighbour)).lastError).toBeNull()
 })

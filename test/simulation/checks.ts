@@ -2,7 +2,19 @@ import { DAY, SECOND } from '@/src/utils/time'
 
 export const KEEP_READ_DAYS = 7
 const LATELY = 30 * DAY
-const EXPLAINED = ['offline', 'interrupted', 'status', 'busy', 'askedToWait', 'notFeed', 'cutShort', 'needsDownload', 'diskFull']
+const EXPLAINED = [
+  'offline',
+  'interrupted',
+  'status',
+  'busy',
+  'askedToWait',
+  'notFeed',
+  'cutShort',
+  'needsDownload',
+  'nextNeedsDownload',
+  'pastEnd',
+  'diskFull'
+]
 
 const repeatsIn = (values) => values.filter((value, index) => values.indexOf(value) !== index)
 const isWithin = (span, time, { phone }) => time > phone.device.clock.trueTime() - span

@@ -37,16 +37,23 @@ export function createPhone({ device, world, chance, note, tamper }) {
   /** Bytes take a moment to arrive, in which the app can call them off. */
   async function carry(url, signal) {
     const before = suspensions
+    // What the user plays is streamed on any network, and its file is read for chapters.
+    const isPlayed = !!sql.raw.get('SELECT 1 FROM items WHERE id = ? AND enclosureUrl = ?', [
+      phone.app?.playback.get()?.itemId ?? null,
+      url
+    ])
     await settle()
     tripwire.passes++
     if (suspensions > before) note('suspendedInRequest')
     if (signal.aborted || suspensions > before || network.get() === 'offline' || web.internet !== 'working')
       throw new Failure('unreachable')
-    if (url.endsWith('feed.xml') || url.endsWith('/')) return
+    if (isPlayed || url.endsWith('feed.xml') || url.endsWith('/')) return
     phone.downloads.push({ url, connection: network.get(), wifiOnly: phone.wifiOnly })
     if (!url.endsWith('.png')) note(url.endsWith('.mp3') ? 'episodeFetched' : 'pageFetched')
   }
 
+  const { write } = files
+  files.write = (path, bytes) => (files.isFull && note('fileFull'), write(path, bytes))
   const { notifyNewItems } = notifier
   notifier.notifyNewItems = (count) => {
     note('announced')
@@ -73,7 +80,6 @@ export function createPhone({ device, world, chance, note, tamper }) {
         const bytes = world.mediaAt(url)
         for (const size of [bytes.length >> 1, bytes.length]) {
           await connections.receive(url, signal)
-          if (files.isFull) note('fileFull')
           await files.write(path, bytes.subarray(0, size))
           onProgress(size, bytes.length)
         }

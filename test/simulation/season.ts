@@ -80,14 +80,16 @@ export async function simulate(seed, { checks = ALL_CHECKS, ...fault } = {}) {
     if (failure) return
     let wasCalm = !files.isFull
     trail.push(name)
-    const mishap = chance.weighted(MISHAPS)
+    // Few steps have an episode in flight, so the first kill of one is aimed for.
+    const isAimed = !counts.killInDownload && chance.percent(50)
+    const mishap = isAimed ? 'kill' : chance.weighted(MISHAPS)
     function strike() {
       wasCalm = false
       note(mishap)
       trail.push(`${trail.pop()} (${mishap})`)
       return mishaps[mishap]()
     }
-    const [kind, reach] = ['download', 'pack'].includes(name) && chance.percent(50) ? ['transfer', 4] : chance.pick(TARGETS)
+    const [kind, reach] = isAimed ? ['transfer', 4] : chance.pick(TARGETS)
     if (chance.percent(risk)) phone.tripwire.arm(kind, chance.below(reach), strike)
     await phone.rest(work().then((outcome) => outcome !== false && note(name)))
     phone.tripwire.disarm()

@@ -55,7 +55,13 @@ export function createUser({ phone, world, model, chance }) {
         await app.reader.close()
       }
     ),
-    markPlayed: onAny(isEpisode, (app, item) => model.attempt([item], { played: 1 }, () => app.library.setPlayed([item.id], true))),
+    markPlayed: onAny(
+      (item) => isEpisode(item) && !item.played,
+      (app, item) =>
+        model.attempt([item], { played: 1, read: 1, position: 0, progress: [0, item.progress], queued: 0 }, () =>
+          app.library.setPlayed([item.id], true)
+        )
+    ),
     async saveLink({ savedLinks }) {
       model.savedLinks.add(await savedLinks.save(`https://pages.example/essay${model.savedLinks.size}`))
     },

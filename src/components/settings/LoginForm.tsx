@@ -2,36 +2,34 @@ import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
 
-import { Refusal } from '@/src/core/http/client'
+import type { LoginQuestion } from '@/src/hooks/logins'
 import type { SiteLogin } from '@/src/types/records'
-import { originOf, siteName } from '@/src/utils/address'
+import { siteName } from '@/src/utils/address'
+import { joinLogins } from '@/src/utils/logins'
 
 import { Button } from '../controls/buttons'
 import { Field, VERBATIM } from '../controls/fields'
 import { Text } from '../Text'
 
-/** The address that asked for a login, if that is what went wrong. */
-export function loginAskedBy(error: unknown): string | null {
-  return error instanceof Refusal && error.problem.code === 'needsLogin' ? error.url : null
+export function LoginOffer({ onPress }: { onPress(): void }): ReactNode {
+  return <Button icon="key-outline" label={useTranslation().t('add.signIn')} onPress={onPress} />
 }
 
-interface Props {
-  url: string
-  /** Why the last login did not work. */
-  error: unknown
+interface Props extends LoginQuestion {
+  username?: string
   isPending: boolean
   onSubmit(login: SiteLogin): void
 }
 
-export function LoginForm({ url, error, isPending, onSubmit }: Props): ReactNode {
+export function LoginForm({ origin, tried, error, username: firstUsername = '', isPending, onSubmit }: Props): ReactNode {
   const { t } = useTranslation()
-  const [username, setUsername] = useState('')
+  const [username, setUsername] = useState(firstUsername)
   const [password, setPassword] = useState('')
   const passwordField = useRef<TextInput>(null)
-  const submit = (): void => onSubmit({ origin: originOf(url), username: username.trim(), password })
+  const submit = (): void => onSubmit(joinLogins({ origin, username: username.trim(), password }, tried))
   return (
     <>
-      <Text variant="titleMedium">{t('add.loginFor', { site: siteName(url) })}</Text>
+      <Text variant="titleMedium">{t('add.loginAt', { site: siteName(origin) })}</Text>
       <Field
         {...VERBATIM}
         label={t('add.username')}

@@ -14,6 +14,7 @@ import { fromStored, type Param, toStored } from './values'
 export type Topic =
   | 'feeds'
   | 'subscriptions'
+  | 'logins'
   | 'unread'
   | 'items'
   | 'arrivals'

@@ -11,12 +11,10 @@ import { rememberAddresses } from './formerAddresses'
 import { queryIds, queryOne, storedPicture, updateRows } from './statements'
 import type { Param } from './values'
 
-/** What a feed starts with, also when it was deleted and comes back. */
-const FRESH = {
+const DEFAULT_OPTIONS = {
   customTitle: null,
   folderId: null,
   hidden: false,
-  deleted: false,
   notify: false,
   autoDownload: 'off',
   keepEpisodes: 0,
@@ -24,7 +22,13 @@ const FRESH = {
   speed: 1,
   skipStartSec: 0,
   skipEndSec: 0,
-  opensFullArticle: false,
+  opensFullArticle: false
+} as const
+
+/** What a feed starts with, also when it was deleted and comes back. */
+const FRESH = {
+  ...DEFAULT_OPTIONS,
+  deleted: false,
   readBefore: null,
   olderUrl: null,
   hasBadEncoding: false,
@@ -32,6 +36,7 @@ const FRESH = {
   etag: null,
   lastModified: null,
   lastReceivedAt: null,
+  postGapMs: null,
   lastFetchedAt: null,
   lastAttemptAt: null,
   lastError: null,
@@ -98,9 +103,15 @@ export function findFeed(db: Db, url: string): Promise<StoredFeed | null> {
   return queryOne(db, `${SELECT_FEEDS} WHERE urlKey = ?`, [addressKey(url)])
 }
 
-export async function isSubscribed(db: Db, url: string, exceptFeedId?: string): Promise<boolean> {
+export async function subscriptionAt(db: Db, url: string, exceptFeedId?: string): Promise<StoredFeed | null> {
   const feed = await findFeed(db, url)
-  return !!feed && !feed.deleted && feed.id !== exceptFeedId
+  return feed && !feed.deleted && feed.id !== exceptFeedId ? feed : null
+}
+
+/** The options that the user has changed. */
+export function chosenOptions(feed: Feed): FeedFields {
+  const names = Object.keys(DEFAULT_OPTIONS) as (keyof typeof DEFAULT_OPTIONS)[]
+  return Object.fromEntries(names.filter((name) => feed[name] !== DEFAULT_OPTIONS[name]).map((name) => [name, feed[name]]))
 }
 
 /** Gives the feed's id, or null when it is subscribed already. */
@@ -129,16 +140,11 @@ export async function updateFeeds(db: Db, ids: string[], fields: FeedFields): Pr
   if (fields.customTitle !== undefined) db.announce('items')
 }
 
-/** False when another subscription has that address. */
-export function moveFeed(db: Db, id: string, url: string): Promise<boolean> {
-  return db.transaction(async (tx) => {
-    const before = await getFeed(tx, id)
-    await tx.query('UPDATE feeds SET urlKey = NULL WHERE urlKey = ? AND deleted = 1', [addressKey(url)])
-    const moved = await tx.query('UPDATE OR IGNORE feeds SET url = ?, urlKey = ? WHERE id = ? RETURNING id', [url, addressKey(url), id])
-    if (before && moved.length > 0 && addressKey(before.url) !== addressKey(url)) await rememberAddresses(tx, id, [before.url])
-    tx.announce('feeds')
-    return moved.length > 0
-  })
+/** No other feed may have the address. Call inside a transaction. */
+export async function setFeedAddress(db: Db, feed: Feed, url: string): Promise<void> {
+  await db.query('UPDATE feeds SET url = ?, urlKey = ? WHERE id = ?', [url, addressKey(url), feed.id])
+  if (addressKey(feed.url) !== addressKey(url)) await rememberAddresses(db, feed.id, [feed.url])
+  db.announce('feeds')
 }
 
 export interface FeedContents {

@@ -2,11 +2,10 @@ import type { Db } from '@/src/core/db/database'
 import { type Entry, findEntries, insertEntries, type StoredEntry } from '@/src/core/db/entries'
 import { createIdSupply } from '@/src/core/db/itemIds'
 import { insertItems, type NewItem } from '@/src/core/db/items'
+import { isSameState, mergeStates, touchedFields } from '@/src/core/db/mergeState'
 import { appendToUpNext, findSavedLinks, setAwaitedStates, setStates, statesOf } from '@/src/core/db/merging'
 import type { ItemState } from '@/src/core/db/states'
 import { kindOf } from '@/src/utils/kindOf'
-
-import { isSameState, mergeStates, touchedFields } from './mergeState'
 
 /** What a backup or another app says of an item. */
 export interface IncomingItem {

@@ -21,6 +21,7 @@ import { SECOND } from '@/src/utils/time'
 import { archiveIn } from './archive'
 import { withTiesByNumber } from './episodeOrder'
 import { type Arrival, compareKeys, type Match, matchEntries, withFingerprints } from './identity'
+import { postGapAfter } from './schedule'
 
 const FULL_BATCH = { items: 200, characters: 500_000 }
 
@@ -160,7 +161,13 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
       const { details, hasBadEncoding } = parsed
       const { etag, lastModified } = reply
       const isShow = hasChanged && feed.kind === 'podcast' ? await listsMostlyEpisodes(tx, feedId) : undefined
-      await updateFeeds(tx, [feedId], { ...details, ...successAt(now), isShow, hasBadEncoding, etag, lastModified, lastReceivedAt: now })
+      const received = {
+        etag,
+        lastModified,
+        lastReceivedAt: now,
+        postGapMs: postGapAfter(feed, reply, parsed.entries, keys.newCount > 0, now)
+      }
+      await updateFeeds(tx, [feedId], { ...details, ...successAt(now), ...received, isShow, hasBadEncoding })
       if (feed.lastFetchedAt === null) await queueLatest(tx, feedId, feed.autoDownload, now)
     })
     return parsed.movedTo

@@ -2,7 +2,7 @@ import type { Http, Reply } from '@/src/core/http/client'
 import { FEED_REQUEST } from '@/src/core/http/documents'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { Clock } from '@/src/types/device'
-import type { FeedDetails } from '@/src/types/parsed'
+import type { FeedDetails, KnownEntry } from '@/src/types/parsed'
 import type { FeedKind, SiteLogin } from '@/src/types/records'
 import { splitLogin, typedAddress } from '@/src/utils/address'
 import { Failure, problemOf } from '@/src/utils/failure'
@@ -19,6 +19,9 @@ export interface Preview extends FeedDetails {
   askedUrl: string
   kind: FeedKind
   itemCount: number
+  entries: KnownEntry[]
+  /** Where the feed says that it has moved. */
+  movedTo: string | null
   firstTitles: string[]
   login: SiteLogin | null
   reply: Reply
@@ -74,6 +77,8 @@ export async function previewFeed({ http, ingest, clock }: { http: Http; ingest:
       askedUrl: target.url,
       kind,
       itemCount: parsed.entries.length,
+      entries: parsed.entries,
+      movedTo: parsed.movedTo,
       firstTitles,
       login: target.login,
       reply

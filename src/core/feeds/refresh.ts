@@ -1,19 +1,22 @@
 import { Semaphore } from 'async-mutex'
 
 import type { Db } from '@/src/core/db/database'
-import { getFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/core/db/feeds'
-import { AskedToWait, type Http, Refusal, retryWithoutBlame } from '@/src/core/http/client'
+import { getFeed, subscriptionAt, updateFeeds } from '@/src/core/db/feeds'
+import { AskedToWait, type Http, Refusal, type Reply, retryWithoutBlame } from '@/src/core/http/client'
 import { FEED_REQUEST } from '@/src/core/http/documents'
+import { createHostLimit } from '@/src/core/http/hostLimit'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { Logins } from '@/src/core/settings/logins'
 import type { Clock, Network, Observable } from '@/src/types/device'
-import type { Feed } from '@/src/types/records'
-import { addressKey } from '@/src/utils/address'
-import { problemOf } from '@/src/utils/failure'
-import { createHostLimit } from '@/src/core/http/hostLimit'
+import type { ParsedFeed } from '@/src/types/parsed'
+import type { Feed, Problem } from '@/src/types/records'
+import { addressKey, originOf, splitLogin } from '@/src/utils/address'
+import { mayNeedLogin, problemOf } from '@/src/utils/failure'
+import { loginFor } from '@/src/utils/logins'
 import { createStore } from '@/src/utils/observable'
 
 import { type Ingest, successAt } from './ingest'
+import type { Moves } from './moves'
 import { explainNotFeed } from './notFeed'
 import { validatorsOf } from './schedule'
 
@@ -35,12 +38,13 @@ interface Parts {
   db: Db
   http: Http
   ingest: Ingest
+  moves: Moves
   logins: Logins
   clock: Clock
   network: Network
 }
 
-export function createRefresher({ db, http, ingest, logins, clock, network }: Parts): Refresher {
+export function createRefresher({ db, http, ingest, moves, logins, clock, network }: Parts): Refresher {
   const progress = createStore<RefreshProgress | null>(null)
   const running = new Map<string, Promise<void>>()
   // A feed waits for its host before it takes a slot, and gives the slot up if a redirect makes it wait again,
@@ -52,28 +56,52 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
   /** The user can give a feed another address while the old one is still being asked. */
   const wasReaddressed = async (feed: Feed): Promise<boolean> => (await getFeed(db, feed.id))?.url !== feed.url
 
+  const read = (reply: Reply): Promise<ParsedFeed> =>
+    ingest.withLock(() => parseFeed(reply, { now: clock.now(), yieldToScreen: clock.yieldToScreen }))
+
+  /** Like a typed address, an imported one is a duplicate whatever kind of redirect leads from it to a subscription. */
+  async function addressAfter(feed: Feed, { url, permanentUrl }: Reply): Promise<string> {
+    return feed.lastFetchedAt === null && url !== feed.url && (await subscriptionAt(db, url, feed.id)) ? url : permanentUrl
+  }
+
+  async function followAnnouncement(feedId: string, from: Reply, announced: string, get: (url: string) => Promise<Reply>): Promise<void> {
+    const isHere = (url: string | null): boolean =>
+      !!url && [from.permanentUrl, from.url].some((own) => addressKey(own) === addressKey(url))
+    if (isHere(announced) || splitLogin(announced).login) return
+    // The address can hold a token, which must not travel in the clear.
+    const moved = await get(from.permanentUrl.startsWith('https:') ? announced.replace(/^http:/, 'https:') : announced)
+    const { details, entries, movedTo } = await read(moved)
+    if (isHere(moved.url) || isHere(movedTo)) return
+    // Publishers copy this tag from one show to the next.
+    const holder = await subscriptionAt(db, moved.permanentUrl, feedId)
+    const feed = await getFeed(db, feedId)
+    if (!feed || (holder && !(await moves.isSameFeed(feed, { title: details.title, entries })))) return
+    const keptId = await moves.move(feedId, moved.permanentUrl)
+    if (keptId) await ingest.store(keptId, moved)
+  }
+
   async function fetchFeed(feed: Feed, onWait: () => void): Promise<void> {
     const options = { ...FEED_REQUEST, login: feed.hasLogin ? await logins.of(feed.id) : null, onWait }
     let reply = await http.get(feed.url, { ...options, validators: validatorsOf(feed, clock.now()) })
     // A new address has to prove that it is a feed, which a 304 does not.
-    const mayMove = reply.permanentUrl !== feed.url && !(await isSubscribed(db, reply.permanentUrl, feed.id))
-    if (reply.notModified && mayMove) reply = await http.get(feed.url, options)
+    if (reply.notModified && reply.permanentUrl !== feed.url) reply = await http.get(feed.url, options)
     if (await wasReaddressed(feed)) return
-    if (reply.notModified) return updateFeeds(db, [feed.id], successAt(clock.now()))
+    if (reply.notModified) return updateFeeds(db, [feed.id], { ...successAt(clock.now()), postGapMs: null })
 
-    const movedTo = await ingest.store(feed.id, reply).catch((error) => explainNotFeed(http, feed.url, reply, error))
-    if (reply.permanentUrl !== feed.url) await moveFeed(db, feed.id, reply.permanentUrl)
-    const here = [reply.permanentUrl, reply.url].map(addressKey)
-    if (!movedTo || here.includes(addressKey(movedTo)) || (await isSubscribed(db, movedTo, feed.id))) return
+    const explain = (error: unknown): Promise<never> => explainNotFeed(http, feed.url, reply, error)
+    const address = await addressAfter(feed, reply)
+    const feedId = address === feed.url ? feed.id : ((await read(reply).then(() => moves.move(feed.id, address), explain)) ?? feed.id)
+    const announced = await ingest.store(feedId, reply).catch(explain)
+    // The old address has just worked, so it is no fault if the announced one is not a feed yet.
+    if (announced) await followAnnouncement(feedId, reply, announced, (url) => http.get(url, options)).catch(() => {})
+  }
 
-    try {
-      const moved = await http.get(movedTo, options)
-      const parsed = await ingest.withLock(() => parseFeed(moved, { now: clock.now(), yieldToScreen: clock.yieldToScreen }))
-      const leadsBack = [moved.url, parsed.movedTo].some((url) => url && here.includes(addressKey(url)))
-      if (!leadsBack && (await moveFeed(db, feed.id, moved.permanentUrl))) await ingest.store(feed.id, moved)
-    } catch {
-      // The announced address is not a feed yet, and the old one has just worked.
-    }
+  /** Names the site that wants a login, when the feed has none for it. */
+  async function problemWith(feed: Feed, error: unknown): Promise<Problem> {
+    if (!(error instanceof Refusal) || !mayNeedLogin(error.problem)) return problemOf(error)
+    const login = await logins.of(feed.id)
+    const isExpected = login ? loginFor(error.url, login) === login : originOf(error.url) === originOf(feed.url)
+    return isExpected ? error.problem : { ...error.problem, origin: originOf(error.url) }
   }
 
   async function recordFailure(feed: Feed, error: unknown): Promise<void> {
@@ -82,7 +110,12 @@ export function createRefresher({ db, http, ingest, logins, clock, network }: Pa
     if (retryWithoutBlame(error) !== null || (await wasReaddressed(feed))) return
     const now = clock.now()
     const restUntil = error instanceof Refusal ? http.retryAfter(error.url) : null
-    await updateFeeds(db, [feed.id], { lastAttemptAt: now, lastError: problemOf(error), failures: feed.failures + 1, restUntil })
+    await updateFeeds(db, [feed.id], {
+      lastAttemptAt: now,
+      lastError: await problemWith(feed, error),
+      failures: feed.failures + 1,
+      restUntil
+    })
   }
 
   async function refreshOne(id: string, freeSlot: () => void): Promise<void> {

@@ -1,17 +1,20 @@
 import type { Db } from '@/src/core/db/database'
 import { forgetPrunedEntries } from '@/src/core/db/entries'
-import { findFeed, getFeed, insertFeed, isSubscribed, moveFeed, updateFeeds } from '@/src/core/db/feeds'
+import { findFeed, getFeed, insertFeed, setFeedAddress, type StoredFeed, subscriptionAt, updateFeeds } from '@/src/core/db/feeds'
+import { formerOwner } from '@/src/core/db/formerAddresses'
 import { followShowOptions, queueLatest } from '@/src/core/offline/automatic'
-import type { Http } from '@/src/core/http/client'
+import { type Http, retryWithoutBlame } from '@/src/core/http/client'
 import { oneLine } from '@/src/core/parsing/text'
 import type { Logins } from '@/src/core/settings/logins'
 import type { Clock } from '@/src/types/device'
 import type { Feed, SiteLogin } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
+import { joinLogins, loginFor } from '@/src/utils/logins'
 
 import type { Ingest } from './ingest'
-import { type Preview, previewFeed, type Target, targetOf } from './preview'
+import type { Moves } from './moves'
+import { type Preview, previewFeed, targetOf } from './preview'
 
 export type FeedOptions = Partial<
   Pick<
@@ -36,8 +39,10 @@ export interface Subscriptions {
   subscribe(preview: Preview, options?: FeedOptions): Promise<string>
   /** A blank name gives a feed its own name back. */
   configure(feedIds: string[], options: FeedOptions): Promise<void>
-  /** Gives a feed another address or login, once these have proved to work. */
-  reconnect(feedId: string, address: string, login?: SiteLogin): Promise<void>
+  /** Gives a feed another address or login, once these have proved to work. At a different feed's address it only gives the preview. */
+  reconnect(feedId: string, address: string, login?: SiteLogin): Promise<Preview | null>
+  /** Gives a feed a preview's address and login, and adds its items. */
+  changeAddress(feedId: string, preview: Preview): Promise<void>
   /** Brings back, as unread, the pruned items that the feed still lists. */
   restoreOlderItems(feed: Feed): Promise<void>
 }
@@ -46,36 +51,56 @@ interface Parts {
   db: Db
   http: Http
   ingest: Ingest
+  moves: Moves
   logins: Logins
   clock: Clock
 }
 
 export function createSubscriptions(parts: Parts): Subscriptions {
-  const { db, ingest, logins, clock } = parts
+  const { db, ingest, moves, logins, clock } = parts
 
-  async function previewUnlessSubscribed(target: Target, exceptFeedId?: string): Promise<Preview> {
-    async function refuseIfSubscribed(url: string): Promise<void> {
-      if (await isSubscribed(db, url, exceptFeedId)) throw new Failure('alreadySubscribed')
+  const formerFeedAt = async (tx: Db, url: string): Promise<StoredFeed | null> => getFeed(tx, await formerOwner(tx, url))
+
+  async function preview(address: string, login?: SiteLogin): Promise<Preview> {
+    const target = targetOf(address, login ?? null)
+    if (await subscriptionAt(db, target.url)) throw new Failure('alreadySubscribed')
+    const formerFeed = await formerFeedAt(db, target.url)
+    const found = await previewFeed(parts, target).catch((error) => {
+      throw formerFeed?.deleted === false && retryWithoutBlame(error) === null ? new Failure('alreadySubscribed') : error
+    })
+    if ((await subscriptionAt(db, found.url)) || (await subscriptionAt(db, found.reply.url))) throw new Failure('alreadySubscribed')
+    // An address that a feed has left may since have been given to another.
+    for (const feed of [formerFeed, found.movedTo ? await findFeed(db, found.movedTo) : null]) {
+      if (feed?.deleted === false && (await moves.isSameFeed(feed, found))) throw new Failure('alreadySubscribed')
     }
-    await refuseIfSubscribed(target.url)
-    const preview = await previewFeed(parts, target)
-    await refuseIfSubscribed(preview.url)
-    await refuseIfSubscribed(preview.reply.url)
-    return preview
+    return found
+  }
+
+  async function changeAddress(feedId: string, { url, login, reply }: Preview): Promise<void> {
+    const feed = await getFeed(db, feedId)
+    if (!feed || feed.deleted) return
+    if (login) await logins.save(feedId, login)
+    const keptId = await moves.move(feedId, url)
+    if (!keptId) throw new Failure('alreadySubscribed')
+    // Another address can list a whole archive under new keys, so it counts as a first fetch.
+    if (addressKey(url) !== addressKey(feed.url)) await updateFeeds(db, [keptId], { lastReceivedAt: null, lastFetchedAt: null })
+    await ingest.store(keptId, reply)
   }
 
   return {
-    preview: async (address, login) => previewUnlessSubscribed(targetOf(address, login ?? null)),
+    preview,
+    changeAddress,
 
     async subscribe({ url, askedUrl, title, login, reply }, options) {
       const id = await db.transaction(async (tx) => {
-        // A feed that moved while it was deleted has its starred items waiting under the old address.
-        const waiting = await findFeed(tx, askedUrl)
-        if (waiting?.deleted && !(await findFeed(tx, url))) await moveFeed(tx, waiting.id, url)
-        return insertFeed(tx, url, { title, ...options }, clock.now())
+        // A feed that moved while it was deleted has its starred items waiting under an old address.
+        const waiting = (await findFeed(tx, askedUrl)) ?? (await formerFeedAt(tx, askedUrl))
+        if (waiting?.deleted && !(await findFeed(tx, url))) await setFeedAddress(tx, waiting, url)
+        const addedId = await insertFeed(tx, url, { title, ...options }, clock.now())
+        if (!addedId) throw new Failure('alreadySubscribed')
+        if (login && [askedUrl, url, reply.url].some((address) => loginFor(address, login))) await logins.save(addedId, login, tx)
+        return addedId
       })
-      if (!id) throw new Failure('alreadySubscribed')
-      if (login) await logins.save(id, login)
       await ingest.store(id, reply)
       return id
     },
@@ -90,14 +115,13 @@ export function createSubscriptions(parts: Parts): Subscriptions {
 
     async reconnect(feedId, address, login) {
       const target = targetOf(address, login ?? null)
-      const preview = await previewUnlessSubscribed({ ...target, login: target.login ?? (await logins.of(feedId)) }, feedId)
+      const stored = await logins.of(feedId)
+      const found = await previewFeed(parts, { ...target, login: target.login ? joinLogins(target.login, stored) : stored })
       const feed = await getFeed(db, feedId)
-      if (!feed || feed.deleted) return
-      if (!(await moveFeed(db, feedId, preview.url))) throw new Failure('alreadySubscribed')
-      if (target.login) await logins.save(feedId, target.login)
-      // Another address can list a whole archive under new keys, so it counts as a first fetch.
-      if (addressKey(preview.url) !== addressKey(feed.url)) await updateFeeds(db, [feedId], { lastReceivedAt: null, lastFetchedAt: null })
-      await ingest.store(feedId, preview.reply)
+      const mayMix = feed && feed.lastReceivedAt !== null && addressKey(target.url) !== addressKey(feed.url)
+      if (!mayMix || (await moves.isSameFeed(feed, found))) return changeAddress(feedId, found).then(() => null)
+      if (await subscriptionAt(db, found.url, feedId)) throw new Failure('alreadySubscribed')
+      return found
     },
 
     async restoreOlderItems({ id, url }) {

@@ -1,16 +1,11 @@
 import { toBase64 } from '@exodus/bytes/base64.js'
 
 import type { SiteLogin } from '@/src/types/records'
-import { originOf, splitLogin, webAddress } from '@/src/utils/address'
+import { splitLogin, webAddress } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
+import { loginFor } from '@/src/utils/logins'
 
 const USER_AGENT = 'Haversack/1.0'
-
-/** The login that may be sent to an address: only its own site's, which it still is after a step up to https. */
-export function loginFor(url: string, stored: SiteLogin | null | undefined): SiteLogin | null {
-  if (!stored) return null
-  return [stored.origin, stored.origin.replace(/^http:/, 'https:')].includes(originOf(url)) ? stored : loginFor(url, stored.forwarder)
-}
 
 /** The address and headers for a request. A login in the address becomes a header. */
 export function requestFor(address: string, stored?: SiteLogin | null): { url: string; headers: Record<string, string> } {

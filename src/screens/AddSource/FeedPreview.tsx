@@ -1,22 +1,20 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Divider, Icon, useTheme } from 'react-native-paper'
+import { Icon, useTheme } from 'react-native-paper'
 
 import { Button } from '@/src/components/controls/buttons'
 import { ChipGroup } from '@/src/components/controls/Chips'
 import { Row } from '@/src/components/controls/Row'
-import { Artwork } from '@/src/components/Picture'
+import { FeedCard } from '@/src/components/FeedCard'
 import { ProblemText } from '@/src/components/Problem'
 import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
-import { OutsideText, Text } from '@/src/components/Text'
 import type { Preview } from '@/src/core/feeds/preview'
 import type { FeedOptions } from '@/src/core/feeds/subscriptions'
 import { useSubscribe } from '@/src/hooks/adding'
 import { useFolders } from '@/src/hooks/feeds'
 import { factLine } from '@/src/locales/format'
 import { layout } from '@/src/theme/layout'
-import { siteName } from '@/src/utils/address'
 
 export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSubscribed(): void }): ReactNode {
   const { t } = useTranslation()
@@ -30,30 +28,7 @@ export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSub
 
   return (
     <>
-      <View style={[styles.card, { backgroundColor: colors.elevation.level3 }]}>
-        <View style={[layout.row, styles.cover]}>
-          <Artwork of={preview} name={preview.title} size={64} />
-          <View style={layout.fill}>
-            <OutsideText role="heading" variant="titleLarge" numberOfLines={3}>
-              {preview.title}
-            </OutsideText>
-            <Text tone="onSurfaceVariant">{factLine(t('units.items', { count: preview.itemCount }), siteName(preview.url))}</Text>
-          </View>
-        </View>
-        {!!preview.description && (
-          <OutsideText isParagraph numberOfLines={3}>
-            {preview.description}
-          </OutsideText>
-        )}
-        {preview.firstTitles.map((title, index) => (
-          <View key={index} style={styles.sample}>
-            <Divider />
-            <OutsideText isParagraph tone="onSurfaceVariant" numberOfLines={1}>
-              {title}
-            </OutsideText>
-          </View>
-        ))}
-      </View>
+      <FeedCard preview={preview} style={[styles.card, { backgroundColor: colors.elevation.level3 }]} />
       <Row
         label={t('common.more')}
         description={factLine(t('feedSettings.notify'), t('feedSettings.autoDownload'), folders.length > 0 && t('folders.folder'))}
@@ -81,7 +56,5 @@ export function FeedPreview({ preview, onSubscribed }: { preview: Preview; onSub
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: 16, marginVertical: 8, padding: 16, borderRadius: 20, gap: 10 },
-  cover: { gap: 16 },
-  sample: { gap: 10 }
+  card: { marginHorizontal: 16, marginVertical: 8, padding: 16, borderRadius: 20 }
 })

@@ -5,8 +5,9 @@ import { View } from 'react-native'
 import { Button } from '@/src/components/controls/buttons'
 import { ProblemText } from '@/src/components/Problem'
 import { Spinner } from '@/src/components/Progress'
-import { loginAskedBy, LoginForm } from '@/src/components/settings/LoginForm'
+import { LoginForm, LoginOffer } from '@/src/components/settings/LoginForm'
 import { useLookup } from '@/src/hooks/adding'
+import { useLoginPrompt } from '@/src/hooks/logins'
 import { layout } from '@/src/theme/layout'
 import type { ProblemCode, SiteLogin } from '@/src/types/records'
 import { problemOf } from '@/src/utils/failure'
@@ -34,6 +35,7 @@ interface Props extends LookupTarget {
 export function Lookup({ address, login: firstLogin, onOpen, onDone, canWait }: Props): ReactNode {
   const { t } = useTranslation()
   const { finding, error, login, isPending, retry } = useLookup(address, firstLogin)
+  const { question, offer } = useLoginPrompt(error, login === firstLogin ? undefined : login)
   const open = (url: string): void => onOpen({ address: url, login })
 
   const saveButton = <SaveButton address={address} onSaved={onDone} />
@@ -42,17 +44,17 @@ export function Lookup({ address, login: firstLogin, onOpen, onDone, canWait }: 
   if (finding?.kind === 'page') return <PageFindings finding={finding} onOpen={open} saveButton={saveButton} />
   if (finding?.kind === 'show') return <ShowFindings finding={finding} onOpen={open} />
 
-  const loginUrl = loginAskedBy(error) ?? (login === firstLogin ? null : login?.origin)
   return (
     <View style={layout.padded}>
-      {loginUrl ? (
-        <LoginForm url={loginUrl} error={login && error} isPending={isPending} onSubmit={retry} />
+      {question ? (
+        <LoginForm {...question} isPending={isPending} onSubmit={retry} />
       ) : error ? (
         <>
           <ProblemText error={error} />
           {!FINAL_ANSWERS.includes(problemOf(error).code) && (
             <Button mode="outlined" icon="refresh" label={t('common.retry')} onPress={() => retry(login)} />
           )}
+          {offer && <LoginOffer onPress={offer} />}
           {canWait && problemOf(error).code === 'offline' && saveButton}
         </>
       ) : (

@@ -7,8 +7,9 @@ import { Button } from '@/src/components/controls/buttons'
 import { ADDRESS_INPUT, Field } from '@/src/components/controls/fields'
 import { Row } from '@/src/components/controls/Row'
 import { ProblemText } from '@/src/components/Problem'
-import { loginAskedBy, LoginForm } from '@/src/components/settings/LoginForm'
+import { LoginForm, LoginOffer } from '@/src/components/settings/LoginForm'
 import { useFetchImportFile, usePickImportFile } from '@/src/hooks/imports'
+import { useLoginPrompt } from '@/src/hooks/logins'
 import { layout } from '@/src/theme/layout'
 import type { ImportPreview } from '@/src/types/imports'
 import type { SiteLogin } from '@/src/types/records'
@@ -20,7 +21,7 @@ export function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): 
   const [login, setLogin] = useState<SiteLogin>()
   const picking = usePickImportFile()
   const fetching = useFetchImportFile(address)
-  const loginUrl = loginAskedBy(fetching.error) ?? login?.origin
+  const { question, offer } = useLoginPrompt(fetching.error, login)
 
   function load(withLogin?: SiteLogin): void {
     setLogin(withLogin)
@@ -44,7 +45,7 @@ export function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): 
           {...ADDRESS_INPUT}
           label={t('import.address')}
           value={address}
-          error={!loginUrl && fetching.error}
+          error={!question && fetching.error}
           onChangeText={(text) => {
             setAddress(text)
             setLogin(undefined)
@@ -52,8 +53,9 @@ export function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): 
           }}
           onSubmitEditing={() => load()}
         />
-        {loginUrl ? (
-          <LoginForm url={loginUrl} error={login && fetching.error} isPending={fetching.isRunning} onSubmit={load} />
+        {offer && <LoginOffer onPress={offer} />}
+        {question ? (
+          <LoginForm {...question} isPending={fetching.isRunning} onSubmit={load} />
         ) : (
           <Button mode="contained-tonal" label={t('import.load')} loading={fetching.isRunning} onPress={() => load()} />
         )}

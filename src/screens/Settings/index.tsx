@@ -63,7 +63,7 @@ export function SettingsScreen(): ReactNode {
           <ChoiceRow
             {...bind('refreshMinutes')}
             title={t('settings.refreshInterval')}
-            message={t('settings.refreshHint')}
+            message={`${t('settings.refreshHint')}\n\n${t('settings.refreshOnMobile')}`}
             choices={REFRESH_MINUTES.map((value) => ({ value, label: format.duration(value * 60) }))}
           />
           <ChoiceRow

@@ -6,12 +6,12 @@ import type { Db } from '@/src/core/db/database'
 import { listFolders } from '@/src/core/db/folders'
 import { formerAddresses } from '@/src/core/db/formerAddresses'
 import { highlightsOf } from '@/src/core/db/highlights'
+import { touchedFields } from '@/src/core/db/mergeState'
 import { readNote } from '@/src/core/db/notes'
 import { storyOf } from '@/src/core/feeds/identity'
 import type { SettingsService } from '@/src/core/settings/settings'
 import type { Device } from '@/src/types/device'
 
-import { touchedFields } from '../mergeState'
 import * as format from './format'
 
 const CHARACTERS_PER_WRITE = 256 * 1024

@@ -7,6 +7,7 @@ export const FEEDS = `
   ALTER TABLE feeds ADD COLUMN skipEndSec INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE feeds ADD COLUMN opensFullArticle INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE feeds ADD COLUMN readBefore INTEGER;
+  ALTER TABLE feeds ADD COLUMN postGapMs INTEGER;
   ALTER TABLE feeds ADD COLUMN unplayed INTEGER NOT NULL DEFAULT 0;
   UPDATE feeds SET (isShow, unplayed) = (
     SELECT total(enclosureUrl IS NOT NULL) * 2 > count(*), total(enclosureUrl IS NOT NULL AND played = 0) FROM items WHERE feedId = feeds.id);

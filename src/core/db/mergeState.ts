@@ -1,4 +1,4 @@
-import { type ItemState, STATE_COLUMNS, UNTOUCHED } from '@/src/core/db/states'
+import { type ItemState, STATE_COLUMNS, UNTOUCHED } from './states'
 
 const MARKS = ['read', 'played', 'starred'] as const
 
