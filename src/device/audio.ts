@@ -16,6 +16,8 @@ const MODE: Partial<AudioMode> = { playsInSilentMode: true, shouldPlayInBackgrou
 const LOCK_SCREEN: AudioLockScreenOptions = { showSeekBackward: true, showSeekForward: true, isLiveStream: false }
 // On iOS, `medium` is the algorithm meant for speech.
 const PITCH_QUALITY = Platform.OS === 'ios' ? 'medium' : 'high'
+// Android keeps the previous artwork unless it is given some that it cannot draw.
+const NO_ARTWORK = Platform.OS === 'android' ? 'file:///dev/null' : undefined
 
 /** Android drops audio focus whenever the sound stops, and on iOS a paused video leaves the shared session mixing. */
 function reclaimSound(player: AudioPlayer): void {
@@ -23,15 +25,9 @@ function reclaimSound(player: AudioPlayer): void {
   else void setAudioModeAsync(MODE)
 }
 
-/** Android keeps the previous artwork unless it is given some that it cannot draw. iOS asks again for a dead address twice a second. */
-function lockScreenArtwork(uri: string | null): string | undefined {
-  if (Platform.OS === 'android') return uri ?? 'file:///dev/null'
-  return uri?.startsWith('file:') ? uri : undefined
-}
-
 export function createAudio(): MediaPlayer {
   const { emit, subscribe } = createEmitter<PlayerStatus>()
-  // One player for the life of the process: iOS adds a second set of lock-screen handlers for a second player.
+  // One player for the life of the process, so that the lock screen carries over from one episode to the next.
   let player: AudioPlayer | undefined
   let updates: { remove(): void } | undefined
   let onLockScreen = false
@@ -77,7 +73,7 @@ export function createAudio(): MediaPlayer {
     atEnd = false
     updates?.remove()
     updates = player.addListener('playbackStatusUpdate', report)
-    const metadata = { title: source.title, artist: source.artist, artworkUrl: lockScreenArtwork(source.artworkUri) }
+    const metadata = { title: source.title, artist: source.artist, artworkUrl: source.artworkUri ?? NO_ARTWORK }
     if (onLockScreen) player.updateLockScreenMetadata(metadata)
     // This also starts the service without which Android stops background audio after three minutes.
     else player.setActiveForLockScreen(true, metadata, LOCK_SCREEN)
@@ -101,8 +97,7 @@ export function createAudio(): MediaPlayer {
   }
 
   function dismiss(): void {
-    // iOS would keep its handlers, and add a second set for the next episode.
-    if (Platform.OS === 'ios' || !onLockScreen) return
+    if (!onLockScreen) return
     player?.clearLockScreenControls()
     onLockScreen = false
   }

@@ -66,16 +66,16 @@ test('takes the lock screen once, and afterwards only changes what it shows', as
   expect(native.lockScreen).toMatchObject({ activations: 1, shown: { title: 'Two' } })
 })
 
-test('leaves the lock screen on Android and comes back, but never registers twice on iOS', async () => {
+test('leaves the lock screen when it is dismissed, and comes back for the next episode', async () => {
   player.dismiss()
-  expect(native.lockScreen.shown === null).toBe(isAndroid)
+  expect(native.lockScreen.shown).toBeNull()
   await player.load(episode('Two'))
-  expect(native.lockScreen).toMatchObject({ activations: isAndroid ? 2 : 1, shown: { title: 'Two' } })
+  expect(native.lockScreen).toMatchObject({ activations: 2, shown: { title: 'Two' } })
 })
 
 test.each([
   ['file:///cover.jpg', 'file:///cover.jpg'],
-  ['https://show.example/cover.jpg', isAndroid ? 'https://show.example/cover.jpg' : undefined],
+  ['https://show.example/cover.jpg', 'https://show.example/cover.jpg'],
   [null, isAndroid ? 'file:///dev/null' : undefined]
 ])('shows the artwork %s as %s', async (artworkUri, artworkUrl) => {
   await player.load(episode('Two', { artworkUri }))
