@@ -4,35 +4,26 @@ import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { sequelOf } from '@/src/core/db/shows'
 import { addToUpNext, listUpNext, orderUpNext, takeFromUpNext } from '@/src/core/db/upNext'
-import type { Item, Problem } from '@/src/types/records'
+import type { QueuedItem } from '@/src/types/playback'
+import type { Item } from '@/src/types/records'
+import { isAudible } from '@/src/utils/listening'
 
-import { useIsOffline, useObserved } from './observed'
 import { useNowPlaying } from './playback'
 import { useAttempt } from './useAttempt'
 import { useStored } from './useStored'
 
 /** What waits to be played. The item in the player stays queued until it ends, but is listed only if it could not start. */
-export function useUpNext(): Item[] | undefined {
+export function useUpNext(): QueuedItem[] | undefined {
   const items = useStored(['upNext'], ['upNext', 'items', 'positions', 'removals'], listUpNext)
-  const passedOver = useObserved(useServices().playback.passedOver)
-  const playingId = useNowPlaying((now) => (now?.state === 'failed' && passedOver[now.itemId] ? null : now?.itemId))
-  return items?.filter(({ id }) => id !== playingId)
+  const loadedId = useNowPlaying((now) => now?.itemId)
+  const isSounding = useNowPlaying(isAudible)
+  return items?.filter(({ id, error }) => id !== loadedId || (error && !isSounding))
 }
 
 /** Whether anything would follow this item: an entry of Up next, or its serial's next episode. */
 export function useHasNext(itemId: string): boolean {
   const hasSequel = useStored(['hasSequel', itemId], ['played', 'arrivals', 'removals'], async (db) => !!(await sequelOf(db, itemId)))
   return !!useUpNext()?.some(({ id }) => id !== itemId) || !!hasSequel
-}
-
-/** Why an entry would not play now, or did not when its turn came. */
-export function useObstacle(item: Item): Problem | null {
-  const reason = useObserved(useServices().playback.passedOver)[item.id] ?? null
-  const isOffline = useIsOffline()
-  if (item.kind === 'article') return reason
-  if (item.hasMedia) return null
-  if (isOffline) return { code: 'needsDownload' }
-  return reason?.code === 'needsDownload' || reason?.code === 'offline' ? null : reason
 }
 
 interface UpNextEditor {

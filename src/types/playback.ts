@@ -1,4 +1,4 @@
-import type { Chapter, Cue, Problem } from './records'
+import type { Chapter, Cue, Item, Problem } from './records'
 
 export interface SpokenSentence {
   /** Its index among the article's paragraphs, or -1 for the title. */
@@ -27,6 +27,11 @@ export interface NowPlaying extends Progress {
   feedId: string | null
   /** The item's text is read aloud. */
   isSpoken: boolean
+}
+
+export interface QueuedItem extends Item {
+  /** Why it did not play when its turn came. */
+  error: Problem | null
 }
 
 export interface EpisodeGuide {

@@ -1,5 +1,5 @@
-import type { Progress } from '@/src/types/playback'
-import type { Item } from '@/src/types/records'
+import type { Progress, QueuedItem } from '@/src/types/playback'
+import type { Item, Problem } from '@/src/types/records'
 
 export const SKIP_SEC = 15
 export const SPEEDS = [0.5, 0.75, 0.9, 1, 1.1, 1.25, 1.5, 1.75, 2] as const
@@ -26,4 +26,12 @@ export function indexAt(entries: readonly { startSec: number | null }[], positio
 export function timeLeftSec({ kind, durationSec, playPositionSec, readingSec, readProgress }: Item): number {
   if (kind === 'article') return Math.round(readingSec * VOICE_TO_EYE * (1 - readProgress))
   return Math.max((durationSec ?? 0) - playPositionSec, 0)
+}
+
+/** Why an entry of Up next would not play now, or did not when its turn came. A reason that has since been met is left out. */
+export function obstacleOf({ kind, hasMedia, error }: QueuedItem, isOffline: boolean): Problem | null {
+  if (kind === 'article') return error
+  if (hasMedia) return error?.code === 'unplayable' || error?.code === 'endedEarly' ? error : null
+  if (isOffline) return { code: 'needsDownload' }
+  return error?.code === 'offline' ? null : error
 }

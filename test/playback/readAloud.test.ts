@@ -79,7 +79,7 @@ test.each([
   await app.play('one')
   await lock()
   expect([playback.get().itemId, audio.status.playing, await app.upNext()]).toEqual([await app.id('two'), true, ['tide', 'two']])
-  expect(playback.passedOver.get()).toEqual({ [await app.id('tide')]: { code: 'needsScreen' } })
+  expect(await app.obstacles()).toEqual([{ code: 'needsScreen' }, null])
 })
 
 test('the sleep timer stops the voice', async () => {

@@ -56,8 +56,50 @@ test('an entry that answers 404 stays queued with the reason, and the one after 
   await app.play('a')
   await app.device.audio.finish()
   expect(app.playback.get()).toMatchObject({ itemId: await app.id('c'), state: 'playing' })
-  expect(app.playback.passedOver.get()).toEqual({ [await app.id('b')]: { code: 'status', value: 404 } })
+  expect(await app.obstacles()).toEqual([{ code: 'status', value: 404 }, null])
   expect([await app.upNext(), (await app.item('b')).played]).toEqual([['b', 'c'], false])
+})
+
+describe('the reason that an entry was passed over', () => {
+  const MISSING = { code: 'status', value: 404 }
+  beforeEach(async () => {
+    app.device.audio.refused.add(at('b.mp3'))
+    app.device.web.serve(at('b.mp3'), { status: 404 })
+    await app.enqueue('b', 'c')
+    await app.play('a')
+    await app.device.audio.finish()
+  })
+
+  test('outlasts a restart, and a removal that is undone', async () => {
+    const putBack = await takeFromUpNext(app.db, await app.ids('b', 'c'), app.clock.now())
+    await putBack()
+    expect(await (await app.restart()).obstacles()).toEqual([MISSING, null])
+  })
+
+  test('gives way to the need for a download only while the phone is offline', async () => {
+    await app.connect('offline')
+    await app.device.audio.finish()
+    expect(await app.obstacles()).toEqual([{ code: 'needsDownload' }])
+    await app.connect('wifi')
+    expect(await app.obstacles()).toEqual([MISSING])
+  })
+
+  test('goes once the entry is heard', async () => {
+    app.device.audio.refused.clear()
+    await app.play('b')
+    await app.device.audio.playFor(2)
+    expect(await app.obstacles()).toEqual([null, null])
+  })
+})
+
+test('a download that cannot be played gives that as its reason', async () => {
+  await app.download('b')
+  await app.enqueue('b', 'c')
+  await app.play('a')
+  await app.device.audio.finish()
+  await app.device.audio.fail()
+  await app.device.audio.fail()
+  expect([app.playback.get().itemId, await app.obstacles()]).toEqual([await app.id('c'), [{ code: 'unplayable' }, null]])
 })
 
 test('when every entry hangs, each is tried once and all stay queued', async () => {

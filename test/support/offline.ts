@@ -9,6 +9,7 @@ import { createFakeDevice } from '../fakes/device'
 import { startApp } from './app'
 import { createProcess } from './process'
 import { longText, mp3 } from './samples'
+import { obstacleOf } from '@/src/utils/listening'
 
 export const at = (name) => `https://site.example/${name}`
 export const pictures = (names) => names.map((name) => `<img src="${at(name)}">`).join('')
@@ -45,6 +46,8 @@ export async function launch(device = createFakeDevice()) {
         .filter((request) => !earlierRequests.has(request) && /\.(png|mp3)$/.test(request.url) && request.headers.Range !== 'bytes=0-0')
         .map(({ url }) => url.replace(at(''), '')),
     upNext: async () => (await listUpNext(base.db)).map(({ guid }) => guid),
+    /** What each row of Up next gives as its reason. */
+    obstacles: async () => (await listUpNext(base.db)).map((item) => obstacleOf(item, device.network.get() === 'offline')),
     position: async (guid) => (await base.item(guid)).playPositionSec,
     /** What the Reader has of an item, with the pictures that its page would be given from the device. */
     async content(guid) {

@@ -41,7 +41,7 @@ export function findSavedLinks(db: Db, guids: string[]): Promise<{ guid: string;
 export async function appendToUpNext(db: Db, ids: string[]): Promise<void> {
   if (ids.length === 0) return
   await db.query(
-    `INSERT OR IGNORE INTO up_next SELECT items.id, key + (SELECT coalesce(max(position) + 1, 0) FROM up_next)
+    `INSERT OR IGNORE INTO up_next (itemId, position) SELECT items.id, key + (SELECT coalesce(max(position) + 1, 0) FROM up_next)
      FROM json_each(?) CROSS JOIN items ON items.id = CAST(value AS INTEGER)`,
     [ids]
   )

@@ -30,8 +30,6 @@ const MOST_QUEUED_AT_ONCE = 50
 
 export interface Playback extends Observable<NowPlaying | null> {
   sleepTimer: SleepTimer
-  /** Why entries of Up next did not play when their turn came, by item. */
-  passedOver: Observable<Partial<Record<string, Problem>>>
   /** Plays an episode, or reads an article aloud, from where it was left or from a given time. Fails when it is out of reach. */
   play(itemId: string, fromSec?: number): Promise<void>
   /** Plays an episode, and puts the unplayed ones that followed it first in Up next. Gives what undoes that, if there were any. */
@@ -249,7 +247,6 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     get: now.get,
     subscribe: now.subscribe,
     sleepTimer,
-    passedOver: upNext,
     play: (itemId, fromSec) => lock.runExclusive(() => play(itemId, fromSec)),
     playFromHere: (item) => lock.runExclusive(() => playFromHere(item)),
     readAloud: (itemId, fromParagraph) => lock.runExclusive(() => readAloud(itemId, fromParagraph)),

@@ -1,14 +1,12 @@
 import { getFeed } from '@/src/core/db/feeds'
 import { sequelOf } from '@/src/core/db/shows'
-import { listUpNext } from '@/src/core/db/upNext'
-import type { Observable } from '@/src/types/device'
+import { listUpNext, setQueuedError } from '@/src/core/db/upNext'
 import type { Item, Problem } from '@/src/types/records'
-import { createStore } from '@/src/utils/observable'
 
 import { obstacleTo, type SourceParts } from './sources'
 
-/** Chooses what plays next. Its value is the reason for each entry that was passed over, by item. */
-export interface UpNext extends Observable<Partial<Record<string, Problem>>> {
+/** Chooses what plays next, and stores the reason with each entry that it passes over. */
+export interface UpNext {
   /** The first entry that can play now and has not just been tried, then a serial's next episode, or else why the first could not. */
   choose(afterId: string | undefined): Promise<{ item?: Item; problem?: Problem }>
   passOver(itemId: string, problem: Problem): void
@@ -18,24 +16,31 @@ export interface UpNext extends Observable<Partial<Record<string, Problem>>> {
   noteHeard(itemId: string): void
 }
 
-export function createUpNext(parts: SourceParts): UpNext {
-  const { db } = parts
-  const reasons = createStore<Partial<Record<string, Problem>>>({})
+export function createUpNext(parts: SourceParts & { report(error: unknown): void }): UpNext {
+  const { db, report } = parts
   const tried = new Set<string>()
-  const explain = (itemId: string, problem?: Problem): void => reasons.set({ ...reasons.get(), [itemId]: problem })
+  /** Sound is noted twice a second, and one write is enough. */
+  let lastHeardId: string | null = null
+
+  function explain(itemId: string, problem: Problem | null): void {
+    lastHeardId = problem ? null : itemId
+    setQueuedError(db, itemId, problem).catch(report)
+  }
 
   async function choose(afterId: string | undefined): ReturnType<UpNext['choose']> {
+    const queued: Item[] = await listUpNext(db)
     const sequel = afterId && !tried.has(afterId) ? await sequelOf(db, afterId) : null
     // A story does not go on past a part that is missing.
     const haltedSerials = new Set<string | null>()
     let problem: Problem | undefined
-    for (const item of (await listUpNext(db)).concat(sequel ?? [])) {
+    for (const item of queued.concat(sequel ?? [])) {
       if (item.kind === 'episode' && haltedSerials.has(item.feedId)) continue
       if (!tried.has(item.id)) {
         if (item.id === afterId) continue
         const obstacle = await obstacleTo(parts, item, item.kind === 'article')
         if (!obstacle) return { item }
-        explain(item.id, obstacle)
+        // That an entry needs a download is worked out when it is shown.
+        if (obstacle.code !== 'needsDownload') explain(item.id, obstacle)
         problem ??= obstacle.code === 'needsDownload' ? { code: 'nextNeedsDownload' } : obstacle
       }
       if (item.kind === 'episode' && (await getFeed(db, item.feedId))?.isSerial) haltedSerials.add(item.feedId)
@@ -45,8 +50,6 @@ export function createUpNext(parts: SourceParts): UpNext {
 
   return {
     choose,
-    get: reasons.get,
-    subscribe: reasons.subscribe,
     passOver(itemId, problem) {
       tried.add(itemId)
       explain(itemId, problem)
@@ -54,7 +57,7 @@ export function createUpNext(parts: SourceParts): UpNext {
     startAfresh: () => tried.clear(),
     noteHeard(itemId) {
       tried.clear()
-      if (reasons.get()[itemId]) explain(itemId)
+      if (itemId !== lastHeardId) explain(itemId, null)
     }
   }
 }

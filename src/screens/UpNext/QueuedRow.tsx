@@ -15,18 +15,20 @@ import { ItemArtwork } from '@/src/components/Picture'
 import { OutsideText, Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
-import { useObstacle, useUpNextEditor } from '@/src/hooks/upNext'
+import { useIsOffline } from '@/src/hooks/observed'
+import { useUpNextEditor } from '@/src/hooks/upNext'
 import { factLine } from '@/src/locales/format'
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
+import type { QueuedItem } from '@/src/types/playback'
 import type { Item } from '@/src/types/records'
-import { timeLeftSec } from '@/src/utils/listening'
+import { obstacleOf, timeLeftSec } from '@/src/utils/listening'
 
 function QueuedSheet({ item, edits }: { item: Item; edits: Action[] }): ReactNode {
   return <ActionSheet title={useItemFacts(item).title} actions={[usePlayAction(item.id), ...edits, useDownloadAction(item)]} />
 }
 
 interface Props {
-  item: Item
+  item: QueuedItem
   /** Each is missing at its end of the list. */
   onMoveUp?(): void
   onMoveDown?(): void
@@ -41,7 +43,7 @@ export function QueuedRow({ item, onMoveUp, onMoveDown }: Props): ReactNode {
   const time = timeLeftSec(item) > 0 && format.duration(timeLeftSec(item))
   const isBegun = (item.kind === 'article' ? item.readProgress : item.playPositionSec) > 0
   const listeningTime = time && isBegun ? t('player.timeLeft', { time }) : time
-  const obstacle = useObstacle(item)
+  const obstacle = obstacleOf(item, useIsOffline())
   const reason = obstacle && format.reason(obstacle)
   const isArticle = item.kind === 'article'
   const isDownloaded = item.hasMedia

@@ -14,7 +14,7 @@ import { useNowPlaying, usePlayer } from '@/src/hooks/playback'
 import { useUpNext, useUpNextEditor } from '@/src/hooks/upNext'
 import { factLine } from '@/src/locales/format'
 import { layout } from '@/src/theme/layout'
-import type { Item } from '@/src/types/records'
+import type { QueuedItem } from '@/src/types/playback'
 import { timeLeftSec } from '@/src/utils/listening'
 
 import { QueuedRow } from './QueuedRow'
@@ -22,7 +22,7 @@ import { QueuedRow } from './QueuedRow'
 // Rows that can be dragged are all drawn, on screen or not.
 const ROWS_AT_ONCE = 30
 
-function Summary({ items }: { items: Item[] }): ReactNode {
+function Summary({ items }: { items: QueuedItem[] }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const { next } = usePlayer()
@@ -40,7 +40,7 @@ function Summary({ items }: { items: Item[] }): ReactNode {
   )
 }
 
-function Queue({ items }: { items: Item[] }): ReactNode {
+function Queue({ items }: { items: QueuedItem[] }): ReactNode {
   const { t } = useTranslation()
   const { reorder } = useUpNextEditor()
   const scroller = useAnimatedRef<Animated.ScrollView>()

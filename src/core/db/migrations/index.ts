@@ -6,6 +6,7 @@ import { ITEMS } from './version2/items'
 import { LISTS } from './version2/lists'
 import { OFFLINE } from './version2/offline'
 import { UNSEEN } from './version2/unseen'
+import { UP_NEXT } from './version2/upNext'
 
 /** Each entry takes the database to the next version. Add to the end, and never change one that has been released. */
-export const MIGRATIONS: readonly string[] = [VERSION_1, [FEEDS, ITEMS, OFFLINE, ENTRIES, LISTS, HIGHLIGHTS, UNSEEN].join('')]
+export const MIGRATIONS: readonly string[] = [VERSION_1, [FEEDS, ITEMS, OFFLINE, ENTRIES, LISTS, HIGHLIGHTS, UNSEEN, UP_NEXT].join('')]
