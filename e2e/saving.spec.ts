@@ -23,6 +23,16 @@ test('a link shared while offline is saved by a tap, and can be read once it has
   expect(site.requests).toEqual(['/walk'])
 })
 
+test('an imported link is fetched only when it is opened', async ({ app, page, site }) => {
+  await app.button('Import').tap()
+  await app.pickFile('Choose a file', `title,url\nA walk,${site.serve('/walk', PAGE)}\nOther,${site.serve('/other', PAGE)}`)
+  await app.button('Import 2 links').tap()
+  await app.button('Done').tap()
+  await app.item('A walk').tap()
+  await expect(textOf(page, 'A walk').getByText(DAYS[0])).toBeVisible()
+  expect(site.requests).toEqual(['/walk'])
+})
+
 test('a highlight takes a note, and is found, exported and opened at its place', async ({ app, page, site, touch, openPost }) => {
   const text = await openPost(`<p><a href="${site.serve('/walk', PAGE)}">Last year</a></p>${STORY}`)
   await touch.longPress(text.getByRole('link', { name: 'Last year' }))

@@ -187,7 +187,7 @@ async function createServices(
     directory,
     olderPages,
     finder: createFinder({ subscriptions, directory, clock }),
-    imports: createImports({ db, http, sharing, clock, openSqlFile: device.openSqlFile }),
+    imports: createImports({ db, http, ingest, sharing, clock, openSqlFile: device.openSqlFile }),
     opml: createOpml(db, sharing),
     muting: createMuting({ db, clock }),
     reader,

@@ -22,6 +22,7 @@ export const LIMITS = {
   addressLength: 4000,
   descriptionLength: 4000,
   titleLength: 500,
+  summaryLength: 400,
   nameLength: 200,
   quoteLength: 10_000,
   noteLength: 4000,

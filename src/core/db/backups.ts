@@ -52,11 +52,11 @@ export async function heldItemIds(db: Db, feedId: string | null, { orDownloaded 
   return rows.map(({ id }) => id)
 }
 
-export function wholeItem(db: Db, id: string): Promise<WholeItem | null> {
+export function wholeItem(db: Db, id: string): Promise<(WholeItem & { wasQueued: boolean | null }) | null> {
   return queryOne(
     db,
     `SELECT items.publishedAt, ${[...CONTENT_COLUMNS.map((column) => `items.${column}`), ...BODY_COLUMNS, ...STATE_COLUMNS].join()},
-       story, entries.publishedAt AS listedDate, position AS upNextPosition
+       story, entries.publishedAt AS listedDate, position AS upNextPosition, iif(items.feedId IS NULL, wasQueued, NULL) AS wasQueued
      FROM items CROSS JOIN states USING (id) CROSS JOIN bodies ON bodies.itemId = id LEFT JOIN up_next ON up_next.itemId = id
      LEFT JOIN entries ON entries.feedId = items.feedId AND entries.guid = items.guid WHERE id = ?`,
     [id]

@@ -78,6 +78,14 @@ interface Derived extends Pick<Item, 'kind'> {
   linkKey: string | null
 }
 
+export function itemsDated(
+  db: Db,
+  feedId: string,
+  dates: number[]
+): Promise<Pick<Item, 'guid' | 'title' | 'enclosureUrl' | 'publishedAt'>[]> {
+  return db.query(`SELECT guid, title, enclosureUrl, publishedAt FROM items WHERE feedId = ? AND publishedAt IN ${IDS}`, [feedId, dates])
+}
+
 function withDerived<Content extends ItemContent>(item: Content): Content & Derived {
   const words = item.words ?? wordsOf(item)
   const kind = kindOf(item)

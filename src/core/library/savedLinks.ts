@@ -7,7 +7,7 @@ import { recordingAt, titleFromAddress } from '@/src/core/offline/linkDetails'
 import { resolveLink } from '@/src/core/parsing/links'
 import type { CheckedClock } from '@/src/types/clock'
 import { PRIORITY } from '@/src/types/downloads'
-import { addressKey, typedAddress } from '@/src/utils/address'
+import { pageKey, typedAddress } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
 
 export interface SavedLinks {
@@ -20,7 +20,7 @@ export function linkItem(url: string, savedAt: number): NewItem {
   const episode = { enclosureUrl: null, enclosureType: null, enclosureBytes: null, durationSec: null, season: null, episode: null }
   const body = { summary: '', subtitle: null, commentsUrl: null, contentHtml: null, chapters: [], chaptersUrl: null, transcriptUrl: null }
   // On some sites the fragment names the page.
-  const guid = addressKey(url) + (/#.+/.exec(url)?.[0] ?? '')
+  const guid = pageKey(url) + (/#.+/.exec(url)?.[0] ?? '')
   const facts = { guid, link: url, baseUrl: url, title: titleFromAddress(url), author: null, imageUrl: null }
   return { ...episode, ...body, ...facts, ...recordingAt(url), publishedAt: savedAt }
 }

@@ -9,8 +9,6 @@ import { LIMITS } from '@/src/utils/limits'
 
 // No feed describes a saved link, so its details come from its address, and later from what is found there.
 
-const SUMMARY_LENGTH = 300
-
 /** The fields that make a link an episode, if it leads to audio or video. */
 export function recordingAt(url: string, statedType = ''): Pick<Item, 'enclosureUrl' | 'enclosureType'> | null {
   const type = mediaType(new URL(url).pathname, statedType)
@@ -28,7 +26,7 @@ export function detailsFrom(page: LinkedPage, { link, title, author }: Item): Pa
   return {
     title: (link && title === titleFromAddress(link) && page.title) || title,
     author: author ?? page.author,
-    summary: shorten(page.description, SUMMARY_LENGTH),
+    summary: shorten(page.description, LIMITS.summaryLength),
     imageUrl: resolveLink(page.imageUrl ?? '')
   }
 }

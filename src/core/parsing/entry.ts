@@ -1,10 +1,9 @@
 import type { ParsedFeed, ParsedItem } from '@/src/types/parsed'
+import { LIMITS } from '@/src/utils/limits'
 
 import { resolveLink } from './links'
 import { mediaType, playsOnBothPhones } from './mediaType'
 import { openingWords } from './text'
-
-const SUMMARY_LENGTH = 400
 
 export interface Attachment {
   url: string
@@ -51,7 +50,7 @@ export type FeedHead = Pick<ParsedFeed, 'details' | 'movedTo' | 'olderUrl'>
 export type FeedScan = Generator<UnreadEntry[], FeedHead>
 
 export function summaryOf({ description, content }: Entry, toText?: (html: string) => string): string {
-  return openingWords(description, SUMMARY_LENGTH, toText) || openingWords(content, SUMMARY_LENGTH, toText)
+  return openingWords(description, LIMITS.summaryLength, toText) || openingWords(content, LIMITS.summaryLength, toText)
 }
 
 export function fullTextOf({ description, content }: Entry): string {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { NameDialog } from '@/src/components/overlays/dialogs'
-import { ChoiceRow } from '@/src/components/settings/rows'
+import { ChoiceRow, SwitchRow } from '@/src/components/settings/rows'
 import { showOverlay } from '@/src/context/overlays'
 import { useFolders } from '@/src/hooks/feeds'
 import { useFolderName } from '@/src/hooks/imports'
@@ -31,6 +31,12 @@ export function FeedOptions({ options, hasFolders, onChange }: Props): ReactNode
         confirm={{ label: t('folders.create'), onPress: () => showOverlay(newFolder) }}
         value={options.folder}
         onChange={(folder) => onChange({ folder })}
+      />
+      <SwitchRow
+        label={t('import.markOlder')}
+        description={t('import.markOlderHint')}
+        value={!!options.marksOlderRead}
+        onChange={(marksOlderRead) => onChange({ marksOlderRead })}
       />
     </>
   )

@@ -31,6 +31,8 @@ export function Origin({ onLoaded }: { onLoaded(preview: ImportPreview | null): 
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Row icon="rss" label={t('feeds.title')} description={t('import.feedsHint')} />
+      <Row icon="headphones" label={t('import.listening')} description={t('import.listeningHint')} />
+      <Row icon="star-outline" label={t('import.links')} description={t('import.linksHint')} />
       <View style={layout.padded}>
         <Button
           mode="contained"

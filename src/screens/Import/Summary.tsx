@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -30,13 +31,20 @@ export function Summary({ preview, summary }: { preview: ImportPreview; summary:
   const goHome = useGoHome()
   const counts = { added: summary.added, duplicates: preview.duplicates + summary.duplicates, invalid: preview.invalid.length }
   const parts = (['added', 'duplicates', 'invalid'] as const).filter((part) => part === 'added' || counts[part] > 0)
+  const facts = parts.map((part) => t(`import.${part}`, { value: counts[part] })).join(t('import.separator'))
+
+  function leave(): void {
+    goHome()
+    if (preview.links.length > 0) router.navigate('/starred')
+  }
+
   return (
     <EmptyState
       icon="check"
       title={t('import.finished')}
-      hint={parts.map((part) => t(`import.${part}`, { value: counts[part] })).join(t('import.separator'))}
+      hint={summary.episodes > 0 ? `${facts}\n${t('import.history', { count: summary.episodes })}` : facts}
       below={counts.invalid > 0 && <InvalidEntries names={preview.invalid} />}>
-      <Button mode="contained" label={t('common.done')} onPress={goHome} />
+      <Button mode="contained" label={t('common.done')} onPress={leave} />
       <RefreshProgress />
     </EmptyState>
   )

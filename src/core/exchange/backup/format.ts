@@ -149,6 +149,8 @@ export const ItemSchema = v.object({
   content: v.optional(ContentSchema),
   /** The downloaded text, where it came from the page or holds more than the feed now gives. */
   fullHtml: v.nullish(v.string()),
+  /** Of a saved link, whether its download was ever asked for. */
+  wasQueued: v.optional(v.boolean()),
   highlights: v.optional(v.array(HighlightSchema)),
   upNextPosition: v.nullish(v.number()),
   /** Only in the automatic backup: the files that the device has for it. */

@@ -75,7 +75,8 @@ async function mergeBackupItems(db: Db, feedId: string | null, items: BackupItem
   for (const [index, { id }] of merged.entries()) {
     if (id) for (const highlight of items[index].highlights ?? []) await mergeHighlight(db, id, highlight)
   }
-  const starredIds = merged.flatMap(({ id, gainedStar }) => (id && gainedStar ? id : []))
+  // Imported links can be thousands, and go on waiting to be asked for.
+  const starredIds = merged.flatMap(({ id, gainedStar }, index) => (id && gainedStar && (feedId || items[index].wasQueued) ? id : []))
   await requestDownloads(db, await articlesAmong(db, starredIds), { priority: PRIORITY.starred, now })
   return merged
 }

@@ -48,6 +48,7 @@ async function wholeRecord({ db, files }: WriterParts, id: string, contents: Con
     state: touchedFields(item),
     content: { ...item, contentHtml: contents.texts ? item.contentHtml : null },
     fullHtml: saved && (isFromPage || isRicher(saved, item.contentHtml)) ? saved : null,
+    wasQueued: item.wasQueued ?? undefined,
     highlights,
     onDevice: contents.onDevice && downloaded.length > 0 ? { priority: downloaded[0].priority, isFromPage, files: downloaded } : undefined
   })

@@ -1,4 +1,3 @@
-import type { Db } from '@/src/core/db/database'
 import type { Http } from '@/src/core/http/client'
 import type { EncodedText } from '@/src/core/parsing/decode'
 import type { Device } from '@/src/types/device'
@@ -10,7 +9,7 @@ import { LIMITS } from '@/src/utils/limits'
 import { pickBytes } from '@/src/utils/pickBytes'
 
 import { previewOf } from './preview'
-import { storeChoice } from './store'
+import { storeChoice, type StoreParts } from './store'
 
 export interface Imports {
   previewAddress(address: string, login?: SiteLogin): Promise<ImportPreview>
@@ -20,8 +19,7 @@ export interface Imports {
   add(choice: ImportChoice, onProgress?: (share: number) => void): Promise<ImportSummary>
 }
 
-interface Parts extends Pick<Device, 'sharing' | 'clock' | 'openSqlFile'> {
-  db: Db
+interface Parts extends StoreParts, Pick<Device, 'sharing' | 'openSqlFile'> {
   http: Http
 }
 
