@@ -123,7 +123,7 @@ async function createServices(
   onRecovering: (share: number) => void
 ): Promise<Services> {
   const { onScreen, notifier, files, sharing, downloader, background } = device
-  const [db] = await Promise.all([openLibrary(device, settings, log), device.network.check()])
+  const [db] = await Promise.all([openLibrary(device, settings, log, () => onRecovering(0)), device.network.check()])
   const clock = await createCheckedClock(db, device.clock)
   const errors = createEmitter<unknown>()
   errors.subscribe(log)

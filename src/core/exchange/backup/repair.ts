@@ -26,9 +26,15 @@ async function rescue(device: Device, settings: SettingsService): Promise<void> 
 }
 
 /** Opens the database, or if a repair was asked for a new one in its place. Each step can be repeated after a kill. */
-export async function openLibrary(device: Device, settings: SettingsService, log: (error: unknown) => void): Promise<Database> {
+export async function openLibrary(
+  device: Device,
+  settings: SettingsService,
+  log: (error: unknown) => void,
+  onRepairing: () => void
+): Promise<Database> {
   const exists = async (path: string): Promise<boolean> => (await device.documents.size(path)) !== null
   if (await exists(REQUEST)) {
+    onRepairing()
     // On a full disk the database stays, since there may be more to save once there is room.
     if (!(await exists(STORED.rescued)))
       await rescue(device, settings).catch((error) => (problemOf(error).code === 'diskFull' ? Promise.reject(error) : log(error)))
