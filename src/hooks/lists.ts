@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 
 import { useServices } from '@/src/context/Services'
@@ -46,8 +47,15 @@ export function useListSort(scope: Scope, fallback?: Sort): [Sort | undefined, (
   const { db } = useServices()
   const attempt = useAttempt()
   const [{ defaultSort }] = useSettings()
+  const client = useQueryClient()
   const sorts = useStored(['listSorts'], ['feeds'], listSorts)
-  return [sorts && (sorts[keyOfScope(scope)] ?? fallback ?? defaultSort), (sort) => attempt(saveListSort(db, scope, sort))]
+
+  function choose(sort: Sort): void {
+    client.setQueryData(['listSorts'], { ...sorts, [keyOfScope(scope)]: sort })
+    attempt(saveListSort(db, scope, sort))
+  }
+
+  return [sorts && (sorts[keyOfScope(scope)] ?? fallback ?? defaultSort), choose]
 }
 
 /** How many items have arrived for a list during the present visit. */

@@ -17,6 +17,8 @@ export interface ListSql {
   id: string
 }
 
+const MOST_FEED_TOKENS = 50
+
 const OWN_LISTS: Partial<Record<Scope['kind'], { condition: string; index?: string }>> = {
   starred: { condition: 'starred = 1', index: 'states_starred' },
   history: { condition: 'states.openedAt > 0', index: 'states_opened' },
@@ -37,32 +39,38 @@ export function mutedStatesOf({ scope, text, state }: ListQuery): number[] {
 /** Left to itself the planner sorts whole scopes, so each list names the table or index that has its page at one end. */
 function startOf({ scope, sort, text, state = {} }: ListQuery): { table: string; id: string } | string {
   if (text !== undefined) return { table: 'search', id: 'search.rowid' }
+  if (state.downloaded || scope.kind === 'ready') return { table: 'downloads', id: 'downloads.itemId' }
+  if (scope.kind === 'starred' && sort === 'title') return 'states_starred_by_title'
   const own = OWN_LISTS[scope.kind]?.index
   if (own) return own
-  if (state.downloaded || scope.kind === 'ready') return { table: 'downloads', id: 'downloads.itemId' }
   if (state.unplayed) return 'states_unplayed'
   if (scope.kind === 'all' || scope.kind === 'library') return sort === 'title' ? 'states_by_title' : 'states_by_date'
   return sort === 'title' ? 'states_by_feed_title' : 'states_by_feed'
 }
 
-/** A search needs the feeds' present names to become a query of the index. Without them it goes by the items' own words. */
-export type PreparedList = ListQuery & { match?: string }
+interface PreparedList extends ListQuery {
+  /** The search as a query of the index. Without this it goes by the items' own words, and not their feeds' names. */
+  match?: string
+  /** Has every item of a story, and not just the one that is listed. */
+  withDuplicates?: boolean
+}
 
 export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
   const { scope, text } = list
   if (text === undefined) return list
-  if (scope.kind !== 'feed') {
-    return { ...list, match: matchExpression(text, await db.query('SELECT id, coalesce(customTitle, title) AS title FROM feeds')) }
-  }
-  // The index skips other feeds' items far faster than a filter does, once every item in it has its feed's token.
-  const isUpgraded = (await readNote(db, 'upgradeFromId')) === null
-  return isUpgraded ? { ...list, match: `${matchExpression(text, [])} AND "${feedToken(scope.id)}"` } : list
+  const { where, params } = feedsOf(scope) ?? { where: '1', params: [] }
+  const feeds = await db.query<{ id: string; title: string }>(`SELECT id, coalesce(customTitle, title) AS title FROM feeds WHERE ${where}`, params)
+  // Within one feed, its name would find every item.
+  const match = matchExpression(text, scope.kind === 'feed' ? [] : feeds)
+  // The index skips other feeds' items faster than a filter does, once every item in it has its feed's token.
+  const canSkip = 'id' in scope && feeds.length > 0 && feeds.length <= MOST_FEED_TOKENS && (await readNote(db, 'upgradeFromId')) === null
+  return { ...list, match: canSkip ? `${match} AND (${feeds.map(({ id }) => `"${feedToken(id)}"`).join(' OR ')})` : match }
 }
 
 export function itemsOf(list: PreparedList, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
   const { scope, kind, season, text, state = {} } = list
   const feeds = feedsOf(scope)
-  const storiesOnce = text === undefined && scope.kind !== 'feed' ? feeds : null
+  const storiesOnce = text === undefined && scope.kind !== 'feed' && !list.withDuplicates ? feeds : null
   const isIndex = typeof start === 'string'
   // The plus keeps feedId a filter, where it is not what the index is entered by.
   const feedId = isIndex && /feed|unplayed/.test(start) ? 'states.feedId' : '+states.feedId'

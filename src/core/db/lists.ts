@@ -34,6 +34,10 @@ function orderOf({ scope, sort, text, state }: ListQuery): Order {
   return order.key === 'read' && state?.unread ? ORDERS.dateDesc : order
 }
 
+export function isByTitle(list: ListQuery): boolean {
+  return orderOf(list) === ORDERS.title
+}
+
 type Row = Item & Cursor
 
 /** The first rows of a list that meet a condition, in an order. */

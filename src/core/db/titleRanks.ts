@@ -17,7 +17,7 @@ export interface Titled {
 }
 
 export function unrankedTitles(db: Db, list: ListQuery): Promise<Titled[]> {
-  const { from, params } = itemsOf(list)
+  const { from, params } = itemsOf({ ...list, withDuplicates: true })
   return db.query(`SELECT id, title FROM items WHERE id IN (SELECT states.id ${from} AND titleRank IS NULL) ORDER BY id`, params)
 }
 

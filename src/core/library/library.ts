@@ -1,7 +1,7 @@
 import type { Db } from '@/src/core/db/database'
 import { requestDownloads } from '@/src/core/db/downloads'
 import { articlesAmong } from '@/src/core/db/enclosures'
-import { listIds, listPage } from '@/src/core/db/lists'
+import { isByTitle, listIds, listPage } from '@/src/core/db/lists'
 import { setPlayed } from '@/src/core/db/played'
 import { termPatterns } from '@/src/core/db/searchTerms'
 import { holdForUndo, type Mark, setItemState, setMark } from '@/src/core/db/states'
@@ -82,7 +82,7 @@ export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library 
     async page(list, cursor = null) {
       if (list.text !== undefined) return withExcerpts(await listPage(db, list, cursor), list.text)
       // Ranking for a later page could move the ranks under its cursor.
-      if (list.sort === 'title' && !cursor) await rankTitles(list)
+      if (isByTitle(list) && !cursor) await rankTitles(list)
       return listPage(db, list, cursor)
     },
 

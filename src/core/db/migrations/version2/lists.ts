@@ -15,6 +15,7 @@ export const LISTS = `
       AND (read <> new.read OR played <> new.played);
   END;
 
+  CREATE INDEX states_starred_by_title ON states (titleRank, id DESC) WHERE starred = 1;
   ALTER TABLE feeds ADD COLUMN sort TEXT;
   ALTER TABLE folders ADD COLUMN sort TEXT;
 
