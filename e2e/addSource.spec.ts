@@ -96,9 +96,9 @@ test('asks for the login of a protected feed, and keeps it for later refreshes',
 
   await dev.moveClock(30 * 60_000)
   await page.reload()
-  await expect(app.text(/^Updated \d+ min ago/)).toBeVisible()
+  await expect(app.text(/^Refreshed \d+ min ago/)).toBeVisible()
   await app.button('Refresh').tap()
-  await expect(app.text('Updated just now')).toBeVisible()
+  await expect(app.text('Refreshed just now')).toBeVisible()
 })
 
 test('options chosen while subscribing apply to the new feed', async ({ app, dev }) => {

@@ -52,7 +52,7 @@ test('a feed’s address changes only to one that works', async ({ app, dev, sit
   await expect(app.button(/^Address .*\/new$/)).toBeVisible()
   await app.button('Back').tap()
   await expect(app.button('Lock Keeper, 2 unread')).toBeVisible()
-  await expect(app.text(/^Updated/)).toBeVisible()
+  await expect(app.text(/^Refreshed/)).toBeVisible()
 })
 
 test('a different feed’s address shows a preview and asks what to do', async ({ app, dev, site }) => {

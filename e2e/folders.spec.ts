@@ -83,3 +83,12 @@ test('a folder’s options apply to every feed in it and no other', async ({ app
   await app.button('Refresh').tap()
   await expect.poll(() => dev.log('notification')).toEqual(['2 new items'])
 })
+
+test('a folder moves past the next one in view, over any that hide-read has taken away', async ({ app }) => {
+  for (const [index, feed] of [NEWS, BLOG, PODCAST].entries()) await moveToNewFolder(app, feed, `Shelf ${index}`)
+  await app.chooseFor('Shelf 1', 'Mark all as read')
+  await app.button('Collapse all').tap()
+  await expect(app.subscriptions).toHaveCount(2)
+  await app.chooseFor('Shelf 0', 'Move down')
+  await expect.poll(() => labelsInOrder(app.subscriptions)).toEqual(['Shelf 2, 4 unread', 'Shelf 0, 5 unread'])
+})

@@ -17,7 +17,7 @@ test('a search that finds nothing says so, whatever is typed', async ({ app, dev
   await app.field('Search your items').fill('"zebra AND (%')
   await expect(app.text('Nothing found')).toBeVisible()
   await app.button('Clear').tap()
-  await expect(app.text('Search everything you follow')).toBeVisible()
+  await expect(app.text('Search all your items')).toBeVisible()
 })
 
 test('results open the Reader, which swipes through them alone, newest first', async ({ app, dev, page, site, touch }) => {

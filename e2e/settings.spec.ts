@@ -1,5 +1,8 @@
 import type { Locator } from '@playwright/test'
 
+import de from '@/src/locales/de.json'
+import ja from '@/src/locales/ja.json'
+
 import { expect, test } from './support'
 import { NEWS, STORIES } from './support/samples'
 
@@ -78,3 +81,22 @@ test('About gives the version and the catalog’s licences', async ({ app }) => 
   await app.button('Licence notices').tap()
   await expect(app.overlay).toContainText('Permission is hereby granted')
 })
+
+for (const [locale, { settings }] of Object.entries({ de, ja })) {
+  test.describe(() => {
+    test.use({ locale, viewport: { width: 320, height: 640 } })
+
+    test(`on a narrow phone no tab is cut, title broken or explanation scrolled away (${locale})`, async ({ app, page }) => {
+      await app.tab(settings.title).tap()
+      const labels = page.getByRole('tab').locator('[dir]')
+      expect(await labels.evaluateAll((all) => all.filter((label) => label.scrollWidth > label.clientWidth).length)).toBe(0)
+
+      await app.button(new RegExp(`^${settings.refreshInterval}`)).tap()
+      expect((await app.overlay.getByRole('heading').boundingBox())?.height).toBeLessThan(36)
+      await page.touchscreen.tap(5, 320)
+      await app.button(new RegExp(`^${settings.cacheLimit}`)).tap()
+      await expect(app.overlay.getByRole('radio').first()).toBeInViewport({ ratio: 1 })
+      await expect(app.text(settings.cacheLimitHint)).toBeInViewport({ ratio: 1 })
+    })
+  })
+}

@@ -145,6 +145,6 @@ test('each list keeps its own sort, chips narrow it, and History goes by when th
 
 test('a feed that is added with no items stays in view', async ({ app, dev, site }) => {
   await dev.subscribeAt(site.serve('/feed', feedOf('Lock Keeper', [])))
-  await expect(app.text('Updated just now')).toBeVisible()
+  await expect(app.text('Refreshed just now')).toBeVisible()
   await expect(app.button('Lock Keeper, 0 unread')).toBeVisible()
 })

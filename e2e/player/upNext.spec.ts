@@ -36,7 +36,7 @@ test('Up next is reached from the Player, put in order by dragging or from a men
   await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(MOON, DAWN, THUNDER))
 
   await app.button('Clear').tap()
-  await expect(page.getByRole('heading', { name: 'Nothing is queued' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Nothing in Up next' })).toBeVisible()
   await app.button('Undo').tap()
   await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(MOON, DAWN, THUNDER))
 })

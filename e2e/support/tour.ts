@@ -73,6 +73,7 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
 
   await tap(t('pack.title'))
   await stop('pack', t('pack.start'))
+  await tap(t('feedSettings.auto.articles'))
   await tap(t('pack.start'))
   await stop('pack-report', t('common.done'))
   await app.choose(t('common.done'))

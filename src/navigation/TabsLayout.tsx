@@ -2,12 +2,13 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
 import { TabActions } from 'expo-router/react-navigation'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { BottomNavigation, useTheme } from 'react-native-paper'
 
 import { MiniPlayer } from '@/src/components/items/MiniPlayer'
 import { Text } from '@/src/components/Text'
 import { layout } from '@/src/theme/layout'
+import { widthInEms } from '@/src/theme/textWidth'
 
 const TABS = [
   { name: '(feeds)', label: 'feeds.title', focusedIcon: 'rss-box', unfocusedIcon: 'rss' },
@@ -17,13 +18,15 @@ const TABS = [
   { name: 'settings', label: 'settings.title', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' }
 ] as const
 
-// A tab with a longer name takes room from the others.
-const LETTERS_UNDER_PILL = 10
+// A tab with a longer name takes room from the others, and where that is not enough all the names are set smaller.
+const LABEL = { fontSize: 12, leastEms: 5 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const routes = TABS.map((tab, index) => ({ ...tab, key: state.routes[index].key, title: t(tab.label) }))
+  const emsOf = (title: string): number => Math.max(widthInEms(title), LABEL.leastEms)
+  const fontSize = Math.min(useWindowDimensions().width / routes.reduce((sum, { title }) => sum + emsOf(title) + 0.5, 0), LABEL.fontSize)
   const openTab = routes[state.index]
   // The open tab's own screens answer this: its stack unwinds, or its list scrolls to the top.
   const backToStart = (): void => void navigation.emit({ target: openTab.key, type: 'tabPress', canPreventDefault: true })
@@ -44,7 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             aria-label={route.title}
             aria-selected={route === openTab}
             onPress={onPress}
-            style={{ flex: Math.max(route.title.length, LETTERS_UNDER_PILL) }}>
+            style={{ flex: emsOf(route.title) }}>
             {children}
           </Pressable>
         )}
@@ -55,7 +58,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1}
-              style={[layout.centredText, { color, letterSpacing: 0 }]}>
+              style={[layout.centredText, { color, fontSize, letterSpacing: 0 }]}>
               {route.title}
             </Text>
           </View>

@@ -25,7 +25,7 @@ test('draws every screen', async () => {
     '/up-next': 'Story tides',
     '/starred': 'Story tides',
     '/downloads': 'Story tides',
-    '/search': 'Search everything you follow',
+    '/search': 'Search all your items',
     '/history': 'History',
     '/muted': 'Nothing is muted',
     '/settings': 'Text size',

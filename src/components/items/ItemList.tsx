@@ -93,7 +93,7 @@ export function ItemList({ list, mark = 'read', empty, header, footer, isBusy, r
   return (
     <View style={layout.fill}>
       <FlashList
-        key={list.key + listLayout}
+        key={list.key}
         ref={view}
         data={lines}
         keyExtractor={({ id }) => id}

@@ -13,7 +13,7 @@ import { IconAction } from '../controls/buttons'
 import { singleTap } from '../controls/singleTap'
 import { Picture, usePicture } from '../Picture'
 import { DownloadButton } from './DownloadButton'
-import { CompactSummary, ItemSummary, type RowLook, useRowLabel } from './ItemSummary'
+import { CompactSummary, isDimmed, ItemSummary, type RowLook, useRowLabel } from './ItemSummary'
 import { PlayButton } from './PlayButton'
 import { SwipeRow } from './SwipeRow'
 import { useMarkActions } from './useItemActions'
@@ -66,7 +66,12 @@ function PresentRow({ item, isOwnFeed, dating, mark, isCompact, isSelected, onOp
     <CompactSummary item={item} isOwnFeed={isOwnFeed} dating={dating} mark={mark} trailing={tick} />
   ) : (
     <View style={!isStacked && styles.sideBySide}>
-      {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, item[mark] && styles.faded]} />}
+      {picture && (
+        <Picture
+          source={picture}
+          style={[isStacked ? styles.widePicture : ROW_PICTURE, isDimmed(item, { dating, mark }) && styles.faded]}
+        />
+      )}
       <View style={[styles.texts, !isStacked && layout.fill, plays && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1) }]}>
         <ItemSummary item={item} isOwnFeed={isOwnFeed} dating={dating} mark={mark} />
       </View>

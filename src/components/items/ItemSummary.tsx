@@ -28,6 +28,11 @@ export interface RowLook {
   mark: RowMark
 }
 
+/** In History every row has been read, and dimming them all would say nothing. */
+export function isDimmed(item: Item, { dating, mark }: Omit<RowLook, 'isOwnFeed'>): boolean {
+  return item[mark] && dating !== 'openedAt'
+}
+
 /** All that a row shows, as one label for screen readers. */
 export function useRowLabel(item: Item, { dating, mark }: Omit<RowLook, 'isOwnFeed'>): string {
   const { t } = useTranslation()
@@ -75,11 +80,11 @@ export function ItemSummary({ item, isOwnFeed, dating, mark }: RowLook & { item:
   // An untitled post is headed by its opening words already.
   const showsSummary = isOwnFeed && !excerpt && !!summary && !summary.startsWith(title.replace(/…$/, ''))
   const origin = isOwnFeed ? numbering : item.sourceName
-  const lesser = item[mark] ? 'dimmed' : 'onSurfaceVariant'
+  const lesser = isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurfaceVariant'
 
   return (
     <>
-      <OutsideText text={title} variant="bodyLarge" tone={item[mark] ? 'dimmed' : 'onSurface'} style={styles.title}>
+      <OutsideText text={title} variant="bodyLarge" tone={isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurface'} style={styles.title}>
         {excerpt && isMatchInTitle ? <Highlighted {...excerpt} /> : title}
       </OutsideText>
       {excerpt && !isMatchInTitle && (
@@ -117,14 +122,21 @@ export function CompactSummary({ item, isOwnFeed, dating, mark, trailing }: RowL
   return (
     <View style={[layout.row, styles.compact]}>
       <UnreadDot isShown={!item[mark]} />
-      <OutsideText tone={item[mark] ? 'dimmed' : 'onSurface'} numberOfLines={2} style={[layout.fill, styles.compactTitle]}>
+      <OutsideText
+        tone={isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurface'}
+        numberOfLines={2}
+        style={[layout.fill, styles.compactTitle]}>
         {title}
       </OutsideText>
       <Badges item={item} />
       {item.kind === 'episode' && <Icon source="headphones" size={16} color={colors.onSurfaceVariant} />}
       <View style={[styles.column, !!origin && styles.named]}>
         {!!origin && (
-          <OutsideText variant="labelMedium" tone={item[mark] ? 'dimmed' : 'onSurfaceVariant'} numberOfLines={1} style={styles.tight}>
+          <OutsideText
+            variant="labelMedium"
+            tone={isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurfaceVariant'}
+            numberOfLines={1}
+            style={styles.tight}>
             {origin}
           </OutsideText>
         )}

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, type Ref, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon, Modal, useTheme } from 'react-native-paper'
 
 import { closeOverlay, useCloseOwnOverlay } from '@/src/context/overlays'
+import { longestWordInEms } from '@/src/theme/textWidth'
 
 import { Button } from '../controls/buttons'
 import type { Choice } from '../controls/Chips'
@@ -13,6 +14,9 @@ import { Row } from '../controls/Row'
 import { Text } from '../Text'
 
 const ROOM_ABOVE_CHOSEN = 140
+const SHARE_OF_WIDTH = 0.86
+const INSET = 24
+const TITLE_SIZE = { usual: 24, least: 16 }
 
 interface DialogProps {
   title: string
@@ -28,6 +32,10 @@ interface DialogProps {
 export function Dialog({ title, message, confirm, isForm, scrollRef, children }: DialogProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const { width, fontScale } = useWindowDimensions()
+  // A title is set smaller where one of its words would otherwise break across lines.
+  const fitting = (width * SHARE_OF_WIDTH - 2 * INSET) / longestWordInEms(title) / fontScale
+  const fontSize = Math.max(Math.min(fitting, TITLE_SIZE.usual), TITLE_SIZE.least / fontScale)
   return (
     <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
       <Modal
@@ -38,7 +46,7 @@ export function Dialog({ title, message, confirm, isForm, scrollRef, children }:
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
         <View role="dialog" aria-modal aria-label={title} style={styles.content}>
-          <Text role="heading" variant="headlineSmall" numberOfLines={4} style={styles.inset}>
+          <Text role="heading" variant="headlineSmall" numberOfLines={4} style={[styles.inset, { fontSize, lineHeight: fontSize * 1.33 }]}>
             {title}
           </Text>
           <ScrollView
@@ -150,9 +158,9 @@ export function NameDialog({ title, name: initial = '', onSave }: NameDialogProp
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '86%', maxWidth: 480, maxHeight: '88%', borderRadius: 28 },
+  dialog: { alignSelf: 'center', width: `${SHARE_OF_WIDTH * 100}%`, maxWidth: 480, maxHeight: '88%', borderRadius: 28 },
   content: { flexShrink: 1, paddingTop: 24, gap: 16 },
-  inset: { paddingHorizontal: 24 },
+  inset: { paddingHorizontal: INSET },
   body: { gap: 12 },
   choices: { marginHorizontal: -16 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8, paddingHorizontal: 16, paddingBottom: 16 }

@@ -59,7 +59,10 @@ export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
   const { scope, text } = list
   if (text === undefined) return list
   const { where, params } = feedsOf(scope) ?? { where: '1', params: [] }
-  const feeds = await db.query<{ id: string; title: string }>(`SELECT id, coalesce(customTitle, title) AS title FROM feeds WHERE ${where}`, params)
+  const feeds = await db.query<{ id: string; title: string }>(
+    `SELECT id, coalesce(customTitle, title) AS title FROM feeds WHERE ${where}`,
+    params
+  )
   // Within one feed, its name would find every item.
   const match = matchExpression(text, scope.kind === 'feed' ? [] : feeds)
   // The index skips other feeds' items faster than a filter does, once every item in it has its feed's token.
