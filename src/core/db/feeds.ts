@@ -99,6 +99,10 @@ export function getFeed(db: Db, id: string | null): Promise<StoredFeed | null> {
   return queryOne(db, `${SELECT_FEEDS} WHERE id = ?`, [id])
 }
 
+export async function hasAddress(db: Db, { id, url }: Pick<Feed, 'id' | 'url'>): Promise<boolean> {
+  return !!(await queryOne(db, 'SELECT 1 FROM feeds WHERE id = ? AND url = ?', [id, url]))
+}
+
 export function findFeed(db: Db, url: string): Promise<StoredFeed | null> {
   return queryOne(db, `${SELECT_FEEDS} WHERE urlKey = ?`, [addressKey(url)])
 }

@@ -1,7 +1,7 @@
 import { Semaphore } from 'async-mutex'
 
 import type { Db } from '@/src/core/db/database'
-import { getFeed, subscriptionAt, updateFeeds } from '@/src/core/db/feeds'
+import { getFeed, hasAddress, subscriptionAt, updateFeeds } from '@/src/core/db/feeds'
 import { AskedToWait, type Http, Refusal, type Reply, retryWithoutBlame } from '@/src/core/http/client'
 import { FEED_REQUEST } from '@/src/core/http/documents'
 import { createHostLimit } from '@/src/core/http/hostLimit'
@@ -54,7 +54,7 @@ export function createRefresher({ db, http, ingest, moves, logins, clock, networ
   let deadline = Infinity
 
   /** The user can give a feed another address while the old one is still being asked. */
-  const wasReaddressed = async (feed: Feed): Promise<boolean> => (await getFeed(db, feed.id))?.url !== feed.url
+  const wasReaddressed = async (feed: Feed): Promise<boolean> => !(await hasAddress(db, feed))
 
   const read = (reply: Reply): Promise<ParsedFeed> =>
     ingest.withLock(() => parseFeed(reply, { now: clock.now(), yieldToScreen: clock.yieldToScreen }))
