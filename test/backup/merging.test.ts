@@ -111,6 +111,7 @@ test('restoring again changes nothing, neither at once nor after a refresh that 
 })
 
 test('restoring again does not bring back the place or the turn of what has been finished since', async () => {
+  app.offer(EPISODES)
   await restore(app, file)
   app.device.clock.jump(HOUR)
   await app.reader.saveProgress(await app.id('halfRead'), 1)
