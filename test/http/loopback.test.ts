@@ -50,7 +50,7 @@ describeOnNodeAndPhone(() => {
 
   test('a 304 changes nothing', async () => {
     expect(await refreshWith(send(304))).toEqual(unchanged())
-    expect(site.requests).toMatchObject([{ headers: { 'if-none-match': '"1"', 'user-agent': 'Haversack/1.0' } }])
+    expect(site.requests).toMatchObject([{ headers: { 'if-none-match': '"1"', 'user-agent': 'Haversack/2.0' } }])
   })
 
   test.each([

@@ -73,7 +73,7 @@ test('a request keeps its headers, leaves redirects to the app, and uses none of
     method: 'GET',
     redirect: 'manual',
     credentials: 'omit',
-    headers: { accept: FEED_REQUEST.headers.Accept, 'cache-control': 'no-cache', 'user-agent': 'Haversack/1.0', cookie: 'a=1; b=2' }
+    headers: { accept: FEED_REQUEST.headers.Accept, 'cache-control': 'no-cache', 'user-agent': 'Haversack/2.0', cookie: 'a=1; b=2' }
   })
 })
 

@@ -5,7 +5,7 @@ import { splitLogin, webAddress } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
 import { loginFor } from '@/src/utils/logins'
 
-const USER_AGENT = 'Haversack/1.0'
+const USER_AGENT = 'Haversack/2.0'
 
 /** The address and headers for a request. A login in the address becomes a header. */
 export function requestFor(address: string, stored?: SiteLogin | null): { url: string; headers: Record<string, string> } {
