@@ -30,6 +30,7 @@ export function createAudio(): MediaPlayer {
   // One player for the life of the process, so that the lock screen carries over from one episode to the next.
   let player: AudioPlayer | undefined
   let updates: { remove(): void } | undefined
+  let wanted: MediaSource | null = null
   let onLockScreen = false
   let rate = 1
   let last = LOADING
@@ -65,13 +66,14 @@ export function createAudio(): MediaPlayer {
     updates?.remove()
     player ??= createAudioPlayer(null, { keepAudioSessionActive: true })
     pause()
+    wanted = source
     // The previous source's last events pass unheard during this wait.
     await setAudioModeAsync(MODE)
+    if (wanted !== source) return
     player.replace(nativeSource(source))
     setRate(rate)
     last = LOADING
     atEnd = false
-    updates?.remove()
     updates = player.addListener('playbackStatusUpdate', report)
     const metadata = { title: source.title, artist: source.artist, artworkUrl: source.artworkUri ?? NO_ARTWORK }
     if (onLockScreen) player.updateLockScreenMetadata(metadata)
@@ -97,6 +99,7 @@ export function createAudio(): MediaPlayer {
   }
 
   function dismiss(): void {
+    wanted = null
     if (!onLockScreen) return
     player?.clearLockScreenControls()
     onLockScreen = false

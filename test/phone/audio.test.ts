@@ -3,6 +3,9 @@ import { Platform } from 'react-native'
 
 import { createAudio } from '@/src/device/audio'
 
+import { createFakeDevice } from '../fakes/device'
+import { startApp } from '../support/app'
+
 // The native half of the library, with our patch.
 jest.mock('expo-audio/build/AudioModule', () => {
   class AudioPlayer {
@@ -31,13 +34,14 @@ jest.mock('expo-audio/build/AudioModule', () => {
     setPlaybackRate(rate) {
       this.currentStatus.playbackRate = Math.fround(rate)
     }
+    seekTo = jest.fn(async (currentTime) => this.send({ currentTime }))
     play = jest.fn(() => (this.currentStatus.playWhenReady = true))
     pause = () => (this.currentStatus.playWhenReady = false)
     setActiveForLockScreen = (_, shown) => (this.lockScreen = { activations: this.lockScreen.activations + 1, shown })
     updateLockScreenMetadata = (shown) => (this.lockScreen.shown &&= shown)
     clearLockScreenControls = () => (this.lockScreen.shown = null)
   }
-  return { AudioPlayer, AudioRecorder: class {}, setAudioModeAsync: async () => {} }
+  return { AudioPlayer, AudioRecorder: class {}, setAudioModeAsync: jest.fn(async () => {}) }
 })
 
 const isAndroid = Platform.OS === 'android'
@@ -71,6 +75,21 @@ test('leaves the lock screen when it is dismissed, and comes back for the next e
   expect(native.lockScreen.shown).toBeNull()
   await player.load(episode('Two'))
   expect(native.lockScreen).toMatchObject({ activations: 2, shown: { title: 'Two' } })
+})
+
+test('stays off the lock screen when it is dismissed while it loads', async () => {
+  const loading = player.load(episode('Two'))
+  player.dismiss()
+  await loading
+  expect(native.lockScreen.shown).toBeNull()
+})
+
+test('asks for the sound to itself, also off screen', () => {
+  expect(AudioModule.setAudioModeAsync.mock.lastCall[0]).toMatchObject({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix'
+  })
 })
 
 test.each([
@@ -139,4 +158,29 @@ test('stays paused when the system refuses to play during a call', () => {
   })
   player.play()
   expect(heard[1]).toMatchObject({ loaded: true, playing: false, failed: false, positionSec: 30, command: 'pause' })
+})
+
+test("in the app, a headset's Play loads a stream that was given up, and goes on from its place", async () => {
+  const audio = createAudio()
+  const app = await startApp(createFakeDevice({ audio }))
+  const address = 'https://show.example/tides.mp3'
+  app.device.web.serve(address, { status: 404 })
+  await app.subscribe([{ guid: 'tides', audio: address }])
+  await app.playback.play((await app.item('tides')).id)
+  await jest.advanceTimersByTimeAsync(0)
+  native = AudioModule.AudioPlayer.made.pop()
+  const send = (...status) => (native.send(...status), jest.advanceTimersByTimeAsync(0))
+
+  await send(READY)
+  await send({ playing: true, currentTime: 30 })
+  for (let attempt = 0; attempt < 2; attempt++) await send({ isLoaded: false, playing: false }, { error: 'Source error' })
+  expect(app.playback.get()).toMatchObject({ state: 'failed', positionSec: 30, problem: { value: 404 } })
+
+  await send({ playWhenReady: true })
+  await send(READY)
+  await send({ playing: true, currentTime: 31 })
+  expect(native.seekTo.mock.calls).toEqual([[30, 0, 0]])
+  expect(app.playback.get()).toMatchObject({ state: 'playing', positionSec: 31 })
+  await app.playback.close()
+  expect(native.lockScreen).toEqual({ activations: 1, shown: null })
 })

@@ -1,10 +1,12 @@
+import { act, render, screen } from '@testing-library/react-native'
 import { VideoPlayer } from 'expo-video/build/NativeVideoModule'
 import { EventEmitter } from 'node:events'
+import { createElement } from 'react'
 
 import { createVideo } from '@/src/device/video'
 
 function setUp() {
-  const { player } = createVideo()
+  const { player, View } = createVideo()
   const heard = []
   player.subscribe((status) => heard.push(status))
 
@@ -20,7 +22,7 @@ function setUp() {
     return { native, events }
   }
 
-  return { player, heard, load }
+  return { player, View, heard, load }
 }
 
 test('follows a video from loading, through a stall, to its end', async () => {
@@ -80,4 +82,23 @@ test('opens an escaped address, and releases it when it is dismissed', async () 
   player.pause()
   expect(VideoPlayer.mock.lastCall[0]).toEqual({ uri: 'https://show.example/%5B1%5D.mp4', headers: {} })
   expect([native.release.mock.calls.length, native.pause.mock.calls.length]).toEqual([1, 1])
+})
+
+test('asks for the pitch to be kept and the time to be told, which Android does not do by itself', async () => {
+  const { heard, load } = setUp()
+  const { native, events } = await load()
+  expect(native).toMatchObject({ preservesPitch: true, timeUpdateEventInterval: 0.5 })
+  events.emit('playingChange', { isPlaying: true })
+  Object.assign(native, { playing: true, duration: 60, currentTime: 7 })
+  events.emit('timeUpdate')
+  expect(heard.at(-1)).toMatchObject({ playing: true, positionSec: 7 })
+})
+
+test('shows a picture only while it has a player that is not released', async () => {
+  const { player, View, load } = setUp()
+  render(createElement(View, { label: 'The Moon' }))
+  await act(load)
+  expect(screen.getByLabelText('The Moon').props).toMatchObject({ nativeControls: false, contentFit: 'contain' })
+  act(player.dismiss)
+  expect(screen.queryByLabelText('The Moon')).toBeNull()
 })

@@ -2,6 +2,7 @@ import { downloadSummaries } from '@/src/core/db/downloadLists'
 import { storageUsed } from '@/src/core/db/files'
 import { setItemState } from '@/src/core/db/states'
 import { addToUpNext, listUpNext } from '@/src/core/db/upNext'
+import { obstacleOf } from '@/src/utils/listening'
 import { HOUR, MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -9,7 +10,6 @@ import { createFakeDevice } from '../fakes/device'
 import { startApp } from './app'
 import { createProcess } from './process'
 import { longText, mp3 } from './samples'
-import { obstacleOf } from '@/src/utils/listening'
 
 export const at = (name) => `https://site.example/${name}`
 export const pictures = (names) => names.map((name) => `<img src="${at(name)}">`).join('')
