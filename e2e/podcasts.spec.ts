@@ -79,6 +79,18 @@ test("a show's older page loads from the end of its list, and can be tried again
   await expect(app.button(/Load older items/)).toBeHidden()
 })
 
+test("the Player's menu leads to the episode's show", async ({ app, dev }) => {
+  await dev.subscribe('podcast')
+  await app.openList('All items')
+  await app.item(TIDES).tap()
+  await app.button('Sleep timer').waitFor()
+  await app.button('More options').tap()
+  await app.choose(PODCAST)
+  await expect(app.checkbox('Unplayed')).toBeVisible()
+  await app.button('Back').tap()
+  await expect(app.text('Latest episodes')).toBeVisible()
+})
+
 test('deleting the open show returns to the tab', async ({ app, dev }) => {
   await dev.subscribe('podcast')
   await app.tab('Podcasts').tap()

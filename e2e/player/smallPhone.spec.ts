@@ -25,6 +25,8 @@ test('on a small phone Play stays in view under a long title, and sheets open at
 
   await app.button('Sleep timer').tap()
   await app.choose('30 min')
+  const [timer, queue] = await Promise.all([app.button('Sleep timer').boundingBox(), app.button('Up next').boundingBox()])
+  expect(timer?.y).toBe(queue?.y)
   await app.button('Sleep timer').tap()
   // The tick is a character of the icon font.
   await expect(

@@ -38,7 +38,12 @@ export function Cover({ item, scrollY, isBesideControls }: ScrollHeaderProps & {
           <ItemArtwork item={item} size={artworkSize} />
         </ScalingView>
       )}
-      <OutsideText variant="titleSmall" tone="primary" numberOfLines={1} style={[layout.centredText, styles.source]}>
+      <OutsideText
+        variant="titleSmall"
+        tone="primary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={[layout.centredText, styles.source]}>
         {item.sourceName}
       </OutsideText>
       {/* A long title is cut, to keep Pause in view, until it is tapped. Screen readers get all of it anyway. */}
@@ -52,7 +57,7 @@ export function Cover({ item, scrollY, isBesideControls }: ScrollHeaderProps & {
           {title}
         </OutsideText>
       </Pressable>
-      <Text tone="onSurfaceVariant" style={layout.centredText}>
+      <Text tone="onSurfaceVariant" maxFontSizeMultiplier={1.5} style={layout.centredText}>
         {factLine(numbering, format.date(item.publishedAt), !!item.durationSec && format.duration(item.durationSec))}
       </Text>
     </View>

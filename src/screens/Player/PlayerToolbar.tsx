@@ -9,6 +9,7 @@ import { useMarkActions } from '@/src/components/items/useItemActions'
 import { Toolbar } from '@/src/components/Screen'
 import { OutsideText } from '@/src/components/Text'
 import { showOverlay } from '@/src/context/overlays'
+import { useFeed } from '@/src/hooks/feeds'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
 
 import type { Playable } from './playable'
@@ -18,7 +19,14 @@ export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: 
   const { t } = useTranslation()
   const { id, feedId, link } = item
   const openLink = useOpenLink(id)
+  const show = useFeed(feedId ?? undefined)
   const extra: Actions = [
+    !!show?.isShow &&
+      !show.deleted && {
+        icon: 'podcast',
+        label: show.title,
+        onPress: () => router.dismissTo({ pathname: '/podcasts/[id]', params: { id: show.id } }, { withAnchor: true })
+      },
     {
       icon: 'text-box-outline',
       label: t('player.openInReader'),
@@ -43,7 +51,11 @@ export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: 
       }
       actions={[
         useMarkActions(item).star,
-        { icon: 'dots-vertical', label: t('common.more'), onPress: () => showOverlay(<ItemSheet item={item} extra={extra} />) }
+        {
+          icon: 'dots-vertical',
+          label: t('common.more'),
+          onPress: () => showOverlay(<ItemSheet item={item} mark="played" extra={extra} />)
+        }
       ]}
     />
   )

@@ -1,10 +1,11 @@
 import { type ComponentProps, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
+import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { IconAction } from '@/src/components/controls/buttons'
-import { Chip, ChipGroup } from '@/src/components/controls/Chips'
+import { ChipGroup } from '@/src/components/controls/Chips'
+import { singleTap } from '@/src/components/controls/singleTap'
 import { Sheet, SheetStart, useCloseSheet } from '@/src/components/overlays/Sheet'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
@@ -53,7 +54,7 @@ export function SpeedButton({ item: { feedId, isSpoken } }: { item: Playable }):
       role="button"
       aria-label={`${t('player.speed')}, ${labelOf(speed)}`}
       onPress={() => showOverlay(sheet)}
-      style={styles.speed}>
+      style={styles.round}>
       <Text variant="titleMedium" tone={speed === 1 ? 'onSurfaceVariant' : 'primary'} maxFontSizeMultiplier={1.2}>
         {labelOf(speed)}
       </Text>
@@ -63,6 +64,7 @@ export function SpeedButton({ item: { feedId, isSpoken } }: { item: Playable }):
 
 export function SleepButton({ isSpoken }: { isSpoken: boolean }): ReactNode {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   const { choice, minutesLeft, set } = useSleepTimer()
   const label = t('player.sleepTimer')
   const atEnd = t(isSpoken ? 'player.endOfArticle' : 'player.endOfEpisode')
@@ -83,7 +85,24 @@ export function SleepButton({ isSpoken }: { isSpoken: boolean }): ReactNode {
 
   if (choice === null) return <IconAction icon="power-sleep" label={label} onPress={open} />
   const state = choice === 'endOfEpisode' ? atEnd : t('units.minutes', { value: minutesLeft })
-  return <Chip mode="flat" icon="power-sleep" label={state} accessibilityLabel={`${label}, ${state}`} onPress={open} style={styles.chip} />
+  // It takes hardly more room once it is set, so the buttons beside it stay on their line.
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${label}, ${state}`}
+      onPress={singleTap({ onPress: open })}
+      style={[styles.round, styles.timer, { backgroundColor: colors.secondaryContainer }]}>
+      <>
+        <Icon source="power-sleep" size={choice === 'endOfEpisode' ? 24 : 18} color={colors.onSecondaryContainer} />
+        {choice !== 'endOfEpisode' && (
+          <Text variant="labelSmall" tone="onSecondaryContainer" maxFontSizeMultiplier={1.3}>
+            {state}
+          </Text>
+        )}
+      </>
+    </TouchableRipple>
+  )
 }
 
 function SheetChapters({ item: asOpened }: { item: Playable }): ReactNode {
@@ -108,6 +127,6 @@ export function ChaptersButton({ item }: { item: Playable }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: 20 },
-  speed: { minWidth: TARGET_SIZE, height: TARGET_SIZE, borderRadius: TARGET_SIZE / 2, alignItems: 'center', justifyContent: 'center' }
+  timer: { borderRadius: 16, paddingHorizontal: 6 },
+  round: { minWidth: TARGET_SIZE, height: TARGET_SIZE, borderRadius: TARGET_SIZE / 2, alignItems: 'center', justifyContent: 'center' }
 })

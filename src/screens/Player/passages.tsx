@@ -11,7 +11,6 @@ import { useDirection, useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
 import { usePlayer, usePosition } from '@/src/hooks/playback'
 import { useOpenLink } from '@/src/hooks/useOpenLink'
-import { layout } from '@/src/theme/layout'
 import type { Chapter, Cue, Item } from '@/src/types/records'
 import { webAddress } from '@/src/utils/address'
 import { indexAt } from '@/src/utils/listening'
@@ -75,7 +74,7 @@ export function Note({ itemId, block: { kind, marker, spans } }: { itemId: strin
         text={words}
         variant={kind === 'heading' ? 'titleMedium' : 'bodyLarge'}
         tone={kind === 'quote' ? 'onSurfaceVariant' : 'onSurface'}
-        style={[layout.fill, kind === 'quote' && styles.quote]}>
+        style={[styles.words, kind === 'quote' && styles.quote]}>
         {spans.map(({ text, bold, italic, href }, index) => (
           <Span
             key={index}
@@ -95,6 +94,8 @@ const styles = StyleSheet.create({
   time: { minWidth: 36, fontVariant: ['tabular-nums'] },
   note: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingVertical: 6 },
   marker: { minWidth: 16, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  // Without a least width, a long address would push the paragraph off the screen.
+  words: { flex: 1, minWidth: 0 },
   reversed: { flexDirection: 'row-reverse' },
   quote: { paddingHorizontal: 16, fontStyle: 'italic' },
   bold: { fontWeight: '700' },

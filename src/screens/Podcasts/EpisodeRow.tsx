@@ -12,6 +12,7 @@ import { PlayToggle } from '@/src/components/items/PlayToggle'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
 import { ItemArtwork } from '@/src/components/Picture'
 import { OutsideText, Text } from '@/src/components/Text'
+import { useLines } from '@/src/components/useLines'
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
 import { useItem } from '@/src/hooks/items'
@@ -25,6 +26,7 @@ export function EpisodeRow({ listed }: { listed: Item }): ReactNode {
   const { colors } = useTheme()
   const item = useItem(listed.id, listed) ?? listed
   const { title, listeningTime } = useItemFacts(item)
+  const titleLines = useLines(2)
   const age = useFormat().ago(item.publishedAt, useNow())
   // An article is here while it is read aloud.
   const mark = item.kind === 'episode' ? 'played' : 'read'
@@ -42,7 +44,7 @@ export function EpisodeRow({ listed }: { listed: Item }): ReactNode {
         <View style={[layout.row, styles.content]}>
           <ItemArtwork item={item} size={56} />
           <View style={layout.fill}>
-            <OutsideText variant="titleSmall" numberOfLines={2} style={styles.tight}>
+            <OutsideText variant="titleSmall" numberOfLines={titleLines} style={styles.tight}>
               {title}
             </OutsideText>
             <OutsideText variant="bodySmall" tone="onSurfaceVariant" numberOfLines={1} style={styles.tight}>

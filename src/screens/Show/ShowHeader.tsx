@@ -10,6 +10,7 @@ import { usePlayAction } from '@/src/components/items/useItemActions'
 import { useItemFacts } from '@/src/components/items/useItemFacts'
 import { Artwork } from '@/src/components/Picture'
 import { OutsideText, Text } from '@/src/components/Text'
+import { useLines } from '@/src/components/useLines'
 import { useItem } from '@/src/hooks/items'
 import { useNowPlaying, useStartOfShow } from '@/src/hooks/playback'
 import { factLine } from '@/src/locales/format'
@@ -31,12 +32,13 @@ export function FadingName({ name, isShown }: { name: string; isShown: boolean }
 function PlayLine({ start, isLoading }: { start: Item; isLoading: boolean }): ReactNode {
   const playingId = useNowPlaying((now) => (now?.feedId === start.feedId && !now.isSpoken ? now.itemId : null))
   const episode = useItem(playingId ?? start.id) ?? start
+  const titleLines = useLines(1)
   const { title, numbering, listeningTime } = useItemFacts(episode)
   return (
     <View style={[layout.row, styles.play]}>
       <Button mode="contained" {...usePlayAction(episode.id)} loading={isLoading && !playingId} style={styles.button} />
       <View style={styles.episode}>
-        <OutsideText variant="titleSmall" numberOfLines={1}>
+        <OutsideText variant="titleSmall" numberOfLines={titleLines}>
           {title}
         </OutsideText>
         <Text variant="bodySmall" tone="onSurfaceVariant">

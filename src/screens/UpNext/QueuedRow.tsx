@@ -13,6 +13,7 @@ import { useItemFacts } from '@/src/components/items/useItemFacts'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { ItemArtwork } from '@/src/components/Picture'
 import { OutsideText, Text } from '@/src/components/Text'
+import { useLines } from '@/src/components/useLines'
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
 import { useIsOffline } from '@/src/hooks/observed'
@@ -40,6 +41,7 @@ export function QueuedRow({ item, onMoveUp, onMoveDown }: Props): ReactNode {
   const format = useFormat()
   const { remove } = useUpNextEditor()
   const { title } = useItemFacts(item)
+  const titleLines = useLines(2)
   const time = timeLeftSec(item) > 0 && format.duration(timeLeftSec(item))
   const isBegun = (item.kind === 'article' ? item.readProgress : item.playPositionSec) > 0
   const listeningTime = time && isBegun ? t('player.timeLeft', { time }) : time
@@ -77,7 +79,7 @@ export function QueuedRow({ item, onMoveUp, onMoveDown }: Props): ReactNode {
         <View style={[layout.row, styles.content]}>
           <ItemArtwork item={item} size={52} />
           <View style={[layout.fill, styles.texts]}>
-            <OutsideText variant="titleSmall" numberOfLines={2}>
+            <OutsideText variant="titleSmall" numberOfLines={titleLines}>
               {title}
             </OutsideText>
             <View style={[layout.row, styles.facts]}>
