@@ -4,6 +4,8 @@ export interface SpokenSentence {
   /** Its index among the article's paragraphs, or -1 for the title. */
   paragraph: number
   text: string
+  /** The words just before it in its paragraph, which may hold the same sentence twice. */
+  prefix: string
   /** An estimate, at normal speed. */
   startSec: number
 }

@@ -9,6 +9,7 @@ import { indexAt } from '@/src/utils/listening'
 
 const SPOKEN_WORDS_PER_SEC = 170 / 60
 const SENTENCES_TO_JUDGE_LANGUAGE = 20
+const PREFIX_LENGTH = 200
 
 /** An article as the voice reads it. Its sentences have estimated times, so that it can be played like an episode. */
 export interface Script {
@@ -22,8 +23,10 @@ export function scriptOf(title: string, html: string, declaredLanguage: string |
   const sentences: SpokenSentence[] = []
   let durationSec = 0
   for (const [index, texts] of paragraphs.entries()) {
+    let prefix = ''
     for (const text of texts) {
-      sentences.push({ paragraph: index - 1, text, startSec: durationSec })
+      sentences.push({ paragraph: index - 1, text, prefix, startSec: durationSec })
+      prefix = `${prefix} ${text}`.slice(-PREFIX_LENGTH)
       durationSec += Math.max(lengthInWords(text), 1) / SPOKEN_WORDS_PER_SEC
     }
   }

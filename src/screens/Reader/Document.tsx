@@ -83,7 +83,9 @@ export function Document({ shown, isCurrent, insets, sidewaysBands, onScroll, on
   }))
   const { view, loads, send, onMessage } = channel
 
-  const spoken = sentence ? [{ id: 'spoken', paragraph: sentence.paragraph, quote: sentence.text, prefix: '', suffix: '' }] : []
+  const spoken = sentence
+    ? [{ id: 'spoken', paragraph: sentence.paragraph, quote: sentence.text, prefix: sentence.prefix, suffix: '' }]
+    : []
   useTold(channel, lookMessage)
   useTold(channel, { type: 'offers', above, below })
   useTold(channel, { type: 'marks', kind: 'highlight', marks: highlights ?? [] })
