@@ -4,14 +4,22 @@ import { OWN_POST, placeIn, scrollTo, test } from './steps'
 const FILLER = 'The path follows the river for a mile and then climbs through the wood. '.repeat(6)
 const paragraphs = (count: number, write: (index: number) => string) => Array.from({ length: count }, (_, index) => write(index)).join('')
 
-test('a long article opens again at the paragraph where it was left, however near either end', async ({ page, app, touch, openPost }) => {
-  const text = await openPost(paragraphs(100, (index) => `<p>Stage ${index}. ${FILLER}</p>`))
-  for (const place of [9, 92]) {
-    await scrollTo(text.getByText(`Stage ${place}.`))
+test('a long article opens again at the paragraph where it was left, near either end or at a footnote', async ({
+  page,
+  app,
+  touch,
+  openPost
+}) => {
+  const stages = paragraphs(100, (index) => `<p>Stage ${index}. ${FILLER}${index ? '' : '<a href="#note">1</a>'}</p>`)
+  const text = await openPost(`${stages}<ol><li id="note">A footnote.</li></ol>`)
+  for (const words of ['Stage 9.', 'Stage 92.', 'A footnote.']) {
+    await scrollTo(text.getByText(words))
+    const place = await placeIn(page, OWN_POST)
     await touch.tap(page.locator('body'))
     await app.button('Back').tap()
     await app.item(OWN_POST).tap()
     await expect.poll(() => placeIn(page, OWN_POST)).toBe(place)
+    await expect(text.getByText(words)).toBeInViewport()
   }
 })
 

@@ -1,6 +1,7 @@
 import { XMLValidator } from 'fast-xml-parser'
 
 import { sanitizeInSteps } from '@/src/core/articles/sanitize'
+import { parseHtml, renderHtml, replaceInSteps } from '@/src/core/articles/tree'
 import { runWithPauses } from '@/src/utils/steps'
 
 import { ADDRESS, sanitize, select, story } from './samples'
@@ -158,6 +159,15 @@ describe('a very long article', () => {
     const article = await runWithPauses(sanitizeInSteps(html, ADDRESS), pause)
     expect(article.html.replaceAll(' dir="ltr"', '')).toBe(html)
     expect(pause.mock.calls.length).toBeGreaterThan(30)
+  })
+
+  test('is walked in steps even where one element holds all of it', async () => {
+    const nodes = parseHtml(`<div><table>${'<tr><td>Wren</td><td>41</td></tr>'.repeat(5000)}</table></div>`)
+    const visits = [0]
+    const count = () => void visits[visits.length - 1]++
+    const copy = await runWithPauses(replaceInSteps(nodes, count), async () => void visits.push(0))
+    expect(renderHtml(copy) === renderHtml(nodes)).toBe(true)
+    expect(Math.max(...visits)).toBeLessThan(1500)
   })
 
   test('keeps a huge embedded picture, which a forged mark cannot repeat', () => {

@@ -47,11 +47,11 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   const nextPage = nextPageOf(elements, page.url, baseUrl, pageNumber)
   yield
 
-  const body = withPlainImages(mainPartOf(withoutClutter(nodes), metadata.title), baseUrl)
+  const body = yield* withPlainImages(mainPartOf(withoutClutter(nodes), metadata.title), baseUrl)
   yield
   const found = findArticle(body, metadata.title)
   yield
-  const article = yield* sanitizeParsed(withoutLeftovers(found, metadata.title, baseUrl), baseUrl)
+  const article = yield* sanitizeParsed(yield* withoutLeftovers(found, metadata.title, baseUrl), baseUrl)
   if (!HAS_TEXT.test(article.html)) return null
   return { ...metadata, ...article, url: page.url, nextPage, hasGate: hasLogin || metadata.isForSubscribers, hasForm }
 }

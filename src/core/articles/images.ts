@@ -1,9 +1,10 @@
 import { pictureKey } from '@/src/core/parsing/pictureKey'
 import { isTrackerOrPlaceholder, LAZY_SOURCES, sizeForPhone, SOURCE_SETS } from '@/src/core/parsing/pictures'
 import { webAddress } from '@/src/utils/address'
+import type { Steps } from '@/src/utils/steps'
 
 import { drawingAsPicture, holdsShapes } from './cleaning/drawings'
-import { type Attributes, element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, tagSet } from './tree'
+import { type Attributes, element, elementsOf, type HtmlElement, type HtmlNode, replaceInSteps, tagSet } from './tree'
 
 const EMOJI_POINTS = 32
 const SPECK_POINTS = 3
@@ -15,10 +16,10 @@ const FORMULA_CLASS = /(^|[\s_-])(latex|tex|math|equation|formula)([\s_-]|$)/i
 const FORMULA_ADDRESS = /latex(\.php)?\?|\/\/latex\.|(mime|math)tex\.cgi|\/math\/render\/|[?&](cht=tx|tex=)/
 
 /** Turns drawings and lazy images of every kind into a plain `<img src>`, and drops those that only count readers or hold a place. */
-export function withPlainImages(nodes: HtmlNode[], baseUrl?: string): HtmlNode[] {
+export function* withPlainImages(nodes: HtmlNode[], baseUrl?: string): Steps<HtmlNode[]> {
   const fallbacks = new Map<string, HtmlElement>()
   const keyOf = (image: HtmlElement): string => pictureKey(image.attributes.src ?? '')
-  const plain = replaceElements(nodes, (node) => {
+  const plain = yield* replaceInSteps(nodes, (node) => {
     if (node.tag === 'svg') return drawingAsPicture(node)
     if (!IMAGE_HOLDERS.has(node.tag)) return null
     const source = bestSource(node)
@@ -29,7 +30,7 @@ export function withPlainImages(nodes: HtmlNode[], baseUrl?: string): HtmlNode[]
   if (fallbacks.size === 0) return plain
   // What a site offers to browsers without scripts is the real picture, so its lazy twin gives way.
   const isTwin = (node: HtmlElement): boolean => node.tag === 'img' && (fallbacks.get(keyOf(node)) ?? node) !== node
-  return replaceElements(plain, (node) => (isTwin(node) ? [] : null))
+  return yield* replaceInSteps(plain, (node) => (isTwin(node) ? [] : null))
 }
 
 export function isSpeck(attributes: Attributes): boolean {

@@ -12,7 +12,7 @@ import { withoutStyleSheets } from './cleaning/styleSheets'
 import { markDirections } from './direction'
 import { withPlainImages } from './images'
 import { renderInSections } from './sections'
-import { elementsOf, type HtmlElement, type HtmlNode, parseInSteps, replaceElements, tagSet } from './tree'
+import { elementsOf, type HtmlElement, type HtmlNode, parseInSteps, replaceInSteps, tagSet } from './tree'
 
 export interface Article {
   html: string
@@ -34,11 +34,10 @@ export function* sanitizeInSteps(html: string, baseUrl: string): Steps<Article> 
 
 export function* sanitizeParsed(parsed: HtmlNode[], baseUrl: string): Steps<Article> {
   const base = webAddress(baseUrl) ?? undefined
-  let nodes = parsed
-  for (const clean of [contentOf, withoutStyleSheets, withPlainImages, withoutLineNumbers, simplify, withWholeLists]) {
-    nodes = clean(nodes, base)
-    yield
-  }
+  let nodes = withoutStyleSheets(parsed)
+  for (const clean of [contentOf, withPlainImages, withoutLineNumbers, simplify]) nodes = yield* clean(nodes, base)
+  nodes = withWholeLists(nodes)
+  yield
   const resolveLinks = linkResolver(nodes, base)
   yield
   const sources = elementsOf(nodes, 'img').flatMap(({ attributes: { src } }) => (src?.startsWith('http') ? src : []))
@@ -51,8 +50,8 @@ export function* sanitizeParsed(parsed: HtmlNode[], baseUrl: string): Steps<Arti
   return { html: yield* renderInSections(nodes, render), imageUrls: [...new Set(sources)] }
 }
 
-function contentOf(nodes: HtmlNode[], baseUrl?: string): HtmlNode[] {
-  return replaceElements(nodes, (node) => {
+function contentOf(nodes: HtmlNode[], baseUrl?: string): Steps<HtmlNode[]> {
+  return replaceInSteps(nodes, (node) => {
     if (isHidden(node) || isShareButton(node)) return []
     // Galleries make a button of each picture.
     if (NOT_CONTENT.has(node.tag)) return node.tag === 'button' ? elementsOf(node.children, 'img') : []

@@ -14,7 +14,6 @@ interface Section {
 /** Writes a long text a section at a time. Each section is well-formed, and an element that a cut divides is joined again. */
 export function* renderInSections(nodes: HtmlNode[], render: (section: HtmlNode[]) => string): Steps<string> {
   const parts = ['']
-  yield
   for (const section of sectionsOf(nodes)) {
     yield
     let [before, html] = [parts.pop() ?? '', render(section.nodes)]
@@ -28,38 +27,40 @@ export function* renderInSections(nodes: HtmlNode[], render: (section: HtmlNode[
   return parts.join('')
 }
 
-function sectionsOf(nodes: HtmlNode[]): Section[] {
-  let open = [element('')]
-  let length = 0
-  const sections: Section[] = [{ nodes: open[0].children, continued: [] }]
-
-  function cut(): void {
-    open = open.map(({ tag }) => element(tag))
-    open.slice(1).forEach((child, index) => open[index].children.push(child))
-    sections.push({ nodes: open[0].children, continued: open.slice(1).map(({ tag }) => tag) })
-    length = 0
+function* sectionsOf(nodes: HtmlNode[]): Generator<Section, void> {
+  const gathered: HtmlNode[] = []
+  let room = SECTION_LENGTH
+  for (const node of nodes) {
+    const length = lengthOf(node)
+    room -= length
+    if (length <= SECTION_LENGTH) gathered.push(node)
+    else for (const { nodes: part, continued } of divided(node)) yield { nodes: [...gathered.splice(0), ...part], continued }
+    if (room > 0) continue
+    if (gathered.length > 0) yield { nodes: gathered.splice(0), continued: [] }
+    room = SECTION_LENGTH
   }
+  if (gathered.length > 0) yield { nodes: gathered, continued: [] }
+}
 
-  function addText(text: string): void {
-    for (let start = 0, end = 0; start < text.length; start = end) {
-      if (start > 0) cut()
-      end = text.indexOf(' ', start + SECTION_LENGTH) + 1 || text.length
-      length += end - start
-      open[open.length - 1].children.push(text.slice(start, end))
+function* divided(node: HtmlNode): Generator<Section, void> {
+  if (typeof node === 'string') {
+    for (let start = 0, end = 0; start < node.length; start = end) {
+      end = node.indexOf(' ', start + SECTION_LENGTH) + 1 || node.length
+      yield { nodes: [node.slice(start, end)], continued: [] }
     }
+    return
   }
-
-  function add(node: HtmlNode): void {
-    if (typeof node === 'string') return addText(node)
-    if (length > SECTION_LENGTH) cut()
-    length += LENGTH_OF_A_TAG
-    const copy = element(node.tag, node.attributes)
-    open[open.length - 1].children.push(copy)
-    open.push(copy)
-    node.children.forEach(add)
-    open.pop()
+  let isFirst = true
+  for (const { nodes, continued } of sectionsOf(node.children)) {
+    yield { nodes: [element(node.tag, isFirst ? node.attributes : {}, nodes)], continued: isFirst ? [] : [node.tag, ...continued] }
+    isFirst = false
   }
+}
 
-  nodes.forEach(add)
-  return sections
+/** Counting stops once a node is too long for one section. */
+function lengthOf(node: HtmlNode): number {
+  if (typeof node === 'string') return node.length
+  let length = LENGTH_OF_A_TAG
+  for (const child of node.children) if ((length += lengthOf(child)) > SECTION_LENGTH) break
+  return length
 }

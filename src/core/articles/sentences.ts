@@ -1,7 +1,8 @@
 import { splitSentences } from '@/src/utils/sentences'
 
 import { blocksOf } from './blocks'
-import { type HtmlElement, type HtmlNode, replaceElements, textOf } from './tree'
+import { isFootnoteMark } from './cleaning/links'
+import { type HtmlElement, type HtmlNode, replaceElements } from './tree'
 
 /** The text in pieces short enough for a voice to pause between. */
 export function sentencesOf(nodes: HtmlNode[]): string[] {
@@ -10,8 +11,8 @@ export function sentencesOf(nodes: HtmlNode[]): string[] {
 }
 
 /** Pronunciation hints, footnote marks and the links that stand for players. */
-function isUnspoken({ tag, attributes, children }: HtmlElement): boolean {
+function isUnspoken(node: HtmlElement): boolean {
+  const { tag, attributes } = node
   if (tag !== 'a') return tag === 'rt' || tag === 'rp'
-  const isFootnoteMark = Boolean(attributes.href?.startsWith('#')) && !/\p{L}{2}/u.test(textOf(children))
-  return isFootnoteMark || attributes.class === 'player' || attributes.class === 'embed'
+  return isFootnoteMark(node) || attributes.class === 'player' || attributes.class === 'embed'
 }

@@ -1,5 +1,6 @@
 import { htmlToText } from '@/src/core/parsing/text'
 import { webAddress } from '@/src/utils/address'
+import { runAtOnce } from '@/src/utils/steps'
 
 import { withPlainImages } from './images'
 import { blocksOf, type NoteBlock } from './blocks'
@@ -57,7 +58,7 @@ export function paragraphsOf(nodes: HtmlNode[]): string[] {
 }
 
 export function picturesOf(nodes: HtmlNode[], baseUrl: string): Picture[] {
-  return elementsOf(withPlainImages(nodes, baseUrl), 'img').flatMap((image) => {
+  return elementsOf(runAtOnce(withPlainImages(nodes, baseUrl)), 'img').flatMap((image) => {
     const { src: url = '', width, class: name } = image.attributes
     return name === 'emoji' ? [] : { url, image, isPreview: Number(width) < NARROWEST_FULL_PICTURE || THUMBNAIL.test(url) }
   })

@@ -26,6 +26,7 @@ const VOID = tagSet('area base br col embed hr img input link meta param source 
 const NEVER_READ = tagSet('annotation annotation-xml noembed noframes script select style template textarea')
 const DEEPEST = 100
 const PARSED_AT_ONCE = 32_000
+const VISITED_AT_ONCE = 2000
 const TAG_OR_SPACE = /[< ]/g
 
 export function element(tag: string, attributes: Attributes = {}, children: HtmlNode[] = []): HtmlElement {
@@ -128,13 +129,38 @@ export function isBlank(node: HtmlNode): boolean {
   return typeof node === 'string' ? !node.trim() : node.tag === 'br'
 }
 
-/** Puts what `replace` gives in an element's place. Where it gives null, the element stays and its children are offered in turn. */
-export function replaceElements(nodes: HtmlNode[], replace: (node: HtmlElement) => HtmlNode[] | null): HtmlNode[] {
-  const result: HtmlNode[] = []
-  for (const node of nodes) {
-    const replacement = typeof node !== 'string' && replace(node)
-    if (replacement) for (const part of replacement) result.push(part)
-    else result.push(typeof node === 'string' ? node : element(node.tag, node.attributes, replaceElements(node.children, replace)))
+type Replace = (node: HtmlElement) => HtmlNode[] | HtmlElement | null
+
+export function replaceElements(nodes: HtmlNode[], replace: Replace): HtmlNode[] {
+  return runAtOnce(replaceInSteps(nodes, replace))
+}
+
+/**
+ * Puts the list that `replace` gives in an element's place. Where it gives null, or another element to stand for this one,
+ * the children are offered in turn, and `finish` has the last word on the copy that holds them.
+ */
+export function* replaceInSteps(nodes: HtmlNode[], replace: Replace, finish?: (copy: HtmlElement) => HtmlNode[]): Steps<HtmlNode[]> {
+  // A stack, since a generator for each element would double the time.
+  let level = { copy: element(''), rest: nodes, index: 0 }
+  const outer: (typeof level)[] = []
+  for (let visits = 1; ; visits++) {
+    if (visits % VISITED_AT_ONCE === 0) yield
+    const { copy } = level
+    const node = level.rest[level.index++]
+    if (typeof node === 'string') append(copy.children, node)
+    else if (node) {
+      const given = replace(node) ?? node
+      if (Array.isArray(given)) given.reduce(append, copy.children)
+      else {
+        outer.push(level)
+        level = { copy: element(given.tag, given.attributes), rest: given.children, index: 0 }
+      }
+    } else {
+      const parent = outer.pop()
+      if (!parent) return copy.children
+      if (finish) finish(copy).reduce(append, parent.copy.children)
+      else parent.copy.children.push(copy)
+      level = parent
+    }
   }
-  return result
 }

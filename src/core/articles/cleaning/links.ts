@@ -41,6 +41,11 @@ export function isShareButton({ tag, attributes: { href = '' }, children }: Html
   return tag === 'a' && SHARE_ADDRESS.test(href.slice(0, 500)) && !textOf(children).trim()
 }
 
+/** A link within the article that is a number or a sign, and no word. */
+export function isFootnoteMark({ attributes: { href }, children }: HtmlElement): boolean {
+  return !!href?.startsWith('#') && !/\p{L}{2}/u.test(textOf(children))
+}
+
 function linked(text: string): HtmlNode[] {
   addresses ??= new LinkifyIt({ fuzzyEmail: false }).add('ftp:', null).add('//', null).add('mailto:', null)
   const parts: HtmlNode[] = []

@@ -1,4 +1,6 @@
-import { append, BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, isBlank, tagSet } from '../tree'
+import type { Steps } from '@/src/utils/steps'
+
+import { BLOCKS, element, elementsOf, type HtmlElement, type HtmlNode, isBlank, replaceInSteps, tagSet } from '../tree'
 import { ALLOWED_TAGS } from './allowlist'
 import { asFlowingText, isLayoutTable } from './tables'
 
@@ -7,17 +9,12 @@ const NEAREST_ALLOWED = new Map(Object.entries({ h1: 'h2', aside: 'blockquote', 
 const CAPTION_CLASS = /(^|[\s_-])caption(-text)?(\s|$)/
 
 /** Leaves only allowed tags, and drops what is empty. */
-export function simplify(nodes: HtmlNode[]): HtmlNode[] {
-  const simple: HtmlNode[] = []
-  for (const node of nodes) {
-    if (typeof node === 'string') append(simple, node)
-    else for (const part of simplifyElement(isLayoutTable(node) ? asFlowingText(node) : node)) append(simple, part)
-  }
-  return simple
+export function simplify(nodes: HtmlNode[]): Steps<HtmlNode[]> {
+  return replaceInSteps(nodes, (node) => (isLayoutTable(node) ? asFlowingText(node) : null), simplifyElement)
 }
 
 function simplifyElement(node: HtmlElement): HtmlNode[] {
-  const children = simplify(node.children)
+  const { children } = node
   const id = node.attributes.id || (node.tag === 'a' ? node.attributes.name : undefined)
   if (!id && !MEANINGFUL_WHEN_EMPTY.has(node.tag) && children.every(isBlank)) return BLOCKS.has(node.tag) ? ['\n'] : children
   const tag = allowedTag(node, children)

@@ -2,15 +2,17 @@ import { element, elementsOf, type HtmlElement, type HtmlNode, tagSet, textOf } 
 
 const TABLE_PARTS = tagSet('caption tbody td tfoot th thead tr')
 const LONGEST_VALUE = 600
+const MOST_ROWS_JUDGED = 200
 
 /** Whether a table only arranges a page, as in newsletters and on Reddit, and holds no rows of data. */
 export function isLayoutTable(table: HtmlElement): boolean {
   if (table.tag !== 'table') return false
   if (/^(presentation|none)$/.test(table.attributes.role ?? '')) return true
-  const filled = rowsOf(table).map((cells) => cells.filter((cell) => textOf([cell]).trim() || picturesIn([cell]) > 0))
+  const judged = rowsOf(table).slice(0, MOST_ROWS_JUDGED)
+  const filled = judged.map((row) => cellsOf(row).filter((cell) => textOf([cell]).trim() || picturesIn([cell]) > 0))
   const rows = filled.filter(({ length }) => length > 1)
   if (filled.some((cells) => cells.some(({ tag }) => tag === 'th'))) return rows.length === 0
-  if (rows.length < 2 || elementsOf(table.children).some(({ tag }) => /^(table|h[1-6])$/.test(tag))) return true
+  if (rows.length < 2 || elementsOf(judged).some(({ tag }) => /^(table|h[1-6])$/.test(tag))) return true
   if (rows.some(({ length }) => length > 2)) return false
   return rows.every((cells) => picturesIn(cells) > 0) || filled.some((cells) => textOf(cells).replace(/\s/g, '').length > LONGEST_VALUE)
 }
@@ -21,10 +23,12 @@ export function asFlowingText({ attributes, children }: HtmlElement): HtmlElemen
   return element('div', attributes, children.map(flow))
 }
 
-/** The cells of each row. */
-export function rowsOf(table: HtmlElement): HtmlElement[][] {
-  const rows = [table, ...childrenOf(table, /^t(head|body|foot)$/)].flatMap((part) => childrenOf(part, /^tr$/))
-  return rows.map((row) => childrenOf(row, /^t[dh]$/))
+export function rowsOf(table: HtmlElement): HtmlElement[] {
+  return [table, ...childrenOf(table, /^t(head|body|foot)$/)].flatMap((part) => childrenOf(part, /^tr$/))
+}
+
+export function cellsOf(row: HtmlElement): HtmlElement[] {
+  return childrenOf(row, /^t[dh]$/)
 }
 
 function childrenOf(parent: HtmlElement, tags: RegExp): HtmlElement[] {

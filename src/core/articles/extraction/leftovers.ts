@@ -1,7 +1,8 @@
 import { siteName, webAddress } from '@/src/utils/address'
+import { runAtOnce, type Steps } from '@/src/utils/steps'
 
 import { lengthInWords } from '../readingTime'
-import { elementsOf, type HtmlElement, type HtmlNode, replaceElements, textOf } from '../tree'
+import { element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, replaceInSteps, textOf } from '../tree'
 
 const HEADING = /^h[1-6]$/
 const SHORTEST_HEADLINE_WORDS = 4
@@ -10,20 +11,20 @@ const LONGEST_LABEL_WORDS = 5
 const LARGEST_POINTER_SHARE = 0.25
 
 /** Takes out what Readability leaves around a story: its headline, pointers to the site's other stories, and repeated captions. */
-export function withoutLeftovers(article: HtmlNode[], title: string, pageUrl: string): HtmlNode[] {
-  return withoutRepeatedCaptions(withoutPointers(withoutHeadline(article, title), pageUrl))
+export function* withoutLeftovers(article: HtmlNode[], title: string, pageUrl: string): Steps<HtmlNode[]> {
+  return yield* withoutRepeatedCaptions(yield* withoutPointers(yield* withoutHeadline(article, title), pageUrl))
 }
 
-function withoutHeadline(article: HtmlNode[], title: string): HtmlNode[] {
+function* withoutHeadline(article: HtmlNode[], title: string): Steps<HtmlNode[]> {
   const first = elementsOf(article).find(({ tag }) => HEADING.test(tag))
   // A page's title often goes on to name its site.
   const isHeadline = first && gist([title]).startsWith(gist([first])) && gist([first]).length * 2 > gist([title]).length
-  return isHeadline ? replaceElements(article, (node) => (node === first ? [] : null)) : article
+  return isHeadline ? yield* replaceInSteps(article, (node) => (node === first ? [] : null)) : article
 }
 
-function withoutPointers(article: HtmlNode[], pageUrl: string): HtmlNode[] {
-  const clean = (nodes: HtmlNode[]): HtmlNode[] => {
-    const pointers = new Set(
+function* withoutPointers(article: HtmlNode[], pageUrl: string): Steps<HtmlNode[]> {
+  const kept = (nodes: HtmlNode[]): HtmlNode[] => {
+    const pointers = new Set<HtmlNode>(
       nodes
         .filter((node) => typeof node !== 'string')
         .flatMap((node, index, siblings) => {
@@ -31,9 +32,9 @@ function withoutPointers(article: HtmlNode[], pageUrl: string): HtmlNode[] {
           return node.tag === 'ul' && index > 0 && isLabel(siblings[index - 1]) ? [siblings[index - 1], node] : node
         })
     )
-    return replaceElements(nodes, (node) => (pointers.has(node) ? [] : [{ ...node, children: clean(node.children) }]))
+    return pointers.size > 0 ? nodes.filter((node) => !pointers.has(node)) : nodes
   }
-  const cleaned = clean(article)
+  const cleaned = yield* replaceInSteps(kept(article), ({ tag, attributes, children }) => element(tag, attributes, kept(children)))
   return textOf(cleaned).length >= textOf(article).length * (1 - LARGEST_POINTER_SHARE) ? cleaned : article
 }
 
@@ -59,11 +60,11 @@ function isOtherStory({ attributes: { href }, children }: HtmlElement, pageUrl: 
 }
 
 /** Galleries hold each caption two or three times over, and show one by script. */
-function withoutRepeatedCaptions(nodes: HtmlNode[], seen = new Set<string>()): HtmlNode[] {
-  return replaceElements(nodes, (node) => {
+function withoutRepeatedCaptions(nodes: HtmlNode[], seen = new Set<string>()): Steps<HtmlNode[]> {
+  return replaceInSteps(nodes, (node) => {
     if (!/caption/i.test(`${node.tag} ${node.attributes.class}`) || elementsOf([node], 'img').length > 0) return null
     if (seen.has(gist([node]))) return []
-    const children = withoutRepeatedCaptions(node.children, seen)
+    const children = runAtOnce(withoutRepeatedCaptions(node.children, seen))
     seen.add(gist([node]))
     return [{ ...node, children }]
   })

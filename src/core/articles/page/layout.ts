@@ -12,6 +12,7 @@ import { element, elementsOf, type HtmlElement, type HtmlNode, parseInSteps, ren
 import { copyOf, splitLead } from './lead'
 import { withOutline } from './outline'
 import { type PagePicture, withNumberedPictures } from './pictures'
+import { withReadingAids } from './readingAids'
 import { withTexMarked } from './tex'
 
 export interface Subject {
@@ -37,10 +38,7 @@ export interface Layout {
   minutes: number
 }
 
-/** A cell with more than this gets room for several words a line. */
-const LONGEST_FIGURE = 50
 const LONGEST_FOOTER_WORDS = 10
-const TYPED_RULE = /^\s*[-_=*~—–]{10,}\s*$/
 
 export async function layOut(subject: Subject, pause: () => Promise<void>): Promise<Layout> {
   const nodes = await runWithPauses(numbered(subject.article.html), pause)
@@ -66,11 +64,10 @@ function* arranged(nodes: HtmlNode[], subject: Subject): Steps<Omit<Layout, 'rul
   const { lead, body } = withLead(outlined, subject)
   yield
   const pictures: PagePicture[] = []
-  const leadHtml = renderHtml(withNumberedPictures(lead, pictures, pictureUrl))
-  const illustrated = withNumberedPictures([...body, ...hoverText(body, subject.title)], pictures, pictureUrl)
-  yield
+  const leadHtml = renderHtml(yield* withNumberedPictures(lead, pictures, pictureUrl))
+  const illustrated = yield* withNumberedPictures([...body, ...hoverText(body, subject.title)], pictures, pictureUrl)
   let words = 0
-  const text = yield* renderInSections(withReadingAids(illustrated), (section) => {
+  const text = yield* renderInSections(yield* withReadingAids(illustrated), (section) => {
     words += lengthInWords(
       paragraphsIn(section)
         .map((paragraph) => textOf([paragraph]))
@@ -127,21 +124,4 @@ function hoverText(nodes: HtmlNode[], headline: string): HtmlNode[] {
   const [picture, other] = elementsOf(nodes, 'img')
   const title = picture?.attributes.title
   return title && title !== headline && !other && !textOf(nodes).trim() ? [element('figcaption', { dir: directionOf(title) }, [title])] : []
-}
-
-/** Lets wide blocks scroll sideways, also by keyboard, draws a row of dashes as a rule, and tells the marks of footnotes from other links. */
-function withReadingAids(nodes: HtmlNode[]): HtmlNode[] {
-  const scroller = (node: HtmlElement, tag: string): HtmlElement =>
-    element(tag, { class: 'wide', tabindex: '0', dir: node.attributes.dir }, [node])
-  return replaceElements(nodes, (node) => {
-    const { tag, attributes, children } = node
-    if (tag === 'pre') return [element(tag, { ...attributes, class: 'wide', tabindex: '0' }, children)]
-    if (tag === 'table') return [scroller(element(tag, attributes, withReadingAids(children)), 'div')]
-    if (tag === 'math') return [attributes.display === 'block' ? scroller(node, 'span') : node]
-    if (tag === 'p' && TYPED_RULE.test(textOf(children)) && elementsOf(children, 'img').length === 0) return [element('hr', attributes)]
-    if (tag === 'td' && textOf(children).length > LONGEST_FIGURE) attributes.class = 'prose'
-    if (attributes['data-p'] && !attributes.dir) attributes.dir = directionOf(textOf(children).slice(0, 500))
-    if (attributes.href?.startsWith('#') && !/\p{L}{2}/u.test(textOf(children))) attributes.class = 'note-mark'
-    return null
-  })
 }

@@ -1,6 +1,7 @@
 import { webAddress } from '@/src/utils/address'
+import type { Steps } from '@/src/utils/steps'
 
-import { element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, textOf } from '../tree'
+import { element, elementsOf, type HtmlElement, type HtmlNode, replaceElements, replaceInSteps, textOf } from '../tree'
 import { isSamePicture } from './lead'
 
 /** The addresses under which one picture can be had, the best first. */
@@ -11,7 +12,7 @@ const TALLEST_IN_LINE = 48
 const THUMBNAIL = /_[mnqst]\.jpg$/
 
 /** Moves each picture's address to the list, and leaves its index. A link around a picture is offered by the viewer that a tap opens. */
-export function withNumberedPictures(nodes: HtmlNode[], pictures: PagePicture[], itemPictureUrl: string | null): HtmlNode[] {
+export function withNumberedPictures(nodes: HtmlNode[], pictures: PagePicture[], itemPictureUrl: string | null): Steps<HtmlNode[]> {
   function addressesOf(src: string): string[] {
     if (src.startsWith('data:image/')) return [src]
     const other = itemPictureUrl && itemPictureUrl !== src && isSamePicture(src, itemPictureUrl) ? [itemPictureUrl] : []
@@ -27,19 +28,18 @@ export function withNumberedPictures(nodes: HtmlNode[], pictures: PagePicture[],
     return element('img', { alt: '', ...attributes, ...size, class: kind, 'data-picture': index, 'data-link': link })
   }
 
-  function visit(parts: HtmlNode[], isInSentence: boolean, link?: string): HtmlNode[] {
-    return replaceElements(parts, (node) => {
-      const { tag, attributes, children } = node
-      if (tag === 'img') return [picture(node, isInSentence, link)]
-      if (tag !== 'a' && !attributes['data-p']) return null
-      const [images, hasText] = [elementsOf(children, 'img'), !!textOf(children).trim()]
-      if (tag !== 'a') return [images.length > 0 || !hasText ? element(tag, attributes, visit(children, hasText, link)) : node]
-      if (hasText || images.some((image) => image.attributes.class)) return null
-      return [element('span', { id: attributes.id }, visit(children, isInSentence, pageLink(attributes.href)))]
-    })
+  function numbered(node: HtmlElement, isInSentence = false, link?: string): HtmlNode[] | null {
+    const { tag, attributes, children } = node
+    if (tag === 'img') return [picture(node, isInSentence, link)]
+    if (tag !== 'a' && !attributes['data-p']) return null
+    const [images, hasText] = [elementsOf(children, 'img'), !!textOf(children).trim()]
+    const inside = (isInText: boolean, href?: string): HtmlNode[] => replaceElements(children, (child) => numbered(child, isInText, href))
+    if (tag !== 'a') return [images.length > 0 || !hasText ? element(tag, attributes, inside(hasText, link)) : node]
+    if (hasText || images.some((image) => image.attributes.class)) return null
+    return [element('span', { id: attributes.id }, inside(isInSentence, pageLink(attributes.href)))]
   }
 
-  return visit(nodes, false)
+  return replaceInSteps(nodes, numbered)
 }
 
 function pageLink(href = ''): string | undefined {
