@@ -67,8 +67,8 @@ export function useForgetPlace(): (item: Item) => Promise<void> {
   const { t } = useTranslation()
   const { library, playback } = useServices()
   const offerUndo = useOfferUndo()
-  return async (item) => {
-    if (playback.get()?.itemId === item.id) await playback.close()
-    await offerUndo(library.forgetPlace(item), () => t('continue.removed'))
+  return (item) => {
+    const change = playback.closeFor([item.id], () => library.forgetPlace(item))
+    return offerUndo(change, () => t('continue.removed'))
   }
 }

@@ -44,10 +44,8 @@ export function usePlayedMarks(onMarked?: () => void): PlayedMarks {
   const attempt = useAttempt()
   const offerUndo = useOfferUndo()
 
-  async function mark(itemIds: string[], played: boolean): Promise<Marked> {
-    // The player would go on saving its place.
-    if (played && itemIds.includes(playback.get()?.itemId ?? '')) await playback.close()
-    return library.setPlayed(itemIds, played)
+  function mark(itemIds: string[], played: boolean): Promise<Marked> {
+    return playback.closeFor(played ? itemIds : [], () => library.setPlayed(itemIds, played))
   }
 
   function report(change: Promise<Marked>, played: boolean): void {

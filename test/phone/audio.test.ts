@@ -1,4 +1,4 @@
-import AudioModule from 'expo-audio/build/AudioModule'
+import AudioModule, { setAudioModeAsync } from 'expo-audio/build/AudioModule'
 import { Platform } from 'react-native'
 
 import { createAudio } from '@/src/device/audio'
@@ -85,7 +85,7 @@ test('stays off the lock screen when it is dismissed while it loads', async () =
 })
 
 test('asks for the sound to itself, also off screen', () => {
-  expect(AudioModule.setAudioModeAsync.mock.lastCall[0]).toMatchObject({
+  expect(setAudioModeAsync.mock.lastCall[0]).toMatchObject({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMix'

@@ -139,6 +139,28 @@ test('a removal is undone in the old order, and keeps what was added since', asy
   expect(await app.upNext()).toEqual(['c', 'a', 'b', 'film'])
 })
 
+describe('marking what plays as played closes the player', () => {
+  let marked
+  beforeEach(async () => {
+    await app.play('a', 90)
+    const ids = await app.ids('a')
+    marked = await app.playback.closeFor(ids, () => app.library.setPlayed(ids, true))
+  })
+
+  test('and Undo brings it back, paused at its place', async () => {
+    expect([app.playback.get(), await app.position('a')]).toEqual([null, 0])
+    await marked.undo()
+    const back = { itemId: await app.id('a'), state: 'paused', positionSec: 90 }
+    expect([app.playback.get(), (await app.restart()).playback.get()]).toMatchObject([back, back])
+  })
+
+  test('and Undo leaves alone what was started since', async () => {
+    await app.play('b')
+    await marked.undo()
+    expect([app.playback.get(), await app.position('a')]).toMatchObject([{ itemId: await app.id('b'), state: 'playing' }, 90])
+  })
+})
+
 test('a downloaded post that later gains an episode streams it, and can download it', async () => {
   await app.download('post')
   await app.publish(app.offer([episode('post')]))

@@ -6,6 +6,7 @@ import { getOpenItem, setOpenItem } from '@/src/core/db/openItems'
 import { unplayedAfter } from '@/src/core/db/shows'
 import { recordOpened } from '@/src/core/db/states'
 import { putFirstInUpNext, removeFromUpNext } from '@/src/core/db/upNext'
+import type { Marked } from '@/src/core/library/library'
 import type { Device, MediaPlayer, Observable, PlayerStatus } from '@/src/types/device'
 import type { NowPlaying, Progress } from '@/src/types/playback'
 import type { Item, Problem } from '@/src/types/records'
@@ -48,6 +49,8 @@ export interface Playback extends Observable<NowPlaying | null> {
   scriptOf(itemId: string): Promise<Script | null>
   /** Empties the player, keeping the place. */
   close(): Promise<void>
+  /** Makes a change to items' places, with the player closed if it holds one of them, since it would save its own. Undo brings it back. */
+  closeFor(itemIds: string[], change: () => Promise<Marked>): Promise<Marked>
 }
 
 interface Parts extends EpisodeParts, Omit<TrackParts, 'db'>, Pick<Device, 'speech'> {
@@ -232,6 +235,22 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     db.announce('downloads')
   }
 
+  /** Puts an item back in the player, paused, unless something else has been started. */
+  async function reopen({ itemId, isSpoken }: NowPlaying): Promise<void> {
+    const track = !now.get() && (await loadTrack(itemId, isSpoken))
+    if (!track) return
+    now.show(track)
+    await setOpenItem(db, 'player', itemId)
+  }
+
+  async function closeFor(itemIds: string[], change: () => Promise<Marked>): Promise<Marked> {
+    const closed = now.get()
+    if (!closed || !itemIds.includes(closed.itemId)) return change()
+    await close()
+    const { count, undo } = await change()
+    return { count, undo: () => undo().then(() => lock.runExclusive(() => reopen(closed))) }
+  }
+
   /** A headset or the lock screen acts on the player directly, even on one whose episode has been left. */
   function onRemote(player: MediaPlayer, { playing, command }: PlayerStatus): void {
     const current = now.get()
@@ -256,6 +275,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     skip: ({ id }, seconds) => lock.runExclusive(() => skip(id, seconds)),
     setSpeed: (feedId, speed) => lock.runExclusive(() => setSpeed(feedId, speed)),
     scriptOf: async (itemId) => (now.get()?.itemId === itemId && now.track()?.script) || ((await loadTrack(itemId, true))?.script ?? null),
-    close: () => lock.runExclusive(close)
+    close: () => lock.runExclusive(close),
+    closeFor: (itemIds, change) => lock.runExclusive(() => closeFor(itemIds, change))
   }
 }
