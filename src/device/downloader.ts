@@ -7,7 +7,7 @@ import { SECOND } from '@/src/utils/time'
 
 import { isDiskFull } from './diskFull'
 import { destination } from './files'
-import { escapeAddress } from './nativeRequest'
+import { escapeAddress } from './escapeAddress'
 
 // On iOS, releasing a task as it ends races the library's own clean-up. So does leaving it to the garbage collector.
 const RELEASE_AFTER = 10 * SECOND

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useServices } from '@/src/context/Services'
 import { latestOfShows, seasonsOf, unplayedBefore, unplayedCounts } from '@/src/core/db/shows'
-import type { Marked } from '@/src/core/library/library'
+import type { Marked } from '@/src/types/marks'
 import type { Feed, Item } from '@/src/types/records'
 
 import { useFeeds } from './feeds'

@@ -10,6 +10,7 @@ import { takeFromUpNext } from '@/src/core/db/upNext'
 import type { Clock } from '@/src/types/device'
 import { PRIORITY } from '@/src/types/downloads'
 import type { Cursor, ItemPage, ListQuery } from '@/src/types/lists'
+import type { Marked } from '@/src/types/marks'
 import type { Item } from '@/src/types/records'
 import { chunks } from '@/src/utils/chunks'
 import { DAY } from '@/src/utils/time'
@@ -19,12 +20,6 @@ import { createTitleOrder } from './titleOrder'
 
 // Each write rewrites most pages of the indexes by feed and by title, so they are few and large.
 const MARKS_PER_WRITE = 10_000
-
-export interface Marked {
-  /** How many items changed. */
-  count: number
-  undo(): Promise<unknown>
-}
 
 export interface Library {
   page(list: ListQuery, cursor?: Cursor | null): Promise<ItemPage>

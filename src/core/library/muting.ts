@@ -5,11 +5,10 @@ import { tokensOf } from '@/src/core/db/searchTerms'
 import { oneLine, wellFormed } from '@/src/core/parsing/text'
 import type { Clock } from '@/src/types/device'
 import type { Mute } from '@/src/types/lists'
+import type { Marked } from '@/src/types/marks'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
 import { DAY } from '@/src/utils/time'
-
-import type { Marked } from './library'
 
 export interface MuteRequest extends Pick<Mute, 'phrase' | 'feedId'> {
   /** 0 is for good. */

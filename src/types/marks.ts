@@ -1,0 +1,5 @@
+export interface Marked {
+  /** How many items changed. */
+  count: number
+  undo(): Promise<unknown>
+}
