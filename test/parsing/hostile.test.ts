@@ -7,7 +7,23 @@ import { documentOf, read, rss, titlesOf } from './documents'
 
 // At this size, work that grew with the square of the input would never finish.
 const flood = (scrap) => scrap.repeat(200_000)
-const SCRAPS = ['<', '<a', '<a>', '<a b="', '<title>', '<media:group>', '</p>', '<img ', '<script>', '<link "', '&', '&#1', ' ', 'a="']
+const SCRAPS = [
+  '<',
+  '<a',
+  '<a>',
+  '<a b="',
+  '<title>',
+  '<summary>a</summary>',
+  '<media:group>',
+  '</p>',
+  '<img ',
+  '<script>',
+  '<link "',
+  '&',
+  '&#1',
+  ' ',
+  'a="'
+]
 
 test.each(SCRAPS)('a flood of %j harms only its own item', async (scrap) => {
   const feed = await read(rss([flood(scrap), `<description>${flood(scrap)}</description>`, '<title>Last</title>']))

@@ -1,12 +1,12 @@
 import { Failure } from '@/src/utils/failure'
 
+import { SECTION_ENDS } from './cdata'
+
 /** A stretch of a feed: one whole entry, or what stands before, between or after the entries. */
 interface Piece {
   text: string
   isEntry: boolean
 }
-
-const SECTION_ENDS: Record<string, string> = { '<![CDATA[': ']]>', '<!--': '-->' }
 
 // PHP prints its warnings ahead of the feed, in <br> and <b>.
 const FIRST_TAG = sectionOrTag('(?!br?\\b)[a-z_][\\w.:-]*')

@@ -1,9 +1,8 @@
 import { resolveLink } from '../links'
 import { decodeEntities, escapeHtml, guessHtml, guessText, oneLine, textToHtml, withoutTags } from '../text'
+import { CDATA_END, CDATA_START } from './cdata'
 import type { Element } from './element'
 
-const CDATA_START = '<![CDATA['
-const CDATA_END = ']]>'
 const COMMENT = /<!--[^]*?(?:-->|$)/g
 const FIRST_MARKUP = /<!\[CDATA\[|&lt;[a-z]|(<[a-z]\w*[\s/>])/i
 const XHTML_TAG = /<(\/?)(?:[\w.-]+:)?([a-zA-Z][\w-]*)((?:[\s/][^<>]*)?)>/g
