@@ -1,11 +1,13 @@
 const FULL_WIDTH = /[\u2e80-\ud7af\uff00-\uff60]/gu
 const MARK = /\p{Mn}/gu
-const LETTER_WIDTH = 0.54
+// Tamil, Telugu, Kannada, Malayalam, Sinhala and Burmese.
+const BROAD = /[\u0b80-\u0dff\u1000-\u109f]/
+const LETTER_WIDTH = { usual: 0.54, broad: 0.8 }
 
 /** About how wide a short text is at a font size of 1, for choosing a size at which it fits before it is drawn. */
 export function widthInEms(text: string): number {
   const wide = text.match(FULL_WIDTH)?.length ?? 0
-  return wide + (text.replace(MARK, '').length - wide) * LETTER_WIDTH
+  return wide + (text.replace(MARK, '').length - wide) * LETTER_WIDTH[BROAD.test(text) ? 'broad' : 'usual']
 }
 
 /** The width of the longest run that a line cannot break inside. */

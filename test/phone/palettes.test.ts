@@ -18,6 +18,7 @@ describe.each([false, true])('dark: %s', (isDark) => {
     const grounds = [colors.background, colors.elevation.level1, colors.elevation.level3]
     const pairs = [
       ...grounds.flatMap((ground) => [colors.primary, colors.dimmed].map((text) => [text, ground])),
+      [colors.primary, colors.secondaryContainer],
       [colors.onFill, colors.fill],
       [colors.onPrimary, colors.primary],
       [colors.onPrimaryContainer, colors.primaryContainer],

@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it'
 
-import { addressKey, webAddress } from '@/src/utils/address'
+import { pageKey, webAddress } from '@/src/utils/address'
 
 import { element, elementsOf, type HtmlElement, type HtmlNode, tagSet, textOf } from '../tree'
 
@@ -63,9 +63,4 @@ function decoded(fragment: string): string {
   } catch {
     return fragment
   }
-}
-
-/** Feeds add campaign tags to an article's link that its own footnotes lack. */
-function pageKey(address: string): string {
-  return addressKey(address).replace(/[?&]utm_[^&]*/g, '')
 }
