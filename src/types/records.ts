@@ -44,6 +44,8 @@ export interface Feed {
   hasLogin: boolean
   unread: number
   unplayed: number
+  /** Of the last document stored, which serves as a validator where the site gives none. */
+  documentHash: string | null
   etag: string | null
   lastModified: string | null
   /** When the whole feed was last received, as opposed to a 304. */

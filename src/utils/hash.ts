@@ -5,15 +5,25 @@ const encoder = new TextEncoder()
 const sharedBytes = new Uint8Array(256 * 1024)
 const sharedWords = new Int32Array(sharedBytes.buffer)
 
+const roomFor = (size: number): Uint8Array => (size + BLOCK_BYTES <= sharedBytes.length ? sharedBytes : new Uint8Array(size + BLOCK_BYTES))
+
+export function hashText(text: string): string {
+  const bytes = roomFor(text.length * MOST_BYTES_PER_CHARACTER)
+  return hashStart(bytes, encoder.encodeInto(text, bytes).written)
+}
+
+export function hashBytes(given: Uint8Array): string {
+  const bytes = roomFor(given.length)
+  bytes.set(given)
+  return hashStart(bytes, given.length)
+}
+
 /**
  * A 64-bit hash for telling texts apart, not for security. Stored keys hold its results, so they must never change.
  * It reads four 32-bit words a turn, since Hermes is slow at loops.
  */
-export function hashText(text: string): string {
-  const room = text.length * MOST_BYTES_PER_CHARACTER + BLOCK_BYTES
-  const words = room <= sharedBytes.length ? sharedWords : new Int32Array(Math.ceil(room / 4))
-  const bytes = words === sharedWords ? sharedBytes : new Uint8Array(words.buffer)
-  const { written } = encoder.encodeInto(text, bytes)
+function hashStart(bytes: Uint8Array, written: number): string {
+  const words = bytes === sharedBytes ? sharedWords : new Int32Array(bytes.buffer, 0, bytes.length >> 2)
   bytes.fill(0, written, written + BLOCK_BYTES)
 
   const { imul } = Math

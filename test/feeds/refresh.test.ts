@@ -133,3 +133,17 @@ test.each([
   await app.publish([{ guid: 'post' }, episode('talk'), { guid: 'a', html: 'Edited' }])
   expect(queuedGuids(app)).toEqual(queued)
 })
+
+test('a document that differs only in its build time is not read again, and any other change is', async () => {
+  const built = (time, title, entries = stories('a')) => rss(entries, { title, more: `<lastBuildDate>${time}</lastBuildDate>` })
+  const { documentHash } = await refreshWith(built('09:00', 'Notes'))
+  const statements = jest.spyOn(app.device.sql, 'all')
+  await clock.advance(HOUR)
+  expect(await refreshWith(built('10:00', 'Notes'))).toMatchObject({ documentHash, lastFetchedAt: clock.now() })
+  expect(statements.mock.calls.filter(([sql]) => sql.includes('entries'))).toEqual([])
+
+  expect((await refreshWith(built('10:00', 'Votes'))).title).toBe('Votes')
+  expect(statements.mock.calls.filter(([sql]) => sql.includes('entries'))).not.toEqual([])
+  await refreshWith(built('10:00', 'Votes', [{ guid: 'a', title: 'Story b' }]))
+  expect(await app.titles()).toEqual(['Story b'])
+})

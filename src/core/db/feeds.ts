@@ -35,6 +35,7 @@ const FRESH = {
   hasLogin: false,
   etag: null,
   lastModified: null,
+  documentHash: null,
   lastReceivedAt: null,
   postGapMs: null,
   lastFetchedAt: null,

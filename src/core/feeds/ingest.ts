@@ -15,10 +15,12 @@ import { parseFeed } from '@/src/core/parsing/feed'
 import type { CheckedClock } from '@/src/types/clock'
 import type { KnownEntry, ParsedFeed, ParsedItem } from '@/src/types/parsed'
 import type { Feed } from '@/src/types/records'
+import { addressKey } from '@/src/utils/address'
 import { kindOf } from '@/src/utils/kindOf'
 import { SECOND } from '@/src/utils/time'
 
 import { archiveIn } from './archive'
+import { hashDocument } from './documentHash'
 import { withTiesByNumber } from './episodeOrder'
 import { type Arrival, compareKeys, type Match, matchEntries, withFingerprints } from './identity'
 import { postGapAfter } from './schedule'
@@ -129,10 +131,18 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
 
   async function store(feedId: string, reply: Reply): Promise<ParsedFeed['movedTo']> {
     const now = clock.now()
+    const { etag, lastModified } = reply
+    const received = { ...successAt(now), etag, lastModified, documentHash: await hashDocument(reply, yieldToScreen), lastReceivedAt: now }
+    const before = await getFeed(db, feedId)
+    const lastReceivedAt = before?.lastReceivedAt ?? null
+    if (before?.documentHash === received.documentHash && before.postGapMs !== null && lastReceivedAt !== null) {
+      await updateFeeds(db, [feedId], { ...received, postGapMs: postGapAfter(before, reply, [], false, now) })
+      return null
+    }
+
     const seenAt = thisSecond()
     const { known, parsed } = await parse(feedId, reply)
     const keys = await compareKeys(db, feedId, known, parsed.entries, yieldToScreen)
-    const lastReceivedAt = (await getFeed(db, feedId))?.lastReceivedAt ?? null
     const isFirstFetch = lastReceivedAt === null
     const archive = isFirstFetch ? new Set() : archiveIn(parsed.entries, known, lastReceivedAt)
     const archiveDate = archive.size > 0 ? await dateBeforeAll(feedId) : seenAt
@@ -159,15 +169,11 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
         await noteFirstPage(tx, feed, parsed.olderUrl, isFirstFetch || gone.length === known.length)
       }
       const { details, hasBadEncoding } = parsed
-      const { etag, lastModified } = reply
       const isShow = hasChanged && feed.kind === 'podcast' ? await listsMostlyEpisodes(tx, feedId) : undefined
-      const received = {
-        etag,
-        lastModified,
-        lastReceivedAt: now,
-        postGapMs: postGapAfter(feed, reply, parsed.entries, keys.newCount > 0, now)
-      }
-      await updateFeeds(tx, [feedId], { ...details, ...successAt(now), ...received, isShow, hasBadEncoding })
+      const postGapMs = postGapAfter(feed, reply, parsed.entries, keys.newCount > 0, now)
+      // A move that could not be followed has to be heard of again.
+      const documentHash = parsed.movedTo && addressKey(parsed.movedTo) !== addressKey(feed.url) ? null : received.documentHash
+      await updateFeeds(tx, [feedId], { ...details, ...received, documentHash, postGapMs, isShow, hasBadEncoding })
       if (feed.lastFetchedAt === null) await queueLatest(tx, feedId, feed.autoDownload, now)
     })
     return parsed.movedTo

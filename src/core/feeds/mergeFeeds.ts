@@ -118,6 +118,6 @@ export async function mergeFeeds(db: Db, kept: StoredFeed, dropped: StoredFeed, 
   const options = dropped.deleted ? {} : { ...chosenOptions(dropped), ...chosenOptions(kept), hidden: kept.hidden && dropped.hidden }
   const kind = dropped.kind === 'podcast' ? dropped.kind : kept.kind
   // Only the whole document can tell which entries are listed now.
-  await updateFeeds(db, [kept.id], { ...options, kind, etag: null, lastModified: null })
+  await updateFeeds(db, [kept.id], { ...options, kind, etag: null, lastModified: null, documentHash: null })
   return true
 }

@@ -7,6 +7,7 @@ export const FEEDS = `
   ALTER TABLE feeds ADD COLUMN skipEndSec INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE feeds ADD COLUMN opensFullArticle INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE feeds ADD COLUMN readBefore INTEGER;
+  ALTER TABLE feeds ADD COLUMN documentHash TEXT;
   ALTER TABLE feeds ADD COLUMN postGapMs INTEGER;
   ALTER TABLE feeds ADD COLUMN unplayed INTEGER NOT NULL DEFAULT 0;
   UPDATE feeds SET (isShow, unplayed) = (
