@@ -15,7 +15,7 @@ const RELEASE_AFTER = 10 * SECOND
 const isIos = Platform.OS === 'ios'
 
 /** iOS keeps a stopped download's bytes to itself, and takes them up again only from what a pause gave. */
-const paused = new Map<string, DownloadPauseState>()
+const paused = new Map<string, { state: DownloadPauseState; terms: string }>()
 
 /** The library gives its reason only as text. */
 function failureOf(error: unknown, bytesDone: number): Failure {
@@ -24,7 +24,7 @@ function failureOf(error: unknown, bytesDone: number): Failure {
   return new Failure(isDiskFull(error, bytesDone) ? 'diskFull' : 'unreachable')
 }
 
-async function download({ url, headers, path, signal, allowsCellular, onProgress }: DownloadRequest): Promise<void> {
+async function download({ url, headers, path, version, signal, allowsCellular, onProgress }: DownloadRequest): Promise<void> {
   if (signal.aborted) throw new Failure('unreachable')
   let bytesDone = 0
   const options = {
@@ -36,24 +36,24 @@ async function download({ url, headers, path, signal, allowsCellular, onProgress
       onProgress(bytesDone, totalBytes > 0 ? Number(totalBytes) : null)
     }
   }
-  const key = `${path} ${allowsCellular}`
-  const earlier = paused.get(key)
-  paused.delete(key)
-  const task = earlier?.resumeData
-    ? DownloadTask.fromSavable(earlier, options)
-    : new DownloadTask(escapeAddress(url), destination(path), options)
+  // The system resumes on the terms of the first request, and does not compare the file's length.
+  const terms = `${allowsCellular} ${version}`
+  const earlier = paused.get(path)
+  const resumes = earlier?.terms === terms && !!earlier.state.resumeData
+  paused.delete(path)
+  const task = resumes ? DownloadTask.fromSavable(earlier.state, options) : new DownloadTask(escapeAddress(url), destination(path), options)
 
   async function stop(): Promise<void> {
     if (task.state !== 'active') return
-    if (!isIos) return task.cancel()
+    if (!isIos || !version) return task.cancel()
     await task.pauseAsync()
-    paused.set(key, task.savable())
+    paused.set(path, { state: task.savable(), terms })
   }
 
   try {
     // On Android a cancelled task may never settle.
     const stopped = new Promise<void>((resolve) => signal.addEventListener('abort', () => resolve(stop().catch(() => {}))))
-    const file = await Promise.race([earlier?.resumeData ? task.resumeAsync() : task.downloadAsync(), stopped])
+    const file = await Promise.race([resumes ? task.resumeAsync() : task.downloadAsync(), stopped])
     if (!file) throw await stopped
   } catch (error) {
     throw failureOf(error, bytesDone)

@@ -1,5 +1,6 @@
 import type { FeedScope } from './lists'
 import type { Item, Problem } from './records'
+import type { Settings } from './settings'
 
 /**
  * What is on the device for an item. `cached` is all of it, and `incomplete` lacks parts such as pictures.
@@ -80,8 +81,11 @@ export interface PackPick extends Pick<Item, 'id' | 'title' | 'sourceName' | 'ca
   bytes: number
 }
 
+export type Trip = Pick<Settings, 'packHours' | 'packContents'>
+
 export interface PackPlan {
   scope: FeedScope
+  trip: Trip
   picks: PackPick[]
   /** How many items the cache limit had no room for. */
   leftOut: number

@@ -61,7 +61,7 @@ test('after its week a mute ends, and its items come back unread unless another 
   await app.cleanUp.pruneIfDue()
   expect(await app.titles()).toEqual([])
   app.device.clock.jump(DAY)
-  await app.cleanUp.pruneIfDue()
+  await app.scheduler.runInBackground()
   expect(await app.titles({ state: { unread: true } })).toEqual(['Rain'])
   expect(await listMutes(app.db)).toMatchObject([{ phrase: 'hail' }])
 })

@@ -1,3 +1,5 @@
+import { getItem } from '@/src/core/db/items'
+import { listMutes } from '@/src/core/db/mutes'
 import { DAY, HOUR, SECOND } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -46,6 +48,32 @@ test.each([YEAR, -YEAR])('items that arrive while the clock is %i ms off get the
   await runWithClockOffBy(error)
   await app.publish([{ guid: 'undated' }, { guid: 'dated', date: now - HOUR }])
   expect((await app.items()).map(({ publishedAt }) => publishedAt)).toEqual([now, now - HOUR])
+})
+
+test('a half-read item without a feed and a mute outlast a run with the clock a year ahead', async () => {
+  app = await launchWith([article('kept')])
+  const [id] = await app.ids('kept')
+  await app.library.setStarred([id], true)
+  await app.cleanUp.deleteFeed(app.feedId)
+  await app.reader.saveProgress(id, 0.5)
+  await app.library.setStarred([id], false)
+  await app.muting.mute({ phrase: 'election', feedId: null, days: 7 })
+  await runWithClockOffBy(YEAR)
+  expect([await getItem(app.db, id), await listMutes(app.db)]).toMatchObject([{ readProgress: 0.5 }, [{ phrase: 'election' }]])
+})
+
+test('what is opened offline after weeks away keeps its date, and its days', async () => {
+  app = await launchWith([article('opened')])
+  await app.connect('offline')
+  app.device.clock.jump(40 * DAY)
+  await runWithClockOffBy(0)
+  const openedAt = app.device.clock.now()
+  await app.reader.open(await app.id('opened')).then(app.reader.close)
+  app.device.clock.jump(DAY)
+  await runWithClockOffBy(0)
+  await app.connect('wifi')
+  await runWithClockOffBy(0)
+  expect(await app.items()).toMatchObject([{ openedAt }])
 })
 
 test('a retry that was set while the clock was ahead does not wait for that day', async () => {

@@ -1,5 +1,6 @@
 import { setOpenItem } from '@/src/core/db/openItems'
 import { removeFromUpNext } from '@/src/core/db/upNext'
+import { DAY, MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { listOf } from '../support/app'
@@ -120,6 +121,28 @@ test('a read article that was let past the limit stays until it has been opened 
   expect(await app.inState('cached')).toEqual(['new', 'old', 'post'])
   await app.reader.close().then(settle)
   expect(await app.inState('cached')).toEqual(['new', 'old'])
+})
+
+test('a read episode that is downloaded by hand is not evicted for the next, until a day has passed', async () => {
+  app = await launchWith(sized(700_000, 'first', 'second'))
+  await limitTo(1)
+  await app.markRead('first', 'second')
+  await app.download('first', 'second')
+  expect([await app.inState('cached'), app.withoutRoom]).toEqual([['first'], await app.ids('second')])
+  app.device.clock.jump(DAY)
+  await app.device.clock.advance(MINUTE)
+  expect(await app.inState('cached')).toEqual(['second'])
+})
+
+test('a read article that is downloaded by hand and overfills the cache stays until it has been opened', async () => {
+  app = await launchWith([article('post', 'a.png')])
+  app.device.downloader.complete(at('a.png'), png(1_200_000))
+  await limitTo(1)
+  await app.markRead('post')
+  await app.download('post')
+  expect(await app.inState('cached')).toEqual(['post'])
+  await app.reader.open(await app.id('post')).then(app.reader.close).then(settle)
+  expect(await app.inState('cached')).toEqual([])
 })
 
 test('nothing is evicted for a job that would still not fit', async () => {

@@ -5,7 +5,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@/src/utils/time'
 
 import { createFakeClock, settle } from '../fakes/clock'
 import { ALL, FEED_URL } from '../support/app'
-import { article, at, episode, expectStorageInOrder, launchWith, teaser, webPage } from '../support/offline'
+import { article, at, episode, expectStorageInOrder, launchWith, pictures, teaser, webPage } from '../support/offline'
 import { longText, mp3, png, rss } from '../support/samples'
 
 let app
@@ -219,6 +219,49 @@ test('stopping keeps what has arrived and what was asked for by hand, and a star
   expect(await app.inState('cached')).toEqual(['slow', 'mine'])
 })
 
+test('stopping leaves a starred article queued, without the pack’s leave to use mobile data', async () => {
+  app = await launchWith([teaser('star')])
+  app.device.web.serve(at('star'), () => new Promise(() => {}))
+  await app.connect('cellular')
+  await app.library.setStarred(await app.ids('star'), true)
+  await pack()
+  await app.downloads.allowNetwork(await app.ids('star')).then(settle)
+  await app.packer.stop().then(settle)
+  expect([await status(), app.downloads.waitingFor.get()]).toEqual([null, 'cellular'])
+  app.device.web.serve(at('star'), webPage(longText('estuary')))
+  await app.connect('wifi')
+  expect(await app.inState('cached')).toEqual(['star'])
+})
+
+test('an episode stays on the ready list while its missing picture waits for a connection', async () => {
+  app = await launchWith([episode('talk', { html: pictures(['gone.png']) })])
+  await pack()
+  await app.device.clock.advance(2 * MINUTE)
+  await app.connect('offline')
+  await app.packer.retry().then(settle)
+  expect([await app.inState('queued'), await app.titles({ scope: { kind: 'ready' } })]).toEqual([['talk'], ['Story talk']])
+  expect(await tallyReady(app.db)).toMatchObject({ episodes: 0, incomplete: 1 })
+})
+
+describe('in a pack of articles, a post whose audio waits for Wi-Fi', () => {
+  beforeEach(async () => {
+    app = await launchWith([{ ...article('spoken'), ...episode('spoken', { bytes: 900_000 }) }, article('plain'), article('other')])
+    await app.settings.update({ packContents: 'articles' })
+    await app.connect('cellular')
+  })
+
+  test('is planned with that audio and its size', async () => {
+    await app.download('spoken')
+    expect((await app.packer.plan(ALL)).picks[0]).toMatchObject({ withMedia: true, bytes: 900_000 })
+  })
+
+  test('does not hold up a pack that was made before', async () => {
+    await pack()
+    await app.download('spoken')
+    expect(await status()).toMatchObject({ phase: 'ready', articles: 3 })
+  })
+})
+
 test('a stop straight after the start is obeyed', async () => {
   app = await launchWith([episode('one')])
   app.device.downloader.stall(at('one.mp3'), mp3())
@@ -247,6 +290,12 @@ describe('Keep packed', () => {
     await app.connect('cellular')
     await runInBackground()
     expect([await app.inState('cached'), await app.inState('queued')]).toEqual([['part1'], []])
+  })
+
+  test('keeps to the trip that was packed, though another has been looked at since', async () => {
+    await app.settings.update({ packHours: 0 })
+    await runInBackground()
+    expect(await app.inState('cached')).toEqual(['part2', 'part1'])
   })
 
   test('does not bring back what the user deleted', async () => {

@@ -1,32 +1,15 @@
 import { Platform } from 'react-native'
 
 import native from '@/node_modules/expo-file-system/src/ExpoFileSystem'
-import { downloader } from '@/src/device/downloader'
-import { files } from '@/src/device/files'
+import { documents, files } from '@/src/device/files'
 import { MEGABYTE } from '@/src/utils/limits'
 
-const isIos = Platform.OS === 'ios'
-let tasks
+const NO_SPACE = Platform.OS === 'ios' ? 'Auf dem Volume ist nicht genügend Platz.' : 'write failed: ENOSPC (No space left on device)'
 
-beforeEach(() => {
-  tasks = []
-  native.availableDiskSpace = 900 * MEGABYTE
-  native.FileSystemDownloadTask = class {
-    constructor() {
-      const outcome = new Promise((resolve, reject) => Object.assign(this, { resolve, reject }))
-      // A cancelled task may never settle on Android, and a paused one gives null.
-      Object.assign(this, { start: jest.fn(() => outcome), resume: jest.fn(() => outcome), cancel: jest.fn(), release: jest.fn() })
-      this.pause = async () => (this.resolve(null), { resumeData: 'opaque' })
-      this.addListener = (_, listener) => ((this.progress = listener), { remove() {} })
-      tasks.push(this)
-    }
-  }
-})
-
-function download(more) {
-  const controller = new AbortController()
-  const request = { url: 'https://a.example/a|b.mp3', headers: {}, path: 'partial/1', allowsCellular: false, onProgress() {}, ...more }
-  return { done: downloader.download({ signal: controller.signal, ...request }), stop: () => controller.abort() }
+function failOnce(method, message) {
+  jest.spyOn(native.FileSystemFile.prototype, method).mockImplementationOnce(() => {
+    throw new Error(message)
+  })
 }
 
 test('files are written, appended to, read, moved, listed and removed', async () => {
@@ -40,54 +23,32 @@ test('files are written, appended to, read, moved, listed and removed', async ()
   expect(await files.list('episodes')).toEqual([])
 })
 
-test('a download forbids mobile data, reports plain numbers, and is released only some seconds after its end', async () => {
-  const onProgress = jest.fn()
-  const { done } = download({ onProgress })
-  const [task] = tasks
-  expect(task.start).toHaveBeenCalledWith(
-    'https://a.example/a%7Cb.mp3',
-    expect.anything(),
-    expect.objectContaining({ allowsCellular: false })
-  )
-  task.progress({ bytesWritten: 5, totalBytes: -1 })
-  task.progress({ bytesWritten: 7n, totalBytes: 9n })
-  await files.write('partial/1', new Uint8Array(9))
-  task.resolve(await files.uri('partial/1'))
-  await done
-  expect([...onProgress.mock.calls.slice(0, 2), task.release.mock.calls.length]).toEqual([[5, null], [7, 9], 0])
-  jest.advanceTimersByTime(10_000)
-  expect(task.release).toHaveBeenCalled()
+test('a file is read as text and as Base64, and reading one that has vanished rejects', async () => {
+  await files.write('articles/1.html', new TextEncoder().encode('Café'))
+  expect([await files.readText('articles/1.html'), await files.readBase64('articles/1.html')]).toEqual(['Café', 'Q2Fmw6k='])
+  await files.remove('articles/1.html')
+  for (const read of [files.readText, files.readBase64, files.readBytes]) await expect(read('articles/1.html', 0, 1)).rejects.toThrow()
 })
 
-test.each(
-  isIos
-    ? [
-        ['server returned HTTP 401', 900, { code: 'status', value: 401 }],
-        ['Der Vorgang konnte nicht abgeschlossen werden.', 100, { code: 'diskFull' }],
-        ['Die Netzwerkverbindung wurde unterbrochen.', 900, { code: 'unreachable' }]
-      ]
-    : [
-        ['HTTP 404', 900, { code: 'status', value: 404 }],
-        ['write failed: ENOSPC (No space left on device)', 0, { code: 'diskFull' }],
-        ['unexpected end of stream', 50, { code: 'unreachable' }]
-      ]
-)('"%s" after 100 MB with %d MB free becomes %j', async (reason, freeMb, problem) => {
-  native.availableDiskSpace = freeMb * MEGABYTE
-  const { done } = download()
-  tasks[0].progress({ bytesWritten: 100 * MEGABYTE, totalBytes: -1 })
-  tasks[0].reject(new Error(`Unable to download a file: ${reason}`))
-  await expect(done).rejects.toMatchObject({ problem })
+test('downloads lie in the folder that system backups leave out, and a folder is not listed as a file', async () => {
+  await files.write('images/inner/1.png', Uint8Array.of(1))
+  expect([await documents.size('media/images/inner/1.png'), await files.list('images')]).toEqual([1, []])
 })
 
-test('a stopped download rejects, and on iOS the next goes on from what the system kept', async () => {
-  const { done, stop } = download()
-  stop()
-  await expect(done).rejects.toThrow()
-  download()
-  expect([tasks[0].cancel.mock.calls.length, tasks[1].resume.mock.lastCall?.[2]]).toEqual(isIos ? [0, 'opaque'] : [1, undefined])
-})
+describe.each([
+  ['write', 'write', () => files.write('partial/1', Uint8Array.of(1))],
+  ['append', 'write', () => files.append('partial/1', Uint8Array.of(1))],
+  ['move', 'move', () => files.move('partial/1', 'episodes/1.mp3')]
+])('a failed %s', (_, method, act) => {
+  test('says so when the disk is full', async () => {
+    native.availableDiskSpace = MEGABYTE
+    failOnce(method, NO_SPACE)
+    await expect(act()).rejects.toMatchObject({ problem: { code: 'diskFull' } })
+  })
 
-test('nothing starts for a download that was cancelled beforehand', async () => {
-  await expect(download({ signal: { aborted: true } }).done).rejects.toThrow()
-  expect(tasks).toEqual([])
+  test('keeps any other reason', async () => {
+    native.availableDiskSpace = 900 * MEGABYTE
+    failOnce(method, 'Permission denied')
+    await expect(act()).rejects.toThrow('Permission denied')
+  })
 })

@@ -48,14 +48,15 @@ export function useDownloadActions(itemIds: string[]): Record<'download' | 'retr
 }
 
 /** Downloads, cancels, retries or deletes, according to the item's state. */
-export function useDownloadAction({ id, cachedState }: Item): Action {
+export function useDownloadAction({ id, kind, cachedState }: Item): Action {
   const { download, retry, cancel, remove } = useDownloadActions([id])
   const actions: Record<CachedState, Action> = {
     none: download,
     textOnly: download,
     queued: cancel,
     failed: retry,
-    summaryOnly: retry,
+    // A retry would ask again for the text alone.
+    summaryOnly: kind === 'episode' ? download : retry,
     incomplete: { ...remove, icon: 'check-circle-outline' },
     cached: remove
   }

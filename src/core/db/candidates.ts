@@ -17,6 +17,8 @@ export interface Candidate extends Pick<Item, Facts | Standing> {
   isReadable: boolean
   isSerial: boolean
   hasText: boolean
+  /** Its audio or video is on its way. */
+  awaitsMedia: boolean
   wasQueued: boolean
   /** Set when another feed has the same story. */
   storyKey: string | null
@@ -26,6 +28,7 @@ const SELECT = `
   SELECT items.id, items.feedId, states.kind, items.title, link, ${SOURCE_NAME} AS sourceName, publishedAt, enclosureBytes,
     coalesce(fileDurationSec, durationSec) AS durationSec, read, playPositionSec, readProgress, ${READING_SEC} AS readingSec, wasQueued,
     coalesce(downloads.state, 'none') AS cachedState, ${hasFile('media')} AS hasMedia, ${hasFile('text')} AS hasText,
+    EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = items.id AND part = 'media' AND NOT failed AND cancelledAt IS NULL) AS awaitsMedia,
     ${IS_READABLE} AS isReadable, isSerial IS 1 AS isSerial, (SELECT storyKey FROM duplicates WHERE itemId = items.id) AS storyKey`
 
 export async function isReadable(db: Db, itemId: string): Promise<boolean> {

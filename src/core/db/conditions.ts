@@ -1,4 +1,4 @@
-import type { FileRole } from '@/src/types/downloads'
+import { type FileRole, PRIORITY } from '@/src/types/downloads'
 import { DAY, MINUTE } from '@/src/utils/time'
 
 // Conditions that several queries share. Each needs the `states` table, and names any other that it needs.
@@ -36,9 +36,9 @@ export const HAS_NO_FEED = '(states.feedId IS NULL OR states.feedId IN (SELECT i
 /** Needs `downloads`. */
 export const IS_DOWNLOADED = "downloads.state IN ('cached', 'incomplete', 'textOnly')"
 
-/** Needs `downloads`. It is on the device, and has yet to be read or played. */
-export const IS_READY = `${IS_DOWNLOADED} AND NOT ${IS_FINISHED} AND NOT ${IS_MUTED_AND_UNWANTED}
-  AND (downloads.state <> 'textOnly' OR NOT read OR readProgress > 0)`
+/** Needs `downloads`. It is on the device, and has yet to be read or played. An episode plays while its lesser parts are awaited. */
+export const IS_READY = `(${IS_DOWNLOADED} OR (downloads.state = 'queued' AND ${hasFile('media')}))
+  AND NOT ${IS_FINISHED} AND NOT ${IS_MUTED_AND_UNWANTED} AND (downloads.state <> 'textOnly' OR NOT read OR readProgress > 0)`
 
 /** Needs `downloads`. The feed's artwork is not part of the item. */
 export const LACKS_PARTS = "EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = downloads.itemId AND part <> 'artwork')"
@@ -55,12 +55,14 @@ export const IS_STARRED_OR_HIGHLIGHTED = '(starred = 1 OR states.id IN (SELECT i
 
 /** The one definition of what the user cares about. Nothing removes such an item or its files unasked, and a backup holds it whole. */
 export function isHeld(now: number): string {
+  // Being old and read, it would be the first to go, perhaps as it arrives.
+  const isWantedAgain = `(asked.priority = ${PRIORITY.manual} AND read AND asked.requestedAt > max(${now - DAY}, readAt, playedAt, states.openedAt))`
   return `(${IS_STARRED_OR_HIGHLIGHTED}
     OR (${IS_BEGUN} AND leftOffAt > ${now - LATELY})
     OR states.id IN (SELECT itemId FROM open_items)
     OR states.id IN (SELECT itemId FROM up_next)
     OR EXISTS (SELECT 1 FROM pack WHERE pack.itemId = states.id AND ${IS_PACKED_AND_UNFINISHED})
-    OR EXISTS (SELECT 1 FROM downloads AS allowed WHERE allowed.itemId = states.id AND allowed.anySize))`
+    OR EXISTS (SELECT 1 FROM downloads AS asked WHERE asked.itemId = states.id AND (asked.anySize OR ${isWantedAgain})))`
 }
 
 /** Neither held, nor changed so lately that the user may still undo it. */

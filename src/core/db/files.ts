@@ -54,6 +54,7 @@ export async function unregisterFiles(db: Db, paths: string[]): Promise<void> {
 export async function attachFile(db: Db, itemId: string, role: 'text' | 'media', path: string): Promise<void> {
   await db.query('DELETE FROM item_files WHERE itemId = ? AND role = ?', [itemId, role])
   await db.query("INSERT INTO item_files SELECT itemId, ?, '', ? FROM downloads WHERE itemId = ?", [role, path, itemId])
+  if (role === 'media') db.announce('items')
 }
 
 /** Gives a picture to every item that waits for it. */

@@ -1,7 +1,7 @@
 import { type PackTerms, PRIORITY } from '@/src/types/downloads'
 import type { FeedScope } from '@/src/types/lists'
 
-import { hasFile, IS_PACKED_AND_UNFINISHED, LACKS_PARTS } from './conditions'
+import { hasFile, IS_PACKED_AND_UNFINISHED } from './conditions'
 import type { Db } from './database'
 import { dropUnfinished } from './downloads'
 import { feedsIn } from './feeds'
@@ -16,10 +16,14 @@ export interface PackedItem {
 /** How a packed item stands now. `absent` has been cancelled or deleted since. */
 export type PackStanding = 'ready' | 'pending' | 'incomplete' | 'summaryOnly' | 'failed' | 'absent'
 
+// The audio of a post that was packed for its text is no part of the pack, whoever else has asked for it.
+const lacksPart = (condition: string): string => `EXISTS (
+  SELECT 1 FROM transfers WHERE transfers.itemId = states.id AND iif(withMedia, part <> 'artwork', part IN ('text', 'page', 'picture')) AND ${condition})`
+
 const STANDINGS = `
   SELECT states.id, place, withMedia, CASE
-    WHEN state = 'queued' THEN 'pending'
-    WHEN iif(withMedia, ${hasFile('media')}, ${hasFile('text')}) THEN iif(${LACKS_PARTS}, 'incomplete', 'ready')
+    WHEN state = 'queued' AND ${lacksPart('NOT failed')} THEN 'pending'
+    WHEN iif(withMedia, ${hasFile('media')}, ${hasFile('text')}) THEN iif(${lacksPart('1')}, 'incomplete', 'ready')
     WHEN state IN ('summaryOnly', 'failed') THEN state
     ELSE 'absent' END AS standing
   FROM pack CROSS JOIN states ON states.id = pack.itemId LEFT JOIN downloads USING (itemId) WHERE ${IS_PACKED_AND_UNFINISHED}`
@@ -80,5 +84,9 @@ export async function emptyPack(db: Db, scope: FeedScope): Promise<void> {
 /** Gives up what only a pack asked for and has yet to arrive: all of it, or only what has left the pack. */
 export async function stopPacking(db: Db, which: 'all' | 'unpacked'): Promise<void> {
   const pending = `state = 'queued' AND priority = ${PRIORITY.pack} ${which === 'all' ? '' : 'AND itemId NOT IN (SELECT itemId FROM pack)'}`
-  await dropUnfinished(db, await queryIds(db, `SELECT itemId FROM downloads WHERE ${pending}`))
+  const isStarredArticle = "EXISTS (SELECT 1 FROM states WHERE id = itemId AND starred AND kind = 'article')"
+  await dropUnfinished(db, await queryIds(db, `SELECT itemId FROM downloads WHERE ${pending} AND NOT ${isStarredArticle}`))
+  // A star asks for its article too, but not for the pack's leave to use mobile data or to pass the limit.
+  await db.query(`UPDATE downloads SET anyNetwork = 0, anySize = 0 WHERE ${pending}`)
+  db.announce('downloads')
 }

@@ -15,7 +15,8 @@ const columnsReadBy = (read: (value: SqlValue) => unknown, columns: string): [st
 const READERS = new Map([
   ...columnsReadBy(String, 'id feedId folderId itemId'),
   ...columnsReadBy(Boolean, 'hidden deleted notify collapsed deleteWhenPlayed hasLogin hasBadEncoding isShow isSerial opensFullArticle'),
-  ...columnsReadBy(Boolean, 'read starred played muted wasQueued hasMedia hasOwnPicture hasText isReadable withMedia anyNetwork anySize'),
+  ...columnsReadBy(Boolean, 'read starred played muted wasQueued hasMedia hasOwnPicture hasText isReadable'),
+  ...columnsReadBy(Boolean, 'withMedia awaitsMedia anyNetwork anySize'),
   ...columnsReadBy((value) => JSON.parse(String(value)), 'lastError error chapters cues note missing awaitedState')
 ])
 

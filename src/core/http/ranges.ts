@@ -15,7 +15,12 @@ export function rangeOf({ status, headers }: Pick<Answer, 'status' | 'headers'>)
   return { start: status === 206 ? Number(start) : 0, bytesTotal: Number(length) || null, validator }
 }
 
-/** Parts are joined only when both the validator and the length are known, and agree. */
+/** Null unless both the validator and the length are known. */
+export function nameOfVersion({ validator, bytesTotal }: FileVersion): string | null {
+  return validator && bytesTotal ? `${bytesTotal} ${validator}` : null
+}
+
+/** Parts are joined only when their versions are known, and agree. */
 export function isSameFile(one: FileVersion, other: FileVersion): boolean {
-  return !!one.validator && !!one.bytesTotal && one.validator === other.validator && one.bytesTotal === other.bytesTotal
+  return nameOfVersion(one) !== null && nameOfVersion(one) === nameOfVersion(other)
 }

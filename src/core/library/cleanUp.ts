@@ -42,7 +42,7 @@ interface Parts {
 
 export function createCleanUp({ db, settings, cache, playback, logins, clock }: Parts): CleanUp {
   const finishDeletions = coalesce(async () => {
-    await deleteItemsWithoutFeed(db, clock.now(), clock.yieldToScreen)
+    await deleteItemsWithoutFeed(db, clock.trustedNow(), clock.yieldToScreen)
     await dropEmptyDeletedFeeds(db)
     await cache.sweep()
     await shrinkDatabase(db, clock.yieldToScreen)
@@ -51,7 +51,8 @@ export function createCleanUp({ db, settings, cache, playback, logins, clock }: 
   const prune = coalesce(async () => {
     const now = clock.trustedNow()
     const { keepReadDays, keepUnreadDays } = settings.get()
-    await clampTimes(db, now)
+    // After some days away the trusted time lags until a server is reached, and what was done meanwhile must keep its date.
+    await clampTimes(db, clock.now())
     await deleteReadItems(db, now - keepReadDays * DAY, now, clock.yieldToScreen)
     if (keepUnreadDays > 0) await deleteUnreadArticles(db, now - keepUnreadDays * DAY, now, clock.yieldToScreen)
     await db.transaction(async (tx) => removeDownloads(tx, await oldPlayedDownloads(tx, now - keepReadDays * DAY, now)))
@@ -67,7 +68,7 @@ export function createCleanUp({ db, settings, cache, playback, logins, clock }: 
     pruneIfDue: coalesce(async () => {
       await clock.save()
       await finishCancellations(db, clock.now())
-      await endExpiredMutes(db, clock.now())
+      await endExpiredMutes(db, clock.trustedNow())
       await followShowOptions(db, clock.trustedNow())
       if (Math.abs(clock.trustedNow() - (await readNote(db, 'prunedAt'))) >= DAY) await prune()
     }),

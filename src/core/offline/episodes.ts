@@ -2,6 +2,7 @@ import type { Db } from '@/src/core/db/database'
 import { attachFile } from '@/src/core/db/files'
 import { finishTransfer, recordPartial } from '@/src/core/db/transfers'
 import { type Answer, type Http, requestFor } from '@/src/core/http/client'
+import { type FileVersion, isSameFile, nameOfVersion, rangeOf } from '@/src/core/http/ranges'
 import type { Logins } from '@/src/core/settings/logins'
 import type { CheckedClock } from '@/src/types/clock'
 import type { Device } from '@/src/types/device'
@@ -17,7 +18,6 @@ import { followShowOptions } from './automatic'
 import { type Cache, PARTIAL_FOLDER } from './cache'
 import { BYTES_TO_JUDGE, mediaExtension } from './fileTypes'
 import { watchPace } from './pace'
-import { type FileVersion, isSameFile, rangeOf } from '@/src/core/http/ranges'
 import { NoRoom } from './rules'
 
 // Shows that insert adverts can serve two files under one validator, so the end of a partial file is fetched again and compared.
@@ -108,6 +108,7 @@ export async function downloadEpisode(parts: EpisodeParts, transfer: Transfer, i
       downloader.download({
         ...requestFor(probe.url),
         path,
+        version: nameOfVersion(version),
         signal: watch.signal,
         allowsCellular: attempt.allowsCellular,
         onProgress(bytes, bytesTotal) {
@@ -167,7 +168,7 @@ export async function downloadEpisode(parts: EpisodeParts, transfer: Transfer, i
       (code === 'status' && value === 416) ||
       (code === 'wrongFileType' && !!bytesDone)
     if (isWorthless) version = { bytesTotal: null, validator: null }
-    if (!isSameFile(version, version)) await files.remove(path)
+    if (!nameOfVersion(version)) await files.remove(path)
     const bytes = await bytesOnDisk()
     if (!isRestarted) attempt.onGain(bytes - bytesBefore)
     await recordPartial(db, transfer.id, path, bytes, version)

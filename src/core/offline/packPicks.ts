@@ -1,6 +1,5 @@
 import type { Candidate } from '@/src/core/db/candidates'
-import type { PackPick } from '@/src/types/downloads'
-import type { Settings } from '@/src/types/settings'
+import type { PackPick, Trip } from '@/src/types/downloads'
 import { groupBy } from '@/src/utils/groupBy'
 import { MEGABYTE } from '@/src/utils/limits'
 
@@ -96,10 +95,7 @@ function choose(
 }
 
 /** The picks for a trip, in the order in which they should arrive. With both kinds each gets half the time, or what the other leaves. */
-export function pickForTrip(
-  candidates: PackCandidates,
-  { packHours, packContents }: Pick<Settings, 'packHours' | 'packContents'>
-): PackPick[] {
+export function pickForTrip(candidates: PackCandidates, { packHours, packContents }: Trip): PackPick[] {
   const seconds = (packHours || LEAST_HOURS_OF_EVERYTHING) * 3600
   const episodesFor = (time: number): Candidate[] =>
     packContents === 'articles' ? [] : choose(candidates, ({ kind }) => kind === 'episode', listeningSec, time, packHours === 0)
@@ -116,7 +112,8 @@ export function pickForTrip(
   const together = [episodes, articles].flatMap((items) => items.map((item, index) => ({ item, share: index / items.length })))
   return distinct(together.sort((one, other) => one.share - other.share).map(({ item }) => item)).map((item) => {
     const { id, title, sourceName, feedId, isSerial, cachedState } = item
-    const withMedia = heard.has(id)
+    // Audio that is already queued would come along under "Download now", so the plan shows it.
+    const withMedia = heard.has(id) || item.awaitsMedia
     const times = { listeningSec: withMedia ? listeningSec(item) : 0, readingSec: read.has(id) ? readingSec(item) : 0 }
     return {
       id,

@@ -47,6 +47,8 @@ interface Parts extends Pick<Device, 'clock' | 'network'> {
   report(error: unknown): void
 }
 
+type Order = Pick<PackPlan, 'scope' | 'trip'>
+
 function playsElsewhere({ kind, title, link }: candidates.Candidate): boolean {
   return (
     kind === 'article' &&
@@ -63,12 +65,12 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
   let toppedUpAt = -Infinity
 
   async function gather(
-    scope: FeedScope,
+    { scope, trip }: Order,
     packed: candidates.Candidate[],
     isWanted: (item: candidates.Candidate) => boolean
   ): Promise<PackCandidates> {
     const recentSince = clock.now() - RECENT
-    const since = settings.get().packHours === 0 ? recentSince : Infinity
+    const since = trip.packHours === 0 ? recentSince : Infinity
     const feeds = await listFeeds(db, scope)
     const perFeed = (count: number, among: number): number => Math.max(CANDIDATES.leastPerFeed, Math.ceil(count / (among || 1)))
     const articles = perFeed(CANDIDATES.articles, feeds.filter(({ unread, isShow }) => unread > 0 && !isShow).length)
@@ -91,17 +93,22 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     }
   }
 
-  async function planFrom(scope: FeedScope, found: PackCandidates): Promise<PackPlan> {
-    const wished = pickForTrip(found, settings.get())
+  async function planFrom({ scope, trip }: Order, found: PackCandidates): Promise<PackPlan> {
+    const wished = pickForTrip(found, trip)
     const picks = withinRoom(wished, await cache.reachableBytes(wished.map(({ id }) => id)))
     const stale = refreshing
       ? []
       : (await listFeeds(db, scope)).filter((feed) => feed.lastError || (feed.lastFetchedAt ?? 0) < refreshStartedAt)
     const staleFeeds = stale.map(({ id, title, lastError }) => ({ id, title, error: lastError }))
-    return { scope, picks, leftOut: wished.length - picks.length, staleFeeds }
+    return { scope, trip, picks, leftOut: wished.length - picks.length, staleFeeds }
   }
 
-  const plan = async (scope: FeedScope): Promise<PackPlan> => planFrom(scope, await gather(scope, [], () => true))
+  const plan = async (order: Order): Promise<PackPlan> => planFrom(order, await gather(order, [], () => true))
+
+  function orderFor(scope: FeedScope): Order {
+    const { packHours, packContents } = settings.get()
+    return { scope, trip: { packHours, packContents } }
+  }
 
   async function request(tx: Db, itemIds: string[]): Promise<void> {
     await requestDownloads(tx, itemIds, { priority: PRIORITY.pack, now: clock.now(), textOnlyIds: await textOnlyIdsOfPack(tx) })
@@ -123,8 +130,8 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     })
   }
 
-  async function packPlan(scope: FeedScope, untickedIds: string[]): Promise<void> {
-    const { picks: offered, ...terms } = await plan(scope)
+  async function packPlan(order: Order, untickedIds: string[]): Promise<void> {
+    const { picks: offered, ...terms } = await plan(order)
     const unticked = new Set(untickedIds)
     const picks = offered.filter(({ id }) => !unticked.has(id))
     toppedUpAt = clock.now()
@@ -149,13 +156,13 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     // As with auto-download, what was deleted or could not be had is not asked for again unasked.
     const isWanted = ({ id, wasQueued, cachedState }: candidates.Candidate): boolean =>
       !unticked.has(id) && !(wasQueued && ['none', 'summaryOnly', 'failed'].includes(cachedState))
-    const { picks } = await planFrom(terms.scope, await gather(terms.scope, await candidates.stillPackedIn(db, terms.scope), isWanted))
+    const { picks } = await planFrom(terms, await gather(terms, await candidates.stillPackedIn(db, terms.scope), isWanted))
     const missing = picks.filter(({ cachedState, withMedia }) => cachedState === 'none' || (withMedia && cachedState === 'textOnly'))
     if (missing.length > 0) await pack(picks, missing, { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
   }
 
   return {
-    plan,
+    plan: (scope) => plan(orderFor(scope)),
 
     async refresh(scope) {
       refreshStartedAt = clock.now()
@@ -165,7 +172,8 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     },
 
     start(scope, untickedIds = []) {
-      const run = (): Promise<void> => commands.runExclusive(() => packPlan(scope, untickedIds))
+      const order = orderFor(scope)
+      const run = (): Promise<void> => commands.runExclusive(() => packPlan(order, untickedIds))
       latestStart = run
       refreshing?.then(() => (latestStart === run ? run() : undefined)).catch(report)
       return run()

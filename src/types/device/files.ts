@@ -23,6 +23,8 @@ export interface DownloadRequest {
   url: string
   headers: Record<string, string>
   path: string
+  /** Names the server's version of the file. A stopped download is carried on only under the same name, and never with null. */
+  version: string | null
   signal: AbortSignal
   /** Whether the system may carry on over mobile data while the app is suspended. */
   allowsCellular: boolean
