@@ -50,6 +50,60 @@ test('a half-read article is held for 30 days, and not for ever', async () => {
   expect(await guids()).toEqual([])
 })
 
+test.each([
+  ['left half read', (guid) => app.leaveHalfRead(guid)],
+  ['marked played', async (guid) => app.library.setPlayed(await app.ids(guid), true)]
+])('an old item that was %s stays for the chosen days from then', async (_, use) => {
+  await app.settings.update({ keepReadDays: 90 })
+  await app.subscribe([aged(200, episode('old'))])
+  await app.publish([article('new')])
+  await use('old')
+  await liveFor(89)
+  expect(await guids()).toEqual(['new', 'old'])
+  await liveFor(2)
+  expect(await guids()).toEqual(['new'])
+})
+
+test('downloading an old read article by hand keeps it for the chosen days, and auto-download does not', async () => {
+  await app.subscribe([aged(100, article('mine')), aged(101, article('automatic'))], { autoDownload: 'articles' })
+  await app.download('mine')
+  await app.markRead('mine', 'automatic')
+  await liveFor(29)
+  expect(await guids()).toEqual(['mine'])
+  await liveFor(2)
+  expect(await guids()).toEqual([])
+})
+
+test('an episode that has moved to its feed’s next page stays', async () => {
+  const channel = { more: '<atom:link xmlns:atom="http://www.w3.org/2005/Atom" rel="next" href="https://site.example/2.xml"/>' }
+  await app.subscribe([aged(100, episode('old'))], { channel })
+  await app.publish([episode('new')], { channel })
+  await app.markRead('old')
+  await liveFor(1)
+  expect(await guids()).toEqual(['new', 'old'])
+})
+
+test('a withdrawn episode stays while its download waits, and not once that has failed', async () => {
+  await app.subscribe([aged(100, episode('old'))], { autoDownload: 'episodes' })
+  await app.publish([article('new')])
+  await app.markRead('old')
+  await app.connect('cellular')
+  await liveFor(1)
+  expect(await guids()).toEqual(['new', 'old'])
+  await app.connect('wifi')
+  for (let day = 0; day < 5; day++) await liveFor(1)
+  expect(await guids()).toEqual(['new'])
+})
+
+test('a played episode that is marked unread keeps its download', async () => {
+  await app.subscribe(app.offer([episode('again')]))
+  await app.download('again').then(app.scheduler.runInBackground)
+  await app.library.setPlayed(await allIds(), true)
+  await app.library.setRead(await allIds(), false)
+  await liveFor(40)
+  expect(await app.inState('cached')).toEqual(['again'])
+})
+
 test('no change of the read mark touches played', async () => {
   await app.subscribe([episode('one')])
   await app.play('one').then(() => app.device.audio.finish())
@@ -83,7 +137,20 @@ test('Keep unread articles counts from their arrival, and spares stars and episo
   expect(await guids()).toEqual(['starred', 'show', 'archive'])
 })
 
-test('the space of deleted items is given back', async () => {
+test('marking an article unread starts its days again', async () => {
+  await app.settings.update({ keepUnreadDays: 30 })
+  await app.subscribe([article('again'), article('ignored')])
+  await liveFor(20)
+  for (const read of [true, false]) await app.library.setRead(await app.ids('again'), read)
+  await liveFor(20)
+  expect(await guids()).toEqual(['again'])
+})
+
+test.each([
+  ['a new library', 'INCREMENTAL'],
+  ['one from the first version', 'NONE']
+])('the space of deleted items is given back in %s', async (_, shrinking) => {
+  app.device.sql.raw.exec(`PRAGMA auto_vacuum = ${shrinking}; VACUUM`)
   const empty = await libraryBytes(app.db)
   const id = await app.subscribe(numbered(1500, (index) => article(`post${index}`)))
   expect(await libraryBytes(app.db)).toBeGreaterThan(10 * empty)

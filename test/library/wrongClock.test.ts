@@ -62,6 +62,31 @@ test('a half-read item without a feed and a mute outlast a run with the clock a 
   expect([await getItem(app.db, id), await listMutes(app.db)]).toMatchObject([{ readProgress: 0.5 }, [{ phrase: 'election' }]])
 })
 
+test.each([
+  ['the cache limit', () => app.settings.update({ cacheLimitMb: 1 })],
+  ['Episodes to keep', () => app.subscriptions.configure([app.feedId], { keepEpisodes: 1 })]
+])('with the clock a year ahead, %s still spares a begun episode', async (_, tighten) => {
+  app = await launchWith([], { autoDownload: 'episodes' })
+  await app.publish(app.offer(['new', 'begun'].map((guid) => episode(guid, { bytes: 700_000 })))).then(settle)
+  await app.playback.seek(await app.item('begun'), 30)
+  await app.markRead('begun')
+  await tighten()
+  await runWithClockOffBy(YEAR)
+  expect(await app.inState('cached')).toEqual(['new', 'begun'])
+})
+
+test('what was downloaded while the clock was a year ahead is not kept for that year', async () => {
+  app = await launchWith([article('post')])
+  await app.markRead('post')
+  await runWithClockOffBy(YEAR)
+  await app.download('post')
+  for (const days of [2, 31]) {
+    app.device.clock.jump(days * DAY)
+    await runWithClockOffBy(0)
+  }
+  expect(await app.titles()).toEqual([])
+})
+
 test('what is opened offline after weeks away keeps its date, and its days', async () => {
   app = await launchWith([article('opened')])
   await app.connect('offline')

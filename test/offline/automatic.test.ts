@@ -1,3 +1,5 @@
+import { DAY } from '@/src/utils/time'
+
 import { settle } from '../fakes/clock'
 import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
 import { mp3 } from '../support/samples'
@@ -88,6 +90,30 @@ test.each([
   await app.markRead('unplayed')
   for (const guid of ['plain', 'starred']) await app.play(guid).then(() => app.device.audio.finish())
   expect(await app.inState('cached')).toEqual(expected)
+})
+
+test.each([
+  ['a show keeps its newest unplayed episode', '', 'three'],
+  ['a serial keeps its next episode', '<itunes:type>serial</itunes:type>', 'two']
+])('with one episode to keep, %s', async (_, more, kept) => {
+  app = await launchWith([], { autoDownload: 'episodes' })
+  const entries = app.offer(['four', 'three', 'two', 'one'].map((guid) => episode(guid)))
+  await app.publish(entries).then(settle)
+  await app.publish(entries, { channel: { more } })
+  await app.library.setPlayed(await app.ids('four', 'one'), true)
+  await app.markRead('four', 'one')
+  await configure({ keepEpisodes: 1 })
+  expect(await app.inState('cached')).toEqual([kept])
+})
+
+test('delete-when-played spares an episode that is downloaded again afterwards', async () => {
+  app = await launchWith([episode('again')], { deleteWhenPlayed: true })
+  await app.library.setPlayed(await app.ids('again'), true)
+  await app.markRead('again')
+  await app.download('again')
+  app.device.clock.jump(2 * DAY)
+  await app.scheduler.runInBackground()
+  expect(await app.inState('cached')).toEqual(['again'])
 })
 
 test('a serial is downloaded in order, the next as each is finished', async () => {

@@ -3,7 +3,7 @@ import { removeFromUpNext } from '@/src/core/db/upNext'
 import { DAY, MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
-import { listOf } from '../support/app'
+import { ALL, listOf } from '../support/app'
 import { article, at, episode, expectStorageInOrder, launchWith, pictures, teaser } from '../support/offline'
 import { mp3, png } from '../support/samples'
 
@@ -50,6 +50,69 @@ test('an episode that is read but unplayed is evicted last', async () => {
   await app.device.audio.finish()
   await limitTo(1)
   expect(await app.inState('cached')).toEqual(['older'])
+})
+
+test('a read article is evicted before an older episode that is unplayed', async () => {
+  app = await launchWith([article('post', 'a.png'), ...sized(700_000, 'older')])
+  app.device.downloader.complete(at('a.png'), png(700_000))
+  await app.download('post', 'older')
+  await app.markRead('post', 'older')
+  await limitTo(1)
+  expect(await app.inState('cached')).toEqual(['older'])
+})
+
+test('eviction spares a read download that is still arriving, or whose cancellation can be undone', async () => {
+  app = await launchWith(sized(1_200_000, 'unread', 'waiting', 'cancelled'))
+  await app.download('unread')
+  await app.connect('cellular')
+  await app.download('waiting', 'cancelled')
+  await app.markRead('waiting', 'cancelled')
+  const undo = await app.downloads.cancel(await app.ids('cancelled'))
+  await limitTo(1)
+  await undo()
+  expect(await app.inState('queued')).toEqual(['waiting', 'cancelled'])
+})
+
+test('a post that was packed without its audio is held only until it has been read', async () => {
+  app = await launchWith([{ ...article('spoken', 'a.png'), ...episode('spoken') }, article('plain'), article('other')])
+  app.device.downloader.complete(at('a.png'), png(1_200_000))
+  await app.settings.update({ packContents: 'articles' })
+  await app.packer.start(ALL).then(settle)
+  await limitTo(1)
+  expect(await app.inState('textOnly')).toEqual(['spoken'])
+  await app.markRead('spoken')
+  expect(await app.inState('textOnly')).toEqual([])
+})
+
+test('nothing is evicted for the room of a picture that an unread article also uses', async () => {
+  app = await launchWith([article('unread', 'shared.png'), article('read', 'shared.png'), ...sized(700_000, 'talk')])
+  app.device.downloader.complete(at('shared.png'), png(600_000))
+  await limitTo(1)
+  await app.download('unread', 'read')
+  await app.markRead('read')
+  await app.download('talk')
+  expect(await app.inState('cached')).toEqual(['unread', 'read'])
+})
+
+test('an episode that resumes needs room only for the rest', async () => {
+  app = await launchWith(sized(900_000, 'talk'))
+  await limitTo(1)
+  app.device.downloader.stall(at('talk.mp3'), mp3(900_000))
+  await app.download('talk')
+  await app.connect('offline')
+  app.offer(sized(900_000, 'talk'))
+  await app.connect('wifi')
+  expect(await app.inState('cached')).toEqual(['talk'])
+})
+
+test('leave to pass the limit lasts until the download has arrived, though it is played meanwhile', async () => {
+  await fillCache()
+  await app.connect('cellular')
+  await app.download('new')
+  await app.downloads.allowOverLimit(null)
+  await app.library.setPlayed(await app.ids('new'), true)
+  await app.connect('wifi')
+  expect(await app.inState('cached')).toEqual(['new', 'old'])
 })
 
 test('eviction leaves a picture that another article uses', async () => {
@@ -104,6 +167,8 @@ test('a read episode that was let past the limit stays until it has been played'
   await app.download('new')
   await app.downloads.allowOverLimit(null)
   await app.downloads.setPaused(false).then(settle)
+  app.device.clock.jump(2 * DAY)
+  await app.device.clock.advance(MINUTE)
   expect(await app.inState('cached')).toEqual(['new', 'old'])
   await app.play('new')
   await app.device.audio.finish()
@@ -141,7 +206,22 @@ test('a read article that is downloaded by hand and overfills the cache stays un
   await app.markRead('post')
   await app.download('post')
   expect(await app.inState('cached')).toEqual(['post'])
-  await app.reader.open(await app.id('post')).then(app.reader.close).then(settle)
+  await app.reader
+    .open(await app.id('post'))
+    .then(app.reader.close)
+    .then(settle)
+  expect(await app.inState('cached')).toEqual([])
+})
+
+test('an article that was kept only for being read can be evicted once it is closed', async () => {
+  app = await launchWith([article('post', 'a.png')])
+  app.device.downloader.complete(at('a.png'), png(1_200_000))
+  await limitTo(1)
+  await app.reader.open(await app.id('post'))
+  await app.device.clock.advance(2 * MINUTE)
+  await app.reader.keep(await app.item('post')).then(settle)
+  expect(await app.inState('cached')).toEqual(['post'])
+  await app.reader.close().then(settle)
   expect(await app.inState('cached')).toEqual([])
 })
 

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@/src/utils/time'
 
 import { article, at, episode, expectStorageInOrder, launchWith, teaser } from '../support/offline'
-import { mp3 } from '../support/samples'
+import { mp3, png } from '../support/samples'
 
 let app, clock, downloader, files
 beforeEach(async () => {
@@ -106,11 +106,13 @@ test.each(['none', 'portal'])('on Wi-Fi whose internet is %s, downloads wait how
   expect(await app.inState('cached')).toEqual(['one', 'two'])
 })
 
-test('a download can be deleted when the disk is too full to write to the database', async () => {
-  await app.download('one')
+test('a download can be deleted when the disk is too full to write to the database, and a shared picture stays', async () => {
+  await app.publish(app.offer([article('first', 'shared.png'), article('second', 'shared.png')]))
+  app.device.downloader.complete(at('shared.png'), png())
+  await app.download('one', 'first', 'second')
   const { exec } = app.device.sql
   app.device.sql.exec = (sql) =>
-    sql === 'COMMIT' && files.contents.size > 0 ? Promise.reject(new Error('database or disk is full')) : exec(sql)
-  await app.downloads.remove(await app.ids('one'))
-  expect([files.contents.size, await app.inState('cached')]).toEqual([0, []])
+    sql === 'COMMIT' && files.contents.size > 2 ? Promise.reject(new Error('database or disk is full')) : exec(sql)
+  await app.downloads.remove(await app.ids('one', 'first'))
+  expect([files.contents.size, await app.inState('cached')]).toEqual([2, ['second']])
 })

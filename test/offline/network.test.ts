@@ -83,3 +83,14 @@ test('a transfer that breaks before the app hears that it is offline costs nothi
   await settle()
   expect(await app.transferOf('one')).toMatchObject({ attempts: 0 })
 })
+
+test('"Download now" for a post’s text does not cover its audio later', async () => {
+  app = await launchWith([{ ...article('spoken', 'a.png'), ...episode('spoken') }, article('plain'), article('other')])
+  app.device.downloader.complete(at('a.png'), png())
+  await app.connect('cellular')
+  await app.settings.update({ packContents: 'articles' })
+  await app.packer.start({ kind: 'all' }).then(settle)
+  await app.downloads.allowNetwork(null).then(settle)
+  await app.download('spoken')
+  expect(app.transfers()).toEqual(['a.png'])
+})

@@ -88,6 +88,15 @@ describe('the plan', () => {
     expect((await app.packer.plan(ALL)).leftOut).toBe(1)
   })
 
+  test('counts each pick against the room, and leaves no gap in a serial', async () => {
+    const sizes = { part3: 100_000, part2: 600_000, part1: 600_000 }
+    app = await launchWith(
+      Object.entries(sizes).map(([guid, bytes]) => episode(guid, { bytes })),
+      { channel: SERIAL }
+    )
+    expect(await picks({ cacheLimitMb: 1 })).toEqual(['part1'])
+  })
+
   test.each([
     ['fails', () => ({ status: 404 })],
     ['asks to be left alone', () => ({ status: 429, headers: { 'retry-after': '3600' } })],
@@ -117,6 +126,17 @@ test('what the refresh brings after Pack was tapped is packed too', async () => 
   expect(await app.inState('cached')).toEqual(['stored'])
   await app.device.clock.advance(5 * SECOND)
   expect(await app.inState('cached')).toEqual(['fresh', 'stored'])
+})
+
+test('what is cancelled while that refresh runs stays cancelled', async () => {
+  app = await launchWith([episode('long')])
+  app.device.web.serve(FEED_URL, () => new Promise((resolve) => app.device.clock.after(5 * SECOND, () => resolve(rss([])))))
+  await app.connect('cellular')
+  void app.packer.refresh(ALL)
+  await pack()
+  await app.downloads.cancel(await app.ids('long'))
+  await app.device.clock.advance(5 * SECOND)
+  expect([await app.inState('none'), await status()]).toMatchObject([['long'], { phase: 'partly' }])
 })
 
 test('the first episode is among the first requests', async () => {
@@ -300,6 +320,20 @@ describe('Keep packed', () => {
 
   test('does not bring back what the user deleted', async () => {
     await app.downloads.remove(await app.ids('part1'))
+    await runInBackground()
+    await runInBackground()
+    expect(await app.inState('cached')).toEqual(['part3', 'part2'])
+  })
+
+  test('skips no episode of a serial because a longer pack was stopped', async () => {
+    await app.connect('cellular')
+    await app.settings.update({ packHours: 3 })
+    await pack()
+    await app.packer.stop()
+    await app.connect('wifi')
+    await app.settings.update({ packHours: 1, keepPacked: true })
+    await pack()
+    await app.library.setPlayed(await app.ids('part1'), true)
     await runInBackground()
     expect(await app.inState('cached')).toEqual(['part3', 'part2'])
   })

@@ -59,6 +59,16 @@ test('a paused episode counts in storage, and goes on from its last byte', async
   expect(lastRange()).toBe(`bytes=${bytes.length / 2 - 512}-`)
 })
 
+test('a cancelled episode keeps its bytes only while that can be undone', async () => {
+  await breakHalfway()
+  await app.device.clock.advance(MINUTE - SECOND)
+  await app.downloads.cancel(await app.ids('one'))
+  await app.device.clock.advance(5 * SECOND)
+  expect((await storageUsed(app.db)).episodeBytes).toBe(bytes.length / 2)
+  await app.device.clock.advance(2 * MINUTE)
+  expect((await storageUsed(app.db)).episodeBytes).toBe(0)
+})
+
 test('an episode goes on from its last byte after the app was killed', async () => {
   app.device.downloader.stall(URL, bytes)
   await app.download('one')
@@ -136,6 +146,16 @@ describe('where the system downloads for a suspended app', () => {
 
   test('every episode is handed over at once, and forbidden mobile data', () => {
     expect(app.device.downloader.transfers).toMatchObject([{ allowsCellular: false }, { allowsCellular: false }])
+  })
+
+  test('a file that has changed during a pause is handed over as another version', async () => {
+    await app.downloads.setPaused(true).then(settle)
+    // This system keeps a stopped download's bytes to itself.
+    app.device.files.contents.clear()
+    await carryOn(recording(bytes.length))
+    const versionsOf = (guid) => app.device.downloader.transfers.flatMap(({ url, version }) => (url === at(`${guid}.mp3`) ? version : []))
+    expect(['one', 'two'].map((guid) => new Set(versionsOf(guid)).size)).toEqual([2, 1])
+    expect(app.device.downloader.transfers).toHaveLength(4)
   })
 
   test('silence off screen costs nothing', async () => {

@@ -26,7 +26,15 @@ beforeEach(() => {
 
 function download(more) {
   const controller = new AbortController()
-  const request = { url: 'https://a.example/a|b.mp3', headers: {}, path: 'partial/1', version: '1', allowsCellular: false, onProgress() {}, ...more }
+  const request = {
+    url: 'https://a.example/a|b.mp3',
+    headers: {},
+    path: 'partial/1',
+    version: '1',
+    allowsCellular: false,
+    onProgress() {},
+    ...more
+  }
   return { done: downloader.download({ signal: controller.signal, ...request }), stop: () => controller.abort() }
 }
 

@@ -10,20 +10,26 @@ import type { Item } from '@/src/types/records'
 
 import { useWaitNotice } from './QueueWait'
 
+export function useCancelWithUndo(): (itemIds: string[]) => Promise<void> {
+  const { t } = useTranslation()
+  const { cancel } = useDownloadCommands()
+  const attempt = useAttempt()
+  return async (itemIds) => {
+    const undo = await cancel(itemIds)
+    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(undo()) })
+  }
+}
+
 export function useDownloadActions(itemIds: string[]): Record<'download' | 'retry' | 'cancel' | 'remove', Action> {
   const { t } = useTranslation()
   const downloads = useDownloadCommands()
   const attempt = useAttempt()
+  const cancel = useCancelWithUndo()
   const waitNotice = useWaitNotice(async () => itemIds)
 
   async function explainAnyWait(): Promise<void> {
     const reason = await downloads.holdUp()
     if (reason) showNotice(waitNotice(reason).text, waitNotice(reason).action)
-  }
-
-  async function cancel(): Promise<void> {
-    const undo = await downloads.cancel(itemIds)
-    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(undo()) })
   }
 
   const confirmation = (
@@ -42,7 +48,7 @@ export function useDownloadActions(itemIds: string[]): Record<'download' | 'retr
       onPress: () => attempt(downloads.request(itemIds).then(explainAnyWait))
     },
     retry: { icon: 'reload-alert', label: t('downloads.retry'), onPress: () => attempt(downloads.retry(itemIds).then(explainAnyWait)) },
-    cancel: { icon: 'progress-close', label: t('downloads.cancel'), onPress: () => attempt(cancel()) },
+    cancel: { icon: 'progress-close', label: t('downloads.cancel'), onPress: () => attempt(cancel(itemIds)) },
     remove: { icon: 'check-circle', label: t('downloads.delete'), onPress: () => showOverlay(confirmation) }
   }
 }

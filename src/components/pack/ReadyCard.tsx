@@ -63,7 +63,7 @@ export function ReadyCard(): ReactNode {
     factLine(
       tally.articles > 0 && t('units.articles', { count: tally.articles }),
       tally.episodes > 0 && t('units.episodes', { count: tally.episodes }),
-      tally.listeningSec > 0 && format.duration(tally.listeningSec),
+      tally.listeningSec > 0 && format.duration(tally.listeningSec).replaceAll(' ', '\u00a0'),
       tally.incomplete > 0 && t('ready.incomplete', { count: tally.incomplete })
     )
 

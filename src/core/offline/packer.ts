@@ -49,6 +49,8 @@ interface Parts extends Pick<Device, 'clock' | 'network'> {
 
 type Order = Pick<PackPlan, 'scope' | 'trip'>
 
+const keyOf = ({ id, withMedia }: PackPick): string => `${id} ${withMedia}`
+
 function playsElsewhere({ kind, title, link }: candidates.Candidate): boolean {
   return (
     kind === 'article' &&
@@ -130,17 +132,26 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     })
   }
 
-  async function packPlan(order: Order, untickedIds: string[]): Promise<void> {
+  /** Asks only for the picks that are not yet in `requested`, since the user may have cancelled the others. */
+  async function packPlan(order: Order, untickedIds: string[], requested: Set<string>): Promise<void> {
     const { picks: offered, ...terms } = await plan(order)
     const unticked = new Set(untickedIds)
     const picks = offered.filter(({ id }) => !unticked.has(id))
     toppedUpAt = clock.now()
-    return pack(picks, picks, { ...terms, untickedIds })
+    const fresh = picks.filter((pick) => !requested.has(keyOf(pick)))
+    await pack(picks, fresh, { ...terms, untickedIds })
+    for (const pick of fresh) requested.add(keyOf(pick))
+  }
+
+  /** The pack's terms, with what the user has cancelled or deleted from it counted as unticked. */
+  async function termsNow(tx: Db): Promise<PackTerms | null> {
+    const terms = await readNote(tx, 'pack')
+    return terms && { ...terms, untickedIds: [...terms.untickedIds, ...(await packedIds(tx, ['absent']))] }
   }
 
   function dismissReport(tx: Db): Promise<void> {
     return tx.transaction(async (inner) => {
-      const terms = await readNote(inner, 'pack')
+      const terms = await termsNow(inner)
       await unpack(inner, await packedIds(inner, ['pending', 'summaryOnly', 'failed', 'absent']))
       if (terms) await writeNote(inner, 'pack', { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
     })
@@ -149,13 +160,13 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
   async function topUp(): Promise<void> {
     const isOnWifi = networkWait(network.get(), { ...settings.get(), wifiOnly: true }) === null
     if (!settings.get().keepPacked || !isOnWifi || Math.abs(clock.now() - toppedUpAt) < TOP_UP_EVERY) return
-    const terms = await readNote(db, 'pack')
+    const terms = await termsNow(db)
     if (!terms) return
     toppedUpAt = clock.now()
     const unticked = new Set(terms.untickedIds)
-    // As with auto-download, what was deleted or could not be had is not asked for again unasked.
-    const isWanted = ({ id, wasQueued, cachedState }: candidates.Candidate): boolean =>
-      !unticked.has(id) && !(wasQueued && ['none', 'summaryOnly', 'failed'].includes(cachedState))
+    // As with auto-download, what was removed or could not be had is not asked for again. A serial must not skip what an earlier pack dropped.
+    const isWanted = ({ id, wasQueued, isSerial, cachedState }: candidates.Candidate): boolean =>
+      !unticked.has(id) && (cachedState === 'none' ? isSerial || !wasQueued : !['summaryOnly', 'failed'].includes(cachedState))
     const { picks } = await planFrom(terms, await gather(terms, await candidates.stillPackedIn(db, terms.scope), isWanted))
     const missing = picks.filter(({ cachedState, withMedia }) => cachedState === 'none' || (withMedia && cachedState === 'textOnly'))
     if (missing.length > 0) await pack(picks, missing, { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
@@ -172,8 +183,8 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     },
 
     start(scope, untickedIds = []) {
-      const order = orderFor(scope)
-      const run = (): Promise<void> => commands.runExclusive(() => packPlan(order, untickedIds))
+      const [order, requested] = [orderFor(scope), new Set<string>()]
+      const run = (): Promise<void> => commands.runExclusive(() => packPlan(order, untickedIds, requested))
       latestStart = run
       refreshing?.then(() => (latestStart === run ? run() : undefined)).catch(report)
       return run()

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/src/components/controls/buttons'
+import { useCancelWithUndo } from '@/src/components/downloads/useDownloadAction'
 import { ConfirmDialog } from '@/src/components/overlays/dialogs'
 import { Text } from '@/src/components/Text'
 import { useFormat } from '@/src/context/Interface'
-import { type Notice, showNotice, showOverlay } from '@/src/context/overlays'
+import { type Notice, showOverlay } from '@/src/context/overlays'
 import { useDownloadCommands } from '@/src/hooks/downloads'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { factLine } from '@/src/locales/format'
@@ -18,12 +19,8 @@ export function GroupHeading({ group, count }: { group: DownloadGroup; count: nu
   const format = useFormat()
   const downloads = useDownloadCommands()
   const attempt = useAttempt()
+  const cancel = useCancelWithUndo()
   const forAll = (work: (itemIds: string[]) => Promise<void>) => (): void => attempt(downloads.itemsIn(group).then(work))
-
-  async function cancel(itemIds: string[]): Promise<void> {
-    const undo = await downloads.cancel(itemIds)
-    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(undo()) })
-  }
 
   const confirmDelete = (
     <ConfirmDialog

@@ -19,8 +19,11 @@ export function StorageBar(): ReactNode {
   const { colors } = useTheme()
   const format = useFormat()
   const [{ cacheLimitMb }] = useSettings()
-  const { articleBytes = 0, episodeBytes = 0, totalBytes = 0 } = useStorageUsed() ?? {}
-  const libraryBytes = useLibraryBytes() ?? 0
+  const storage = useStorageUsed()
+  const libraryBytes = useLibraryBytes()
+  if (!storage || libraryBytes === undefined) return null
+
+  const { articleBytes, episodeBytes, totalBytes } = storage
   const limit = cacheLimitMb * MEGABYTE
   const parts = [
     { label: t('downloads.articles'), bytes: articleBytes, backgroundColor: colors.primary },
