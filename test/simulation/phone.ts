@@ -37,9 +37,10 @@ export function createPhone({ device, world, chance, note, tamper }) {
   /** Bytes take a moment to arrive, in which the app can call them off. */
   async function carry(url, signal) {
     const before = suspensions
-    // What the user plays is streamed on any network, and its file is read for chapters.
-    const isPlayed = !!sql.raw.get('SELECT 1 FROM items WHERE id = ? AND enclosureUrl = ?', [
+    // What the user plays is streamed on any network, and its file is read for chapters, which can outlast a short listen.
+    const isPlayed = !!sql.raw.get('SELECT 1 FROM items JOIN states USING (id) WHERE (id = ? OR playedAt = ?) AND enclosureUrl = ?', [
       phone.app?.playback.get()?.itemId ?? null,
+      device.clock.now(),
       url
     ])
     await settle()
