@@ -124,3 +124,21 @@ test('auto-download fetches new episodes, which the Downloaded filter then lists
   await dev.goOnline()
   await expect(banner).toBeHidden()
 })
+
+test('a post whose text could not be packed still offers its audio', async ({ dev, app, site }) => {
+  const audio = `<enclosure url="${site.serve('/talk.mp3', 'ID3'.padEnd(2000))}" type="audio/mpeg"/>`
+  const link = site.serve('/talk', '<title>Sign in</title><p>Sign in to continue.</p>')
+  const posts = ['One', 'Two'].map((title) => `<item><title>${title}</title><description>A short note.</description></item>`)
+  const talk = `<item><title>Talk</title><link>${link}</link><description>We walked along the…</description>${audio}</item>`
+  await dev.subscribeAt(site.serve('/feed', `<rss version="2.0"><channel><title>Walks</title>${talk}${posts.join('')}</channel></rss>`))
+  await app.button('Pack for offline').tap()
+  await app.button('Articles').tap()
+  await app.button('Pack').tap()
+  await expect(app.overlay).toContainText('Summary only')
+  await app.choose('Done')
+
+  await app.openList('Walks')
+  await app.row('Talk').getByRole('button', { name: 'More options' }).tap()
+  await app.choose('Download')
+  await expect.poll(() => site.requests).toContain('/talk.mp3')
+})
