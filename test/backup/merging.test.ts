@@ -79,6 +79,54 @@ test('an item that was read and pruned here comes back for its star, still read'
   expect(await app.item('starred')).toMatchObject({ starred: true, read: true })
 })
 
+describe('an item that was unstarred and then pruned', () => {
+  const others = POSTS.filter(({ guid }) => guid !== 'starred')
+
+  async function passDays(days) {
+    app.device.clock.jump(days * DAY)
+    await app.scheduler.runInBackground()
+  }
+
+  beforeEach(async () => {
+    await app.subscribe(POSTS)
+    app.device.clock.jump(HOUR)
+    for (const starred of [true, false]) await app.library.setStarred(await app.ids('starred'), starred)
+    await app.markRead('starred')
+    await passDays(40)
+  })
+
+  test.each([
+    ['at once', () => {}],
+    ['after its feed has edited it', () => app.publish(POSTS.map((entry) => ({ ...entry, html: 'Edited' })))],
+    ['long after it has left its feed', () => app.publish(others).then(() => passDays(200))]
+  ])('does not return for the star of an older backup, %s', async (_, wait) => {
+    await wait()
+    await restore(app, file)
+    expect(await app.item('starred')).toBeUndefined()
+  })
+
+  test('has no star on a new phone, whichever backup comes first', async () => {
+    const newer = await backupOf(app)
+    for (const files of [
+      [file, newer],
+      [newer, file]
+    ]) {
+      app = await launch()
+      for (const each of files) await restore(app, each)
+      expect(await starredItems(app)).toMatchObject([{ guid: 'extracted' }, { guid: 'orphan' }])
+    }
+  })
+
+  test('returns for a star that another phone gave it later', async () => {
+    const other = await launch()
+    await other.subscribe(POSTS)
+    other.device.clock.jump(DAY)
+    await other.library.setStarred(await other.ids('starred'), true)
+    await restore(app, await backupOf(other))
+    expect(await app.item('starred')).toMatchObject({ starred: true })
+  })
+})
+
 test("yesterday's read mark is not put on today's bulletin of the same title and link", async () => {
   const bulletin = (day) => ({ guid: `day-${day}`, title: 'Forecast', link: at('forecast'), date: Date.UTC(2027, 0, day) })
   const old = await launch()

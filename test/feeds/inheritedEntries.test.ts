@@ -63,7 +63,7 @@ test('a mark that awaits an episode by its title and audio alone goes to one epi
   const audio = `${OLD}/tides.mp3`
   const story = storyOf({ title: 'Tides', enclosureUrl: audio })
   await insertEntries(app.db, id, [
-    { guid: audio, fingerprint: '', story, publishedAt: null, leftFeedAt: day(1), awaitedState: { played: true } }
+    { guid: audio, fingerprint: '', story, publishedAt: null, leftFeedAt: day(1), unstarredAt: null, awaitedState: { played: true } }
   ])
   await app.publish([2, 1].map((number) => ({ guid: number, title: 'Tides', audio, date: day(number) })))
   expect(await app.items()).toMatchObject([{ played: true }, { played: false }])

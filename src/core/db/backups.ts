@@ -23,7 +23,7 @@ type MutedPhrase = Pick<Mute, 'phrase' | 'endsAt'>
 type Key = Pick<Entry, 'guid' | 'story'> & { listedDate: number | null }
 
 /** The state's fields are null where there is no item. */
-export type MarkedEntry = Key & Pick<Entry, 'awaitedState'> & ItemState & { id: string | null }
+export type MarkedEntry = Key & Pick<Entry, 'awaitedState' | 'unstarredAt'> & ItemState & { id: string | null }
 export type WholeItem = NewItem & ItemState & { story: string | null; listedDate: number | null; upNextPosition: number | null }
 
 export interface DownloadedFile {
@@ -74,14 +74,14 @@ export async function hasFullText(db: Db, itemId: string): Promise<boolean> {
 
 /**
  * The next of a feed's entries whose items were marked, opened or pruned. `onlyCurrent` leaves out those that the feed has dropped,
- * played episodes apart, which its older pages may hold.
+ * except played episodes, which its older pages may hold, and what an older backup may have starred.
  */
 export function markedEntries(db: Db, feedId: string, afterGuid: string, { onlyCurrent = false }): Promise<MarkedEntry[]> {
   return db.query(
-    `SELECT id, guid, story, entries.publishedAt AS listedDate, awaitedState, ${STATE_COLUMNS.join()}
+    `SELECT id, guid, story, entries.publishedAt AS listedDate, awaitedState, unstarredAt, ${STATE_COLUMNS.join()}
      FROM entries LEFT JOIN items USING (feedId, guid) LEFT JOIN states USING (id)
      WHERE entries.feedId = ? AND guid > ? AND (id IS NULL OR ${STATE_COLUMNS.join(' OR ')})
-       AND (NOT ? OR leftFeedAt IS NULL OR fingerprint = '' OR awaitedState IS NOT NULL OR played)
+       AND (NOT ? OR leftFeedAt IS NULL OR fingerprint = '' OR awaitedState IS NOT NULL OR played OR coalesce(starredAt, unstarredAt))
      ORDER BY guid LIMIT 500`,
     [feedId, afterGuid, onlyCurrent]
   )

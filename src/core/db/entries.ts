@@ -3,7 +3,7 @@ import type { KnownEntry } from '@/src/types/parsed'
 import { IS_LISTED } from './conditions'
 import type { Db } from './database'
 import type { ItemState } from './states'
-import { insertRows, queryNumber, TEXTS } from './statements'
+import { IDS, insertRows, queryNumber, TEXTS } from './statements'
 
 /** A key that a feed has listed, whether or not its item is stored. */
 export interface Entry {
@@ -17,6 +17,8 @@ export interface Entry {
   leftFeedAt: number | null
   /** What a backup or an import says of an item that has yet to arrive. */
   awaitedState: Partial<ItemState> | null
+  /** When the star was taken off an item that has been pruned since. */
+  unstarredAt: number | null
 }
 
 export interface StoredEntry extends Entry {
@@ -26,7 +28,7 @@ export interface StoredEntry extends Entry {
 type Description = Pick<Entry, 'guid' | 'publishedAt'> & Record<'title' | 'link' | 'enclosureUrl', string | null>
 
 const LATEST_DEPARTED = 'AND leftFeedAt IS NOT NULL ORDER BY leftFeedAt DESC LIMIT 1000'
-const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'awaitedState'] as const
+const COLUMNS = ['feedId', 'guid', 'fingerprint', 'story', 'publishedAt', 'leftFeedAt', 'awaitedState', 'unstarredAt'] as const
 const ITEM_ID = '(SELECT id FROM items WHERE items.feedId = entries.feedId AND items.guid = entries.guid)'
 
 /** The entries of the feed's last document. */
@@ -85,6 +87,20 @@ export async function markLeftFeed(db: Db, feedId: string, guids: string[], now:
   if (guids.length > 0) await db.query(`UPDATE entries SET leftFeedAt = ? WHERE feedId = ? AND guid IN ${TEXTS}`, [now, feedId, guids])
 }
 
+/** Call before items are pruned. */
+export async function rememberUnstarring(db: Db, itemIds: string[]): Promise<void> {
+  await db.query(
+    `WITH unstarred AS MATERIALIZED (SELECT items.feedId, guid, starredAt FROM states CROSS JOIN items USING (id) WHERE id IN ${IDS} AND starredAt > 0)
+     UPDATE entries SET unstarredAt = starredAt FROM unstarred WHERE entries.feedId = unstarred.feedId AND entries.guid = unstarred.guid`,
+    [itemIds]
+  )
+}
+
+/** What is known of a pruned item's state. */
+export function prunedState({ unstarredAt }: Pick<Entry, 'unstarredAt'>): Partial<ItemState> {
+  return unstarredAt ? { read: true, starred: false, starredAt: unstarredAt } : { read: true }
+}
+
 /** How many pruned items the feed still lists. */
 export function countRestorable(db: Db, feedId: string): Promise<number> {
   return queryNumber(db, `SELECT count(*) FROM entries WHERE feedId = ? AND leftFeedAt IS NULL AND ${ITEM_ID} IS NULL`, [feedId])
@@ -95,7 +111,7 @@ export async function forgetPrunedEntries(db: Db, feedId: string): Promise<void>
 }
 
 export async function forgetEntriesGoneSince(db: Db, time: number): Promise<void> {
-  await db.query(`DELETE FROM entries WHERE leftFeedAt < ? AND ${ITEM_ID} IS NULL`, [time])
+  await db.query(`DELETE FROM entries WHERE leftFeedAt < ? AND unstarredAt IS NULL AND ${ITEM_ID} IS NULL`, [time])
 }
 
 /** Whether most of what a feed lists are episodes. */

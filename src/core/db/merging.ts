@@ -7,6 +7,9 @@ import { type ItemState, STATE_COLUMNS } from './states'
 
 export type StoredState = ItemState & { id: string; kind: ItemKind }
 
+/** What an entry holds of the user's state while it has no item. */
+export type EntryState = Pick<Entry, 'guid' | 'awaitedState' | 'unstarredAt'>
+
 /** By item id. */
 export async function statesOf(db: Db, ids: string[]): Promise<Map<string, StoredState>> {
   const states = await db.query<StoredState>(`SELECT id, kind, ${STATE_COLUMNS.join()} FROM states WHERE id IN ${IDS}`, [ids])
@@ -24,11 +27,12 @@ export async function setStates(db: Db, states: (ItemState & { id: string })[]):
   db.announce('items', 'unread', 'played', 'positions')
 }
 
-export async function setAwaitedStates(db: Db, feedId: string, entries: Pick<Entry, 'guid' | 'awaitedState'>[]): Promise<void> {
+export async function setEntryStates(db: Db, feedId: string, entries: EntryState[]): Promise<void> {
   if (entries.length === 0) return
   await db.query(
-    `WITH wanted AS MATERIALIZED (SELECT value ->> 'guid' AS guid, value ->> 'awaitedState' AS state FROM json_each(?))
-     UPDATE entries SET awaitedState = state FROM wanted WHERE feedId = ? AND entries.guid = wanted.guid AND entries.guid IN (SELECT guid FROM wanted)`,
+    `WITH wanted AS MATERIALIZED (SELECT value ->> 'guid' AS guid, value FROM json_each(?))
+     UPDATE entries SET awaitedState = value ->> 'awaitedState', unstarredAt = value ->> 'unstarredAt'
+     FROM wanted WHERE feedId = ? AND entries.guid = wanted.guid AND entries.guid IN (SELECT guid FROM wanted)`,
     [entries, feedId]
   )
 }

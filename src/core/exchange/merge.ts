@@ -1,9 +1,9 @@
 import type { Db } from '@/src/core/db/database'
-import { type Entry, findEntries, insertEntries, type StoredEntry } from '@/src/core/db/entries'
+import { type Entry, findEntries, insertEntries, prunedState, type StoredEntry } from '@/src/core/db/entries'
 import { createIdSupply } from '@/src/core/db/itemIds'
 import { insertItems, type NewItem } from '@/src/core/db/items'
 import { isSameState, mergeStates, touchedFields } from '@/src/core/db/mergeState'
-import { appendToUpNext, findSavedLinks, setAwaitedStates, setStates, statesOf } from '@/src/core/db/merging'
+import { appendToUpNext, type EntryState, findSavedLinks, setEntryStates, setStates, statesOf } from '@/src/core/db/merging'
 import type { ItemState } from '@/src/core/db/states'
 import { kindOf } from '@/src/utils/kindOf'
 
@@ -31,10 +31,7 @@ export interface MergedItem {
   gainedStar: boolean
 }
 
-type Known = Pick<StoredEntry, 'guid' | 'itemId' | 'awaitedState'>
-
-/** What is known of a pruned item's state. */
-const PRUNED = { read: true }
+type Known = EntryState & Pick<StoredEntry, 'itemId'>
 
 /** The entry of each item: under its guid, or else the only one with its story and date, since guids can change. */
 async function entriesFor(db: Db, feedId: string, items: IncomingItem[]): Promise<(Known | undefined)[]> {
@@ -58,7 +55,7 @@ async function entriesFor(db: Db, feedId: string, items: IncomingItem[]): Promis
 
 async function savedLinksFor(db: Db, items: IncomingItem[]): Promise<(Known | undefined)[]> {
   const guids = items.map(({ guid }) => guid)
-  const links = new Map((await findSavedLinks(db, guids)).map((link) => [link.guid, { ...link, awaitedState: null }]))
+  const links = new Map((await findSavedLinks(db, guids)).map((link) => [link.guid, { ...link, awaitedState: null, unstarredAt: null }]))
   return guids.map((guid) => links.get(guid))
 }
 
@@ -84,29 +81,34 @@ export async function mergeItems(db: Db, feedId: string | null, incoming: Incomi
   const results = new Map<string, MergedItem>()
   const changed: (ItemState & { id: string })[] = []
   const added: (NewItem & { incomingGuid: string })[] = []
-  const awaited: Pick<Entry, 'guid' | 'awaitedState'>[] = []
+  const entryStates: EntryState[] = []
   const entries: Entry[] = []
 
   for (const [index, { guid, story, listedDate = null, content, pruned, isTreasured, ...item }] of items.entries()) {
     const entry = known[index]
     const own = entry?.itemId ? stored.get(entry.itemId) : undefined
     const isPrunedHere = !!entry && !own && !entry.awaitedState
-    const state = mergeStates(own ?? entry?.awaitedState ?? (isPrunedHere ? PRUNED : {}), pruned ? PRUNED : item.state)
+    const ownState = own ?? entry?.awaitedState ?? (entry ? prunedState(entry) : {})
+    const state = mergeStates(ownState, pruned ? { ...item.state, read: true } : item.state)
     if (own) {
       if (!isSameState(own, state)) changed.push({ ...state, id: own.id })
       results.set(guid, { id: own.id, isNew: false, gainedStar: state.starred && !own.starred })
-    } else if (!isPrunedHere || (content && (state.starred || isTreasured))) {
-      if (content) added.push({ ...content, ...state, guid: entry?.guid ?? guid, incomingGuid: guid })
-      const awaitedState = content || (pruned && !entry) ? null : touchedFields(state)
+    } else {
+      const isAdded = content && (!isPrunedHere || state.starred || isTreasured)
+      const staysPruned = !isAdded && (isPrunedHere || (pruned && !entry))
+      if (isAdded) added.push({ ...content, ...state, guid: entry?.guid ?? guid, incomingGuid: guid })
+      const awaitedState = isAdded || staysPruned ? null : touchedFields(state)
+      const unstarredAt = (staysPruned && !state.starred && state.starredAt) || null
       // Until the next fetch shows otherwise, an episode counts as still offered, which keeps pruning from it.
       const leftFeedAt = content && kindOf(content) === 'episode' ? null : now
-      if (entry) awaited.push({ guid: entry.guid, awaitedState })
-      else entries.push({ guid, story, publishedAt: listedDate, awaitedState, fingerprint: item.fingerprint ?? '', leftFeedAt })
+      if (entry) entryStates.push({ guid: entry.guid, awaitedState, unstarredAt })
+      else
+        entries.push({ guid, story, publishedAt: listedDate, awaitedState, unstarredAt, fingerprint: item.fingerprint ?? '', leftFeedAt })
     }
   }
 
   await setStates(db, changed)
-  if (feedId) await setAwaitedStates(db, feedId, awaited).then(() => insertEntries(db, feedId, entries))
+  if (feedId) await setEntryStates(db, feedId, entryStates).then(() => insertEntries(db, feedId, entries))
   const ids = await insertItems(db, feedId, added, createIdSupply(added.length), now)
   added.forEach(({ incomingGuid, starred = false }, index) =>
     results.set(incomingGuid, { id: ids[index], isNew: true, gainedStar: starred })

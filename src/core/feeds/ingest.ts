@@ -100,7 +100,13 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
 
   async function storeMatches(tx: Db, feed: Feed, matches: Match[], { supplyIds, dateFor, leftFeedAt }: Terms): Promise<AddedItem[]> {
     const replacedGuids = matches.flatMap(({ entry }) => entry?.guid ?? [])
-    const entries = matches.map(({ item, story }) => ({ ...item, story, leftFeedAt, awaitedState: null }))
+    const entries = matches.map(({ item, story, entry }) => ({
+      ...item,
+      story,
+      leftFeedAt,
+      awaitedState: null,
+      unstarredAt: entry?.unstarredAt ?? null
+    }))
     await deleteEntries(tx, feed.id, replacedGuids)
     await insertEntries(tx, feed.id, entries)
     if (feed.kind === 'article' && matches.some(({ item }) => kindOf(item) === 'episode'))

@@ -1,6 +1,6 @@
 import type { Db } from '@/src/core/db/database'
 import { findDuplicates } from '@/src/core/db/duplicates'
-import { deleteEntries, forgetPrunedEntries } from '@/src/core/db/entries'
+import { deleteEntries, forgetPrunedEntries, prunedState } from '@/src/core/db/entries'
 import { chosenOptions, type StoredFeed, updateFeeds } from '@/src/core/db/feeds'
 import { formerAddresses, rememberAddresses } from '@/src/core/db/formerAddresses'
 import { absorbFeed, changeKeys, entriesInUse, type EntryInUse, replaceItems } from '@/src/core/db/mergeFeeds'
@@ -56,8 +56,7 @@ function inOrderOfKeeping(twins: Twins): EntryInUse[] {
 async function joinItems(db: Db, pairs: EntryInUse[][]): Promise<void> {
   const ids = pairs.flat().flatMap(({ itemId }) => itemId ?? [])
   const stored = await statesOf(db, ids)
-  // An entry with neither an item nor a state was pruned, so it had been read.
-  const stateOf = ({ itemId, awaitedState }: EntryInUse): Partial<ItemState> => stored.get(itemId ?? '') ?? awaitedState ?? { read: true }
+  const stateOf = (entry: EntryInUse): Partial<ItemState> => stored.get(entry.itemId ?? '') ?? entry.awaitedState ?? prunedState(entry)
   const states = pairs.flatMap(([kept, dropped]) => {
     const [own, other] = [stateOf(kept), stateOf(dropped)]
     // A star may have been taken off only because the story stood twice in Starred.

@@ -3,6 +3,7 @@ import { is, parse } from 'valibot'
 import { isRicher } from '@/src/core/articles/teaser'
 import * as stored from '@/src/core/db/backups'
 import type { Db } from '@/src/core/db/database'
+import { prunedState } from '@/src/core/db/entries'
 import { listFolders } from '@/src/core/db/folders'
 import { formerAddresses } from '@/src/core/db/formerAddresses'
 import { highlightsOf } from '@/src/core/db/highlights'
@@ -57,7 +58,14 @@ async function wholeRecord({ db, files }: WriterParts, id: string, contents: Con
 function markRecord(entry: stored.MarkedEntry): format.BackupItem {
   const { id, guid, story, listedDate, awaitedState } = entry
   const state = id ? touchedFields(entry) : awaitedState
-  return parse(format.ItemSchema, { type: 'item', guid, story, listedDate, state: state ?? {}, pruned: state ? undefined : true })
+  return parse(format.ItemSchema, {
+    type: 'item',
+    guid,
+    story,
+    listedDate,
+    state: state ?? prunedState(entry),
+    pruned: state ? undefined : true
+  })
 }
 
 async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerator<format.BackupRecord[]> {
