@@ -55,13 +55,15 @@ test('a feed’s address changes only to one that works', async ({ app, dev, sit
   await expect(app.text(/^Refreshed/)).toBeVisible()
 })
 
-test('a different feed’s address shows a preview and asks what to do', async ({ app, dev, site }) => {
+test('a different feed’s address shows a preview and asks what to do', async ({ app, dev, page, site }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
   await dev.subscribeAt(site.serve('/old', feedOf('Lock Keeper', ['Gates'])))
   await app.chooseFor('Lock Keeper', 'Feed Settings')
   await app.button(/^Address/).tap()
   await app.field('Address').fill(site.serve('/other', feedOf('Gull Watch', ['Terns', 'Skuas']).replace(/<pubDate>.*?<\/pubDate>/g, '')))
   await app.button('Save').tap()
   await expect(app.overlay).toContainText(/A different feed\?.*Gull Watch.*Terns/)
+  await expect(app.button('Use this address')).toBeInViewport({ ratio: 1 })
   await app.choose('Subscribe')
   await app.button('Back').tap()
   await expect(app.button('Lock Keeper, 1 unread')).toBeVisible()

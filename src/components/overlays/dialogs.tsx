@@ -18,10 +18,17 @@ const SHARE_OF_WIDTH = 0.86
 const INSET = 24
 const TITLE_SIZE = { usual: 24, least: 16 }
 
+interface Answer {
+  label: string
+  onPress(): void
+  loading?: boolean
+}
+
 interface DialogProps {
   title: string
   message?: string
-  confirm?: { label: string; onPress(): void; loading?: boolean }
+  confirm?: Answer
+  alternative?: Answer
   /** A stray tap beside a form must not throw away what was typed. */
   isForm?: boolean
   scrollRef?: Ref<ScrollView>
@@ -29,7 +36,7 @@ interface DialogProps {
 }
 
 /** Show these with `showOverlay`. Paper's own Dialog gives its backdrop a name that cannot be translated. */
-export function Dialog({ title, message, confirm, isForm, scrollRef, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, confirm, alternative, isForm, scrollRef, children }: DialogProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { width, fontScale } = useWindowDimensions()
@@ -59,6 +66,7 @@ export function Dialog({ title, message, confirm, isForm, scrollRef, children }:
           </ScrollView>
           <View style={styles.buttons}>
             <Button label={t('common.cancel')} onPress={closeOverlay} />
+            {alternative && <Button {...alternative} />}
             {confirm && <Button {...confirm} />}
           </View>
         </View>

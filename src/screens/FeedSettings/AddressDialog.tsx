@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/src/components/controls/buttons'
 import { ADDRESS_INPUT, Field } from '@/src/components/controls/fields'
 import { FeedCard } from '@/src/components/FeedCard'
 import { Dialog } from '@/src/components/overlays/dialogs'
@@ -20,20 +19,16 @@ function DifferentFeed({ feed, preview, onDone }: { feed: Feed; preview: Preview
   const isBusy = subscribing.isRunning || changing.isRunning
   const error = subscribing.error ?? changing.error
   const subscribe = (): unknown => isBusy || subscribing.start({ folderId: feed.folderId }, onDone)
+  const changeAddress = (): unknown => isBusy || changing.start(preview, onDone)
   return (
     <Dialog
       isForm
       title={t('feedSettings.differentFeed')}
       message={t('feedSettings.differentFeedHint', { name: feed.title })}
+      alternative={{ label: t('feedSettings.useAddress'), onPress: changeAddress, loading: changing.isRunning }}
       confirm={{ label: t('add.subscribe'), onPress: subscribe, loading: subscribing.isRunning }}>
       <FeedCard preview={preview} />
       {!!error && <ProblemText error={error} />}
-      <Button
-        mode="outlined"
-        label={t('feedSettings.useAddress')}
-        loading={changing.isRunning}
-        onPress={() => isBusy || changing.start(preview, onDone)}
-      />
     </Dialog>
   )
 }
