@@ -98,7 +98,7 @@ export function createRuntime(device: Device): Runtime {
       await settings.load()
       return await createServices(device, settings, errorLog, recoveredShare.set)
     } catch (error) {
-      errorLog.record(error)
+      void errorLog.record(error)
       throw error
     }
   }

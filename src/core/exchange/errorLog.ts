@@ -17,7 +17,7 @@ const FRAME = /^\s+at (?:(?:async |new )?([\w$.<>]{1,80}) .*?|.*?)(:\d+:\d+)\)?$
 
 export interface ErrorLog {
   /** Never fails, and takes an error only once however often it is passed on. */
-  record(error: unknown): void
+  record(error: unknown): Promise<void>
   /** Hands the log to the user, under a heading. */
   exportAll(heading: string): Promise<void>
 }
@@ -58,12 +58,12 @@ export function createErrorLog({ documents, sharing, clock }: Pick<Device, 'docu
   }
 
   return {
-    record(error) {
+    async record(error) {
       if (error instanceof Object) {
         if (recorded.has(error)) return
         recorded.add(error)
       }
-      lock.runExclusive(() => add(error)).catch(() => {})
+      await lock.runExclusive(() => add(error)).catch(() => {})
     },
 
     async exportAll(heading) {
