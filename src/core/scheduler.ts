@@ -29,7 +29,7 @@ export interface Scheduler {
   refreshProgress: Refresher['progress']
   /** Fetches every feed of a scope now, whatever its backoff. */
   refresh(scope: FeedScope): Promise<void>
-  /** The same, for someone who is watching. Gives the reason if feeds could not be asked at all. */
+  /** The same, for someone who is watching. Gives the reason if feeds could not be asked at all, and without a network leaves them due. */
   refreshByHand(scope: FeedScope): Promise<Problem | null>
   refreshDue(): Promise<void>
   /** Keeps feeds fresh and downloads going for as long as the interface is mounted. */
@@ -59,6 +59,8 @@ export function createScheduler(parts: Parts): Scheduler {
   const { db, settings, refresher, notifications, queue, cache, cleanUp, packer, backups, clock, network, onScreen, background, report } =
     parts
   let hasInterface = false
+  /** The feeds of a refresh by hand that found no network. */
+  const owed = new Set<string>()
   let recovery: Promise<void> | undefined
 
   /** Tidies up after the last run of the app, which may have been killed. */
@@ -69,6 +71,7 @@ export function createScheduler(parts: Parts): Scheduler {
     const dueAt = (feed: Feed): number => nextFetchAt(feed, settings.get(), network.get())
     feeds.sort((one, other) => dueAt(one) - dueAt(other))
     await refresher.refresh(feeds, deadline)
+    if (network.get() !== 'offline') feeds.forEach(({ id }) => owed.delete(id))
     // A call that joined a longer refresh leaves the one notification to that.
     if (!refresher.progress.get()) await announce()
     // A page that fails is tried again at the next refresh, and the show's list gives the reason.
@@ -78,15 +81,19 @@ export function createScheduler(parts: Parts): Scheduler {
 
   async function refreshDue(deadline?: number): Promise<void> {
     const feeds = await listFeeds(db, { kind: 'all' })
-    const due = feeds.filter((feed) => isDue(feed, settings.get(), network.get(), clock.now()))
+    const due = feeds.filter((feed) => owed.has(feed.id) || isDue(feed, settings.get(), network.get(), clock.now()))
     await refreshFeeds(due, deadline)
     await packer.topUp()
   }
 
   async function refreshByHand(scope: FeedScope): Promise<Problem | null> {
     if (network.get() === 'offline') await network.check()
-    await refreshFeeds(await listFeeds(db, scope))
-    if (network.get() === 'offline') return { code: parts.systemNetwork.get() === 'offline' ? 'offline' : 'noInternet' }
+    const feeds = await listFeeds(db, scope)
+    await refreshFeeds(feeds)
+    if (network.get() === 'offline') {
+      feeds.forEach(({ id }) => owed.add(id))
+      return { code: parts.systemNetwork.get() === 'offline' ? 'offline' : 'noInternet' }
+    }
     const resting = (await listFeeds(db, scope)).find(({ restUntil }) => (restUntil ?? 0) > clock.now())
     return resting?.restUntil ? { code: 'askedToWait', value: resting.restUntil, origin: originOf(resting.url) } : null
   }

@@ -18,7 +18,6 @@ describe.each(['none', 'portal'])('on Wi-Fi whose internet is %s', (internet) =>
     await settle()
     web.internet = internet
     web.serve(FEED_URL, rss(stories('a')))
-    clock.jump(HOUR)
     for (let pull = 0; pull < 5; pull++) expect(await app.scheduler.refreshByHand(ALL)).toEqual({ code: 'noInternet' })
     web.internet = 'working'
   })
@@ -31,10 +30,13 @@ describe.each(['none', 'portal'])('on Wi-Fi whose internet is %s', (internet) =>
     ['another network is joined', () => (app.device.network.set('unknown'), app.device.network.set('wifi'))],
     ['the same one starts to work', () => clock.advance(15 * SECOND)],
     ['the user pulls again', async () => expect(await app.scheduler.refreshByHand(ALL)).toBeNull()]
-  ])('feeds refresh as soon as %s', async (_, event) => {
+  ])('feeds refresh once, due or not, as soon as %s', async (_, event) => {
     await event()
     await settle()
     expect(await app.titles()).toEqual(['Story a'])
+    takeRequests(app)
+    await clock.advance(2 * MINUTE)
+    expect(takeRequests(app)).toEqual([])
   })
 })
 
