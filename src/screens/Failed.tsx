@@ -49,7 +49,7 @@ export function RecoveringScreen({ share }: { share: number }): ReactNode {
   return (
     <View style={styles.screen}>
       <EmptyState icon="backup-restore" title={t('startup.restoring')}>
-        <Progress label={t('startup.restoring')} share={share} />
+        <Progress label={t('startup.restoring')} share={share || undefined} />
       </EmptyState>
     </View>
   )

@@ -1,5 +1,6 @@
 import { listFeeds } from '@/src/core/db/feeds'
 import { createRuntime } from '@/src/core/services'
+import { Failure } from '@/src/utils/failure'
 import { HOUR } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
@@ -97,6 +98,33 @@ test.each([
     { starred: false },
     { sourceName: 'Renamed', playPositionSec: 90, hasMedia: true }
   ])
+})
+
+test('Repair keeps, in their order, the unread and read items that their feed has dropped', async () => {
+  const html = `<p>${'Slack water. '.repeat(3000)}</p>`
+  const entries = Array.from({ length: 12 }, (_, index) => ({ guid: `note-${index}`, title: `Note ${index}`, html }))
+  await app.subscribe(entries, { url: at('notes.xml') })
+  await app.markRead('note-3')
+  await app.publish([article('latest')], { url: at('notes.xml') })
+  const listed = async () => (await app.items()).map(({ title, read }) => [title, read])
+  const before = await listed()
+  await app.db.query('CREATE TABLE ballast AS SELECT zeroblob(400000)')
+  damage(withoutLastPage)
+  await repair()
+  expect(await listed()).toEqual(before)
+  expect(await app.search('slack')).toHaveLength(12)
+  await fetchFeeds(app)
+  expect(await listed()).toEqual(before)
+})
+
+test('with no room for a copy of every item, Repair keeps what is held', async () => {
+  await app.subscribe([{ guid: 'long', title: 'Long', html: 'Slack water. '.repeat(10_000) }], { url: at('notes.xml') })
+  await app.library.setStarred(await app.ids('unread'), true)
+  const { append } = device.documents
+  device.documents.append = (path, bytes) => (bytes.length > 100_000 ? Promise.reject(new Failure('diskFull')) : append(path, bytes))
+  app.kill()
+  await repair()
+  expect([await app.item('unread'), await app.item('long')]).toMatchObject([{ starred: true }, undefined])
 })
 
 test('damage that shows only after the start is noticed', async () => {

@@ -11,7 +11,7 @@ import type { StoredFeed } from './feeds'
 import { CONTENT_COLUMNS, type NewItem } from './items'
 import { applyMutes } from './mutes'
 import { libraryBytes } from './space'
-import { queryNumber, queryOne } from './statements'
+import { IDS, queryNumber, queryOne } from './statements'
 import { type ItemState, STATE_COLUMNS } from './states'
 import { BODY_COLUMNS } from './texts'
 
@@ -27,6 +27,7 @@ export type MarkedEntry = Key & Pick<Entry, 'awaitedState' | 'unstarredAt'> & It
 export type WholeItem = NewItem & ItemState & { story: string | null; listedDate: number | null; upNextPosition: number | null }
 
 export interface DownloadedFile {
+  itemId: string
   priority: Priority
   role: FileRole
   url: string
@@ -43,12 +44,18 @@ export function mutesOf(db: Db, feedId: string | null): Promise<MutedPhrase[]> {
   return db.query('SELECT phrase, endsAt FROM mutes WHERE feedId IS ? ORDER BY id', [feedId])
 }
 
-/** The items that are held, however long ago they were begun. */
-export async function heldItemIds(db: Db, feedId: string | null, { orDownloaded = false }): Promise<string[]> {
-  const rows = await db.query<{ id: string }>(
-    `SELECT id FROM states WHERE feedId IS ? AND (${isHeld(0)} OR (? AND EXISTS (SELECT 1 FROM item_files WHERE itemId = id))) ORDER BY id DESC`,
-    [feedId, orDownloaded]
-  )
+// What was begun counts as held, however long ago that was.
+const WHOLE_ITEMS = {
+  held: isHeld(0),
+  heldOrDownloaded: `(${isHeld(0)} OR EXISTS (SELECT 1 FROM item_files WHERE itemId = id))`,
+  all: 'TRUE'
+}
+
+export type WholeItems = keyof typeof WHOLE_ITEMS
+
+/** Oldest first. */
+export async function wholeItemIds(db: Db, feedId: string | null, which: WholeItems): Promise<string[]> {
+  const rows = await db.query<{ id: string }>(`SELECT id FROM states WHERE feedId IS ? AND ${WHOLE_ITEMS[which]} ORDER BY id`, [feedId])
   return rows.map(({ id }) => id)
 }
 
@@ -63,8 +70,10 @@ export function wholeItem(db: Db, id: string): Promise<(WholeItem & { wasQueued:
   )
 }
 
-export function downloadedFiles(db: Db, itemId: string): Promise<DownloadedFile[]> {
-  return db.query('SELECT priority, role, url, path FROM item_files CROSS JOIN downloads USING (itemId) WHERE itemId = ?', [itemId])
+export function downloadedFiles(db: Db, itemIds: string[]): Promise<DownloadedFile[]> {
+  return db.query(`SELECT itemId, priority, role, url, path FROM item_files CROSS JOIN downloads USING (itemId) WHERE itemId IN ${IDS}`, [
+    itemIds
+  ])
 }
 
 /** Whether an item's downloaded text came from its page. */
@@ -109,7 +118,11 @@ export async function reserveFeedId(db: Db, id: string, url: string): Promise<vo
 }
 
 /** Call inside `changeDownloads`. */
-export async function attachStoredFile(db: Db, itemId: string, { role, url, path }: Omit<DownloadedFile, 'priority'>): Promise<void> {
+export async function attachStoredFile(
+  db: Db,
+  itemId: string,
+  { role, url, path }: Omit<DownloadedFile, 'itemId' | 'priority'>
+): Promise<void> {
   await db.query('INSERT OR IGNORE INTO item_files SELECT itemId, ?, ?, ? FROM downloads WHERE itemId = ?', [role, url, path, itemId])
 }
 

@@ -14,7 +14,7 @@ import { type Contents, writeBackup } from './write'
 
 // Android drops the whole backup of an app that holds over 25 MB.
 const MOST_BYTES_CARRIED = 20 * MEGABYTE
-const WITHOUT_TEXTS: Contents = { texts: false, pastMarks: false, onDevice: false }
+const WITHOUT_TEXTS: Contents = { whole: 'held', texts: false, pastMarks: false, onDevice: false }
 // After an import or a pack, a day would be too long to wait.
 const GROWTH_WORTH_A_BACKUP = 1.1
 

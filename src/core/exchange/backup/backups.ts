@@ -8,7 +8,7 @@ import { restoreBackup } from './restore'
 import { automaticBackupTime, openAutomatic } from './stored'
 import { type Contents, writeBackup } from './write'
 
-const FOR_ANY_DEVICE: Contents = { texts: true, pastMarks: true, onDevice: false }
+const FOR_ANY_DEVICE: Contents = { whole: 'held', texts: true, pastMarks: true, onDevice: false }
 
 type OnProgress = (share: number) => void
 

@@ -22,7 +22,7 @@ export interface DownloadParts extends Pick<Device, 'files' | 'clock'> {
 async function reclaimFiles({ db, files, clock }: DownloadParts, id: string, download: NonNullable<BackupItem['onDevice']>): Promise<void> {
   const sizes = await Promise.all(download.files.map(({ path }) => files.size(path)))
   const present = download.files.flatMap((file, index) => (sizes[index] === null ? [] : { ...file, bytes: sizes[index] }))
-  if (present.every(({ role }) => role === 'picture') || (await downloadedFiles(db, id)).length > 0) return
+  if (present.every(({ role }) => role === 'picture') || (await downloadedFiles(db, [id])).length > 0) return
   const page = download.isFromPage && present.find(({ role }) => role === 'text')
   const fullText = page && htmlToText(await files.readText(page.path))
   await changeDownloads(db, [id], async (tx) => {

@@ -4,9 +4,10 @@ import type { Device } from '@/src/types/device'
 import { problemOf } from '@/src/utils/failure'
 
 import { FOR_THIS_DEVICE, STORED, UNFINISHED, writeUnfinished } from './stored'
-import { writeBackup } from './write'
+import { type Contents, writeBackup } from './write'
 
 const REQUEST = 'local/repair-requested'
+const EVERYTHING: Contents = { ...FOR_THIS_DEVICE, whole: 'all', pastMarks: true }
 
 /** A repair replaces the database, so it is done at the next start, before anything uses that. */
 export async function requestRepair({ documents, restart }: Pick<Device, 'documents' | 'restart'>): Promise<void> {
@@ -14,14 +15,17 @@ export async function requestRepair({ documents, restart }: Pick<Device, 'docume
   await restart()
 }
 
-/** Backs up what can still be read, which is mostly newer than the automatic backup. */
+/** Backs up all that can still be read, which is more than the automatic backup holds, and newer. */
 async function rescue(device: Device, settings: SettingsService): Promise<void> {
   const connection = await device.openSql()
   // Only with this does SQLite read a file that is shorter than its header says.
   await connection.exec('PRAGMA writable_schema = ON')
   const damaged = await openDatabase(connection)
   const db: Db = { ...damaged, query: <Row>(...statement: Parameters<Db['query']>) => damaged.query<Row>(...statement).catch(() => []) }
-  await writeUnfinished(device.documents, writeBackup({ ...device, db, settings }, FOR_THIS_DEVICE))
+  const write = (contents: Contents): Promise<number> =>
+    writeUnfinished(device.documents, writeBackup({ ...device, db, settings }, contents))
+  // There may be no room for a second copy of a large library.
+  await write(EVERYTHING).catch(() => write(FOR_THIS_DEVICE))
   await device.documents.move(UNFINISHED, STORED.rescued)
 }
 

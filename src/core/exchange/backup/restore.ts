@@ -133,7 +133,8 @@ export function restoreBackup(parts: RestorerParts, file: PickedFile, { withSett
       const items: BackupItem[] = []
       for (const record of records) {
         if (record.type !== 'header' && !isOwn) record.onDevice = undefined
-        if (record.type === 'item') items.push(record)
+        // Items of one date keep their order when each step has its newest first, and later steps are newer.
+        if (record.type === 'item') items.unshift(record)
         else {
           await restoreItems(items.splice(0))
           await (record.type === 'feed' ? restoreFeed(record) : restoreHeader(record)).then(clock.yieldToScreen)

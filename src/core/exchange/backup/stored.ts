@@ -14,7 +14,7 @@ export const STORED = {
 
 export const UNFINISHED = 'local/unfinished.jsonl'
 
-export const FOR_THIS_DEVICE: Contents = { texts: true, pastMarks: false, onDevice: true }
+export const FOR_THIS_DEVICE: Contents = { whole: 'heldOrDownloaded', texts: true, pastMarks: false, onDevice: true }
 
 /** Writes a file under a name that nothing reads, and gives its size. */
 export async function writeUnfinished(documents: Files, texts: AsyncIterable<string>): Promise<number> {

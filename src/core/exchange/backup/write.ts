@@ -12,17 +12,23 @@ import { readNote } from '@/src/core/db/notes'
 import { storyOf } from '@/src/core/feeds/identity'
 import type { SettingsService } from '@/src/core/settings/settings'
 import type { Device } from '@/src/types/device'
+import type { Highlight } from '@/src/types/highlights'
+import { chunks } from '@/src/utils/chunks'
+import { groupBy } from '@/src/utils/groupBy'
 
 import * as format from './format'
 
 const CHARACTERS_PER_WRITE = 256 * 1024
+const ITEMS_PER_QUERY = 50
 
 export interface Contents {
-  /** The text of held items. */
+  /** The items that are written whole. Of the others there are only marks. */
+  whole: stored.WholeItems
+  /** The text of those items. */
   texts: boolean
   /** The marks of items that their feeds no longer list. They count only in a library that has those items too. */
   pastMarks: boolean
-  /** Where this device keeps logins and downloads, and every item that is downloaded. */
+  /** Where this device keeps logins and downloads. */
   onDevice: boolean
 }
 
@@ -31,13 +37,30 @@ export interface WriterParts extends Pick<Device, 'files' | 'clock'> {
   settings: SettingsService
 }
 
-async function wholeRecord({ db, files }: WriterParts, id: string, contents: Contents): Promise<format.BackupItem | null> {
+interface Attachments {
+  id: string
+  downloaded: stored.DownloadedFile[]
+  highlights: Highlight[]
+}
+
+/** Each item's files and highlights. Most have none, so these are looked up for many at once. */
+async function* attachmentsOf(db: Db, itemIds: string[]): AsyncGenerator<Attachments> {
+  for (const ids of chunks(itemIds, ITEMS_PER_QUERY)) {
+    const files = groupBy(await stored.downloadedFiles(db, ids), ({ itemId }) => itemId)
+    const highlights = groupBy(await highlightsOf(db, ids), ({ itemId }) => itemId)
+    for (const id of ids) yield { id, downloaded: files.get(id) ?? [], highlights: highlights.get(id) ?? [] }
+  }
+}
+
+async function wholeRecord(
+  { db, files }: WriterParts,
+  { id, downloaded, highlights }: Attachments,
+  contents: Contents
+): Promise<format.BackupItem | null> {
   const item = await stored.wholeItem(db, id)
   if (!item) return null
-  const downloaded = await stored.downloadedFiles(db, id)
   const textPath = downloaded.find(({ role }) => role === 'text')?.path
   const isFromPage = !!textPath && (await stored.hasFullText(db, id))
-  const highlights = await highlightsOf(db, [id])
   // The device has the downloaded text already, but the system's backup leaves that file behind.
   const needsCopy = contents.texts && (!contents.onDevice || item.starred || highlights.length > 0)
   // A file can have vanished, or be evicted while the backup is written.
@@ -85,10 +108,10 @@ async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerato
       yield [parse(format.FeedSchema, { ...feed, ...more, type: 'feed', folder, onDevice: contents.onDevice ? feed : undefined })]
     }
     const wholeIds = new Set<string | null>()
-    for (const id of await stored.heldItemIds(db, feed?.id ?? null, { orDownloaded: contents.onDevice })) {
-      const record = await wholeRecord(parts, id, contents)
+    for await (const item of attachmentsOf(db, await stored.wholeItemIds(db, feed?.id ?? null, contents.whole))) {
+      const record = await wholeRecord(parts, item, contents)
       if (!record) continue
-      wholeIds.add(id)
+      wholeIds.add(item.id)
       yield [record]
     }
     for (let after = feed && !feed.deleted ? '' : undefined; feed && after !== undefined;) {
