@@ -18,7 +18,7 @@ export function useNotificationTap(listener: () => void): void {
   useEffect(() => notifier.onOpen(() => onTap()), [notifier])
 }
 
-/** Gives the function that tells long work to wait while a finger is on the screen. */
-export function useNoticeTouch(): () => void {
+/** Gives a function to call on each touch and scroll, so that heavy work waits until the screen is still. */
+export function useNoticeGesture(): () => void {
   return useServices().gestures.notice
 }

@@ -1,26 +1,20 @@
-import { useState } from 'react'
-
 import { useServices } from '@/src/context/Services'
 import type { CheckedBackup } from '@/src/core/exchange/backup/backups'
 
+import { useAttempt } from './useAttempt'
 import { useStored } from './useStored'
-import { type Task, useTask } from './useTask'
-
-const PROGRESS_STEPS = 50
-
-type LongTask<Input, Result> = Task<Input, Result> & { share: number }
+import { type LongTask, useLongTask } from './useTask'
 
 /** If the work fails, a snackbar says why. */
-function useLongTask<Input, Result>(work: (input: Input, onProgress: (share: number) => void) => Promise<Result>): LongTask<Input, Result> {
-  const { errors } = useServices()
-  const [share, setShare] = useState(0)
-  const task = useTask((input: Input) => {
-    setShare(0)
-    const result = work(input, (exact) => setShare(Math.floor(exact * PROGRESS_STEPS) / PROGRESS_STEPS))
-    result.catch(errors.emit)
+function useReportedTask<Input, Result>(
+  work: (input: Input, onProgress: (share: number) => void) => Promise<Result>
+): LongTask<Input, Result> {
+  const attempt = useAttempt()
+  return useLongTask((input: Input, onProgress) => {
+    const result = work(input, onProgress)
+    attempt(result)
     return result
   })
-  return { ...task, share }
 }
 
 export function useExportOpml(): () => Promise<void> {
@@ -34,13 +28,13 @@ export function useExportBackup(): () => Promise<void> {
 /** Gives null when the user picks nothing. */
 export function usePickBackup(): LongTask<void, CheckedBackup | null> {
   const { backups } = useServices()
-  return useLongTask((_, onProgress) => backups.pick(onProgress))
+  return useReportedTask((_, onProgress) => backups.pick(onProgress))
 }
 
 /** Merges a backup, and then starts to fetch the new feeds. */
 export function useRestore(): LongTask<CheckedBackup | 'automatic', void> {
   const { backups, scheduler, errors } = useServices()
-  return useLongTask(async (backup, onProgress) => {
+  return useReportedTask(async (backup, onProgress) => {
     await (backup === 'automatic' ? backups.restoreAutomatic(onProgress) : backups.restore(backup, onProgress))
     scheduler.refreshDue().catch(errors.emit)
   })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '@/src/context/Services'
-import { getFeed, listFeeds, type StoredFeed, unreadCounts } from '@/src/core/db/feeds'
+import { getFeed, listFeeds, type StoredFeed } from '@/src/core/db/feeds'
 import { listFolders } from '@/src/core/db/folders'
 import type { FeedOptions } from '@/src/core/feeds/subscriptions'
 import { alphabetical } from '@/src/locales/collator'
@@ -21,16 +21,10 @@ function inOrder(feeds: Feed[], language: string): Feed[] {
   return feeds.sort((one, other) => (order.places.get(one.title) ?? 0) - (order.places.get(other.title) ?? 0))
 }
 
-/** Every subscribed feed, in alphabetical order. */
+/** Every subscribed feed, in alphabetical order. Their counts are not kept current: `useUnreadCounts` and `useShows` give those. */
 export function useFeeds(): Feed[] | undefined {
   const { language } = useTranslation().i18n
-  const feeds = useStored(['feeds', language], ['feeds'], async (db) => inOrder(await listFeeds(db), language))
-  // Counts change with every item that is read, and the rest of a feed seldom.
-  const counts = useStored(['unreadCounts'], ['unread', 'removals'], unreadCounts)
-  return feeds?.map((feed) => {
-    const unread = counts?.[feed.id] ?? feed.unread
-    return unread === feed.unread ? feed : { ...feed, unread }
-  })
+  return useStored(['feeds', language], ['feeds'], async (db) => inOrder(await listFeeds(db), language))
 }
 
 export function useFeed(id: string | null | undefined): StoredFeed | null | undefined {

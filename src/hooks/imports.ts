@@ -1,14 +1,10 @@
-import { useState } from 'react'
-
 import { useServices } from '@/src/context/Services'
 import { checkedFolderName } from '@/src/core/feeds/folders'
 import type { ImportChoice, ImportPreview, ImportSummary } from '@/src/types/imports'
 import type { SiteLogin } from '@/src/types/records'
 
 import { useAttempt } from './useAttempt'
-import { type Task, useTask } from './useTask'
-
-const PROGRESS_STEPS = 50
+import { type LongTask, type Task, useLongTask, useTask } from './useTask'
 
 /** Gives null when the user picks nothing. */
 export function usePickImportFile(): Task<void, ImportPreview | null> {
@@ -26,14 +22,12 @@ export function useFolderName(): (typed: string) => string {
 }
 
 /** Stores what was ticked, and then starts to fetch the new feeds. */
-export function useImport(): Task<ImportChoice, ImportSummary> & { share: number } {
+export function useImport(): LongTask<ImportChoice, ImportSummary> {
   const { imports, scheduler } = useServices()
   const attempt = useAttempt()
-  const [share, setShare] = useState(0)
-  const task = useTask(async (choice: ImportChoice) => {
-    const summary = await imports.add(choice, (exact) => setShare(Math.floor(exact * PROGRESS_STEPS) / PROGRESS_STEPS))
+  return useLongTask(async (choice: ImportChoice, onProgress) => {
+    const summary = await imports.add(choice, onProgress)
     attempt(scheduler.refreshDue())
     return summary
   })
-  return { ...task, share }
 }

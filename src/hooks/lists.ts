@@ -99,8 +99,3 @@ export function useLastListAtStart(open: (scope: FeedScope) => void): void {
     if (settings.get().opensLastList) readNote(db, 'lastList').then((key) => onRead(scopeOfKey(key)), errors.emit)
   }, [db, settings, errors])
 }
-
-/** Gives a function to call while a list scrolls, so that heavy work waits for it to rest. */
-export function useScrollNotice(): () => void {
-  return useServices().gestures.notice
-}

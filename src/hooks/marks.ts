@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
-import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { lastArrival } from '@/src/core/db/lists'
 import type { ListQuery } from '@/src/types/lists'
@@ -10,16 +9,16 @@ import type { Item } from '@/src/types/records'
 
 import { useAttempt } from './useAttempt'
 import { reloadLists } from './useItemList'
+import { useUndoNotice } from './useUndoNotice'
 
 /** Gives a function that waits for a change and reports it in a snackbar. Its Undo reaches whichever lists are open by then. */
 export function useOfferUndo(): (change: Promise<Marked>, describe: (count: number) => string) => Promise<void> {
-  const { t } = useTranslation()
   const client = useQueryClient()
-  const attempt = useAttempt()
+  const showUndoNotice = useUndoNotice()
   return async (change, describe) => {
     const startedAt = Date.now()
     const { count, undo } = await change
-    showNotice(describe(count), { label: t('common.undo'), onPress: () => attempt(undo().then(() => reloadLists(client, startedAt))) })
+    showUndoNotice(describe(count), () => undo().then(() => reloadLists(client, startedAt)))
   }
 }
 

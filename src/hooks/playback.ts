@@ -88,7 +88,7 @@ export function useSpeed(feedId: string | null): [number, (speed: number) => voi
   const { playback } = useServices()
   const attempt = useAttempt()
   const [{ speechSpeed }] = useSettings()
-  const show = useFeed(feedId ?? undefined)
+  const show = useFeed(feedId)
   return [feedId ? (show?.speed ?? 1) : speechSpeed, (speed) => attempt(playback.setSpeed(feedId, speed))]
 }
 

@@ -11,6 +11,7 @@ import { isAudible } from '@/src/utils/listening'
 import { useNowPlaying } from './playback'
 import { useAttempt } from './useAttempt'
 import { useStored } from './useStored'
+import { useUndoNotice } from './useUndoNotice'
 
 /** What waits to be played. The item in the player stays queued until it ends, but is listed only if it could not start. */
 export function useUpNext(): QueuedItem[] | undefined {
@@ -28,6 +29,8 @@ export function useHasNext(itemId: string): boolean {
 
 interface UpNextEditor {
   add(itemId: string, end: 'first' | 'last'): void
+  /** Puts items at the end, in the order given. */
+  addAll(itemIds: string[]): void
   /** Plays an episode and queues those that followed it. Offers Undo. */
   playFromHere(item: Item): void
   reorder(itemIds: string[]): void
@@ -39,20 +42,29 @@ export function useUpNextEditor(): UpNextEditor {
   const { t } = useTranslation()
   const { db, clock, playback } = useServices()
   const attempt = useAttempt()
+  const showUndoNotice = useUndoNotice()
+
+  async function add(itemIds: string[], end: 'first' | 'last'): Promise<void> {
+    await db.transaction(async (tx) => {
+      for (const id of itemIds) await addToUpNext(tx, id, end)
+    })
+    showNotice(t('upNext.added'))
+  }
 
   async function remove(itemIds: string[]): Promise<void> {
     const putBack = await takeFromUpNext(db, itemIds, clock.now())
-    showNotice(t('upNext.removed'), { label: t('common.undo'), onPress: () => attempt(putBack()) })
+    showUndoNotice(t('upNext.removed'), putBack)
   }
 
   async function playFromHere(item: Item): Promise<void> {
     const undo = await playback.playFromHere(item)
-    if (undo) showNotice(t('upNext.added'), { label: t('common.undo'), onPress: () => attempt(undo()) })
+    if (undo) showUndoNotice(t('upNext.added'), undo)
   }
 
   return {
     playFromHere: (item) => attempt(playFromHere(item)),
-    add: (itemId, end) => attempt(addToUpNext(db, itemId, end).then(() => showNotice(t('upNext.added')))),
+    add: (itemId, end) => attempt(add([itemId], end)),
+    addAll: (itemIds) => attempt(add(itemIds, 'last')),
     reorder: (itemIds) => attempt(orderUpNext(db, itemIds)),
     remove: (itemIds) => attempt(remove(itemIds))
   }

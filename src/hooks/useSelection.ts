@@ -1,10 +1,7 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { listIds, selectionFacts } from '@/src/core/db/lists'
-import { addToUpNext } from '@/src/core/db/upNext'
 import type { SelectionFacts } from '@/src/types/lists'
 
 import { useAttempt } from './useAttempt'
@@ -39,17 +36,4 @@ export function useSelection({ key, source, items = [], arrivedBy }: ItemListSta
 
 export function useSelectionFacts(ids: string[]): SelectionFacts | undefined {
   return useStored(['selection', ids], ['unread', 'removals'], (db) => selectionFacts(db, ids))
-}
-
-/** Gives a function that puts items at the end of Up next, in the order given. */
-export function useQueueAll(): (itemIds: string[]) => void {
-  const { t } = useTranslation()
-  const { db } = useServices()
-  const attempt = useAttempt()
-  return (itemIds) => {
-    const adding = db.transaction(async (tx) => {
-      for (const id of itemIds) await addToUpNext(tx, id, 'last')
-    })
-    attempt(adding.then(() => showNotice(t('upNext.added'))))
-  }
 }

@@ -1,5 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
+
+// Progress is rounded to this many steps, since each change renders the screen again.
+const PROGRESS_STEPS = 50
 
 export interface Task<Input, Result> {
   /** Does nothing while the work is under way. `onDone` is called only if the component is still there. */
@@ -27,4 +30,18 @@ export function useTask<Input, Result>(work: (input: Input) => Promise<Result>):
       mutate(input, { onSuccess: (result) => onDone?.(result) })
     }
   }
+}
+
+export type LongTask<Input, Result> = Task<Input, Result> & { share: number }
+
+/** A task that also tells how much of it is done, from 0 to 1. */
+export function useLongTask<Input, Result>(
+  work: (input: Input, onProgress: (share: number) => void) => Promise<Result>
+): LongTask<Input, Result> {
+  const [share, setShare] = useState(0)
+  const task = useTask((input: Input) => {
+    setShare(0)
+    return work(input, (exact) => setShare(Math.floor(exact * PROGRESS_STEPS) / PROGRESS_STEPS))
+  })
+  return { ...task, share }
 }

@@ -7,7 +7,7 @@ import { DownloadWatch } from '@/src/components/downloads/DownloadWatch'
 import { KeepAwake } from '@/src/components/KeepAwake'
 import { useDirection } from '@/src/context/Interface'
 import { closeOverlay, currentOverlay } from '@/src/context/overlays'
-import { useErrorNotices, useNoticeTouch, useNotificationTap } from '@/src/hooks/appEvents'
+import { useErrorNotices, useNoticeGesture, useNotificationTap } from '@/src/hooks/appEvents'
 import { useObserved } from '@/src/hooks/observed'
 import { useNowPlaying } from '@/src/hooks/playback'
 import { useGoHome } from '@/src/hooks/useGoHome'
@@ -17,7 +17,7 @@ import { ScreenStack } from './stacks'
 
 export function RootLayout(): ReactNode {
   const { colors, dark } = useTheme()
-  const noticeTouch = useNoticeTouch()
+  const noticeTouch = useNoticeGesture()
   const overlay = useObserved(currentOverlay)
   const isSpeaking = useNowPlaying((now) => !!now?.isSpoken && now.state === 'playing')
   const pathname = usePathname()

@@ -82,7 +82,7 @@ export function percentDecode(text: string): string {
   try {
     return decodeURIComponent(text)
   } catch {
-    // A bare % is part of the password.
+    // A bare % stands for itself.
     return text
   }
 }

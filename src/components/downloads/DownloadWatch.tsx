@@ -1,17 +1,12 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { KeepAwake } from '@/src/components/KeepAwake'
 import { ConfirmDialog } from '@/src/components/overlays/dialogs'
 import { currentOverlay, showNotice, showOverlay } from '@/src/context/overlays'
 import { useDownloadCommands, useOnNoRoom, useWaitReason } from '@/src/hooks/downloads'
 import { usePackStatus } from '@/src/hooks/pack'
 import { useAttempt } from '@/src/hooks/useAttempt'
-
-function ScreenAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  return null
-}
 
 /** Asks about downloads that do not fit, and keeps the screen on while packing, since a locked phone stops most transfers. */
 export function DownloadWatch(): ReactNode {
@@ -29,5 +24,5 @@ export function DownloadWatch(): ReactNode {
       showOverlay(<ConfirmDialog title={t('downloads.overLimit')} message={t('downloads.overLimitHint')} label={label} onConfirm={allow} />)
   })
 
-  return isPacking && (!reason || reason === 'retry') && <ScreenAwake />
+  return isPacking && (!reason || reason === 'retry') && <KeepAwake />
 }

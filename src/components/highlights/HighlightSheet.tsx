@@ -2,11 +2,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { showNotice, showOverlay } from '@/src/context/overlays'
+import { showOverlay } from '@/src/context/overlays'
 import { useHighlightCommands } from '@/src/hooks/highlights'
 import { useItem } from '@/src/hooks/items'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useShareText } from '@/src/hooks/sharing'
+import { useUndoNotice } from '@/src/hooks/useUndoNotice'
 import type { Highlight } from '@/src/types/highlights'
 
 import { Sheet, SheetActions } from '../overlays/Sheet'
@@ -21,10 +22,11 @@ export function HighlightSheet({ highlight }: { highlight: Highlight }): ReactNo
   const { remove } = useHighlightCommands()
   const { copy, share } = useShareText()
   const attempt = useAttempt()
+  const showUndoNotice = useUndoNotice()
 
   async function removeWithUndo(): Promise<void> {
     const { undo } = await remove(id)
-    showNotice(t('highlights.deleted'), { label: t('common.undo'), onPress: () => attempt(undo()) })
+    showUndoNotice(t('highlights.deleted'), undo)
   }
 
   return (

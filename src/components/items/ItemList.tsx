@@ -5,7 +5,7 @@ import { type RefreshControlProps, StyleSheet, View } from 'react-native'
 
 import { useFormat } from '@/src/context/Interface'
 import { showOverlay } from '@/src/context/overlays'
-import { useScrollNotice } from '@/src/hooks/lists'
+import { useNoticeGesture } from '@/src/hooks/appEvents'
 import { useMarkListed } from '@/src/hooks/notifications'
 import { useSettings } from '@/src/hooks/observed'
 import type { ItemListState } from '@/src/hooks/useItemList'
@@ -56,7 +56,7 @@ export function ItemList({ list, mark = 'read', empty, header, footer, isBusy, r
   const { t } = useTranslation()
   const [{ listLayout }] = useSettings()
   const selection = use(SelectionContext)
-  const noticeScroll = useScrollNotice()
+  const noticeScroll = useNoticeGesture()
   const view = useRef<FlashListRef<Line>>(null)
   const { source, items, error, loadMore } = list
   const lines = linesOf(items ?? [], source, useNow())

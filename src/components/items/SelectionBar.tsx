@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { useDownloadActions } from '@/src/components/downloads/useDownloadAction'
 import { useBulkMarks } from '@/src/hooks/marks'
 import { usePlayedMarks } from '@/src/hooks/shows'
-import { useQueueAll, useSelectionFacts } from '@/src/hooks/useSelection'
+import { useUpNextEditor } from '@/src/hooks/upNext'
+import { useSelectionFacts } from '@/src/hooks/useSelection'
 import type { RowMark } from '@/src/types/lists'
 
 import { type Filter, FilterBar } from './FilterBar'
@@ -15,7 +16,7 @@ export function SelectionBar({ ids, mark, onDone }: { ids: string[]; mark?: RowM
   const { setRead, setStarred } = useBulkMarks()
   const { setPlayed } = usePlayedMarks()
   const { download } = useDownloadActions(ids)
-  const queueAll = useQueueAll()
+  const { addAll } = useUpNextEditor()
   const facts = useSelectionFacts(ids)
   if (!facts) return <FilterBar filters={[]} />
 
@@ -26,7 +27,7 @@ export function SelectionBar({ ids, mark, onDone }: { ids: string[]; mark?: RowM
       : { label: t(hasUnread ? 'item.markRead' : 'item.markUnread'), onPress: () => setRead(ids, hasUnread) },
     { label: t(hasUnstarred ? 'item.star' : 'item.unstar'), onPress: () => setStarred(ids, hasUnstarred) },
     download,
-    ...(episodeIds.length > 0 ? [{ label: t('upNext.playLast'), onPress: () => queueAll(episodeIds) }] : [])
+    ...(episodeIds.length > 0 ? [{ label: t('upNext.playLast'), onPress: () => addAll(episodeIds) }] : [])
   ]
   const ending = ({ label, onPress }: Filter): Filter => ({
     label,

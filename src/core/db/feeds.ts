@@ -82,18 +82,8 @@ export function listFeeds(db: Db, scope?: FeedScope): Promise<Feed[]> {
   return db.query(`${SELECT_FEEDS} WHERE ${where}`, params)
 }
 
-/** By feed id. */
-export async function unreadCounts(db: Db): Promise<Partial<Record<string, number>>> {
-  const [{ counts }] = await db.query<{ counts: string }>('SELECT json_group_object(id, unread) AS counts FROM feeds')
-  return JSON.parse(counts)
-}
-
 export function notifyingFeedIds(db: Db): Promise<string[]> {
   return queryIds(db, 'SELECT id FROM feeds WHERE notify AND NOT deleted')
-}
-
-export function listStoredFeeds(db: Db): Promise<StoredFeed[]> {
-  return db.query(SELECT_FEEDS)
 }
 
 export function getFeed(db: Db, id: string | null): Promise<StoredFeed | null> {

@@ -3,7 +3,7 @@ import type { Problem } from '@/src/types/records'
 
 import type { Db } from './database'
 import { ITEM_FIELDS, ITEM_JOINS } from './items'
-import { IDS, queryNumber } from './statements'
+import { IDS, queryIds, queryNumber } from './statements'
 import { holdForUndo } from './states'
 
 export function listUpNext(db: Db): Promise<QueuedItem[]> {
@@ -91,6 +91,6 @@ async function moveFirst(db: Db, itemIds: string[]): Promise<void> {
   await orderUpNext(db, [...new Set([...itemIds, ...(await queuedIds(db))])])
 }
 
-async function queuedIds(db: Db): Promise<string[]> {
-  return (await db.query<{ itemId: string }>('SELECT itemId FROM up_next ORDER BY position')).map(({ itemId }) => itemId)
+function queuedIds(db: Db): Promise<string[]> {
+  return queryIds(db, 'SELECT itemId FROM up_next ORDER BY position')
 }

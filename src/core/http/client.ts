@@ -24,15 +24,7 @@ export { AskedToWait, Refusal, retryWithoutBlame } from './failures'
 export type { Validators } from './headers'
 export { requestFor } from './request'
 
-export const WRONG_CONTENT: ProblemCode[] = [
-  'notFeed',
-  'notOpml',
-  'noArticle',
-  'otherPage',
-  'lockedPage',
-  'wrongFileType',
-  'tooManyRedirects'
-]
+export const WRONG_CONTENT: ProblemCode[] = ['notFeed', 'noArticle', 'otherPage', 'lockedPage', 'wrongFileType', 'tooManyRedirects']
 
 export interface Reply extends RawDocument, Validators {
   notModified: boolean

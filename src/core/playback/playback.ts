@@ -231,8 +231,6 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     sleepTimer.set(null)
     audio.dismiss()
     await setOpenItem(db, 'player', null)
-    // A job may be waiting for the episode's room.
-    db.announce('downloads')
   }
 
   /** Puts an item back in the player, paused, unless something else has been started. */

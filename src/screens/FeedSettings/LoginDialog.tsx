@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { Dialog } from '@/src/components/overlays/dialogs'
 import { LoginForm } from '@/src/components/settings/LoginForm'
-import { showNotice, useCloseOwnOverlay } from '@/src/context/overlays'
+import { useCloseOwnOverlay } from '@/src/context/overlays'
 import { useReconnect } from '@/src/hooks/feedHealth'
 import { useFeedLogin, useLoginPrompt } from '@/src/hooks/logins'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { useUndoNotice } from '@/src/hooks/useUndoNotice'
 import type { Feed, SiteLogin } from '@/src/types/records'
 import { originOf } from '@/src/utils/address'
 
@@ -14,6 +15,7 @@ export function LoginDialog({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation()
   const close = useCloseOwnOverlay()
   const attempt = useAttempt()
+  const showUndoNotice = useUndoNotice()
   const { login: stored, remove } = useFeedLogin(feed)
   const [tried, setTried] = useState<SiteLogin>()
   const { start, isRunning, error } = useReconnect(feed)
@@ -27,7 +29,7 @@ export function LoginDialog({ feed }: { feed: Feed }): ReactNode {
   async function signOut(): Promise<void> {
     close()
     const undo = await remove()
-    showNotice(t('feedSettings.notSignedIn'), { label: t('common.undo'), onPress: () => attempt(undo()) })
+    showUndoNotice(t('feedSettings.notSignedIn'), undo)
   }
 
   if (stored === undefined || !question) return null

@@ -19,7 +19,7 @@ export function PlayerToolbar({ item, showNavBar }: ScrollHeaderProps & { item: 
   const { t } = useTranslation()
   const { id, feedId, link } = item
   const openLink = useOpenLink(id)
-  const show = useFeed(feedId ?? undefined)
+  const show = useFeed(feedId)
   const extra: Actions = [
     !!show?.isShow &&
       !show.deleted && {

@@ -1,6 +1,6 @@
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation'
 import { StatusBar } from 'expo-status-bar'
-import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { MD3DarkTheme, ThemeProvider, useTheme } from 'react-native-paper'
@@ -13,7 +13,7 @@ import { OutsideText } from '@/src/components/Text'
 import { closeOverlay, showOverlay } from '@/src/context/overlays'
 import { useViews } from '@/src/context/Services'
 import { useItem } from '@/src/hooks/items'
-import { useSettings } from '@/src/hooks/observed'
+import { useObserved, useSettings } from '@/src/hooks/observed'
 import { useItemPlaying } from '@/src/hooks/playback'
 import { useBackPress } from '@/src/hooks/useBackPress'
 import { layout } from '@/src/theme/layout'
@@ -48,7 +48,7 @@ function OverPicture({ children }: { children: ReactNode }): ReactNode {
 export function VideoFrame({ item, maxHeight }: { item: Playable; maxHeight: number }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const isElsewhere = useSyncExternalStore(isFullScreen.subscribe, isFullScreen.get)
+  const isElsewhere = useObserved(isFullScreen)
   return (
     <View style={[styles.frame, { maxWidth: (maxHeight * 16) / 9, backgroundColor: colors.scrim }]}>
       {!isElsewhere && <Screenful item={item} />}

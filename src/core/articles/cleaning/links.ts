@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it'
 
-import { pageKey, webAddress } from '@/src/utils/address'
+import { pageKey, percentDecode, webAddress } from '@/src/utils/address'
 
 import { element, elementsOf, type HtmlElement, type HtmlNode, tagSet, textOf } from '../tree'
 
@@ -13,7 +13,8 @@ let addresses: LinkifyIt | undefined
 export function linkResolver(article: HtmlNode[], baseUrl?: string): (nodes: HtmlNode[]) => void {
   const ids = new Set(elementsOf(article).map(({ attributes: { id } }) => id))
   // A link may name a place as it is written, or percent-encoded.
-  const isPlace = (fragment: string): boolean => /^#./.test(fragment) && (ids.has(fragment.slice(1)) || ids.has(decoded(fragment.slice(1))))
+  const isPlace = (fragment: string): boolean =>
+    /^#./.test(fragment) && (ids.has(fragment.slice(1)) || ids.has(percentDecode(fragment.slice(1))))
   const resolve = (href: string): string | undefined => {
     if (isPlace(href) || /^mailto:/i.test(href)) return href
     const address = webAddress(href, baseUrl)
@@ -55,12 +56,4 @@ function linked(text: string): HtmlNode[] {
     end = lastIndex
   }
   return [...parts, text.slice(end)]
-}
-
-function decoded(fragment: string): string {
-  try {
-    return decodeURIComponent(fragment)
-  } catch {
-    return fragment
-  }
 }

@@ -3,6 +3,7 @@ import { resolveLink } from '@/src/core/parsing/links'
 import { oneLine, shorten, wellFormed } from '@/src/core/parsing/text'
 import type { ImportFile, ListedEpisode, ListedFeed } from '@/src/types/imports'
 import { siteName, splitLogin, typedAddress } from '@/src/utils/address'
+import { LIMITS } from '@/src/utils/limits'
 import { SECOND } from '@/src/utils/time'
 
 export type YieldToScreen = () => Promise<void>
@@ -17,8 +18,6 @@ const TIME_FIELDS = 'timeadded savedat adddate actiontimestamp starred timestamp
 const READ_FLAGS = ['read', 'isread', 'isarchived', 'archived']
 const STATE_FIELDS = ['status', 'state', 'folder']
 
-const LONGEST_TEXT = 500
-const LONGEST_ADDRESS = 4000
 // As milliseconds this is 1973, and as seconds it is far in the future.
 const EARLIEST_TIME = 1e11
 
@@ -34,12 +33,12 @@ export function fieldsOf(entries: [string, unknown][]): Fields {
 /** One line of limited length. A title can repeat an address, so any login in it goes too. */
 export function textOf(value: unknown): string {
   const text = typeof value === 'string' || typeof value === 'number' ? String(value) : ''
-  return shorten(oneLine(wellFormed(text.slice(0, LONGEST_ADDRESS))).replace(/(?<=:\/\/)[^\s/]*@/g, ''), LONGEST_TEXT)
+  return shorten(oneLine(wellFormed(text.slice(0, LIMITS.addressLength))).replace(/(?<=:\/\/)[^\s/]*@/g, ''), LIMITS.titleLength)
 }
 
 /** A web address, less any login that it holds. */
 export function addressOf(value: unknown): string | null {
-  const address = typeof value === 'string' && value.length <= LONGEST_ADDRESS ? typedAddress(wellFormed(value)) : null
+  const address = typeof value === 'string' && value.length <= LIMITS.addressLength ? typedAddress(wellFormed(value)) : null
   return address?.includes('@') ? splitLogin(address).url : address
 }
 
