@@ -9,7 +9,7 @@ import { layout } from '@/src/theme/layout'
 import { Button } from './controls/buttons'
 import { Text } from './Text'
 
-/** A state of affairs that lasts, and what can be done about it. */
+/** A lasting message, such as a warning, with a button to act on it. */
 export function Callout({ icon, text, action, isError }: Notice & { icon: IconName; isError?: boolean }): ReactNode {
   const { colors } = useTheme()
   const tone = isError ? 'onErrorContainer' : 'onSecondaryContainer'

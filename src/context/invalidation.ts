@@ -11,8 +11,8 @@ declare module '@tanstack/react-query' {
   }
 }
 
-// Reloading shares the thread and the database with the work that causes it, so a slow reload is followed by a longer rest.
-const REST = { leastMs: 150, mostMs: 750, timesTheReload: 4 }
+// Reloading shares the thread and the database with the work that causes it, so a slow reload is followed by a longer pause.
+const PAUSE = { leastMs: 150, mostMs: 750, timesTheReload: 4 }
 
 /** Reloads the queries whose topics have changed: at once for a single change, and at a steady pace during a flood of them. */
 export function invalidateOnChange({ db, clock, onScreen }: Services, client: QueryClient): Unsubscribe {
@@ -28,8 +28,8 @@ export function invalidateOnChange({ db, clock, onScreen }: Services, client: Qu
     await Promise.allSettled(affected.map((query) => query.promise))
     const startedAt = clock.now()
     await client.invalidateQueries({ predicate })
-    const restMs = Math.min(Math.max((clock.now() - startedAt) * REST.timesTheReload, REST.leastMs), REST.mostMs)
-    await new Promise<void>((resolve) => clock.after(restMs, resolve))
+    const pauseMs = Math.min(Math.max((clock.now() - startedAt) * PAUSE.timesTheReload, PAUSE.leastMs), PAUSE.mostMs)
+    await new Promise<void>((resolve) => clock.after(pauseMs, resolve))
   })
 
   const subscriptions = [

@@ -94,8 +94,8 @@ export function createScheduler(parts: Parts): Scheduler {
       feeds.forEach(({ id }) => owed.add(id))
       return { code: parts.systemNetwork.get() === 'offline' ? 'offline' : 'noInternet' }
     }
-    const resting = (await listFeeds(db, scope)).find(({ restUntil }) => (restUntil ?? 0) > clock.now())
-    return resting?.restUntil ? { code: 'askedToWait', value: resting.restUntil, origin: originOf(resting.url) } : null
+    const waiting = (await listFeeds(db, scope)).find(({ restUntil }) => (restUntil ?? 0) > clock.now())
+    return waiting?.restUntil ? { code: 'askedToWait', value: waiting.restUntil, origin: originOf(waiting.url) } : null
   }
 
   function runInForeground(): Unsubscribe {
@@ -110,7 +110,7 @@ export function createScheduler(parts: Parts): Scheduler {
       void cleanUp.pruneIfDue().then(queue.wake, report).then(backups.saveIfDue)
     }
 
-    function welcomeBack(): void {
+    function resumeOnScreen(): void {
       if (!onScreen.get()) return
       queue.open()
       void network.check().catch(report).then(catchUp)
@@ -123,9 +123,9 @@ export function createScheduler(parts: Parts): Scheduler {
     }
 
     hasInterface = true
-    const subscriptions = [onScreen.subscribe(welcomeBack), network.subscribe(catchUp), settings.subscribe(schedule), notifications.watch()]
+    const subscriptions = [onScreen.subscribe(resumeOnScreen), network.subscribe(catchUp), settings.subscribe(schedule), notifications.watch()]
     schedule()
-    welcomeBack()
+    resumeOnScreen()
     void recover()
     upgradeItems(db, () => clock.yieldToScreen().then(() => hasInterface)).catch(report)
     return () => {

@@ -19,7 +19,7 @@ export function Page({ ref, html, label, backgroundColor, onMessage }: PageViewP
   useImperativeHandle(ref, () => ({ postMessage: (data) => view.current?.postMessage(data) }), [])
 
   // The script cancels taps on links. Before it has started, Android follows one if our refusal takes over 250 ms.
-  function comeBack({ url }: { url: string }): void {
+  function reloadIfLeft({ url }: { url: string }): void {
     if (url && !isOwnPage({ url })) reload()
   }
 
@@ -42,8 +42,8 @@ export function Page({ ref, html, label, backgroundColor, onMessage }: PageViewP
       originWhitelist={['*']}
       setSupportMultipleWindows={false}
       onShouldStartLoadWithRequest={isOwnPage}
-      onNavigationStateChange={comeBack}
-      onError={({ nativeEvent }) => comeBack(nativeEvent)}
+      onNavigationStateChange={reloadIfLeft}
+      onError={({ nativeEvent }) => reloadIfLeft(nativeEvent)}
       onContentProcessDidTerminate={reload}
       onRenderProcessGone={reload}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}

@@ -7,7 +7,7 @@ const FILE_NAMES = 8
 
 let written = 0
 
-/** How to hand a page to the web view: as it is, or through a file where its pictures make it too large for that. */
+/** How to hand a page to the web view: as it is, or through a file where it is too large for that. */
 export function pageSource(html: string): { html: string; uri?: undefined } | { uri: string } {
   if (html.length <= LONGEST_STRING) return { html }
   try {

@@ -20,7 +20,10 @@ export interface DownloadSection {
   downloads: kinds.DownloadSummary[]
 }
 
-type Commands = Pick<Downloads, 'request' | 'retry' | 'holdUp' | 'cancel' | 'remove' | 'allowNetwork' | 'allowOverLimit' | 'setPaused'>
+type Commands = Pick<
+  Downloads,
+  'request' | 'retry' | 'reasonToWait' | 'cancel' | 'remove' | 'allowNetwork' | 'allowOverLimit' | 'setPaused'
+>
 
 export function useDownloadCommands(): Commands & { itemsIn(group: kinds.DownloadGroup): Promise<string[]> } {
   const { db, downloads } = useServices()

@@ -56,9 +56,9 @@ export function useTextChoice(shown: ShownText, isCurrent = true): TextChoice {
 
   /** Under a text that looks whole the page says nothing, so there a snackbar tells the outcome. */
   async function loadFull(): Promise<void> {
-    const isUnspoken = status.kind === 'whole'
-    const result = await refetch({ cancelRefetch: false, throwOnError: isUnspoken })
-    if (isUnspoken && result.data?.isAllThereIs) throw new Failure('noArticle')
+    const needsSnackbar = status.kind === 'whole'
+    const result = await refetch({ cancelRefetch: false, throwOnError: needsSnackbar })
+    if (needsSnackbar && result.data?.isAllThereIs) throw new Failure('noArticle')
   }
 
   return {

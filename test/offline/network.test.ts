@@ -19,7 +19,7 @@ test.each([
   await app.connect(connection)
   expect(app.device.downloader.transfers.map(({ signal }) => signal.aborted)).toEqual([true])
   expect(await app.transferOf('one')).toMatchObject({ attempts: 0, error: null })
-  expect([app.downloads.waitingFor.get(), await app.downloads.holdUp()]).toEqual([reason, reason])
+  expect([app.downloads.waitingFor.get(), await app.downloads.reasonToWait()]).toEqual([reason, reason])
 
   app.offer([episode('one')])
   await app.connect('wifi')

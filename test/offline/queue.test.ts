@@ -92,7 +92,7 @@ test('pausing all stops the active job at no cost, and lasts through a restart',
   app.offer([episode('one')])
   app.scheduler.runInForeground()
   await settle()
-  expect([app.downloads.waitingFor.get(), await app.downloads.holdUp(), app.transfers()]).toEqual(['paused', 'paused', []])
+  expect([app.downloads.waitingFor.get(), await app.downloads.reasonToWait(), app.transfers()]).toEqual(['paused', 'paused', []])
 
   await app.downloads.setPaused(false).then(settle)
   expect(await app.inState('cached')).toEqual(['one'])

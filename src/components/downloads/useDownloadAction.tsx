@@ -28,7 +28,7 @@ export function useDownloadActions(itemIds: string[]): Record<'download' | 'retr
   const waitNotice = useWaitNotice(async () => itemIds)
 
   async function explainAnyWait(): Promise<void> {
-    const reason = await downloads.holdUp()
+    const reason = await downloads.reasonToWait()
     if (reason) showNotice(waitNotice(reason).text, waitNotice(reason).action)
   }
 

@@ -40,14 +40,14 @@ function QuietChip({ label, isOn, onPress }: Filter): ReactNode {
 /** The second line of a list's toolbar. */
 export function FilterBar({ filters, actions = [] }: { filters: Filter[]; actions?: Actions }): ReactNode {
   const { colors } = useTheme()
-  const isActing = filters.some(({ isOn }) => isOn === undefined)
+  const hasActionChips = filters.some(({ isOn }) => isOn === undefined)
   return (
     <View style={[layout.row, styles.bar, { borderColor: colors.outlineVariant }]}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.chips, isActing && styles.apart]}>
+        contentContainerStyle={[styles.chips, hasActionChips && styles.apart]}>
         {filters.map((filter, index) => (
           <QuietChip key={index} {...filter} />
         ))}

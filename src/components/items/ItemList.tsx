@@ -64,11 +64,11 @@ export function ItemList({ list, mark = 'read', empty, header, footer, isBusy, r
   useListPlace(view, list, lines)
   useMarkListed(list)
   // A mute can take every row that has been loaded.
-  const hasRunDry = items?.length === 0 && !!list.next
-  useEffect(() => void (hasRunDry && loadMore()), [hasRunDry, loadMore])
+  const needsNextPage = items?.length === 0 && !!list.next
+  useEffect(() => void (needsNextPage && loadMore()), [needsNextPage, loadMore])
 
   if (error) return <ErrorState problem={problemOf(error)} onRetry={list.restart} />
-  if (!items || hasRunDry || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
+  if (!items || needsNextPage || (items.length === 0 && list.isOutdated)) return <SkeletonRows />
 
   const look = {
     mark,

@@ -17,7 +17,7 @@ const WORDS_OFFERED = 8
 const WEEK = 7
 
 /** Short words in lower case are seldom what a story is about. */
-const isTelling = (word: string): boolean => word.length > 4 || word === word.toUpperCase() || word !== word.toLowerCase()
+const isLikelyTopic = (word: string): boolean => word.length > 4 || word === word.toUpperCase() || word !== word.toLowerCase()
 
 /** From an item it offers the words of the headline, and that item's feed first. */
 export function MuteDialog({ item }: { item?: Item }): ReactNode {
@@ -30,7 +30,7 @@ export function MuteDialog({ item }: { item?: Item }): ReactNode {
     mutationFn: () => mute({ ...request, phrase }),
     onSuccess: useCloseOwnOverlay()
   })
-  const words = [...new Set(item?.title.match(WORD))].filter(isTelling)
+  const words = [...new Set(item?.title.match(WORD))].filter(isLikelyTopic)
   const ownFirst = [...feeds].sort((one, other) => Number(other.id === item?.feedId) - Number(one.id === item?.feedId))
 
   function change(part: Partial<typeof request>): void {

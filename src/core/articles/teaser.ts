@@ -53,7 +53,7 @@ export function trailsOff(text: string): boolean {
   return ELLIPSIS.test(text)
 }
 
-export function paragraphsOf(nodes: HtmlNode[]): string[] {
+export function paragraphTextsOf(nodes: HtmlNode[]): string[] {
   return blocksOf(nodes).map(({ spans }) => textIn(spans))
 }
 

@@ -106,7 +106,7 @@ export async function checkTables(db: Database, between: () => Promise<void>): P
 }
 
 /** How many feeds, stars, highlights and downloads there are. */
-export function countBelongings(db: Db): Promise<number> {
+export function countUserData(db: Db): Promise<number> {
   const sources = ['feeds', 'states WHERE starred = 1', 'highlights', `downloads WHERE ${IS_DOWNLOADED}`]
   return queryNumber(db, `SELECT ${sources.map((source) => `(SELECT count(*) FROM ${source})`).join(' + ')}`)
 }

@@ -37,7 +37,7 @@ export async function loadMuteTest(db: Db): Promise<(item: Omit<Judged, 'id'>) =
   return ({ feedId, title, summary }) => mutesIn([title, summary]).some((mute) => mute.feedId === null || mute.feedId === feedId)
 }
 
-/** Gives the ids of the items that this has newly muted. */
+/** Checks items against the stored mutes, and gives the ids of those that are newly muted. */
 export async function judgeItems(db: Db, itemIds: string[]): Promise<string[]> {
   const isMuted = await loadMuteTest(db)
   const changed: Record<'muted' | 'unmuted', string[]> = { muted: [], unmuted: [] }
@@ -70,7 +70,7 @@ export async function applyMutes(db: Db, changedPhrases?: string[]): Promise<str
 }
 
 /** Those of some muted items whose downloads the app queued by itself, and have yet to arrive. */
-export function queuedUnasked(db: Db, itemIds: string[]): Promise<string[]> {
+export function queuedAutomatically(db: Db, itemIds: string[]): Promise<string[]> {
   return queryIds(
     db,
     `SELECT id FROM downloads CROSS JOIN states ON id = itemId

@@ -14,7 +14,7 @@ const DEFAULTS = {
   sorts: {} as Partial<Record<string, Sort>>,
   lastList: '',
   prunedAt: 0,
-  /** The last automatic backup, and how many belongings the library had then. */
+  /** The last automatic backup, and how many feeds, stars, highlights and downloads the library had then. */
   backup: null as { madeAt: number; count: number } | null,
   /** The device's clock when it was last read, and the time that it was taken to be. */
   clock: null as { shown: number; trusted: number } | null,

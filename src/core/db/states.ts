@@ -32,7 +32,7 @@ export function setMark(db: Db, itemIds: string[], mark: Mark, value: boolean, n
     const ids = await queryIds(tx, `SELECT id FROM states WHERE id IN ${IDS} AND ${mark} <> ?`, [itemIds, value])
     if (ids.length === 0) return ids
     await tx.query(`UPDATE states SET ${mark} = ?, ${mark}At = ?, changedAt = ? WHERE id IN ${IDS}`, [value, now, now, ids])
-    if (value && mark !== 'starred') await endLeaveToExceedLimit(tx, ids, mark === 'read' ? 'article' : 'episode')
+    if (value && mark !== 'starred') await clearOverLimitPermission(tx, ids, mark === 'read' ? 'article' : 'episode')
     tx.announce('items', 'unread')
     if (mark === 'played') tx.announce('played')
     return ids
@@ -40,7 +40,7 @@ export function setMark(db: Db, itemIds: string[], mark: Mark, value: boolean, n
 }
 
 /** A download that the user let past the cache limit is held only until it has been read or played. */
-async function endLeaveToExceedLimit(db: Db, itemIds: string[], kind: Item['kind']): Promise<void> {
+async function clearOverLimitPermission(db: Db, itemIds: string[], kind: Item['kind']): Promise<void> {
   await db.query(
     `UPDATE downloads SET anySize = 0 WHERE itemId IN ${IDS} AND anySize AND state <> 'queued' AND (SELECT kind FROM states WHERE id = itemId) = ?`,
     [itemIds, kind]
@@ -50,7 +50,7 @@ async function endLeaveToExceedLimit(db: Db, itemIds: string[], kind: Item['kind
 /** For places, and for marks that come with their own times. */
 export async function setItemState(db: Db, ids: string[], state: Partial<ItemState>): Promise<void> {
   await updateRows(db, 'states', ids, STATE_COLUMNS, state)
-  if (state.played) await endLeaveToExceedLimit(db, ids, 'episode')
+  if (state.played) await clearOverLimitPermission(db, ids, 'episode')
   if (state.played !== undefined) db.announce('played')
   if (state.read !== undefined || state.played !== undefined) db.announce('items', 'unread')
   else db.announce(state.leftOffAt === undefined ? 'items' : 'positions')
@@ -69,7 +69,7 @@ export function holdForUndo(db: Db, ids: string[], now: number): Promise<void> {
 /** Puts an item in History, and starts the days for which it is kept. */
 export async function recordOpened(db: Db, itemId: string, now: number): Promise<void> {
   await setItemState(db, [itemId], { openedAt: now })
-  await endLeaveToExceedLimit(db, [itemId], 'article')
+  await clearOverLimitPermission(db, [itemId], 'article')
 }
 
 /** Brings back to the present any time that was written while the clock was ahead. */

@@ -18,7 +18,7 @@ export const IS_PICTURE = "part IN ('picture', 'artwork')"
 export interface Conditions {
   /** Leave it out to count those that wait for a retry too. */
   now?: number
-  /** `allowed` is a network that may be used only by downloads which have the user's leave. */
+  /** `allowed` is a network that may be used only by downloads that the user has allowed on any network. */
   network: 'free' | 'allowed' | 'none'
   roomBytes?: number
   /** Neither these nor others for the same addresses may start. */
@@ -98,16 +98,16 @@ export function finishTransfer(db: Db, { id, itemId }: Transfer, record?: (db: D
   })
 }
 
-export interface Setback {
+export interface RetryState {
   failed: boolean
   attempts: number
   error: Problem | null
   retryAt: number
 }
 
-/** A picture's setback counts for every item that waits for it, and that of a site which is down for all that wait for the site. */
-export function recordSetback(db: Db, { id, part, url, origin }: Transfer, setback: Setback, isSiteDown: boolean): Promise<void> {
-  const { failed, attempts, error, retryAt } = setback
+/** A picture's failure counts for every item that waits for it, and that of a site which is down for all that wait for the site. */
+export function saveRetryState(db: Db, { id, part, url, origin }: Transfer, retry: RetryState, isSiteDown: boolean): Promise<void> {
+  const { failed, attempts, error, retryAt } = retry
   const own = part === 'picture' || part === 'artwork' ? [`url = ? AND ${IS_PICTURE}`, url] : ['id = ?', id]
   const [affected, key] = isSiteDown ? ['origin = ?', origin] : own
   return db.transaction(async (tx) =>

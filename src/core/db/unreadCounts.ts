@@ -7,7 +7,7 @@ import { queryIds } from './statements'
 const IS_VISIBLE = feedsIn({ kind: 'all' }).where
 
 /** For each list that can show a story twice, how many fewer rows it has for showing it once. */
-const surplusOf = (list: string): string =>
+const duplicateCorrection = (list: string): string =>
   `SELECT ${list}, (kind = 'article') * (1 - count(*)), (kind = 'episode') * (1 - count(*)) FROM repeated GROUP BY 1, storyKey`
 
 /** The unread rows of each feed and folder and of All items, by the keys of their scopes. Triggers keep the feeds' own counts. */
@@ -20,8 +20,8 @@ export async function countUnread(db: Db): Promise<UnreadCounts> {
        SELECT 'feed-' || id, unread - unreadEpisodes, unreadEpisodes FROM feeds WHERE deleted = 0
        UNION ALL SELECT 'folder-' || folderId, unread - unreadEpisodes, unreadEpisodes FROM feeds WHERE ${IS_VISIBLE}
        UNION ALL SELECT 'all', unread - unreadEpisodes, unreadEpisodes FROM feeds WHERE ${IS_VISIBLE}
-       UNION ALL ${surplusOf("'folder-' || folderId")}
-       UNION ALL ${surplusOf("'all'")})
+       UNION ALL ${duplicateCorrection("'folder-' || folderId")}
+       UNION ALL ${duplicateCorrection("'all'")})
      SELECT json_group_object(list, json_object('article', articles, 'episode', episodes)) AS counts
      FROM (SELECT list, sum(articles) AS articles, sum(episodes) AS episodes FROM parts WHERE list IS NOT NULL GROUP BY list)`
   )

@@ -34,7 +34,7 @@ export function createConnectivity({ network, systemSeesInternet, clock, onScree
     hasInternet = value
     cancelTimer()
     // Signing in at a portal changes nothing that the system reports.
-    if (!value) cancelTimer = clock.after(PROBE_EVERY, () => onScreen.get() && void findOut())
+    if (!value) cancelTimer = clock.after(PROBE_EVERY, () => onScreen.get() && void checkInternet())
     connection.set(value ? network.get() : 'offline')
   }
 
@@ -58,7 +58,7 @@ export function createConnectivity({ network, systemSeesInternet, clock, onScree
     return (await answers(first)) || (await Promise.all(others.map(answers))).includes(true)
   }
 
-  function findOut(failedHost?: string): Promise<boolean> {
+  function checkInternet(failedHost?: string): Promise<boolean> {
     const round: Promise<boolean> = (probing ??= reachesAnySite(failedHost).then((reached) => {
       if (probing !== round) return false
       probing = null
@@ -84,11 +84,11 @@ export function createConnectivity({ network, systemSeesInternet, clock, onScree
     subscribe: connection.subscribe,
     async check() {
       await network.check()
-      if (!hasInternet && network.get() !== 'offline') await findOut()
+      if (!hasInternet && network.get() !== 'offline') await checkInternet()
     },
     confirm(url) {
       if (!hasInternet && !LOCAL_HOST.test(hostOf(url))) startAfresh()
     },
-    reachesOthersThan: async (url) => connection.get() !== 'offline' && findOut(hostOf(url))
+    reachesOthersThan: async (url) => connection.get() !== 'offline' && checkInternet(hostOf(url))
   }
 }

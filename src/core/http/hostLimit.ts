@@ -11,9 +11,9 @@ export function createHostLimit(): HostLimit {
   const hosts = new Map<string, Semaphore>()
   return (url, work, onWait) => {
     const host = hostOf(url)
-    const turns = hosts.get(host) ?? new Semaphore(AT_ONCE)
-    hosts.set(host, turns)
-    if (turns.isLocked()) onWait?.()
-    return turns.runExclusive(work)
+    const slots = hosts.get(host) ?? new Semaphore(AT_ONCE)
+    hosts.set(host, slots)
+    if (slots.isLocked()) onWait?.()
+    return slots.runExclusive(work)
   }
 }

@@ -18,7 +18,7 @@ export interface TransferWatch {
 }
 
 /**
- * Runs a transfer until it ends, falls silent or is called off. The phone's own requests can stay pending for ever, even once aborted.
+ * Runs a transfer until it ends, falls silent or is cancelled. The phone's own requests can stay pending for ever, even once aborted.
  * One that breaks after the app was suspended, or after a change in `conditions`, fails as `interrupted`.
  */
 export async function watchTransfer<Result>(
@@ -31,7 +31,7 @@ export async function watchTransfer<Result>(
   const controller = new AbortController()
   let giveUp: TransferWatch['giveUp'] = () => {}
   const givenUp = new Promise<never>((_, reject) => (giveUp = reject))
-  const callOff = (): void => giveUp(new Failure('unreachable'))
+  const cancel = (): void => giveUp(new Failure('unreachable'))
 
   let wasInterrupted = false
   let heardAt = clock.now()
@@ -52,7 +52,7 @@ export async function watchTransfer<Result>(
   }
 
   const subscriptions = conditions.map((condition) => condition.subscribe(() => (wasInterrupted = true)))
-  outerSignal?.addEventListener('abort', callOff)
+  outerSignal?.addEventListener('abort', cancel)
   try {
     return await Promise.race([givenUp, transfer({ signal: controller.signal, heard, giveUp })])
   } catch (error) {
@@ -61,7 +61,7 @@ export async function watchTransfer<Result>(
   } finally {
     stopTimer()
     subscriptions.forEach((unsubscribe) => unsubscribe())
-    outerSignal?.removeEventListener('abort', callOff)
+    outerSignal?.removeEventListener('abort', cancel)
     controller.abort()
   }
 }

@@ -10,7 +10,7 @@ const isPlausibleStep = (ms: number): boolean => ms > -DAY && ms < 3 * DAY
 export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedClock> {
   let saved = await readNote(db, 'clock')
   let { shown, trusted } = saved ?? { shown: clock.now(), trusted: clock.now() }
-  let dissenter: { host: string; offset: number } | undefined
+  let disagreeingServer: { host: string; offset: number } | undefined
   let isUnproven = !saved
 
   function trustedNow(): number {
@@ -25,7 +25,7 @@ export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedC
     after: (ms, callback) => clock.after(ms, callback),
     yieldToScreen: () => clock.yieldToScreen(),
     trustedNow,
-    likeliestNow: () => (isUnproven && dissenter ? clock.now() + dissenter.offset : trustedNow()),
+    likeliestNow: () => (isUnproven && disagreeingServer ? clock.now() + disagreeingServer.offset : trustedNow()),
     now: () => Math.max(trustedNow(), shown),
 
     compareWith(url, time) {
@@ -37,8 +37,8 @@ export async function createCheckedClock(db: Db, clock: Clock): Promise<CheckedC
       if (trusted !== shown && isPlausibleStep(lag)) return void (trusted = Math.max(trusted, time))
       if (Math.abs(lag) < DAY) return
       // A server's clock can be wrong too, so it takes two to overrule the device.
-      if (dissenter && dissenter.host !== hostOf(url) && Math.abs(offset - dissenter.offset) < HOUR) trusted = time
-      dissenter = { host: hostOf(url), offset }
+      if (disagreeingServer && disagreeingServer.host !== hostOf(url) && Math.abs(offset - disagreeingServer.offset) < HOUR) trusted = time
+      disagreeingServer = { host: hostOf(url), offset }
     },
 
     async save() {

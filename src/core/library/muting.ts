@@ -1,6 +1,6 @@
 import type { Db } from '@/src/core/db/database'
 import { setCancelled } from '@/src/core/db/downloads'
-import { applyMutes, deleteMutes, insertMute, listMutes, queuedUnasked } from '@/src/core/db/mutes'
+import { applyMutes, deleteMutes, insertMute, listMutes, queuedAutomatically } from '@/src/core/db/mutes'
 import { tokensOf } from '@/src/core/db/searchTerms'
 import { oneLine, wellFormed } from '@/src/core/parsing/text'
 import type { Clock } from '@/src/types/device'
@@ -33,7 +33,7 @@ export function createMuting({ db, clock }: { db: Db; clock: Clock }): Muting {
 
       const phrases = added.map(({ phrase }) => phrase)
       const hiddenIds = await applyMutes(tx, phrases)
-      const stoppedIds = await queuedUnasked(tx, hiddenIds)
+      const stoppedIds = await queuedAutomatically(tx, hiddenIds)
       await setCancelled(tx, stoppedIds, clock.now())
       const undo = (): Promise<void> => replace(({ id }) => addedIds.includes(id), removed).then(() => setCancelled(db, stoppedIds, null))
       return { count: hiddenIds.length, undo }

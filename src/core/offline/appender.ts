@@ -5,7 +5,7 @@ const BYTES_PER_WRITE = 256 * 1024
 
 export interface Appender {
   append(bytes: Uint8Array): Promise<void>
-  /** Writes what is left. A request that was called off may still deliver bytes, which are dropped. */
+  /** Writes what is left. A request that was cancelled may still deliver bytes, which are dropped. */
   close(): Promise<void>
 }
 

@@ -18,7 +18,7 @@ export interface Downloads extends Pick<Queue, 'waitingFor' | 'progress' | 'acti
   /** Asks again for the parts that downloads lack. */
   retry(itemIds: string[]): Promise<void>
   /** What a new request would have to wait for. */
-  holdUp(): Promise<WaitReason | null>
+  reasonToWait(): Promise<WaitReason | null>
   /** Cancels what has yet to arrive, and keeps the rest. Gives the function that undoes it. */
   cancel(itemIds: string[]): Promise<() => Promise<void>>
   /** Deletes downloads, whole or not. */
@@ -54,7 +54,7 @@ export function createDownloads({ db, queue, cache, settings, network, clock }: 
     retry: async (itemIds) =>
       requestDownloads(db, itemIds, { priority: PRIORITY.manual, now: clock.now(), textOnlyIds: await withoutMedia(db, itemIds) }),
 
-    holdUp: async () => ((await readNote(db, 'downloadsPaused')) ? 'paused' : networkWait(network.get(), settings.get())),
+    reasonToWait: async () => ((await readNote(db, 'downloadsPaused')) ? 'paused' : networkWait(network.get(), settings.get())),
 
     async cancel(itemIds) {
       await setCancelled(db, itemIds, clock.now())

@@ -33,7 +33,7 @@ export interface Attempt {
   /** Sets room aside for all that this attempt adds. False when the cache limit does not allow it. */
   reserve(bytes: number): Promise<boolean>
   onProgress(progress: TransferProgress): void
-  /** Says by how much a failed attempt has shortened the next. */
+  /** Reports how many bytes a failed attempt added to the partial file. */
   onGain(bytes: number): void
   /** The system has taken the transfer over, and schedules it itself. */
   onHandedOver(): void

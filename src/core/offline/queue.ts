@@ -13,8 +13,8 @@ import { createEmitter, createStore } from '@/src/utils/observable'
 
 import type { Cache } from './cache'
 import type { FetchPart } from './parts'
+import { createRetries } from './retries'
 import { mustWait, networkWait, NoRoom } from './rules'
-import { createSetbacks } from './setbacks'
 import { AT_ONCE, hasSlot, PER_SITE, takenSlots } from './slots'
 
 const PROGRESS_EVERY_MS = 200
@@ -58,7 +58,7 @@ export function createQueue({ db, settings, cache, fetchPart, network, clock, re
   const waitingFor = createStore<WaitReason | null>(null)
   const progress = createStore<ReadonlyMap<string, TransferProgress>>(new Map())
   const noRoom = createEmitter<string[]>()
-  const setbacks = createSetbacks(db, clock)
+  const retries = createRetries(db, clock)
   const running = new Set<Running>()
   const toldOfNoRoom = new Set<string>()
   const reserving = new Mutex()
@@ -108,13 +108,13 @@ export function createQueue({ db, settings, cache, fetchPart, network, clock, re
           void advance()
         }
       })
-      setbacks.recordSuccess(transfer)
+      retries.recordSuccess(transfer)
     } catch (thrown) {
       const error = reasonToGiveUp ?? thrown
       // What the user or the network stopped stays queued at no cost.
       const wasStopped = (controller.signal.aborted && !reasonToGiveUp) || mustWait(currentWait(), own.transfer)
       if (error instanceof NoRoom) tellOfNoRoom([own.transfer])
-      else if (!wasStopped) await setbacks.recordFailure(transfer, error, gainedBytes)
+      else if (!wasStopped) await retries.recordFailure(transfer, error, gainedBytes)
       if (!wasStopped && !(error instanceof Failure || error instanceof NoRoom)) report(error)
     } finally {
       controller.abort()
@@ -138,7 +138,7 @@ export function createQueue({ db, settings, cache, fetchPart, network, clock, re
     for (const own of started) {
       const row = rows.find(({ id }) => id === own.transfer.id)
       own.transfer = row ?? own.transfer
-      // The system keeps to the terms on which it was handed a transfer.
+      // A transfer that the system runs has to start again when its permission for mobile data changes.
       const hasNewTerms = !own.takesSlot && own.allowsCellular !== allowsCellular(own.transfer)
       if (!row || hasNewTerms || mustWait(currentWait(), row)) own.controller.abort()
     }

@@ -1,5 +1,5 @@
 import { PAGE_REFUSALS } from '@/src/core/articles/story'
-import type { Setback } from '@/src/core/db/transfers'
+import type { RetryState } from '@/src/core/db/transfers'
 import type { Connection } from '@/src/types/device'
 import type { NetworkWait, Transfer } from '@/src/types/downloads'
 import type { Problem } from '@/src/types/records'
@@ -26,8 +26,8 @@ export function mustWait(wait: NetworkWait | null, { url, anyNetwork }: Transfer
   return url !== '' && (wait === 'offline' || (wait !== null && !anyNetwork))
 }
 
-/** An attempt that brought the end nearer is not counted, and the next follows at once. */
-export function afterFailure({ attempts }: Transfer, error: Problem, gainedBytes: number, now: number): Setback {
+/** An attempt that downloaded a fair part of the file is not counted, and the next follows at once. */
+export function afterFailure({ attempts }: Transfer, error: Problem, gainedBytes: number, now: number): RetryState {
   const isFinal = FINAL_PROBLEMS.includes(error.code)
   if (!isFinal && error.code !== 'trickle' && gainedBytes >= SMALLEST_GAIN) return { failed: false, attempts: 0, error: null, retryAt: 0 }
   const wait = isFinal ? undefined : RETRY_WAITS.at(attempts)

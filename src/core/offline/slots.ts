@@ -4,7 +4,7 @@ import type { Transfer } from '@/src/types/downloads'
 // The HTTP client sends a host two requests at once. One more is being prepared or stored meanwhile.
 export const PER_SITE = 3
 export const AT_ONCE = 60
-// Episodes are few and one to a site, so that the first are whole early and nothing small waits behind them.
+// Episodes are few and one to a site, so that the first finish early and nothing small waits behind them.
 const EPISODES_AT_ONCE = 3
 
 const isEpisode = ({ part }: Transfer): boolean => part === 'media'

@@ -8,7 +8,7 @@ import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 import type { Entry } from './entry'
 import { identify, type Identity } from './identify'
 import { toItem } from './item'
-import { baseOf, keysFor, type Namesakes } from './keys'
+import { baseOf, keysFor, type SameKeyEntries } from './keys'
 import { scanFeed, type ScannedHead } from './scan'
 import { shorten } from './text'
 import { hashIn } from './traits'
@@ -92,7 +92,7 @@ async function survey(document: RawDocument, options: Options): Promise<Survey> 
 }
 
 async function chooseKeys(changes: Change[], entries: Survey['entries'], options: Options): Promise<void> {
-  const groups = new Map<string, Namesakes & { changed: Change[] }>()
+  const groups = new Map<string, SameKeyEntries & { changed: Change[] }>()
   await inSteps(changes, options, (change) => {
     const group = groups.get(change.base)
     if (group) group.changed.push(change)

@@ -6,7 +6,7 @@ import { areDifferentStories, contentOf, fixedLinks, isEdit, isRedated } from '.
 import { compared, traitsIn, type Traits } from './traits'
 
 /** The entries that have one guid, or lack a guid and have one link. */
-export interface Namesakes {
+export interface SameKeyEntries {
   /** Those of this document that the last one had too. They keep their keys. */
   unchanged: KnownEntry[]
   changed: Identity[]
@@ -24,18 +24,18 @@ export function baseOf(key: string): string {
 }
 
 /** The key of each changed entry in turn, or null for one that repeats a story which the document already has. */
-export function keysFor(namesakes: Namesakes, isWholeFeed: boolean): Iterable<string | null> {
-  const { unchanged, changed, earlier } = namesakes
+export function keysFor(group: SameKeyEntries, isWholeFeed: boolean): Iterable<string | null> {
+  const { unchanged, changed, earlier } = group
   const { base } = changed[0]
   // A base that was shared stays so, or the last story to use it would pass for each one that follows.
   const wasShared = unchanged.concat(earlier).some(({ guid }) => guid !== base)
-  if (wasShared || (unchanged.length + changed.length > 1 && holdsSeveralStories(namesakes))) return sharedKeys(namesakes)
+  if (wasShared || (unchanged.length + changed.length > 1 && holdsSeveralStories(group))) return sharedKeys(group)
   if (unchanged.length > 0) return changed.map(() => null)
   if (earlier.length > 0 && replacesStory(changed[0], earlier[0], isWholeFeed)) return sharedKeys({ unchanged, changed, earlier: [] })
   return changed.map((_, index) => (index === 0 ? base : null))
 }
 
-function holdsSeveralStories({ unchanged, changed }: Namesakes): boolean {
+function holdsSeveralStories({ unchanged, changed }: SameKeyEntries): boolean {
   const first = traitsIn((unchanged[0] ?? changed[0]).fingerprint)
   return changed.some(({ standIn, fingerprint }) => {
     const other = traitsIn(fingerprint)
@@ -51,11 +51,11 @@ function replacesStory(entry: Identity, earlier: KnownEntry, isWholeFeed: boolea
 }
 
 /** A base that different stories use identifies nothing, so their traits decide. */
-function* sharedKeys(namesakes: Namesakes): Generator<string | null> {
-  const unchanged = compared(namesakes.unchanged)
-  // Of a story that database 1 had pruned, too little is known to tell it from its namesakes.
-  const earlier = compared(namesakes.earlier).filter(({ traits }) => traits.title)
-  const changed = compared(namesakes.changed)
+function* sharedKeys(group: SameKeyEntries): Generator<string | null> {
+  const unchanged = compared(group.unchanged)
+  // Of a story that database 1 had pruned, too little is known to tell it from others with the same key.
+  const earlier = compared(group.earlier).filter(({ traits }) => traits.title)
+  const changed = compared(group.changed)
   const fixed = new Set([changed, earlier].flatMap((entries) => fixedLinks([...unchanged, ...entries].map(({ traits }) => traits))))
   const takenKeys = new Set(unchanged.map(({ guid }) => guid))
   const takenNames = new Set(unchanged.flatMap(({ traits }) => [nameOf(traits), contentOf(traits)]))

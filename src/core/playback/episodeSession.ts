@@ -62,7 +62,7 @@ export function openEpisode(parts: EpisodeParts, track: Track, { onProgress, onF
     return file ?? streamSource(parts, item.id, signal)
   }
 
-  /** What is loaded stays until there is something to take its place, since it may still have sound in store. */
+  /** What is loaded stays until there is something to take its place, since it may still have sound buffered. */
   function connect(): void {
     attempt.abort()
     const { signal } = (attempt = new AbortController())
@@ -113,7 +113,7 @@ export function openEpisode(parts: EpisodeParts, track: Track, { onProgress, onF
   }
 
   function setState(next: typeof state): void {
-    // A stream that has dried up may never fail.
+    // A stream that has stalled may never report an error.
     if (state === 'playing' && next === 'waiting') preferFile().catch(report)
     state = next
   }

@@ -68,7 +68,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   let session: Session | null = null
   let lastHeard: Session | null = null
   /** Up next chose what is in the player, and nothing of it has been heard yet. */
-  let isOnTrial = false
+  let isAutoStarting = false
   let isPausedOnPurpose = false
 
   async function loadTrack(itemId: string, isSpoken?: boolean): Promise<Track | null> {
@@ -77,7 +77,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   }
 
   function noteHeard({ itemId, feedId, isSpoken }: NowPlaying): void {
-    isOnTrial = false
+    isAutoStarting = false
     upNext.noteHeard(itemId)
     // With its transcript stored, a search finds what was heard.
     if (session !== lastHeard && !isSpoken) extras.load({ id: itemId, feedId }, true).catch(report)
@@ -91,13 +91,13 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
     if (before.state === 'playing' && progress.state === 'playing' && progress.positionSec > before.positionSec) {
       noteHeard(before)
     }
-    if (progress.problem && (isOnTrial || progress.problem.code === 'needsScreen')) {
+    if (progress.problem && (isAutoStarting || progress.problem.code === 'needsScreen')) {
       const failed = session
-      isOnTrial = false
+      isAutoStarting = false
       upNext.passOver(before.itemId, progress.problem)
       react(async () => {
         // An episode that is being fetched is waited for. Going on could start a download for every entry.
-        const isOnItsWay = progress.problem?.code === 'downloadFirst' && !(await parts.downloads.holdUp())
+        const isOnItsWay = progress.problem?.code === 'downloadFirst' && !(await parts.downloads.reasonToWait())
         if (session === failed && !isPausedOnPurpose && !isOnItsWay) await playNext()
       })
     }
@@ -111,7 +111,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
   function openSession(track: Track): Session {
     const events = { onProgress, onFinish: () => react(() => finish(track, opened)) }
     const opened = track.script ? openSpeech(parts, track, track.script, events) : openEpisode(parts, track, events)
-    // The lock screen has no hold on the voice.
+    // The lock screen cannot control the voice, so its buttons are removed.
     if (track.script) audio.dismiss()
     return opened
   }
@@ -139,7 +139,7 @@ export async function createPlayback(parts: Parts): Promise<Playback> {
       now.show(wanted)
     }
     const startSec = fromSec ?? (isLongPause && !isAudible(now.get()) ? positionSec - REWIND_SEC : undefined)
-    isOnTrial = isChosenByUpNext
+    isAutoStarting = isChosenByUpNext
     session ??= openSession({ ...wanted, positionSec })
     if (startSec !== undefined) session.seek(startSec)
     session.play()

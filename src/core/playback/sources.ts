@@ -19,7 +19,7 @@ export interface SourceParts extends Pick<Device, 'files' | 'network' | 'onScree
   db: Db
   http: Http
   logins: Logins
-  downloads: { request(itemIds: string[]): Promise<void>; holdUp(): Promise<WaitReason | null> }
+  downloads: { request(itemIds: string[]): Promise<void>; reasonToWait(): Promise<WaitReason | null> }
 }
 
 /** The path of an item's downloaded text or episode, if the file is really there. One that has vanished is recorded as not downloaded. */
@@ -83,7 +83,7 @@ export async function streamSource(parts: SourceParts, itemId: string, signal: A
   const { item, url, login } = await enclosureOf(parts, itemId)
   const address = await openAddress(parts, url, login, signal)
   if (!address) {
-    if (!signal.aborted && !(await downloads.holdUp())) await downloads.request([itemId])
+    if (!signal.aborted && !(await downloads.reasonToWait())) await downloads.request([itemId])
     throw new Failure('downloadFirst')
   }
   const { url: uri, headers } = requestFor(address)

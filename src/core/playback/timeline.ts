@@ -5,7 +5,7 @@ const BEFORE_END_SEC = 30
 /** Playing moves the position by less than this between two statuses, and a skip by more. */
 const LONGEST_STEP_SEC = 10
 
-/** An episode's place and length. It decides what a player's word about either is worth. */
+/** An episode's place and length. It decides when to believe what a player reports of them. */
 export interface Timeline {
   get(): { positionSec: number; durationSec: number }
   seek(positionSec: number): void

@@ -30,7 +30,7 @@ export function createUpNext(parts: SourceParts & { report(error: unknown): void
   async function choose(afterId: string | undefined): ReturnType<UpNext['choose']> {
     const queued: Item[] = await listUpNext(db)
     const sequel = afterId && !tried.has(afterId) ? await sequelOf(db, afterId) : null
-    // A story does not go on past a part that is missing.
+    // A serial does not skip an episode that cannot play.
     const haltedSerials = new Set<string | null>()
     let problem: Problem | undefined
     for (const item of queued.concat(sequel ?? [])) {

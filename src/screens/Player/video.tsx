@@ -30,7 +30,7 @@ const HIDE_CONTROLS_AFTER = 4 * SECOND
 const isFullScreen = createStore(false)
 
 /** A still picture stands in until the video starts. */
-function Screenful({ item }: { item: Playable }): ReactNode {
+function VideoOrStill({ item }: { item: Playable }): ReactNode {
   const { Video } = useViews()
   const { title } = useItemFacts(item)
   const still = usePicture(item)
@@ -51,7 +51,7 @@ export function VideoFrame({ item, maxHeight }: { item: Playable; maxHeight: num
   const isElsewhere = useObserved(isFullScreen)
   return (
     <View style={[styles.frame, { maxWidth: (maxHeight * 16) / 9, backgroundColor: colors.scrim }]}>
-      {!isElsewhere && <Screenful item={item} />}
+      {!isElsewhere && <VideoOrStill item={item} />}
       <OverPicture>
         <IconAction
           icon="fullscreen"
@@ -93,7 +93,7 @@ function FullScreenVideo({ item: asOpened }: { item: Playable }): ReactNode {
   return (
     <View role="dialog" aria-modal aria-label={item.title} style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
       <StatusBar hidden />
-      <Screenful item={item} />
+      <VideoOrStill item={item} />
       <Pressable
         role="button"
         aria-label={t('player.controls')}

@@ -34,7 +34,7 @@ export interface DocumentProps {
 }
 
 /** Sends a message when the page has loaded, and again whenever it or its `cause` changes. */
-function useTold({ loads, send }: ReturnType<typeof usePageChannel>, message: MessageToPage, cause?: unknown): void {
+function useSendToPage({ loads, send }: ReturnType<typeof usePageChannel>, message: MessageToPage, cause?: unknown): void {
   const tell = useEffectEvent(() => send(message))
   const content = JSON.stringify([message, cause])
   useEffect(() => void (loads > 0 && tell()), [loads, content])
@@ -86,15 +86,15 @@ export function Document({ shown, isCurrent, insets, sidewaysBands, onScroll, on
   const spoken = sentence
     ? [{ id: 'spoken', paragraph: sentence.paragraph, quote: sentence.text, prefix: sentence.prefix, suffix: '' }]
     : []
-  useTold(channel, lookMessage)
-  useTold(channel, { type: 'offers', above, below })
-  useTold(channel, { type: 'marks', kind: 'highlight', marks: highlights ?? [] })
+  useSendToPage(channel, lookMessage)
+  useSendToPage(channel, { type: 'offers', above, below })
+  useSendToPage(channel, { type: 'marks', kind: 'highlight', marks: highlights ?? [] })
   const start = useEffectEvent(() => send({ type: 'start', place: place.get(), markId }))
   const canStart = !markId || !!highlights
   useEffect(() => void (loads > 0 && canStart && start()), [loads, canStart])
-  useTold(channel, { type: 'marks', kind: 'spoken', marks: isFull === hasFullText ? spoken : [] })
-  useTold(channel, { type: 'retryPictures' }, [useIsOffline(), missingPictures])
-  useTold(channel, { type: 'deselect' }, isCurrent)
+  useSendToPage(channel, { type: 'marks', kind: 'spoken', marks: isFull === hasFullText ? spoken : [] })
+  useSendToPage(channel, { type: 'retryPictures' }, [useIsOffline(), missingPictures])
+  useSendToPage(channel, { type: 'deselect' }, isCurrent)
   useEffect(() => {
     if (!isCurrent) return
     sidewaysBands.set(bands.current)

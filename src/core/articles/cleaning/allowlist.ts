@@ -34,7 +34,7 @@ const OPTIONS: sanitizeHtml.IOptions = {
   selfClosing: ['br', 'hr', 'img', 'wbr']
 }
 
-/** The one gate that outside markup passes on its way to the screen. */
+/** All outside markup passes through this allowlist on its way to the screen. */
 export function renderAllowed(nodes: HtmlNode[]): string {
   // An embedded picture can run to megabytes, so a number stands in for it meanwhile.
   const embedded: string[] = []

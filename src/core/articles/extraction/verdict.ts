@@ -4,7 +4,7 @@ import { htmlToText } from '@/src/core/parsing/text'
 import type { ExtractedPage } from '../extract'
 import { lengthInWords } from '../readingTime'
 import { LONGEST_CAPTION_WORDS, type Post, type PostShape } from '../shape'
-import { type Ending, endingOf, paragraphsOf, picturesOf, trailsOff } from '../teaser'
+import { type Ending, endingOf, paragraphTextsOf, picturesOf, trailsOff } from '../teaser'
 import { parseHtml } from '../tree'
 import { isSamePage } from './addresses'
 import { keywordsOf, phrasesOf, shareFound, wordsOf } from './overlap'
@@ -15,8 +15,8 @@ type Refusal = 'otherPage' | 'lockedPage' | 'noArticle'
 /** `fuller`: the page tells more of the story. `same`: the feed's text is all there is. */
 type Verdict = 'fuller' | 'same' | Refusal
 
-/** What the feed told of the story. */
-interface Told {
+/** The story as the feed gave it. */
+interface FeedVersion {
   title: string[]
   text: string[]
   summary: string[]
@@ -36,29 +36,31 @@ const NOTICE_WORDS = { line: 25, paragraph: 100, pitch: 300 }
 
 export function verdictOn(page: ExtractedPage, post: Post, kind: PostShape['kind'], askedUrl: string): Verdict {
   // The text of a link post is about its discussion, and says nothing of the story.
-  const told = toldBy(kind === 'link' ? { ...post, summary: '', contentHtml: null } : post)
-  const paragraphs = paragraphsOf(parseHtml(page.html))
+  const inFeed = feedVersionOf(kind === 'link' ? { ...post, summary: '', contentHtml: null } : post)
+  const paragraphs = paragraphTextsOf(parseHtml(page.html))
   const body = wordsOf(paragraphs.join(' '))
   const phrases = phrasesOf(body)
-  const repeatsPost = [told.text, told.summary].some((words) => shareFound(phrasesOf(words.slice(0, OPENING_WORDS)), phrases) > 0.5)
-  const showsPicture = [...page.imageUrls, page.imageUrl ?? ''].some((url) => told.pictureKeys.includes(pictureKey(url)))
-  const isPicturePost = told.pictureKeys.length > 0 && told.length <= LONGEST_CAPTION_WORDS && told.ending === 'closed'
-  if (!repeatsPost && !(isPicturePost && showsPicture) && !isOnSubject(page, body, told, askedUrl)) {
-    return page.hasGate && page.titles.some((title) => isTitle(title, told)) ? 'lockedPage' : 'otherPage'
+  const repeatsPost = [inFeed.text, inFeed.summary].some((words) => shareFound(phrasesOf(words.slice(0, OPENING_WORDS)), phrases) > 0.5)
+  const showsPicture = [...page.imageUrls, page.imageUrl ?? ''].some((url) => inFeed.pictureKeys.includes(pictureKey(url)))
+  const isPicturePost = inFeed.pictureKeys.length > 0 && inFeed.length <= LONGEST_CAPTION_WORDS && inFeed.ending === 'closed'
+  if (!repeatsPost && !(isPicturePost && showsPicture) && !isOnSubject(page, body, inFeed, askedUrl)) {
+    return page.hasGate && page.titles.some((title) => isTitle(title, inFeed)) ? 'lockedPage' : 'otherPage'
   }
 
-  if (isPicturePost && !repeatsPost && !isAbout(keywordsOf(told.title), body, 0.5)) return page.hasGate ? 'lockedPage' : 'same'
-  if (told.ending === 'closed' && isOneOfSeveralPosts(page, paragraphs, told)) return 'same'
-  const known = phrasesOf([...told.title, ...told.text])
+  if (isPicturePost && !repeatsPost && !isAbout(keywordsOf(inFeed.title), body, 0.5)) return page.hasGate ? 'lockedPage' : 'same'
+  if (inFeed.ending === 'closed' && isOneOfSeveralPosts(page, paragraphs, inFeed)) return 'same'
+  const known = phrasesOf([...inFeed.title, ...inFeed.text])
   const added = paragraphs.map(wordsOf).filter((words) => shareFound(phrasesOf(words), known) <= 0.5)
-  const addedLength = lengthInWords(paragraphs.join(' ')) - told.length
-  if (addedLength > leastToAdd(page, paragraphs, told, isAbout(told.keywords, added.flat(), 0.2))) return 'fuller'
+  const addedLength = lengthInWords(paragraphs.join(' ')) - inFeed.length
+  if (addedLength > leastToAdd(page, paragraphs, inFeed, isAbout(inFeed.keywords, added.flat(), 0.2))) return 'fuller'
 
-  const holdsPost = told.text.length > 0 && shareFound(told.text, [...body, ...told.title]) >= 0.8
-  const allowance = { closed: Math.max(STRAY_WORDS, told.length * 0.2), ellipsis: 0, cut: -Infinity, readOn: -Infinity }[told.ending]
+  const holdsPost = inFeed.text.length > 0 && shareFound(inFeed.text, [...body, ...inFeed.title]) >= 0.8
+  const allowance = { closed: Math.max(STRAY_WORDS, inFeed.length * 0.2), ellipsis: 0, cut: -Infinity, readOn: -Infinity }[inFeed.ending]
   if (page.hasGate) return 'lockedPage'
   if (!holdsPost || addedLength > allowance) return 'noArticle'
-  return page.imageUrls.length > told.pictureKeys.length && told.length > NOTICE_WORDS.paragraph / 2 && addedLength >= 0 ? 'fuller' : 'same'
+  return page.imageUrls.length > inFeed.pictureKeys.length && inFeed.length > NOTICE_WORDS.paragraph / 2 && addedLength >= 0
+    ? 'fuller'
+    : 'same'
 }
 
 /** With no title or summary to compare it with, a page is judged by its own signs. */
@@ -85,7 +87,7 @@ export function isWithheld(page: ExtractedPage): boolean {
   return page.hasGate && lengthInWords(htmlToText(page.html)) <= NOTICE_WORDS.paragraph
 }
 
-function toldBy({ title, summary, contentHtml, link, baseUrl }: Post): Told {
+function feedVersionOf({ title, summary, contentHtml, link, baseUrl }: Post): FeedVersion {
   const nodes = parseHtml(contentHtml ?? '')
   const text = htmlToText(contentHtml ?? '')
   return {
@@ -100,16 +102,16 @@ function toldBy({ title, summary, contentHtml, link, baseUrl }: Post): Told {
 }
 
 /** A summary may be written apart from its story, and a headline may change. The less a page shows of the title, the more its text must. */
-function isOnSubject(page: ExtractedPage, body: string[], told: Told, askedUrl: string): boolean {
-  const hasTitle = page.titles.some((title) => isTitle(title, told))
-  const hasHeadline = page.headings.some((heading) => isTitle(heading, told)) || (hasTitle && page.headings.length === 0)
-  const summaryKeywords = told.keywords.length - keywordsOf(told.title).length
-  if (hasHeadline) return summaryKeywords < FEWEST_SUMMARY_KEYWORDS || isAbout(told.keywords, body, 0.1)
-  if (hasTitle) return shareFound(told.keywords, keywordsOf(body)) >= 0.3
-  return isAbout(told.keywords, body, isSamePage(askedUrl, page.url) ? 0.6 : 0.8)
+function isOnSubject(page: ExtractedPage, body: string[], inFeed: FeedVersion, askedUrl: string): boolean {
+  const hasTitle = page.titles.some((title) => isTitle(title, inFeed))
+  const hasHeadline = page.headings.some((heading) => isTitle(heading, inFeed)) || (hasTitle && page.headings.length === 0)
+  const summaryKeywords = inFeed.keywords.length - keywordsOf(inFeed.title).length
+  if (hasHeadline) return summaryKeywords < FEWEST_SUMMARY_KEYWORDS || isAbout(inFeed.keywords, body, 0.1)
+  if (hasTitle) return shareFound(inFeed.keywords, keywordsOf(body)) >= 0.3
+  return isAbout(inFeed.keywords, body, isSamePage(askedUrl, page.url) ? 0.6 : 0.8)
 }
 
-function isTitle(text: string, { title }: Told): boolean {
+function isTitle(text: string, { title }: FeedVersion): boolean {
   const words = wordsOf(text)
   return shareFound(title, words) >= 0.7 || (words.length * 2 > title.length && shareFound(words, title) === 1)
 }
@@ -119,16 +121,16 @@ function isAbout(keywords: string[], words: string[], leastShare: number): boole
 }
 
 /** How many words a page must add before they can be taken for the story, and not for a notice under the teaser. */
-function leastToAdd(page: ExtractedPage, paragraphs: string[], told: Told, staysOnSubject: boolean): number {
+function leastToAdd(page: ExtractedPage, paragraphs: string[], inFeed: FeedVersion, staysOnSubject: boolean): number {
   if (isPartial(page, lengthInWords(paragraphs.join(' ')))) return Infinity
-  if (page.hasGate) return staysOnSubject || told.keywords.length < FEWEST_TELLING_KEYWORDS ? NOTICE_WORDS.pitch : Infinity
-  const toldPhrases = phrasesOf(told.text)
-  const lastTold = paragraphs.findLast((text) => shareFound(phrasesOf(wordsOf(text)).slice(0, 3), toldPhrases) === 1) ?? ''
+  if (page.hasGate) return staysOnSubject || inFeed.keywords.length < FEWEST_TELLING_KEYWORDS ? NOTICE_WORDS.pitch : Infinity
+  const feedPhrases = phrasesOf(inFeed.text)
+  const lastInFeed = paragraphs.findLast((text) => shareFound(phrasesOf(wordsOf(text)).slice(0, 3), feedPhrases) === 1) ?? ''
   const fadesOut = paragraphs.slice(-2).some((text) => trailsOff(text) && lengthInWords(text) > LONGEST_CAPTION_WORDS)
-  if (fadesOut || trailsOff(lastTold)) return NOTICE_WORDS.pitch
-  const goesOn = told.ending !== 'closed' && lastTold && shareFound(phrasesOf(wordsOf(lastTold)).slice(-1), toldPhrases) === 0
-  if (goesOn && !/…|\.\.\./.test(lastTold)) return 0
-  return Math.max(told.length * 0.1, staysOnSubject ? NOTICE_WORDS.line : NOTICE_WORDS.paragraph)
+  if (fadesOut || trailsOff(lastInFeed)) return NOTICE_WORDS.pitch
+  const goesOn = inFeed.ending !== 'closed' && lastInFeed && shareFound(phrasesOf(wordsOf(lastInFeed)).slice(-1), feedPhrases) === 0
+  if (goesOn && !/…|\.\.\./.test(lastInFeed)) return 0
+  return Math.max(inFeed.length * 0.1, staysOnSubject ? NOTICE_WORDS.line : NOTICE_WORDS.paragraph)
 }
 
 /** A page for subscribers may show a long beginning, and say how long the whole is. */
@@ -137,10 +139,10 @@ function isPartial({ hasGate, wordCount }: ExtractedPage, length: number): boole
 }
 
 /** On a page of news or release notes, the post runs from its own heading to the next. */
-function isOneOfSeveralPosts({ title, titles, headings }: ExtractedPage, paragraphs: string[], told: Told): boolean {
-  if (told.length === 0 || [title, ...titles].some((text) => isTitle(text, told))) return false
-  const start = paragraphs.findIndex((text) => wordsOf(text).join() === told.title.join())
+function isOneOfSeveralPosts({ title, titles, headings }: ExtractedPage, paragraphs: string[], inFeed: FeedVersion): boolean {
+  if (inFeed.length === 0 || [title, ...titles].some((text) => isTitle(text, inFeed))) return false
+  const start = paragraphs.findIndex((text) => wordsOf(text).join() === inFeed.title.join())
   const end = paragraphs.findIndex((text, index) => index > start && headings.includes(text))
   const section = wordsOf(paragraphs.slice(start + 1, end < 0 ? undefined : end).join(' '))
-  return start >= 0 && Math.min(shareFound(section, told.text), shareFound(told.text, section)) >= 0.8
+  return start >= 0 && Math.min(shareFound(section, inFeed.text), shareFound(inFeed.text, section)) >= 0.8
 }

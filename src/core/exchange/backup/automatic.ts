@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex'
 
-import { checkTables, countBelongings } from '@/src/core/db/backups'
+import { checkTables, countUserData } from '@/src/core/db/backups'
 import type { Database } from '@/src/core/db/database'
 import { readNote, writeNote } from '@/src/core/db/notes'
 import type { Files } from '@/src/types/device'
@@ -52,7 +52,7 @@ export function createAutomaticBackup(parts: AutomaticParts): AutomaticBackup {
   }
 
   async function saveIfDue(): Promise<void> {
-    const [now, last, count] = [clock.now(), await readNote(db, 'backup'), await countBelongings(db)]
+    const [now, last, count] = [clock.now(), await readNote(db, 'backup'), await countUserData(db)]
     const isDue = count > (last?.count ?? 0) * GROWTH_WORTH_A_BACKUP || (!!last && Math.abs(now - last.madeAt) >= DAY)
     if (!isDue || Math.abs(now - failedAt) < HOUR) return
     await checkTables(db, clock.yieldToScreen)
