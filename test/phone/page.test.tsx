@@ -54,3 +54,18 @@ test('only a page too large for a string is loaded from a file, and only that on
   expect(mockFiles.get(source.uri)).toHaveLength(5_000_000)
   expect([allowFileAccess, onShouldStartLoadWithRequest({ url: source.uri })]).toEqual([true, true])
 })
+
+test('on a full disk a large page is still offered as a string', () => {
+  jest.spyOn(mockFiles, 'set').mockImplementationOnce(() => {
+    throw new Error('write failed: ENOSPC (No space left on device)')
+  })
+  const { source, allowFileAccess } = render(<Page html={'x'.repeat(5_000_000)} />).UNSAFE_getByType(WebView).props
+  expect([source.html.length, allowFileAccess]).toEqual([5_000_000, false])
+})
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('the page loads again in a new view after %s', (event) => {
+  const view = render(<Page html="<p>Text</p>" />).UNSAFE_getByType(WebView)
+  act(() => view.props[event]())
+  const next = screen.UNSAFE_getByType(WebView)
+  expect([next === view, next.props.source]).toEqual([false, { html: '<p>Text</p>' }])
+})

@@ -6,7 +6,7 @@ import { antennaPod, readFile } from '../import/helpers'
 const mockOpened = []
 
 // The native half, as its Swift and Kotlin answer: a damaged file opens, and fails at its first statement.
-jest.mock('expo', () => {
+jest.mock('@/node_modules/expo-sqlite/build/ExpoSQLite', () => {
   class NativeDatabase {
     constructor(path, options, bytes) {
       this.opening = jest.requireActual('@/dev/inspect/sqlFile').openSqlFile(bytes)
@@ -27,12 +27,9 @@ jest.mock('expo', () => {
     getColumnNamesAsync = async () => Object.keys(this.rows[0] ?? {})
     async finalizeAsync() {}
   }
-  return { requireNativeModule: () => ({ NativeDatabase, NativeStatement }) }
+  return { NativeDatabase, NativeStatement }
 })
 jest.mock('expo/devtools', () => ({}))
-jest.mock('expo-asset', () => ({}))
-// Babel compiles the import from react-native to this path.
-jest.mock('react-native-web/dist/exports/Platform', () => ({}))
 
 const read = (bytes) => readImportFile({ bytes }, { openSqlFile, yieldToScreen: async () => {} })
 const CLOSED_SAFELY = {
