@@ -8,7 +8,8 @@ import { I18nextProvider } from 'react-i18next'
 import { InterfaceProvider } from '@/src/context/Interface'
 import { showNotice } from '@/src/context/overlays'
 import { RuntimeContext } from '@/src/context/Runtime'
-import { ServicesProvider, type Views } from '@/src/context/Services'
+import { ServicesProvider } from '@/src/context/Services'
+import { type Views, ViewsContext } from '@/src/context/Views'
 import { useObserved } from '@/src/hooks/observed'
 import { i18n } from '@/src/locales/i18n'
 import { RecoveringScreen, StartupFailedScreen } from '@/src/screens/Failed'
@@ -37,8 +38,10 @@ function Started({ services, views }: { services: Services; views: Views }): Rea
   if (isDamaged && !isRepairPutOff)
     return <StartupFailedScreen error={new Failure('damagedDatabase')} retry={async () => setRepairPutOff(true)} />
   return (
-    <ServicesProvider services={services} views={views}>
-      <ExpoRoot context={routes} />
+    <ServicesProvider services={services}>
+      <ViewsContext value={views}>
+        <ExpoRoot context={routes} />
+      </ViewsContext>
     </ServicesProvider>
   )
 }
