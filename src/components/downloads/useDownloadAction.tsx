@@ -5,6 +5,7 @@ import { ConfirmDialog } from '@/src/components/overlays/dialogs'
 import { showNotice, showOverlay } from '@/src/context/overlays'
 import { useDownloadCommands } from '@/src/hooks/downloads'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { useUndoNotice } from '@/src/hooks/useUndoNotice'
 import type { CachedState } from '@/src/types/downloads'
 import type { Item } from '@/src/types/records'
 
@@ -13,10 +14,10 @@ import { useWaitNotice } from './QueueWait'
 export function useCancelWithUndo(): (itemIds: string[]) => Promise<void> {
   const { t } = useTranslation()
   const { cancel } = useDownloadCommands()
-  const attempt = useAttempt()
+  const showUndoNotice = useUndoNotice()
   return async (itemIds) => {
     const undo = await cancel(itemIds)
-    showNotice(t('downloads.cancelled'), { label: t('common.undo'), onPress: () => attempt(undo()) })
+    showUndoNotice(t('downloads.cancelled'), undo)
   }
 }
 

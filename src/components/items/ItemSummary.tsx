@@ -39,8 +39,8 @@ export function useRowLabel(item: Item, { dating, mark }: Omit<RowLook, 'isOwnFe
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item[dating], useNow())
   const download = item.cachedState !== 'none' && t(`downloads.state.${DOWNLOAD_BADGES[item.cachedState].state}`)
-  const standing = !item[mark] && t(mark === 'read' ? 'item.unread' : 'podcasts.unplayedOnly')
-  return [title, item.sourceName, numbering, age, standing, item.starred && t('item.starred'), download].filter(Boolean).join(', ')
+  const status = !item[mark] && t(mark === 'read' ? 'item.unread' : 'podcasts.unplayedOnly')
+  return [title, item.sourceName, numbering, age, status, item.starred && t('item.starred'), download].filter(Boolean).join(', ')
 }
 
 function Highlighted({ before, match, after }: Excerpt): ReactNode {

@@ -13,19 +13,19 @@ export interface PackedItem {
   withMedia: boolean
 }
 
-/** How a packed item stands now. `absent` has been cancelled or deleted since. */
-export type PackStanding = 'ready' | 'pending' | 'incomplete' | 'summaryOnly' | 'failed' | 'absent'
+/** A packed item's present state. `absent` has been cancelled or deleted since. */
+export type PackedState = 'ready' | 'pending' | 'incomplete' | 'summaryOnly' | 'failed' | 'absent'
 
 // The audio of a post that was packed for its text is no part of the pack, whoever else has asked for it.
 const lacksPart = (condition: string): string => `EXISTS (
   SELECT 1 FROM transfers WHERE transfers.itemId = states.id AND iif(withMedia, part <> 'artwork', part IN ('text', 'page', 'picture')) AND ${condition})`
 
-const STANDINGS = `
+const PACKED_STATES = `
   SELECT states.id, place, withMedia, CASE
     WHEN state = 'queued' AND ${lacksPart('NOT failed')} THEN 'pending'
     WHEN iif(withMedia, ${hasFile('media')}, ${hasFile('text')}) THEN iif(${lacksPart('1')}, 'incomplete', 'ready')
     WHEN state IN ('summaryOnly', 'failed') THEN state
-    ELSE 'absent' END AS standing
+    ELSE 'absent' END AS packedState
   FROM pack CROSS JOIN states ON states.id = pack.itemId LEFT JOIN downloads USING (itemId) WHERE ${IS_PACKED_AND_UNFINISHED}`
 
 /** Counts of the pack's items that have yet to be read or played. */
@@ -44,18 +44,18 @@ export interface PackStatus extends Omit<PackTerms, 'untickedIds'> {
 export async function packStatus(db: Db): Promise<PackStatus | null> {
   const terms = await readNote(db, 'pack')
   const [counts] = await db.query<Omit<PackStatus, keyof PackTerms | 'phase'>>(
-    `SELECT count(*) AS total, total(standing = 'pending') AS pending, total(standing = 'absent') AS absent,
-       total(standing = 'ready' AND NOT withMedia) AS articles, total(standing = 'ready' AND withMedia) AS episodes,
-       total(standing IN ('incomplete', 'summaryOnly', 'failed')) AS lacking
-     FROM (${STANDINGS} LIMIT -1)`
+    `SELECT count(*) AS total, total(packedState = 'pending') AS pending, total(packedState = 'absent') AS absent,
+       total(packedState = 'ready' AND NOT withMedia) AS articles, total(packedState = 'ready' AND withMedia) AS episodes,
+       total(packedState IN ('incomplete', 'summaryOnly', 'failed')) AS lacking
+     FROM (${PACKED_STATES} LIMIT -1)`
   )
   if (!terms || counts.total === 0) return null
   const isWhole = counts.lacking + counts.absent + terms.leftOut + terms.staleFeeds.length === 0
   return { ...terms, ...counts, phase: counts.pending > 0 ? 'packing' : isWhole ? 'ready' : 'partly' }
 }
 
-export function packedIds(db: Db, standings: PackStanding[]): Promise<string[]> {
-  return queryIds(db, `SELECT id FROM (${STANDINGS}) WHERE standing IN (SELECT value FROM json_each(?)) ORDER BY place`, [standings])
+export function packedIds(db: Db, wanted: PackedState[]): Promise<string[]> {
+  return queryIds(db, `SELECT id FROM (${PACKED_STATES}) WHERE packedState IN (SELECT value FROM json_each(?)) ORDER BY place`, [wanted])
 }
 
 export function textOnlyIdsOfPack(db: Db): Promise<string[]> {

@@ -60,8 +60,8 @@ export function deleteItemsWithoutFeed(db: Db, now: number, between: () => Promi
 
 /** Lets go of the items that are to be deleted with their feed. */
 export async function releaseItemsOf(db: Db, feedId: string): Promise<void> {
-  const doomed = `EXISTS (SELECT 1 FROM states WHERE states.id = itemId AND feedId = ? AND NOT ${IS_STARRED_OR_HIGHLIGHTED})`
-  for (const table of ['up_next', 'open_items', 'pack', 'downloads']) await db.query(`DELETE FROM ${table} WHERE ${doomed}`, [feedId])
+  const goesWithFeed = `EXISTS (SELECT 1 FROM states WHERE states.id = itemId AND feedId = ? AND NOT ${IS_STARRED_OR_HIGHLIGHTED})`
+  for (const table of ['up_next', 'open_items', 'pack', 'downloads']) await db.query(`DELETE FROM ${table} WHERE ${goesWithFeed}`, [feedId])
   await db.query('UPDATE states SET leftOffAt = 0, changedAt = 0 WHERE feedId = ? AND starred = 0 AND leftOffAt + changedAt > 0', [feedId])
   db.announce('upNext', 'downloads')
 }
@@ -82,12 +82,12 @@ export function unwantedEpisodes(db: Db, now: number): Promise<string[]> {
   return queryIds(
     db,
     `SELECT id FROM (
-       SELECT states.id, ${isRemovable(now)} AS isRemovable, deleteWhenPlayed AND played AND playedAt >= requestedAt AS isSpent,
+       SELECT states.id, ${isRemovable(now)} AS isRemovable, deleteWhenPlayed AND played AND playedAt >= requestedAt AS isPlayedAndDeletable,
          priority, keepEpisodes, iif(${hasFile('media')}, sum(${hasFile('media')}) OVER ahead, count(*) OVER ahead) AS rank
        FROM ${WITH_DOWNLOADS} CROSS JOIN feeds ON feeds.id = feedId
        WHERE states.kind = 'episode' AND (keepEpisodes > 0 OR deleteWhenPlayed) AND ${WANTS_MEDIA}
        WINDOW ahead AS (PARTITION BY feedId ORDER BY played, iif(isSerial AND NOT played, states.id, -states.id)))
-     WHERE isRemovable AND (isSpent OR (keepEpisodes > 0 AND rank > keepEpisodes AND priority < ${PRIORITY.manual}))`
+     WHERE isRemovable AND (isPlayedAndDeletable OR (keepEpisodes > 0 AND rank > keepEpisodes AND priority < ${PRIORITY.manual}))`
   )
 }
 

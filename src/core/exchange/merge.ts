@@ -21,7 +21,7 @@ export interface IncomingItem {
   /** It was pruned where it comes from, so its feed is not to bring it back. */
   pruned?: boolean
   /** It returns even if it was pruned here, as a starred item does. */
-  isTreasured?: boolean
+  overridesPruning?: boolean
 }
 
 export interface MergedItem {
@@ -84,7 +84,7 @@ export async function mergeItems(db: Db, feedId: string | null, incoming: Incomi
   const entryStates: EntryState[] = []
   const entries: Entry[] = []
 
-  for (const [index, { guid, story, listedDate = null, content, pruned, isTreasured, ...item }] of items.entries()) {
+  for (const [index, { guid, story, listedDate = null, content, pruned, overridesPruning, ...item }] of items.entries()) {
     const entry = known[index]
     const own = entry?.itemId ? stored.get(entry.itemId) : undefined
     const isPrunedHere = !!entry && !own && !entry.awaitedState
@@ -94,7 +94,7 @@ export async function mergeItems(db: Db, feedId: string | null, incoming: Incomi
       if (!isSameState(own, state)) changed.push({ ...state, id: own.id })
       results.set(guid, { id: own.id, isNew: false, gainedStar: state.starred && !own.starred })
     } else {
-      const isAdded = content && (!isPrunedHere || state.starred || isTreasured)
+      const isAdded = content && (!isPrunedHere || state.starred || overridesPruning)
       const staysPruned = !isAdded && (isPrunedHere || (pruned && !entry))
       if (isAdded) added.push({ ...content, ...state, guid: entry?.guid ?? guid, incomingGuid: guid })
       const awaitedState = isAdded || staysPruned ? null : touchedFields(state)

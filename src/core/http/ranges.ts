@@ -1,5 +1,6 @@
 import type { Answer } from '@/src/core/http/client'
 import type { Transfer } from '@/src/types/downloads'
+import { joinBytes } from '@/src/utils/bytes'
 
 /** What tells one version of a file from another. */
 export type FileVersion = Pick<Transfer, 'bytesTotal' | 'validator'>
@@ -23,4 +24,11 @@ export function nameOfVersion({ validator, bytesTotal }: FileVersion): string | 
 /** Parts are joined only when their versions are known, and agree. */
 export function isSameFile(one: FileVersion, other: FileVersion): boolean {
   return nameOfVersion(one) !== null && nameOfVersion(one) === nameOfVersion(other)
+}
+
+/** Gathers at least this many bytes of a body, unless it ends first. */
+export async function readAtLeast({ next }: Answer, count: number): Promise<Uint8Array> {
+  const parts: Uint8Array[] = []
+  for (let size = 0, part; size < count && (part = await next()); size += part.length) parts.push(part)
+  return joinBytes(parts)
 }

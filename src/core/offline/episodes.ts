@@ -2,13 +2,12 @@ import type { Db } from '@/src/core/db/database'
 import { attachFile } from '@/src/core/db/files'
 import { finishTransfer, recordPartial } from '@/src/core/db/transfers'
 import { type Answer, type Http, requestFor } from '@/src/core/http/client'
-import { type FileVersion, isSameFile, nameOfVersion, rangeOf } from '@/src/core/http/ranges'
+import { type FileVersion, isSameFile, nameOfVersion, rangeOf, readAtLeast } from '@/src/core/http/ranges'
 import type { Logins } from '@/src/core/settings/logins'
 import type { CheckedClock } from '@/src/types/clock'
 import type { Device } from '@/src/types/device'
 import type { Transfer, TransferProgress } from '@/src/types/downloads'
 import type { Item } from '@/src/types/records'
-import { joinBytes } from '@/src/utils/bytes'
 import { Failure, problemOf } from '@/src/utils/failure'
 import { hashText } from '@/src/utils/hash'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
@@ -45,13 +44,6 @@ export interface EpisodeParts extends Pick<Device, 'downloader' | 'files' | 'onS
   http: Http
   logins: Logins
   cache: Cache
-}
-
-/** Gathers at least this many bytes of a body, unless it ends first. */
-async function readAtLeast({ next }: Answer, count: number): Promise<Uint8Array> {
-  const parts: Uint8Array[] = []
-  for (let size = 0, part; size < count && (part = await next()); size += part.length) parts.push(part)
-  return joinBytes(parts)
 }
 
 /**

@@ -1,8 +1,7 @@
 import type { Http } from '@/src/core/http/client'
-import { rangeOf } from '@/src/core/http/ranges'
+import { rangeOf, readAtLeast } from '@/src/core/http/ranges'
 import type { MediaFile } from '@/src/core/parsing/fileChapters'
 import type { SiteLogin } from '@/src/types/records'
-import { joinBytes } from '@/src/utils/bytes'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
@@ -23,9 +22,7 @@ export async function openRemoteFile(http: Http, address: string, login: SiteLog
       if (allowance < 0) throw new Failure('tooLarge', LIMITS.pageMb)
       // Later parts bypass the redirects that count listeners.
       url = answer.url
-      const parts: Uint8Array[] = []
-      for (let length = 0, part; length < skipped + count && (part = await answer.next()); length += part.length) parts.push(part)
-      return joinBytes(parts).subarray(skipped, skipped + count)
+      return (await readAtLeast(answer, skipped + count)).subarray(skipped, skipped + count)
     })
   }
 

@@ -31,7 +31,7 @@ function Cover({ show, size }: { show: Feed; size: number }): ReactNode {
   const { colors } = useTheme()
   const format = useFormat()
   const { id, title, unplayed, lastError } = show
-  const standing = unplayed > 0 ? t('podcasts.unplayed', { count: unplayed }) : t('podcasts.allPlayed')
+  const status = unplayed > 0 ? t('podcasts.unplayed', { count: unplayed }) : t('podcasts.allPlayed')
   const more: Action = {
     icon: 'dots-vertical',
     label: t('common.moreFor', { name: title }),
@@ -41,7 +41,7 @@ function Cover({ show, size }: { show: Feed; size: number }): ReactNode {
     <TouchableRipple
       borderless
       role="button"
-      aria-label={[title, standing, lastError && format.reason(lastError)].filter(Boolean).join(', ')}
+      aria-label={[title, status, lastError && format.reason(lastError)].filter(Boolean).join(', ')}
       {...screenReaderActions([more])}
       onPress={singleTap({ onPress: () => router.navigate({ pathname: '/podcasts/[id]', params: { id } }) })}
       onLongPress={more.onPress}
@@ -51,10 +51,10 @@ function Cover({ show, size }: { show: Feed; size: number }): ReactNode {
         <OutsideText variant="labelMedium" numberOfLines={2} style={styles.name}>
           {title}
         </OutsideText>
-        <View style={[layout.row, styles.standing]}>
+        <View style={[layout.row, styles.status]}>
           {lastError && <Icon source="alert" size={14} color={colors.error} />}
           <Text variant="bodySmall" tone="dimmed" style={styles.count}>
-            {standing}
+            {status}
           </Text>
         </View>
       </View>
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: MARGIN, paddingBottom: 4 },
   tile: { padding: TILE_PADDING, borderRadius: 12 },
   name: { marginTop: 6, letterSpacing: 0 },
-  standing: { gap: 4 },
+  status: { gap: 4 },
   count: { flexShrink: 1, letterSpacing: 0 }
 })

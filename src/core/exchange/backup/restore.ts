@@ -70,7 +70,7 @@ async function mergeFolders(db: Db, folders: BackupHeader['folders']): Promise<M
 }
 
 async function mergeBackupItems(db: Db, feedId: string | null, items: BackupItem[], now: number): Promise<MergedItem[]> {
-  const incoming = items.map((item) => (item.highlights?.length ? { ...item, isTreasured: true } : item))
+  const incoming = items.map((item) => (item.highlights?.length ? { ...item, overridesPruning: true } : item))
   const merged = await mergeItems(db, feedId, incoming, now)
   for (const [index, { id }] of merged.entries()) {
     if (id) for (const highlight of items[index].highlights ?? []) await mergeHighlight(db, id, highlight)

@@ -14,7 +14,7 @@ export function episodeAsItem(episode: ListedEpisode, now: number): IncomingItem
   const { title, link, enclosureUrl, durationSec, played, starred, positionSec } = episode
   const guid = episode.guid ?? enclosureUrl ?? link ?? title
   const time = Math.min(episode.changedAt ?? 0, now)
-  const isTreasured = starred || positionSec > 0 || episode.queuePosition !== null
+  const overridesPruning = starred || positionSec > 0 || episode.queuePosition !== null
   const content = {
     ...linkItem(link ?? episode.feedUrl, Math.min(episode.publishedAt ?? now, now)),
     ...{ title, link, enclosureUrl, durationSec },
@@ -30,9 +30,9 @@ export function episodeAsItem(episode: ListedEpisode, now: number): IncomingItem
       ...(played && enclosureUrl && { played, playedAt: time }),
       ...(positionSec > 0 && { playPositionSec: positionSec, leftOffAt: time })
     },
-    isTreasured,
+    overridesPruning,
     // A played mark can wait under its guid. Without one, it takes the stored title and date to know the episode in its feed.
-    content: isTreasured || !episode.guid ? content : undefined
+    content: overridesPruning || !episode.guid ? content : undefined
   }
 }
 
