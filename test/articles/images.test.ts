@@ -12,6 +12,7 @@ test.each([
   `<img srcset="${BLUR}" data-srcset="/s.jpg 100w, /boat.jpg 500w">`,
   `<picture><source type="image/avif" srcset="/boat.avif"><source srcset="/boat.jpg"><img src="${BLUR}"></picture>`,
   '<picture><source media="(min-width: 1200px)" srcset="/wide.jpg"><img src="/boat.jpg"></picture>',
+  '<amp-img src="/boat.jpg"></amp-img>',
   '<img src="/placeholder.png"><noscript><img src="/boat.jpg"> Turn on scripts</noscript>',
   '<noscript><img src="/boat.jpg"></noscript><img src="/boat-60x40.jpg">'
 ])('shows the real picture once for %s', (lazy) => {

@@ -91,6 +91,22 @@ test('headings skip no level for a screen reader, and a whole paragraph is no he
   expect(shown.select('article :is(h2, h4, h5, h6)', 'aria-level')).toEqual(['2', '3', '2', '2', '3'])
 })
 
+test('code is told from preformatted prose, which alone may wrap or run from right to left', async () => {
+  const body =
+    '<pre>// ننتظر المد العالي\nwait(tide);</pre><pre><code>ls</code></pre><pre>Dear all,\nwait() is mended.\nTry it.\nThanks</pre>'
+  expect((await page({ body })).select('pre', 'class')).toEqual(['wide code', 'wide code', 'wide'])
+})
+
+test('a footnote’s number that has a block of its own goes beside the note', async () => {
+  const body = '<p>Low tide<a id="mark" href="#note">1</a></p><div><a id="note" href="#mark">1</a><div><p>At six.</p></div></div>'
+  expect((await page({ body })).select('.note-number a', 'id')).toEqual(['note'])
+})
+
+test('a figure in a table is kept on one line, and prose gets room', async () => {
+  const body = `<table><tr><th>Sum<th>Quay<th>Note<tr><td>1 200 000 €<td>North<td>${story(1)}</table>`
+  expect((await page({ body })).select('td', 'class').map((name) => name || null)).toEqual(['figure', null, 'prose'])
+})
+
 test('a row of dashes is drawn as a rule', async () => {
   const shown = await page({ body: `<p>Notes</p><p>${'-'.repeat(90)}</p><p>-- Ann</p>` })
   expect([shown.select('article p'), shown.select('hr', 'data-p')]).toEqual([['Notes', '-- Ann'], ['1']])

@@ -4,7 +4,7 @@ import { sanitizeInSteps } from '@/src/core/articles/sanitize'
 import { parseHtml, renderHtml, replaceInSteps } from '@/src/core/articles/tree'
 import { runWithPauses } from '@/src/utils/steps'
 
-import { ADDRESS, sanitize, select, story } from './samples'
+import { ADDRESS, page, sanitize, select, story } from './samples'
 
 const partsOf = (html, selector, attribute) => select(sanitize(html).html, selector, attribute)
 const textOf = (html) => partsOf(html, 'body')[0]
@@ -56,6 +56,16 @@ describe('a table', () => {
     expect(partsOf(html, 'table, tr, td')).toEqual([])
   })
 
+  test('of figures may name its columns with headings, but a heading over text marks a layout', () => {
+    const prices = (cell) =>
+      table([
+        ['<h4>Boat</h4>', '<h4>Crates</h4>', cell],
+        ['Wren', '41', '9']
+      ])
+    expect(partsOf(prices('<h4>Price</h4>'), 'tr')).toEqual(['BoatCratesPrice', 'Wren419'])
+    expect(partsOf(prices('<h4>News</h4>The quay is shut.'), 'tr')).toEqual([])
+  })
+
   test('of figures keeps its merged cells, even inside a layout', () => {
     const figures = '<table><tr><th>Quay<th>Boat<tr><td rowspan="2">North<td>Wren<tr><td>Tern</table>'
     expect(partsOf(table([[figures]]), 'table')).toEqual(['QuayBoatNorthWrenTern'])
@@ -79,6 +89,19 @@ test.each([
   '<pre><span class="lineno">1 </span>if tide:\n<span class="lineno">2 </span>  sail(<span class="mi">2</span>)\n</pre>'
 ])('numbered code becomes one listing without its numbers: %s', (html) => {
   expect(partsOf(html, 'body > pre')).toEqual(['if tide:\n  sail(2)\n'])
+})
+
+test.each([
+  ['<p> <code>if wet:\n  wait()</code> </p>', ['if wet:\n  wait()']],
+  ['<div style="font-family: Menlo, monospace; white-space: pre;"><div>if wet:</div><div>  wait()</div></div>', ['if wet:  wait()']],
+  ['<p>Run <code>git\nstatus</code></p>', []],
+  ['<div style="white-space: pre">A letter</div>', []]
+])('code whose lines only the site’s styles kept becomes a listing: %s', async (body, listings) => {
+  expect((await page({ body })).select('pre')).toEqual(listings)
+})
+
+test('a note for the margin is set apart from its sentence', () => {
+  expect(textOf('<p>The tide<span class="sidenote">A spring tide.</span> came in.</p>')).toBe('The tide (A spring tide.) came in.')
 })
 
 test('a task list shows which tasks are done', () => {
@@ -159,6 +182,11 @@ describe('a very long article', () => {
     const article = await runWithPauses(sanitizeInSteps(html, ADDRESS), pause)
     expect(article.html.replaceAll(' dir="ltr"', '')).toBe(html)
     expect(pause.mock.calls.length).toBeGreaterThan(30)
+  })
+
+  test('keeps every link and direction, wherever a step ends', () => {
+    const html = Array.from({ length: 900 }, (_, index) => `<p><a href="/more"><b>${'المد '.repeat(1 + (index % 7))}</b></a></p>`).join('')
+    expect(partsOf(`<div>${html}</div>`, 'p[dir=rtl] > a[href]')).toHaveLength(900)
   })
 
   test('is walked in steps even where one element holds all of it', async () => {

@@ -24,6 +24,7 @@ test.each([
   'A crate is $12 and a sack $20, or $5-$10.',
   'Lunch is $$ and dinner $$ or more',
   'Set $HOME/$USER first',
+  tex`As shown \[1\], they was \[sic\] late`,
   tex`<code>kill $$; echo $$ \(a\)</code>`,
   tex`\(\frac{1\) and<br>\(\unknown\)`
 ])('%s stays as it was written', async (body) => {

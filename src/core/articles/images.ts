@@ -21,6 +21,7 @@ export function* withPlainImages(nodes: HtmlNode[], baseUrl?: string): Steps<Htm
   const keyOf = (image: HtmlElement): string => pictureKey(image.attributes.src ?? '')
   const plain = yield* replaceInSteps(nodes, (node) => {
     if (node.tag === 'svg') return drawingAsPicture(node)
+    if (node.tag === 'amp-img') return plainImage(node.attributes, undefined, baseUrl)
     if (!IMAGE_HOLDERS.has(node.tag)) return null
     const source = bestSource(node)
     const images = elementsOf([node], 'img').flatMap((image) => plainImage(image.attributes, source, baseUrl))

@@ -12,7 +12,7 @@ export function isLayoutTable(table: HtmlElement): boolean {
   const filled = judged.map((row) => cellsOf(row).filter((cell) => textOf([cell]).trim() || picturesIn([cell]) > 0))
   const rows = filled.filter(({ length }) => length > 1)
   if (filled.some((cells) => cells.some(({ tag }) => tag === 'th'))) return rows.length === 0
-  if (rows.length < 2 || elementsOf(judged).some(({ tag }) => /^(table|h[1-6])$/.test(tag))) return true
+  if (rows.length < 2 || elementsOf(judged, 'table').length > 0 || filled.flat().some(holdsSection)) return true
   if (rows.some(({ length }) => length > 2)) return false
   return rows.every((cells) => picturesIn(cells) > 0) || filled.some((cells) => textOf(cells).replace(/\s/g, '').length > LONGEST_VALUE)
 }
@@ -29,6 +29,12 @@ export function rowsOf(table: HtmlElement): HtmlElement[] {
 
 export function cellsOf(row: HtmlElement): HtmlElement[] {
   return childrenOf(row, /^t[dh]$/)
+}
+
+/** A heading with more under it. One that is alone in its cell only names a row or a column. */
+function holdsSection(cell: HtmlElement): boolean {
+  const heading = elementsOf([cell]).find(({ tag }) => /^h[1-6]$/.test(tag))
+  return !!heading && (textOf([heading]).trim() !== textOf([cell]).trim() || picturesIn([cell]) > 0)
 }
 
 function childrenOf(parent: HtmlElement, tags: RegExp): HtmlElement[] {

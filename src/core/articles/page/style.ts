@@ -75,6 +75,8 @@ a[href^="seek:"] { display: inline-block; margin: 3px 0; padding: 6px 8px; borde
 a[href^="seek:"] { font: 600 0.88em ${SANS}; text-decoration: none }
 sup, sub { line-height: 0 }
 a.note-mark { position: relative; padding: 0 0.15em; font-weight: 700; text-decoration: none }
+a.note-mark[id]:not(sup *, .note-number > *):not(:has(sup)) { font-size: smaller; line-height: 0; vertical-align: super }
+.note-number { float: inline-start; margin-block: 0; margin-inline-end: 0.5em }
 a.note-mark::after { content: ""; position: absolute; inset: 50%; width: 40px; height: 40px; transform: translate(-50%, -50%) }
 .note { float: left; clear: both; width: 100%; margin: 0.6em 0; padding: 12px 16px; border-radius: 12px; background: var(--raised) }
 .note { color: var(--text); font-size: 0.88rem; font-style: normal; font-weight: 400; line-height: 1.5; white-space: normal }
@@ -125,15 +127,17 @@ const WIDE_BLOCKS = `
 pre, code, kbd, samp { border-radius: 4px; background: var(--raised); font-family: ui-monospace, Menlo, monospace }
 code, kbd, samp { padding: 0.1em 0.3em; font-size: 0.85em; unicode-bidi: plaintext }
 pre { padding: 14px 16px; border-radius: 12px; font-size: max(12px, 0.76rem); line-height: 1.5; tab-size: 2 }
-/* A post that is one preformatted block is a letter or a change log. */
-article > pre:only-child:not(:has(code)) { white-space: pre-wrap }
-pre :is(code, kbd, samp, div, p, pre) { margin: 0; padding: 0; font-size: inherit }
+.code, .code * { direction: ltr }
+/* A post that is one preformatted block of prose is a letter or a change log. */
+article > pre:only-child:not(.code) { white-space: pre-wrap }
+pre :is(code, kbd, samp, div, p, pre) { margin: 0; padding: 0; font-size: inherit; unicode-bidi: normal }
 table { min-width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
 th, td { padding: 8px 10px; border-bottom: 1px solid var(--rule); text-align: start; vertical-align: top }
 th { background: var(--raised) }
+td.figure { white-space: nowrap }
 td.prose { min-width: 11em }
 td img:not(.emoji, .formula, .in-line) { min-width: 48px; margin: 0 }
-td > :is(p, div, ul, ol) { margin-block: 0 4px }
+:is(td, th) > :is(p, div, ul, ol, h2, h3, h4, h5, h6) { margin-block: 0 4px; font-size: inherit }
 .wide > math { width: max-content; min-width: 100%; padding: 4px 0 }`
 
 const OFFERS = `

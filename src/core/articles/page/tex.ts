@@ -39,6 +39,8 @@ export function withTexMarked(nodes: HtmlNode[], html: string): { marked: HtmlNo
       const { inline, block, dollars, environment, wordpress, single } = groups
       // Reviews rate prices as "$$".
       if (dollars && !/[\\^_=<>+]|^\S+$/.test(dollars)) continue
+      // Markdown that was never rendered writes a citation as "\[1\]".
+      if (block && /^[\p{L}\d\s.,…]+$/u.test(block) && !isOwnLine(text, index, written)) continue
       const holder = element('span', {}, withBreaks(written))
       const tex = inline ?? block ?? dollars ?? environment ?? wordpress ?? single
       const isBlock = !!(block ?? environment) || (!!dollars && (isOwnLine(text, index, written) || /[\n\u2028]|\\begin/.test(dollars)))
