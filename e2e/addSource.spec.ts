@@ -41,6 +41,8 @@ test('says why an address cannot be added', async ({ app, dev, page, site }) => 
   await lookUp(app, site.serve('/gone', 404))
   await expect(page.getByRole('alert')).toHaveText('Could not reach site\nThere is nothing at this address (404)', { useInnerText: true })
 
+  await expect(app.button('Save for later')).toBeVisible()
+
   site.close()
   await app.button('Retry').tap()
   await expect(page.getByRole('alert')).toHaveText('Could not reach site\nThe connection failed', { useInnerText: true })

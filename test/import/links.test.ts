@@ -2,7 +2,7 @@ import { DAY } from '@/src/utils/time'
 
 import { backupOf, restore } from '../backup/helpers'
 import { settle } from '../fakes/clock'
-import { at, launchWith, webPage } from '../support/offline'
+import { at, launchWith, teaser, webPage } from '../support/offline'
 import { longText } from '../support/samples'
 import { importAll, pick } from './helpers'
 
@@ -42,6 +42,15 @@ test('a link that is saved already, or listed in two spellings, is a duplicate',
   expect(await importAll(app, `${TABLE}\n,http://site.example/rain/?utm_source=mail,,`)).toMatchObject({ added: 1, duplicates: 2 })
   expect(await importAll(app, TABLE)).toMatchObject({ added: 0, duplicates: 2 })
   expect(await starred()).toHaveLength(2)
+})
+
+test("a link that a feed has stars the feed's item, unless it brings more text", async () => {
+  await app.publish([teaser('tea'), teaser('walk')])
+  expect(await importAll(app, TABLE)).toMatchObject({ added: 2 })
+  expect(await importAll(app, TABLE)).toMatchObject({ added: 0, duplicates: 2 })
+  expect(await starred()).toMatchObject([{ feedId: app.feedId, guid: 'tea', cachedState: 'none' }, { feedId: null }])
+  await importAll(app, JSON.stringify([{ url: at('walk'), title: 'A walk', content: longText('saltmarsh') }]))
+  expect(await app.search('saltmarsh')).toMatchObject([{ feedId: null, starred: true }])
 })
 
 test('the text that the other app kept can be searched, and downloads with its site gone', async () => {

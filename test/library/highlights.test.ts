@@ -34,6 +34,25 @@ test('a highlight stars and downloads its article', async () => {
   expect(await app.item('river')).toMatchObject({ starred: true, cachedState: 'cached' })
 })
 
+test('Search finds an item by its notes as they are now, and shows the note', async () => {
+  const { id } = await highlight('we walked')
+  await app.highlights.setNote(id, 'Take the ferry.').then(settle)
+  expect(await app.search('river ferry')).toHaveLength(1)
+  await app.highlights.setNote(id, 'Take the tram.')
+  expect(await app.search('ferry')).toEqual([])
+  const { undo } = await app.highlights.remove(id)
+  expect(await app.search('tram')).toEqual([])
+  await undo()
+  expect(await app.search('tram')).toMatchObject([{ id: river, excerpt: { before: 'Take the ', match: 'tram' } }])
+})
+
+test('Search finds a saved link that only its highlight keeps', async () => {
+  const link = await app.savedLinks.save(at('walk'))
+  await app.highlights.setNote((await app.highlights.addPassage(link, { quote: 'we walked', prefix: '', suffix: '' })).id, 'By ferry')
+  await app.library.setStarred([link], false)
+  expect(await app.search('ferry')).toMatchObject([{ id: link }])
+})
+
 test('a bookmark stars its episode, and keeps the line that was being said', async () => {
   await saveExtras(app.db, tides, { cues: CUES })
   for (const positionSec of [20.7, 3, 12.2, 12.9]) await app.highlights.addMoment(tides, positionSec)

@@ -1,10 +1,11 @@
+import { downloadSummaries } from '@/src/core/db/downloadLists'
 import { getItem } from '@/src/core/db/items'
 import { MEGABYTE } from '@/src/utils/limits'
 import { MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { fileAnswer } from '../fakes/downloader'
-import { at, expectStorageInOrder, launchWith } from '../support/offline'
+import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
 import { longText, mp3, png } from '../support/samples'
 
 const PAGE = `<html><head><title>Walking the estuary | The Paper</title><meta name="description" content="A month on foot.">
@@ -74,6 +75,48 @@ test('a page that gives no article fails, and its link stays', async () => {
   app.device.web.serve(at('walk'), PAGE)
   await app.articles.loadFullText((await starred())[0])
   expect(await starred()).toMatchObject([{ title: 'Walking the estuary' }])
+})
+
+test.each([
+  ['a paywall', 'walk', '<meta property="article:content_tier" content="locked"><article><p>We set out.</p></article>', 'lockedPage'],
+  ['a video', 'watch?v=abc', '<meta property="og:title" content="Walking the estuary">', 'videoElsewhere'],
+  ['a page that needs scripts', 'walk', '<meta property="og:title" content="Walking the estuary">', 'noArticle']
+])('%s gives its title, summary and picture, and says why there is no text', async (_, path, html, code) => {
+  app.device.web.serve(at(path), PAGE.replace(/<\/head>.*/s, html))
+  const item = await save(at(path))
+  expect(item).toMatchObject({ title: 'Walking the estuary', summary: 'A month on foot.', imagePath: expect.any(String) })
+  expect(await downloadSummaries(app.db, [item.id])).toMatchObject([{ cachedState: 'summaryOnly', error: { code } }])
+})
+
+describe('a link that a feed has', () => {
+  const ELSEWHERE = 'https://other.example/walk'
+
+  test("stars the feed's article, as unread", async () => {
+    await app.publish([{ ...article('own'), link: at('walk?utm_source=rss') }])
+    await app.markRead('own')
+    expect(await save(at('walk/'))).toMatchObject({ guid: 'own', starred: true, read: false, cachedState: 'cached' })
+    expect(await starred()).toHaveLength(1)
+  })
+
+  test("stars the show's episode", async () => {
+    await app.publish(app.offer([episode('tides')]))
+    expect(await save(at('tides.mp3'))).toMatchObject({ guid: 'tides', starred: true, hasMedia: true })
+  })
+
+  test('stays the saved link that it was before the feed had it', async () => {
+    const { id } = await save(at('walk'))
+    await app.publish([{ ...article('own'), link: at('walk') }])
+    expect(await save(at('walk'))).toMatchObject({ id })
+  })
+
+  test.each([
+    ['only remarks on the page', ELSEWHERE, ['remark']],
+    ['gives it to several items', at('walk'), ['monday', 'tuesday']]
+  ])('is saved by itself when the feed %s', async (_, link, guids) => {
+    app.device.web.serve(ELSEWHERE, PAGE)
+    await app.publish(guids.map((guid) => ({ ...article(guid), link })))
+    expect(await save(link)).toMatchObject({ feedId: null, title: 'Walking the estuary' })
+  })
 })
 
 test('a link to a picture is saved as that picture', async () => {

@@ -15,7 +15,7 @@ import { findArticle } from './extraction/readability'
 import { skim } from './extraction/skim'
 import { withPlainImages } from './images'
 import { type Article, sanitizeParsed } from './sanitize'
-import { elementsOf, parseInSteps } from './tree'
+import { elementsOf, type HtmlElement, type HtmlNode, parseInSteps } from './tree'
 
 const NOT_TEXT = /^%PDF|^[^<]{0,200}[\0-\x08]/
 const HAS_TEXT = /(^|>)\s*[^<\s]/
@@ -28,12 +28,20 @@ export interface ExtractedPage extends Article, Metadata {
   hasForm: boolean
 }
 
+interface ParsedPage {
+  nodes: HtmlNode[]
+  elements: HtmlElement[]
+  baseUrl: string
+  metadata: Metadata
+}
+
 /** The article on a web page, or null when none is found. */
 export function extractArticle(page: RawDocument): ExtractedPage | null {
   return runAtOnce(extractInSteps(page, 1))
 }
 
-export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<ExtractedPage | null> {
+/** Null when the document is no web page. */
+export function* parsePage(page: RawDocument): Steps<ParsedPage | null> {
   if (page.bytes.length > LIMITS.pageMb * MEGABYTE) throw new Failure('tooLarge', LIMITS.pageMb)
   const html = decodeText(page)
   if (NOT_TEXT.test(html.slice(0, 300))) return null
@@ -42,7 +50,13 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   const nodes = yield* parseInSteps(markup)
   const elements = elementsOf(nodes)
   const baseUrl = webAddress(elements.find(({ tag }) => tag === 'base')?.attributes.href, page.url) ?? page.url
-  const metadata = metadataOf(elements, linkedData, baseUrl)
+  return { nodes, elements, baseUrl, metadata: metadataOf(elements, linkedData, baseUrl) }
+}
+
+export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<ExtractedPage | null> {
+  const parsed = yield* parsePage(page)
+  if (!parsed) return null
+  const { nodes, elements, baseUrl, metadata } = parsed
   const { hasLogin, hasForm } = gatesIn(nodes)
   const nextPage = nextPageOf(elements, page.url, baseUrl, pageNumber)
   yield

@@ -52,13 +52,17 @@ const VIDEO_PAGES = [
 const PERMALINK_SIGN = /^[★☆✪∞¶⌘◆#]$/
 const STATUS_PAGE = /\/(@[^/]+|status(es)?|profile\/[^/]+\/post)\/[a-z]*\d\w*\/?([?#]|$)/i
 
+export function isVideoPage(url: string): boolean {
+  return VIDEO_PAGES.some((page) => page.test(url))
+}
+
 export function shapeOf(post: Post): PostShape {
   if (withoutBase64(post.contentHtml ?? '').html.length > LONGEST_EXCERPT_HTML)
     return { kind: 'whole', pageUrl: null, commentsUrl: post.commentsUrl }
   const content = contentOf(post)
   const { storyUrl, commentsUrl } = discussionOf(post, content) ?? { storyUrl: undefined, commentsUrl: post.commentsUrl }
   const pageUrl = storyUrl === undefined ? post.link : storyUrl
-  if (pageUrl && VIDEO_PAGES.some((page) => page.test(pageUrl)) && !isWrittenOut(content)) return { kind: 'video', pageUrl, commentsUrl }
+  if (pageUrl && isVideoPage(pageUrl) && !isWrittenOut(content)) return { kind: 'video', pageUrl, commentsUrl }
   if (storyUrl !== undefined) return { kind: storyUrl ? 'link' : 'whole', pageUrl, commentsUrl }
   const kind = kindOfText(post, content)
   return { kind, pageUrl: kind === 'whole' || kind === 'social' ? null : pageUrl, commentsUrl }

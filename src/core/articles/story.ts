@@ -1,16 +1,16 @@
 import { pictureKey } from '@/src/core/parsing/pictureKey'
 import { htmlToText } from '@/src/core/parsing/text'
 import type { RawDocument } from '@/src/types/parsed'
-import type { ProblemCode } from '@/src/types/records'
+import type { Problem, ProblemCode } from '@/src/types/records'
 import { Failure } from '@/src/utils/failure'
 import { LIMITS } from '@/src/utils/limits'
-import { runWithPauses } from '@/src/utils/steps'
+import { runWithPauses, type Steps } from '@/src/utils/steps'
 
 import type { ExtractedPage } from './extract'
 import { isSamePage, wasTurnedAway } from './extraction/addresses'
 import { isSameArticle, isWithheld, refusalOf, verdictOn } from './extraction/verdict'
 import { type Article, sanitizeArticle } from './sanitize'
-import { type Post, shapeOf } from './shape'
+import { isVideoPage, type Post, shapeOf } from './shape'
 import { picturesOf } from './teaser'
 import { element, parseHtml, renderHtml } from './tree'
 
@@ -22,11 +22,23 @@ export interface PageSource {
   whenIdle<Result>(work: () => Result): Promise<Result>
 }
 
+export type PageDetails = Pick<ExtractedPage, 'title' | 'description' | 'author' | 'imageUrl'>
+
 /** What a saved link leads to. `url` is where the request ended, and the title is empty when the page has none. */
-export type LinkedPage = Pick<ExtractedPage, 'url' | 'title' | 'description' | 'author' | 'publishedAt' | 'imageUrl'> & { article: Article }
+export type LinkedPage = PageDetails & Pick<ExtractedPage, 'url' | 'publishedAt'> & { article: Article }
+
+/** A page gave no story to keep, and still said what it is, as a paywall or a video's page does. */
+export class DetailsOnly extends Failure {
+  readonly details: PageDetails
+
+  constructor({ code, value }: Problem, details: PageDetails) {
+    super(code, value)
+    this.details = details
+  }
+}
 
 /** The page came, and did not give the story. Asking again at once would bring the same. */
-export const PAGE_REFUSALS: ProblemCode[] = ['noArticle', 'otherPage', 'lockedPage', 'tooManyPages']
+export const PAGE_REFUSALS: ProblemCode[] = ['noArticle', 'otherPage', 'lockedPage', 'tooManyPages', 'videoElsewhere']
 
 const PICTURE_FILE = /\.(jpe?g|png|gif|webp)(\?|$)/i
 
@@ -34,7 +46,7 @@ const PICTURE_FILE = /\.(jpe?g|png|gif|webp)(\?|$)/i
 export async function fetchStory(post: Post, pageUrl: string, source: PageSource): Promise<Article | null> {
   const { kind } = shapeOf(post)
   if (kind === 'link' && PICTURE_FILE.test(pageUrl)) return pictureAlone(pageUrl)
-  const page = await fetchPage(pageUrl, 1, source)
+  const page = await extract(await receive(pageUrl, source), 1, source)
   const verdict = verdictOn(page, post, kind, pageUrl)
   if (verdict !== 'fuller' && verdict !== 'same') throw new Failure(verdict)
   const pages = await withLaterPages(page, source)
@@ -47,7 +59,22 @@ export async function fetchLinkedPage(pageUrl: string, source: PageSource): Prom
   if (PICTURE_FILE.test(pageUrl)) {
     return { url: pageUrl, title: '', description: '', author: null, publishedAt: null, imageUrl: pageUrl, article: pictureAlone(pageUrl) }
   }
-  const page = await fetchPage(pageUrl, 1, source)
+  const received = await receive(pageUrl, source)
+  try {
+    return await linkedPageIn(received, pageUrl, source)
+  } catch (error) {
+    if (!(error instanceof Failure) || !PAGE_REFUSALS.includes(error.problem.code)) throw error
+    const { parsePage } = await import('./extract')
+    const metadata = (await runWhenIdle(parsePage(received), source))?.metadata
+    throw metadata?.hasPreview || (metadata?.isArticle && error.problem.code !== 'noArticle')
+      ? new DetailsOnly(error.problem, metadata)
+      : error
+  }
+}
+
+async function linkedPageIn(received: RawDocument, pageUrl: string, source: PageSource): Promise<LinkedPage> {
+  if (isVideoPage(pageUrl)) throw new Failure('videoElsewhere')
+  const page = await extract(received, 1, source)
   const refusal = refusalOf(page, pageUrl)
   if (refusal) throw new Failure(refusal)
   const article = joined(await withLaterPages(page, source))
@@ -59,11 +86,19 @@ function pictureAlone(url: string): Article {
   return sanitizeArticle(renderHtml([element('img', { src: url })]), url)
 }
 
-async function fetchPage(url: string, pageNumber: number, source: PageSource): Promise<ExtractedPage> {
+function runWhenIdle<Result>(steps: Steps<Result>, source: PageSource): Promise<Result> {
+  return runWithPauses(steps, () => source.whenIdle(() => undefined))
+}
+
+async function receive(url: string, source: PageSource): Promise<RawDocument> {
   const received = await source.get(url)
   if (wasTurnedAway(url, received.url)) throw new Failure('otherPage')
+  return received
+}
+
+async function extract(received: RawDocument, pageNumber: number, source: PageSource): Promise<ExtractedPage> {
   const { extractInSteps } = await import('./extract')
-  const page = await runWithPauses(extractInSteps(received, pageNumber), () => source.whenIdle(() => undefined))
+  const page = await runWhenIdle(extractInSteps(received, pageNumber), source)
   if (!page) throw new Failure('noArticle')
   return page
 }
@@ -73,7 +108,7 @@ async function withLaterPages(first: ExtractedPage, source: PageSource): Promise
   const pages = [first]
   for (let next = first.nextPage; next;) {
     if (pages.length === LIMITS.pagesPerArticle) throw new Failure('tooManyPages', LIMITS.pagesPerArticle)
-    const page = await fetchPage(next.url, pages.length + 1, source)
+    const page = await extract(await receive(next.url, source), pages.length + 1, source)
     // Pages of comments repeat the story above them.
     if (pages.some(({ html }) => htmlToText(html) === htmlToText(page.html))) break
     const belongs = isSameArticle(first, page)

@@ -12,8 +12,9 @@ const PLACES_PER_PRIORITY = 1e12
 const hasTransfer = (condition: string): string =>
   `(cancelledAt IS NULL AND EXISTS (SELECT 1 FROM transfers WHERE transfers.itemId = states.id AND ${condition}))`
 
-// The parts without which there is nothing to show. A saved link has no summary to fall back on.
-const IS_ESSENTIAL = "(part IN ('text', 'media') OR (part = 'page' AND states.feedId IS NULL))"
+// The parts without which there is nothing to show. A saved link may have no summary to fall back on.
+const IS_ESSENTIAL = `(part IN ('text', 'media')
+  OR (part = 'page' AND states.feedId IS NULL AND (SELECT summary FROM bodies WHERE bodies.itemId = states.id) = ''))`
 
 // Any other part that has failed once is retried without holding the item up.
 const STATE = `(SELECT CASE

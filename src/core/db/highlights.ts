@@ -2,6 +2,7 @@ import type { Highlight } from '@/src/types/highlights'
 
 import type { Db } from './database'
 import { IDS, queryIds, queryOne } from './statements'
+import { reindex } from './texts'
 
 const COLUMNS = ['quote', 'prefix', 'suffix', 'atSec', 'comment', 'createdAt', 'editedAt'] as const
 
@@ -31,19 +32,30 @@ export function mergeHighlight(db: Db, itemId: string, fields: HighlightFields):
       `INSERT INTO highlights (itemId, ${COLUMNS.join()}) VALUES (?, ${COLUMNS.map(() => '?').join()}) RETURNING *`,
       [itemId, ...COLUMNS.map((column) => fields[column])]
     )
+    if (comment) await reindex(tx, [itemId])
     tx.announce('highlights')
     return added
   })
 }
 
-export async function setComment(db: Db, id: string, comment: string, now: number): Promise<void> {
-  await db.query('UPDATE highlights SET comment = ?, editedAt = ? WHERE id = ?', [comment, now, id])
-  db.announce('highlights')
+export function setComment(db: Db, id: string, comment: string, now: number): Promise<void> {
+  return db.transaction(async (tx) => {
+    const edited = await queryOne<Highlight>(tx, 'UPDATE highlights SET comment = ?, editedAt = ? WHERE id = ? RETURNING *', [
+      comment,
+      now,
+      id
+    ])
+    if (edited) await reindex(tx, [edited.itemId])
+    tx.announce('highlights')
+  })
 }
 
 /** Gives the highlight as it was, or null if it had gone already. */
-export async function deleteHighlight(db: Db, id: string): Promise<Highlight | null> {
-  const deleted = await queryOne<Highlight>(db, 'DELETE FROM highlights WHERE id = ? RETURNING *', [id])
-  db.announce('highlights')
-  return deleted
+export function deleteHighlight(db: Db, id: string): Promise<Highlight | null> {
+  return db.transaction(async (tx) => {
+    const deleted = await queryOne<Highlight>(tx, 'DELETE FROM highlights WHERE id = ? RETURNING *', [id])
+    if (deleted?.comment) await reindex(tx, [deleted.itemId])
+    tx.announce('highlights')
+    return deleted
+  })
 }

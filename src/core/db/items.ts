@@ -8,7 +8,7 @@ import type { Db } from './database'
 import { findDuplicates, linkKeyOf } from './duplicates'
 import type { IdSupply } from './itemIds'
 import { judgeItems, loadMuteTest } from './mutes'
-import { IDS, insertRows, queryIds, queryNumber, queryOne, storedPicture, updateRows } from './statements'
+import { IDS, insertRows, queryNumber, queryOne, storedPicture, updateRows } from './statements'
 import { type ItemState, STATE_COLUMNS, UNTOUCHED } from './states'
 import { addToIndex, BODY_COLUMNS, reindex, wordsOf } from './texts'
 
@@ -61,10 +61,6 @@ export function getItems(db: Db, ids: string[]): Promise<Item[]> {
 
 export function getItem(db: Db, id: string): Promise<Item | null> {
   return queryOne(db, `${SELECT_ITEMS} WHERE items.id = ?`, [id])
-}
-
-export async function findSavedLink(db: Db, guid: string): Promise<string | null> {
-  return (await queryIds(db, 'SELECT id FROM items WHERE feedId IS NULL AND guid = ?', [guid]))[0] ?? null
 }
 
 export async function oldestDateIn(db: Db, feedId: string): Promise<number | null> {

@@ -1,7 +1,7 @@
 import type { ListQuery, Scope } from '@/src/types/lists'
 import { isFeedScope } from '@/src/utils/scopeKey'
 
-import { HAS_NO_FEED, IS_BEGUN, IS_DOWNLOADED, IS_READY } from './conditions'
+import { HAS_NO_FEED, IS_BEGUN, IS_DOWNLOADED, IS_READY, IS_STARRED_OR_HIGHLIGHTED } from './conditions'
 import type { Db } from './database'
 import { standsForItsStory } from './duplicates'
 import { feedsIn } from './feeds'
@@ -89,7 +89,7 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
     `muted IN (${mutedStatesOf(list).join()})`,
     `read IN (${readStates.join()})`,
     `states.kind IN (${kind ? `'${kind}'` : "'article', 'episode'"})`,
-    feeds ? `${feedId} IN (SELECT id FROM feeds WHERE ${feeds.where})` : `(starred = 1 OR NOT ${HAS_NO_FEED})`,
+    feeds ? `${feedId} IN (SELECT id FROM feeds WHERE ${feeds.where})` : `(NOT ${HAS_NO_FEED} OR ${IS_STARRED_OR_HIGHLIGHTED})`,
     OWN_LISTS[scope.kind]?.condition,
     season !== undefined && `(SELECT season FROM items AS numbered WHERE numbered.id = states.id) = ${Number(season)}`,
     state.unplayed && "states.kind = 'episode' AND played = 0",

@@ -2,7 +2,7 @@ import { IS_DOWNLOADED } from './conditions'
 import type { Db } from './database'
 import type { StoredEntry } from './entries'
 import { IDS, queryIds } from './statements'
-import { removeFromIndex } from './texts'
+import { reindex, removeFromIndex } from './texts'
 
 export interface EntryInUse extends StoredEntry {
   /** 2 when its item is downloaded, 1 when that has been asked for, and otherwise 0. */
@@ -30,6 +30,8 @@ export async function replaceItems(db: Db, twins: [droppedId: string, keptId: st
   const droppedIds = twins.map(([id]) => id)
   await db.query(`DELETE FROM items WHERE id IN ${IDS}`, [droppedIds])
   await removeFromIndex(db, droppedIds)
+  const keptIds = twins.map(([, id]) => id)
+  await reindex(db, await queryIds(db, `SELECT DISTINCT itemId FROM highlights WHERE itemId IN ${IDS} AND comment <> ''`, [keptIds]))
   db.announce('removals', 'downloads', 'upNext', 'highlights')
 }
 

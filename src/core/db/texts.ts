@@ -28,6 +28,8 @@ export interface SearchableItem extends Pick<ItemBody, 'summary' | 'contentHtml'
   id: string
   title: string
   author: string | null
+  /** What the user wrote on its highlights and bookmarks. */
+  comments?: string | null
 }
 
 interface Source {
@@ -64,7 +66,8 @@ export async function forgetFullTexts(db: Db, itemIds: string[]): Promise<void> 
 
 export function searchableItems(db: Db, ids: string[]): Promise<(SearchableItem & Source)[]> {
   return db.query(
-    `SELECT id, feedId, site, title, author, summary, contentHtml, fullText, cues
+    `SELECT id, feedId, site, title, author, summary, contentHtml, fullText, cues,
+       (SELECT group_concat(comment, ' · ') FROM highlights WHERE highlights.itemId = items.id AND comment <> '') AS comments
      FROM items JOIN bodies ON bodies.itemId = id LEFT JOIN extras ON extras.itemId = id WHERE id IN ${IDS}`,
     [ids]
   )
@@ -79,7 +82,13 @@ export function writtenTexts({ summary, contentHtml, fullText }: Omit<Searchable
 
 /** What the index holds of an item. */
 export function wordsOf(item: Omit<SearchableItem, 'id'>): string {
-  return indexedForm([item.title, item.author ?? '', ...writtenTexts(item), (item.cues ?? []).map(({ text }) => text).join(' ')])
+  return indexedForm([
+    item.title,
+    item.author ?? '',
+    item.comments ?? '',
+    ...writtenTexts(item),
+    (item.cues ?? []).map(({ text }) => text).join(' ')
+  ])
 }
 
 /** A caller with many items works out their words beforehand, a few at a time. */

@@ -47,7 +47,7 @@ export function excerptOf(item: SearchableItem, patterns: RegExp[]): Excerpt | u
   }
   if (best.excerpt) return best.excerpt
 
-  for (const text of [...writtenTexts(item), item.title, item.author ?? '']) {
+  for (const text of [item.comments ?? '', ...writtenTexts(item), item.title, item.author ?? '']) {
     for (const pattern of patterns) {
       const excerpt = excerptIn(text, pattern, null)
       if (excerpt) return excerpt

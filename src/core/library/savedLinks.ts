@@ -1,7 +1,8 @@
 import type { Db } from '@/src/core/db/database'
 import { requestDownloads } from '@/src/core/db/downloads'
 import { createIdSupply } from '@/src/core/db/itemIds'
-import { findSavedLink, insertItems, type NewItem } from '@/src/core/db/items'
+import { insertItems, type NewItem } from '@/src/core/db/items'
+import { findSavedLinks } from '@/src/core/db/merging'
 import { setMark } from '@/src/core/db/states'
 import { recordingAt, titleFromAddress } from '@/src/core/offline/linkDetails'
 import { resolveLink } from '@/src/core/parsing/links'
@@ -10,8 +11,10 @@ import { PRIORITY } from '@/src/types/downloads'
 import { pageKey, typedAddress } from '@/src/utils/address'
 import { Failure } from '@/src/utils/failure'
 
+import { twinsInFeeds } from './linkTwins'
+
 export interface SavedLinks {
-  /** Saves an address as an unread, starred item with no feed, and queues it for download. Saving it again gives the same item's id. */
+  /** Makes an address an unread, starred item, and queues it for download. The item is new only if the library does not have that page. */
   save(address: string): Promise<string>
 }
 
@@ -33,7 +36,8 @@ export function createSavedLinks({ db, clock }: { db: Db; clock: CheckedClock })
       const now = clock.now()
       const item = linkItem(url, clock.trustedNow())
       return db.transaction(async (tx) => {
-        const known = await findSavedLink(tx, item.guid)
+        const [twin] = await twinsInFeeds(tx, [item])
+        const known = twin?.id ?? (await findSavedLinks(tx, [item.guid])).at(0)?.itemId
         const ids = known ? [known] : await insertItems(tx, null, [item], createIdSupply(1), now)
         await setMark(tx, ids, 'starred', true, now)
         await setMark(tx, ids, 'read', false, now)

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex'
 
 import { type Article, sanitizeArticle } from '@/src/core/articles/sanitize'
-import { fetchLinkedPage, fetchStory, type PageSource, type Post, shapeOf } from '@/src/core/articles/story'
+import { DetailsOnly, fetchLinkedPage, fetchStory, type PageSource, shapeOf } from '@/src/core/articles/story'
 import { isReadable } from '@/src/core/db/candidates'
 import type { Db } from '@/src/core/db/database'
 import { changeDownloads, requestDownloads, withoutMedia } from '@/src/core/db/downloads'
 import { getFeed } from '@/src/core/db/feeds'
 import { attachFile, forgetTextTransfers, pathOf } from '@/src/core/db/files'
-import { type ItemContent, updateContents } from '@/src/core/db/items'
+import { getItem, type ItemContent, updateContents } from '@/src/core/db/items'
 import { getBody, saveExtras } from '@/src/core/db/texts'
 import { addParts, finishTransfer, type WantedPart } from '@/src/core/db/transfers'
 import type { Http } from '@/src/core/http/client'
@@ -47,11 +47,14 @@ interface Parts extends Pick<Device, 'files' | 'clock'> {
 
 const feedTextOf = ({ contentHtml, baseUrl }: ItemBody): Article => sanitizeArticle(contentHtml ?? '', baseUrl)
 
+/** It is a saved link, of which only its page can tell. */
+const isBareLink = ({ feedId, contentHtml }: Item & ItemBody): boolean => feedId === null && !contentHtml
+
 /** The page that an item's text has to come from, if the feed's is not whole. */
-function pageOf(post: Post, { priority }: Transfer): WantedPart | null {
+function pageOf(post: Item & ItemBody, { priority }: Transfer): WantedPart | null {
   const { kind, pageUrl } = shapeOf(post)
   if (!pageUrl) return kind === 'teaser' ? { part: 'page', url: '', error: { code: 'noPage' } } : null
-  if (kind === 'video') return { part: 'page', url: pageUrl, error: { code: 'videoElsewhere' } }
+  if (kind === 'video') return { part: 'page', url: pageUrl, error: isBareLink(post) ? undefined : { code: 'videoElsewhere' } }
   // Reading a summary is not asking for its page.
   return { part: 'page', url: pageUrl, error: priority === PRIORITY.viewed ? { code: 'noPage' } : undefined }
 }
@@ -88,9 +91,15 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
   async function storyOf(item: Item, body: ItemBody, pageUrl: string, signal?: AbortSignal): Promise<Text | null> {
     const login = await logins.of(item.feedId)
     const source: PageSource = { whenIdle, get: (url) => http.get(url, { ...PAGE_REQUEST, login, signal }) }
-    if (item.feedId !== null || body.contentHtml) return fetchStory({ ...item, ...body }, pageUrl, source)
-    const page = await fetchLinkedPage(pageUrl, source)
-    return { ...page.article, described: { ...item, ...body, ...detailsFrom(page, item) } }
+    const post = { ...item, ...body }
+    if (!isBareLink(post)) return fetchStory(post, pageUrl, source)
+    try {
+      const page = await fetchLinkedPage(pageUrl, source)
+      return { ...page.article, described: { ...post, ...detailsFrom(page, item) } }
+    } catch (error) {
+      if (error instanceof DetailsOnly) await db.transaction((tx) => updateContents(tx, [{ ...post, ...detailsFrom(error.details, item) }]))
+      throw error
+    }
   }
 
   /** Makes a saved link an episode, if its site says that it is audio or video. */
@@ -164,7 +173,7 @@ export function createArticleDownloads({ db, http, logins, files, clock, cache, 
         const isNoPage = ['noArticle', 'tooLarge'].includes(problemOf(error).code)
         if (item.feedId === null && isNoPage && (await takeAsRecording(transfer, { ...item, ...body }, signal))) return
         // The summary is still worth its pictures.
-        const pictures = signal.aborted ? [] : await picturesOf(db, item, feedTextOf(body))
+        const pictures = signal.aborted ? [] : await picturesOf(db, (await getItem(db, item.id)) ?? item, feedTextOf(body))
         await changeDownloads(db, [item.id], (tx) => addParts(tx, item.id, pictures))
         throw error
       }

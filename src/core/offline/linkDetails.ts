@@ -1,4 +1,4 @@
-import type { LinkedPage } from '@/src/core/articles/story'
+import type { PageDetails } from '@/src/core/articles/story'
 import type { ItemContent } from '@/src/core/db/items'
 import { resolveLink } from '@/src/core/parsing/links'
 import { mediaType } from '@/src/core/parsing/mediaType'
@@ -22,7 +22,7 @@ export function titleFromAddress(url: string): string {
 }
 
 /** What a page adds to its link. A title or an author that was imported with the link stays. */
-export function detailsFrom(page: LinkedPage, { link, title, author }: Item): Partial<ItemContent> {
+export function detailsFrom(page: PageDetails, { link, title, author }: Item): Partial<ItemContent> {
   return {
     title: (link && title === titleFromAddress(link) && page.title) || title,
     author: author ?? page.author,

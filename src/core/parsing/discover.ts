@@ -18,7 +18,7 @@ const SHORTEST_ARTICLE = 500
 export interface PageContents {
   title: string
   canonicalUrl: string | null
-  /** It says that it is an article, or has a few paragraphs, and is not a site's front page. */
+  /** It says that it is an article or a video, or has a few paragraphs, and is not a site's front page. */
   holdsArticle: boolean
   /** The feeds that its link tags name, each once. */
   advertised: FeedLink[]
@@ -48,7 +48,7 @@ export async function examinePage(page: RawDocument, yieldToScreen: () => Promis
         else if (name === 'base') base ??= href
         else if (name === 'link' && attributes.rel === 'canonical') canonical ??= href
         else if (name === 'link' && namesFeed(href, attributes)) advertised.push({ href, title })
-        else if (name === 'meta' && attributes.property === 'og:type') saysArticle = attributes.content === 'article'
+        else if (name === 'meta' && attributes.property === 'og:type') saysArticle = /^(?:article|video)\b/.test(attributes.content ?? '')
       },
       ontext(piece) {
         if (element === 'script' || element === 'style') return

@@ -27,12 +27,12 @@ interface Props extends LookupTarget {
   /** One of the feeds that were found is chosen. */
   onOpen(feed: LookupTarget): void
   onDone(): void
-  /** The address may be a page, which can be saved without a connection. */
-  canWait?: boolean
+  /** The address may be a page, which can be saved even when it cannot be fetched now. */
+  canSave?: boolean
 }
 
 /** Fetches an address, and shows what can be added from it, or a form for its login, or what is wrong. */
-export function Lookup({ address, login: firstLogin, onOpen, onDone, canWait }: Props): ReactNode {
+export function Lookup({ address, login: firstLogin, onOpen, onDone, canSave }: Props): ReactNode {
   const { t } = useTranslation()
   const { finding, error, login, isPending, retry } = useLookup(address, firstLogin)
   const { question, offer } = useLoginPrompt(error, login === firstLogin ? undefined : login)
@@ -55,7 +55,7 @@ export function Lookup({ address, login: firstLogin, onOpen, onDone, canWait }: 
             <Button mode="outlined" icon="refresh" label={t('common.retry')} onPress={() => retry(login)} />
           )}
           {offer && <LoginOffer onPress={offer} />}
-          {canWait && problemOf(error).code === 'offline' && saveButton}
+          {canSave && problemOf(error).code !== 'alreadySubscribed' && saveButton}
         </>
       ) : (
         <Spinner />

@@ -56,7 +56,7 @@ function AddSource({ initialText }: { initialText: string }): ReactNode {
       {address && lookups > 0 ? (
         <>
           <ScrollView keyboardShouldPersistTaps="handled" style={opened && styles.covered}>
-            <Lookup key={lookups} canWait address={address} onOpen={setOpened} onDone={goHome} />
+            <Lookup key={lookups} canSave address={address} onOpen={setOpened} onDone={goHome} />
           </ScrollView>
           {opened && (
             <ScrollView keyboardShouldPersistTaps="handled">

@@ -18,6 +18,8 @@ export interface Metadata {
   publishedAt: number | null
   imageUrl: string | null
   isArticle: boolean
+  /** It gives a title for link previews, which error, consent and sign-in pages seldom do. */
+  hasPreview: boolean
   isForSubscribers: boolean
   wordCount: number | null
 }
@@ -40,7 +42,8 @@ export function metadataOf(elements: HtmlElement[], linkedData: string[], baseUr
   const things = linkedData.flatMap(thingsIn)
   const article = things.find((thing) => plain(thing['@type']).some((type) => ARTICLE_TYPE.test(type)))
 
-  const titles = [...meta('og:title', 'twitter:title'), ...plain(article?.headline), ...textsOf('title').slice(0, 1)]
+  const previewTitles = meta('og:title', 'twitter:title')
+  const titles = [...previewTitles, ...plain(article?.headline), ...textsOf('title').slice(0, 1)]
   const headings = ['h1', 'h2', 'h3'].flatMap(textsOf)
   const byline = elements.find(({ attributes: { rel, itemprop } }) => rel === 'author' || itemprop === 'author')
   const authors = [namesOf(article?.author, things), ...meta('author', 'article:author', 'dc.creator'), byline ? lineOf(byline) : '']
@@ -54,6 +57,7 @@ export function metadataOf(elements: HtmlElement[], linkedData: string[], baseUr
     publishedAt: [...dates, ...plain(tagged('time')[0]?.attributes.datetime)].map((date) => parseDate(date)).find(Boolean) ?? null,
     imageUrl: webAddress(meta('og:image', 'twitter:image')[0], baseUrl),
     isArticle: !!article || meta('og:type').includes('article') || dates.length > 0 || tagged('article').length > 0,
+    hasPreview: previewTitles.length > 0,
     isForSubscribers:
       things.some(({ isAccessibleForFree: isFree }) => isFree === false || /^false$/i.test(plain(isFree).join())) ||
       meta('article:content_tier').includes('locked'),

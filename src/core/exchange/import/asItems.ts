@@ -1,3 +1,4 @@
+import type { NewItem } from '@/src/core/db/items'
 import { wordsOf } from '@/src/core/db/texts'
 import { storyOf } from '@/src/core/feeds/identity'
 import { linkItem } from '@/src/core/library/savedLinks'
@@ -7,6 +8,8 @@ import type { ListedEpisode, ListedLink } from '@/src/types/imports'
 import { LIMITS } from '@/src/utils/limits'
 
 import type { IncomingItem } from '../merge'
+
+export type IncomingLink = IncomingItem & { content: NewItem }
 
 // Only a mark that is set gets a time, so an import takes none off. No time may lie ahead, or it would outrank every later change.
 
@@ -36,7 +39,7 @@ export function episodeAsItem(episode: ListedEpisode, now: number): IncomingItem
   }
 }
 
-export function linkAsItem({ url, title, author, savedAt, read, contentHtml }: ListedLink, now: number): IncomingItem {
+export function linkAsItem({ url, title, author, savedAt, read, contentHtml }: ListedLink, now: number): IncomingLink {
   const bare = linkItem(url, Math.min(savedAt ?? now, now))
   const text = contentHtml && {
     contentHtml: contentHtml.slice(0, LIMITS.textLength),

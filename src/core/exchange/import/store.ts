@@ -3,17 +3,19 @@ import { findFeed, insertFeed } from '@/src/core/db/feeds'
 import { formerOwner } from '@/src/core/db/formerAddresses'
 import { ensureFolders } from '@/src/core/feeds/folders'
 import type { Ingest } from '@/src/core/feeds/ingest'
+import { twinsInFeeds } from '@/src/core/library/linkTwins'
 import type { CheckedClock } from '@/src/types/clock'
 import type { ImportChoice, ImportSummary, ListedFeed, ListedLink, OfferedFeed } from '@/src/types/imports'
 import type { Feed } from '@/src/types/records'
 import { siteName } from '@/src/utils/address'
 import { chunks } from '@/src/utils/chunks'
 import { Failure } from '@/src/utils/failure'
+import { groupBy } from '@/src/utils/groupBy'
 import { LIMITS } from '@/src/utils/limits'
 import { DAY } from '@/src/utils/time'
 
 import { type IncomingItem, type MergedItem, mergeItems, mergeUpNext } from '../merge'
-import { episodeAsItem, linkAsItem } from './asItems'
+import { episodeAsItem, type IncomingLink, linkAsItem } from './asItems'
 import { withKnownGuids } from './knownGuids'
 
 const PER_TRANSACTION = { feeds: 50, items: 200, characters: 200_000 }
@@ -83,17 +85,29 @@ async function merge({ db, ingest, clock, advance }: Run, feedId: string | null,
   return merged
 }
 
+/** A link that a feed has stars the feed's item. Gives how many items gained a star. */
+async function mergeLinks(run: Run, links: IncomingLink[]): Promise<number> {
+  const contents = links.map(({ content }) => content)
+  const twins = await twinsInFeeds(run.db, contents)
+  const placed = links.map((link, index) => ({ ...link, guid: twins[index]?.guid ?? link.guid, feedId: twins[index]?.feedId ?? null }))
+  let count = 0
+  for (const [feedId, items] of groupBy(placed, (link) => link.feedId)) {
+    // A link that is listed twice, in two spellings, gets the same result for both.
+    count += new Set((await merge(run, feedId, items)).filter(({ gainedStar }) => gainedStar)).size
+  }
+  return count
+}
+
 async function storeLinks(run: Run, links: ListedLink[]): Promise<number> {
   const now = run.clock.trustedNow()
-  const batch: IncomingItem[] = []
+  const batch: IncomingLink[] = []
   let [added, characters] = [0, 0]
   for (const [index, link] of links.entries()) {
     batch.push(linkAsItem(link, now))
     characters += link.contentHtml?.length ?? 0
     if (batch.length < PER_TRANSACTION.items && characters < PER_TRANSACTION.characters && index < links.length - 1) continue
     characters = 0
-    // A link that is listed twice, in two spellings, gets the same result for both.
-    added += new Set((await merge(run, null, batch.splice(0))).filter(({ gainedStar }) => gainedStar)).size
+    added += await mergeLinks(run, batch.splice(0))
   }
   return added
 }
