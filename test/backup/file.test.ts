@@ -171,6 +171,15 @@ test.each([1, 2])('a long file of version %i is read in small pieces, which spli
   expect(Math.max(...file.bytes.mock.calls.map(([, count]) => count))).toBeLessThan(bytes.length / 10)
 })
 
+test('items of one date keep their order from a backup of version 1', async () => {
+  const app = await launch()
+  await restore(
+    app,
+    edited(({ feeds }) => feeds[0].items.forEach((item) => (item.publishedAt = Date.UTC(2027, 0, 14))))
+  )
+  expect((await app.titles()).slice(0, 3)).toEqual(['Story starred', 'Story halfRead', 'Story extracted'])
+})
+
 test('an item too long to be read back is written without its text, and the file restores', async () => {
   const [old, app] = [await launchWith([article('post')]), await launch()]
   await old.library.setStarred(await old.ids('post'), true)

@@ -70,6 +70,11 @@ export function createVersion1Reader(records: format.BackupRecord[]): RecordRead
     open = null
   }
 
+  /** This version lists a feed's items newest first, and restoring takes them oldest first. */
+  function addOlderItem(item: format.BackupItem): void {
+    records.splice(records.findLastIndex((record) => !('content' in record)) + 1, 0, item)
+  }
+
   parser.onValue = ({ key, value, stack: [, , feed, list] }) => {
     lengthSinceValue = 0
     if (feed?.key !== feedIndex) {
@@ -79,7 +84,8 @@ export function createVersion1Reader(records: format.BackupRecord[]): RecordRead
     }
     if (list) {
       close()
-      records.push(list.key === 'read' ? markOf(value) : itemOf(value))
+      if (list.key === 'read') records.push(markOf(value))
+      else addOlderItem(itemOf(value))
     } else if (open) open.fields[String(key)] = value
   }
 
