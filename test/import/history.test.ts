@@ -27,6 +27,11 @@ describe.each([
   ['AntennaPod', antennaPod],
   ['Overcast', overcast]
 ])('from %s', (_, make) => {
+  test('a show is among the podcasts before it has been fetched', async () => {
+    await app.imports.add(await pick(app, make()))
+    expect(await listFeeds(app.db)).toMatchObject([{ isShow: true }])
+  })
+
   describe.each([
     ['as exported', EPISODES],
     ['at new addresses', REHOSTED]

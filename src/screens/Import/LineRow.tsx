@@ -6,7 +6,7 @@ import { Icon, useTheme } from 'react-native-paper'
 import { Row } from '@/src/components/controls/Row'
 import { TickRow, type Ticks } from '@/src/components/controls/TickRow'
 import { factLine } from '@/src/locales/format'
-import { siteName } from '@/src/utils/address'
+import { addressKey, siteName } from '@/src/utils/address'
 
 import { canImport, type Entry, type Line } from './lines'
 
@@ -21,7 +21,9 @@ export function LineRow({ line, ticks }: { line: Line; ticks: Ticks<Entry> }): R
 
   if (line.kind === 'feed') {
     const { title, url, isSubscribed, episodes } = line.feed
-    const source = isSubscribed ? t('problems.alreadySubscribed') : siteName(url)
+    // Unnamed feeds of one site differ only in their addresses.
+    const place = title === siteName(url) ? addressKey(url) : siteName(url)
+    const source = isSubscribed ? t('problems.alreadySubscribed') : place
     const row = {
       label: title,
       labelLines: 2,

@@ -57,6 +57,11 @@ function detailsOf({ url, title, siteUrl }: ListedFeed): Pick<Feed, 'title' | 'c
   return { title: customTitle ?? siteName(siteUrl ?? url), customTitle, siteUrl }
 }
 
+/** A feed with a listening history is a show until its first fetch tells, which may have to wait for a connection or a login. */
+function kindFrom({ episodes }: OfferedFeed): Partial<Pick<Feed, 'kind' | 'isShow'>> {
+  return episodes.some(({ enclosureUrl }) => enclosureUrl) ? { kind: 'podcast', isShow: true } : {}
+}
+
 async function storeFeeds(
   { db, clock, advance }: Run,
   { feeds, emptyFolders = [], folder, marksOlderRead }: ImportChoice
@@ -70,7 +75,13 @@ async function storeFeeds(
   for (const some of chunks(feeds, PER_TRANSACTION.feeds)) {
     await db.transaction(async (tx) => {
       for (const feed of some) {
-        const fields = { ...detailsOf(feed), ...feed.playback, readBefore, folderId: folderIds.get(folder ?? feed.folder) ?? null }
+        const fields = {
+          ...detailsOf(feed),
+          ...kindFrom(feed),
+          ...feed.playback,
+          readBefore,
+          folderId: folderIds.get(folder ?? feed.folder) ?? null
+        }
         if (await insertFeed(tx, feed.url, fields, clock.now())) added++
       }
     })
