@@ -1,9 +1,12 @@
+import { nextToEvict } from '@/src/core/db/retention'
 import { countUnread } from '@/src/core/db/unreadCounts'
+import { addToUpNext } from '@/src/core/db/upNext'
 import { ensureFolder } from '@/src/core/feeds/folders'
+import { DAY } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { ALL, startApp } from '../support/app'
-import { article, launchWith } from '../support/offline'
+import { article, episode, launchWith } from '../support/offline'
 
 const LINK = 'https://news.example/2027/ferry'
 const feedAt = (name) => ({ url: `https://${name}.example/feed`, channel: { title: name } })
@@ -104,6 +107,48 @@ describe('offline', () => {
     expect(await downloadCount(app)).toBe(1)
     const [other] = await app.items({ scope: { kind: 'feed', id } })
     expect(await app.reader.contentOf(other.id)).toMatchObject({ isDownloaded: true })
+  })
+
+  async function withSecondFeed(entry) {
+    const app = await launchWith([entry])
+    await app.download(entry.guid)
+    const scope = { kind: 'feed', id: await app.subscribe([entry], feedAt('late')) }
+    return { app, scope, other: (await app.items({ scope }))[0] }
+  }
+  const show = episode('ferry', { link: LINK })
+
+  test.each([
+    ['article', story, false],
+    ['episode', show, true]
+  ])('the other feed’s %s counts as downloaded, is not fetched again, and can delete the download', async (_, entry, hasMedia) => {
+    const { app, scope, other } = await withSecondFeed(entry)
+    const downloaded = { scope, state: { downloaded: true } }
+    expect(await app.items(downloaded)).toMatchObject([{ cachedState: 'cached', hasMedia }])
+    expect(await app.items({ ...downloaded, text: 'ferry' })).toHaveLength(1)
+    expect(await app.items({ state: downloaded.state })).toHaveLength(1)
+
+    await app.reader.keep(other)
+    await app.downloads.request([other.id]).then(settle)
+    expect(await downloadCount(app)).toBe(1)
+    await app.downloads.remove([other.id])
+    expect(await app.items({ scope })).toMatchObject([{ cachedState: 'none', hasMedia: false }])
+    expect(await app.items({ ...downloaded, text: 'ferry' })).toEqual([])
+  })
+
+  test('an episode with other audio needs a download of its own', async () => {
+    const { app } = await withSecondFeed(show)
+    const scope = { kind: 'feed', id: await app.subscribe([{ ...show, audio: 'https://a.example/long.mp3' }], feedAt('third')) }
+    expect(await app.items()).toHaveLength(1)
+    expect(await app.items({ scope })).toMatchObject([{ cachedState: 'none', hasMedia: false }])
+  })
+
+  test('a download is not evicted while the other feed’s item is in Up next', async () => {
+    const { app, other } = await withSecondFeed(show)
+    await app.library.setRead([other.id], true)
+    const later = app.device.clock.now() + 2 * DAY
+    expect(await nextToEvict(app.db, later)).not.toBeNull()
+    await addToUpNext(app.db, other.id, 'last')
+    expect(await nextToEvict(app.db, later)).toBeNull()
   })
 
   test('the downloaded item is the one that is listed and packed', async () => {

@@ -1,6 +1,8 @@
 import { type FileRole, PRIORITY } from '@/src/types/downloads'
 import { DAY, MINUTE } from '@/src/utils/time'
 
+import { downloadOwner } from './sharedDownloads'
+
 // Conditions that several queries share. Each needs the `states` table, and names any other that it needs.
 
 const LATELY = 30 * DAY
@@ -65,7 +67,9 @@ export function isHeld(now: number): string {
     OR EXISTS (SELECT 1 FROM downloads AS asked WHERE asked.itemId = states.id AND (asked.anySize OR ${isWantedAgain})))`
 }
 
-/** Neither held, nor changed so lately that the user may still undo it. */
+/** Not held, not the download that a held duplicate opens from, and not changed so lately that the user may still undo it. */
 export function isRemovable(now: number): string {
-  return `(NOT ${isHeld(now)} AND changedAt <= ${now - TIME_TO_UNDO})`
+  const lent = `SELECT ${downloadOwner('states.id')} FROM duplicates CROSS JOIN states ON states.id = duplicates.itemId WHERE ${isHeld(now)}`
+  const isLent = `(states.id IN (SELECT itemId FROM duplicates) AND states.id IN (${lent}))`
+  return `(NOT ${isHeld(now)} AND NOT ${isLent} AND changedAt <= ${now - TIME_TO_UNDO})`
 }

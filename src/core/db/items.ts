@@ -8,6 +8,7 @@ import type { Db } from './database'
 import { findDuplicates, linkKeyOf } from './duplicates'
 import type { IdSupply } from './itemIds'
 import { judgeItems, loadMuteTest } from './mutes'
+import { sharedDownload } from './sharedDownloads'
 import { IDS, insertRows, queryNumber, queryOne, storedPicture, updateRows } from './statements'
 import { type ItemState, STATE_COLUMNS, UNTOUCHED } from './states'
 import { addToIndex, BODY_COLUMNS, reindex, wordsOf } from './texts'
@@ -33,8 +34,10 @@ export type NewItem = ItemContent & Pick<Item, 'publishedAt'> & Partial<ItemStat
 
 const PICTURE = "coalesce(items.imageUrl, iif(states.kind = 'episode', feeds.imageUrl, NULL))"
 
+const SHARED_STATE = sharedDownload('state', 'states.id')
 // Nobody asked for what is cached by being viewed, so a row speaks of it only once it is whole.
-const CACHED_STATE = `iif(downloads.state = 'cached' OR priority > ${PRIORITY.viewed}, downloads.state, 'none')`
+const CACHED_STATE = `coalesce(${SHARED_STATE}, iif(downloads.state = 'cached' OR priority > ${PRIORITY.viewed}, downloads.state, 'none'))`
+const HAS_MEDIA = `(${hasFile('media')} OR (states.kind = 'episode' AND ${SHARED_STATE} NOT NULL))`
 
 /** Follows `items` in a FROM clause. */
 export const ITEM_JOINS = `CROSS JOIN states ON states.id = items.id
@@ -49,7 +52,7 @@ export const ITEM_FIELDS = `
   items.id, items.feedId, states.kind, ${SOURCE_NAME} AS sourceName, guid, items.title, link, author, publishedAt, fetchedAt, season, episode,
   (SELECT summary FROM bodies WHERE bodies.itemId = items.id) AS summary,
   read, starred, played, states.openedAt, playPositionSec, readProgress, readPlace, leftOffAt, ${READING_SEC} AS readingSec,
-  ${CACHED_STATE} AS cachedState, ${hasFile('media')} AS hasMedia,
+  ${CACHED_STATE} AS cachedState, ${HAS_MEDIA} AS hasMedia,
   enclosureUrl, enclosureType, enclosureBytes, coalesce(fileDurationSec, durationSec) AS durationSec,
   ${PICTURE} AS imageUrl, ${storedPicture(PICTURE)} AS imagePath`
 

@@ -7,6 +7,7 @@ import { standsForItsStory } from './duplicates'
 import { feedsIn } from './feeds'
 import { readNote } from './notes'
 import { feedToken, matchExpression } from './searchTerms'
+import { SHARING_IDS } from './sharedDownloads'
 import type { Param } from './values'
 
 export interface ListSql {
@@ -18,6 +19,7 @@ export interface ListSql {
 }
 
 const MOST_FEED_TOKENS = 50
+const DOWNLOADED_IDS = `(SELECT itemId FROM downloads WHERE ${IS_DOWNLOADED} UNION ${SHARING_IDS})`
 
 const OWN_LISTS: Partial<Record<Scope['kind'], { condition: string; index?: string }>> = {
   starred: { condition: 'starred = 1', index: 'states_starred' },
@@ -39,7 +41,8 @@ export function mutedStatesOf({ scope, text, state }: ListQuery): number[] {
 /** Left to itself the planner sorts whole scopes, so each list names the table or index that has its page at one end. */
 function startOf({ scope, sort, text, state = {} }: ListQuery): { table: string; id: string } | string {
   if (text !== undefined) return { table: 'search', id: 'search.rowid' }
-  if (state.downloaded || scope.kind === 'ready') return { table: 'downloads', id: 'downloads.itemId' }
+  if (scope.kind === 'ready') return { table: 'downloads', id: 'downloads.itemId' }
+  if (state.downloaded) return { table: `${DOWNLOADED_IDS} AS downloaded`, id: 'downloaded.itemId' }
   if (scope.kind === 'starred' && sort === 'title') return 'states_starred_by_title'
   const own = OWN_LISTS[scope.kind]?.index
   if (own) return own
@@ -70,6 +73,11 @@ export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
   return { ...list, match: canSkip ? `${match} AND (${feeds.map(({ id }) => `"${feedToken(id)}"`).join(' OR ')})` : match }
 }
 
+/** The lower bound lets a search stop at the oldest download. */
+function isDownloaded(id: string): string {
+  return `${id} >= (SELECT coalesce(min(itemId), ${Number.MAX_SAFE_INTEGER}) FROM ${DOWNLOADED_IDS}) AND +${id} IN ${DOWNLOADED_IDS}`
+}
+
 export function itemsOf(list: PreparedList, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
   const { scope, kind, season, text, state = {} } = list
   const feeds = feedsOf(scope)
@@ -77,7 +85,8 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
   const isIndex = typeof start === 'string'
   // The plus keeps feedId a filter, where it is not what the index is entered by.
   const feedId = isIndex && /feed|unplayed/.test(start) ? 'states.feedId' : '+states.feedId'
-  const joinsDownloads = (state.downloaded || scope.kind === 'ready') && (isIndex || start.table !== 'downloads')
+  const joinsDownloads = scope.kind === 'ready' && (isIndex || start.table !== 'downloads')
+  const id = isIndex ? 'states.id' : start.id
 
   const tables = [
     isIndex ? `states INDEXED BY ${start}` : `${start.table} CROSS JOIN states ON states.id = ${start.id}`,
@@ -93,7 +102,7 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
     OWN_LISTS[scope.kind]?.condition,
     season !== undefined && `(SELECT season FROM items AS numbered WHERE numbered.id = states.id) = ${Number(season)}`,
     state.unplayed && "states.kind = 'episode' AND played = 0",
-    state.downloaded && `+${IS_DOWNLOADED}`,
+    state.downloaded && id !== 'downloaded.itemId' && isDownloaded(id),
     storiesOnce && standsForItsStory(`other.muted = states.muted AND other.feedId IN (SELECT id FROM feeds WHERE ${storiesOnce.where})`),
     text !== undefined && 'search MATCH ?'
   ]
@@ -104,6 +113,6 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
       ...(storiesOnce?.params ?? []),
       ...(text === undefined ? [] : [list.match ?? matchExpression(text, [])])
     ],
-    id: isIndex ? 'states.id' : start.id
+    id
   }
 }

@@ -9,6 +9,7 @@ import { getFeed } from '@/src/core/db/feeds'
 import { forgetFiles, storedPictures } from '@/src/core/db/files'
 import { getItem } from '@/src/core/db/items'
 import { setOpenItem } from '@/src/core/db/openItems'
+import { downloadOwners } from '@/src/core/db/sharedDownloads'
 import { recordOpened, setItemState, setMark } from '@/src/core/db/states'
 import { getBody, getExtras } from '@/src/core/db/texts'
 import { escapeHtml } from '@/src/core/parsing/text'
@@ -122,7 +123,9 @@ export function createReader({ db, files, clock, network }: { db: Db } & Pick<De
     close: () => setOpenItem(db, 'reader', null),
 
     keep: async ({ id, kind }) =>
-      kind === 'article' ? requestDownloads(db, [id], { priority: PRIORITY.viewed, now: clock.now() }) : undefined,
+      kind === 'article'
+        ? requestDownloads(db, await downloadOwners(db, [id]), { priority: PRIORITY.viewed, now: clock.now() })
+        : undefined,
 
     saveProgress: (itemId, progress, paragraph = 0) =>
       setItemState(db, [itemId], { readProgress: progress < 1 ? progress : 0, readPlace: paragraph, leftOffAt: clock.now() })

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex'
 import type { Db } from '@/src/core/db/database'
 import { allowDownloads, requestDownloads, setCancelled, withoutMedia } from '@/src/core/db/downloads'
 import { readNote, writeNote } from '@/src/core/db/notes'
+import { downloadOwners } from '@/src/core/db/sharedDownloads'
 import type { SettingsService } from '@/src/core/settings/settings'
 import type { Device } from '@/src/types/device'
 import { PRIORITY, type WaitReason } from '@/src/types/downloads'
@@ -46,8 +47,9 @@ export function createDownloads({ db, queue, cache, settings, network, clock }: 
     async request(itemIds, options) {
       await deleting.waitForUnlock()
       await db.transaction(async (tx) => {
-        await requestDownloads(tx, itemIds, { priority: PRIORITY.manual, now: clock.now() })
-        if (options?.anyNetwork) await allowDownloads(tx, itemIds, 'anyNetwork')
+        const ids = await downloadOwners(tx, itemIds)
+        await requestDownloads(tx, ids, { priority: PRIORITY.manual, now: clock.now() })
+        if (options?.anyNetwork) await allowDownloads(tx, ids, 'anyNetwork')
       })
     },
 
@@ -61,7 +63,7 @@ export function createDownloads({ db, queue, cache, settings, network, clock }: 
       return () => setCancelled(db, itemIds, null)
     },
 
-    remove: (itemIds) => deleting.runExclusive(() => cache.remove(itemIds)),
+    remove: (itemIds) => deleting.runExclusive(async () => cache.remove(await downloadOwners(db, itemIds))),
 
     allowNetwork: (itemIds) =>
       network.get() === 'unknown' ? settings.update({ trustUnknownNetwork: true }) : allowDownloads(db, itemIds, 'anyNetwork'),
