@@ -87,7 +87,9 @@ export function FeedSheet({ feed }: { feed: Feed }): ReactNode {
     <ActionSheet
       title={feed.title}
       actions={[
-        feed.isShow ? { ...markAll, label: t('podcasts.markAll'), onPress: () => markShow(feed.id) } : markAll,
+        // A show's count on Feeds is of unread episodes, and can be cleared without losing track of what was played.
+        (!feed.isShow || feed.unread > 0) && markAll,
+        feed.isShow && { icon: 'playlist-check', label: t('podcasts.markAll'), onPress: () => markShow(feed.id) },
         usePackAction({ kind: 'feed', id: feed.id }),
         { icon: 'pencil-outline', label: t('common.rename'), onPress: () => showOverlay(<RenameFeedDialog feed={feed} />) },
         { icon: 'folder-move-outline', label: t('folders.moveTo'), onPress: () => showOverlay(<MoveFeedDialog feed={feed} />) },

@@ -20,13 +20,15 @@ const TABS = [
 
 // A tab with a longer name takes room from the others, and where that is not enough all the names are set smaller.
 const LABEL = { fontSize: 12, leastEms: 5 }
+const PILL_WIDTH = 64
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const routes = TABS.map((tab, index) => ({ ...tab, key: state.routes[index].key, title: t(tab.label) }))
   const emsOf = (title: string): number => Math.max(widthInEms(title), LABEL.leastEms)
-  const fontSize = Math.min(useWindowDimensions().width / routes.reduce((sum, { title }) => sum + emsOf(title) + 0.5, 0), LABEL.fontSize)
+  const roomPerEm = useWindowDimensions().width / routes.reduce((sum, { title }) => sum + emsOf(title) + 0.5, 0)
+  const fontSize = Math.min(roomPerEm, LABEL.fontSize)
   const openTab = routes[state.index]
   // The open tab's own screens answer this: its stack unwinds, or its list scrolls to the top.
   const backToStart = (): void => void navigation.emit({ target: openTab.key, type: 'tabPress', canPreventDefault: true })
@@ -39,6 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         safeAreaInsets={insets}
         keyboardHidesNavigationBar={false}
         style={layout.column}
+        activeIndicatorStyle={{ width: Math.min(roomPerEm * LABEL.leastEms, PILL_WIDTH) }}
         onTabPress={({ route }) => (route === openTab ? backToStart() : navigation.dispatch(TabActions.jumpTo(route.name)))}
         renderTouchable={({ key, route, onPress, children }) => (
           <Pressable

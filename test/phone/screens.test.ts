@@ -51,6 +51,17 @@ test('renames a feed through its sheet and a dialog', async () => {
   expect(screen.getByText('Waves')).toBeOnTheScreen()
 })
 
+test('a screen reader opens a show’s sheet, which clears its count and leaves it unplayed', async () => {
+  const app = await openApp()
+  const row = screen.getByRole('button', { name: /^Sea Radio/ })
+  const [{ name, label }] = row.props.accessibilityActions
+  expect(label).toBe('Options for Sea Radio')
+  await step(() => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: name } }))
+  for (const action of ['Hide', 'Delete', 'Rename', 'Feed Settings']) expect(screen.getByText(action)).toBeOnTheScreen()
+  await press('Mark all as read')
+  expect(await app.item('tides')).toMatchObject({ read: true, played: false })
+})
+
 test('pulling the home screen down refreshes every feed', async () => {
   const { requests } = (await openApp()).device.web
   requests.length = 0

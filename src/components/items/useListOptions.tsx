@@ -22,6 +22,8 @@ export interface ListOptions {
   mutedCount: number
   sort: Action
   hideRead: Action
+  /** The last chip again, for the menu, since on a narrow phone that chip is out of view. */
+  showMuted: Action | false
   clearFilters(): void
 }
 
@@ -58,7 +60,8 @@ export function useListOptions(scope: Scope, text?: string): ListOptions {
   const unread = hideRead && !downloaded && text === undefined && isFeedScope(scope)
   const query: ListQuery = { scope, text, kind, sort: sort ?? 'dateDesc', state: { unread, unplayed, downloaded, muted } }
   const list = useItemList(query, !!sort)
-  const { hasBothKinds, mutedCount = 0 } = useListFacts(query) ?? {}
+  const facts = useListFacts(query)
+  const { hasBothKinds, mutedCount = 0 } = facts ?? {}
   const ofKind = (value: ItemKind): Filter => ({
     label: t(`downloads.${value}s`),
     isOn: kind === value,
@@ -71,11 +74,13 @@ export function useListOptions(scope: Scope, text?: string): ListOptions {
     filters: [
       { label: t('list.all'), isOn: !kind && !downloaded && !muted, onPress: clearFilters },
       ...((hasBothKinds && !unplayed) || kind ? [ofKind('article'), ofKind('episode')] : []),
-      ...(scope.kind === 'ready'
+      // It waits for the chips before it, which would otherwise take its place under a finger.
+      ...(!facts || scope.kind === 'ready'
         ? []
         : [{ label: t('downloads.state.done'), isOn: !!downloaded, onPress: () => choose({ downloaded: !downloaded }) }]),
       ...(mutedCount > 0 || muted ? [mutedOnes] : [])
     ],
+    showMuted: mutedCount > 0 && !muted && { icon: 'volume-off', label: mutedOnes.label, onPress: mutedOnes.onPress },
     sort: {
       icon: 'sort',
       label: t('list.sort'),

@@ -56,10 +56,11 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
     label: t(label),
     onPress: () => marks.markListRead(list.source, { arrivedBy: list.arrivedBy, olderThanDays: days })
   }))
+  const unread = query.state?.muted ? undefined : left
   const counts = factLine(
-    !!left?.article && t('feeds.unread', { count: left.article }),
-    !!left?.episode && t('units.episodes', { count: left.episode }),
-    mutedCount > 0 && !query.state?.muted && t('mutes.count', { count: mutedCount })
+    !!unread?.article && t('feeds.unread', { count: unread.article }),
+    !!unread?.episode && t('units.episodes', { count: unread.episode }),
+    mutedCount > 0 && t('mutes.count', { count: mutedCount })
   )
 
   function markAbove(item: Item): Actions {
@@ -76,6 +77,7 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
       filters={options.filters}
       filterActions={[options.hideRead, options.sort]}
       menu={[
+        options.showMuted,
         refresh.action,
         ...markings,
         usePackAction(scope),
