@@ -151,3 +151,13 @@ test('a feed that is added with no items stays in view', async ({ app, dev, site
   await expect(app.text('Refreshed just now')).toBeVisible()
   await expect(app.button('Lock Keeper, 0 unread')).toBeVisible()
 })
+
+test('a chip stays where it first appears', async ({ app, dev, page }) => {
+  await dev.subscribe('news', 'podcast')
+  const firstPlace = page.waitForFunction(
+    () => [...document.querySelectorAll('[role=checkbox]')].find((chip) => chip.textContent === 'Downloaded')?.getBoundingClientRect().x
+  )
+  await app.openList('All items')
+  await expect(app.checkbox('Episodes')).toBeVisible()
+  expect(await (await firstPlace).jsonValue()).toBe((await app.checkbox('Downloaded').boundingBox())?.x)
+})

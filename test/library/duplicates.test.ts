@@ -70,6 +70,12 @@ test('the other feed’s item stands in where the first is filed elsewhere, mute
   expect(await sources(app)).toEqual(['f1'])
 })
 
+test('a mute counts a story once, as the list does', async () => {
+  const { app } = await appWith([{ title: 'Ferry' }, { title: 'Ferry fares', link: `${LINK}-fares` }], [{ title: 'Ferry' }])
+  expect(await app.muting.mute({ phrase: 'ferry', feedId: null, days: 0 })).toMatchObject({ count: 2 })
+  expect(await app.items({ state: { muted: true } })).toHaveLength(2)
+})
+
 test('a link that two items of a feed have, or a great many feeds, proves nothing', async () => {
   expect(await (await appWith([{}, {}], [{}])).app.items()).toHaveLength(3)
   expect(await (await appWith(...Array(9).fill([{}]))).app.items()).toHaveLength(9)

@@ -52,7 +52,7 @@ export function ListScreen({
   const selection = useSelection(list)
   const search = useSearchAction(list.source.scope)
   const Frame = isCovering ? CoveringScreen : Screen
-  const hasRows = !!list.items?.length
+  const isEmpty = list.items?.length === 0
   const { ids } = selection
 
   const select: Action = { icon: 'checkbox-multiple-marked-outline', label: t('list.select'), onPress: () => selection.start() }
@@ -67,7 +67,7 @@ export function ListScreen({
   const more: Action = {
     icon: 'dots-vertical',
     label: t('common.moreFor', { name }),
-    onPress: () => showOverlay(<ActionSheet title={name} actions={[hasRows && select, chooseLayout, ...menu]} />)
+    onPress: () => showOverlay(<ActionSheet title={name} actions={[!isEmpty && select, chooseLayout, ...menu]} />)
   }
   const toolbar: Omit<ComponentProps<typeof Screen>, 'children'> = ids
     ? {

@@ -80,7 +80,7 @@ export function useListOptions(scope: Scope, text?: string): ListOptions {
         : [{ label: t('downloads.state.done'), isOn: !!downloaded, onPress: () => choose({ downloaded: !downloaded }) }]),
       ...(mutedCount > 0 || muted ? [mutedOnes] : [])
     ],
-    showMuted: mutedCount > 0 && !muted && { icon: 'volume-off', label: mutedOnes.label, onPress: mutedOnes.onPress },
+    showMuted: mutedCount > 0 && !muted && { icon: 'comment-off-outline', label: mutedOnes.label, onPress: mutedOnes.onPress },
     sort: {
       icon: 'sort',
       label: t('list.sort'),

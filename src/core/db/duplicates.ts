@@ -4,7 +4,7 @@ import { hashText } from '@/src/utils/hash'
 
 import { IS_DOWNLOADED } from './conditions'
 import type { Db } from './database'
-import { IDS, queryIds, TEXTS } from './statements'
+import { IDS, queryIds, queryNumber, TEXTS } from './statements'
 
 const MOST_DUPLICATES = 8
 // Other fragments tell apart the posts of one page.
@@ -22,6 +22,12 @@ export function linkKeyOf({ link, kind }: Pick<Item, 'link' | 'kind'>): string |
 /** A query for the ids of an item and its duplicates. It is empty for most items, which have none. */
 export function duplicatesOf(id: string): string {
   return `(SELECT same.itemId FROM duplicates AS own CROSS JOIN duplicates AS same USING (storyKey) WHERE own.itemId = ${id})`
+}
+
+/** How many rows some items make where a story is listed once. */
+export function countStories(db: Db, itemIds: string[]): Promise<number> {
+  const from = 'FROM json_each(?) LEFT JOIN duplicates ON itemId = CAST(value AS INTEGER)'
+  return queryNumber(db, `SELECT count(DISTINCT coalesce(storyKey, value)) ${from}`, [itemIds])
 }
 
 /**

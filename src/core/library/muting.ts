@@ -1,5 +1,6 @@
 import type { Db } from '@/src/core/db/database'
 import { setCancelled } from '@/src/core/db/downloads'
+import { countStories } from '@/src/core/db/duplicates'
 import { applyMutes, deleteMutes, insertMute, listMutes, queuedAutomatically } from '@/src/core/db/mutes'
 import { tokensOf } from '@/src/core/db/searchTerms'
 import { oneLine, wellFormed } from '@/src/core/parsing/text'
@@ -16,7 +17,7 @@ export interface MuteRequest extends Pick<Mute, 'phrase' | 'feedId'> {
 }
 
 export interface Muting {
-  /** Takes the place of any mute of the same words in the same feeds. The count is of the items that it hides. */
+  /** Takes the place of any mute of the same words in the same feeds. The count is of the stories that it hides. */
   mute(request: MuteRequest): Promise<Marked>
   unmute(id: string): Promise<Marked>
 }
@@ -36,7 +37,7 @@ export function createMuting({ db, clock }: { db: Db; clock: Clock }): Muting {
       const stoppedIds = await queuedAutomatically(tx, hiddenIds)
       await setCancelled(tx, stoppedIds, clock.now())
       const undo = (): Promise<void> => replace(({ id }) => addedIds.includes(id), removed).then(() => setCancelled(db, stoppedIds, null))
-      return { count: hiddenIds.length, undo }
+      return { count: await countStories(tx, hiddenIds), undo }
     })
   }
 
