@@ -25,10 +25,6 @@ export async function insertMute(db: Db, { phrase, feedId, endsAt }: Omit<Mute, 
   return (await db.query<{ id: string }>(sql, [phrase, feedId, endsAt]))[0].id
 }
 
-export async function deleteMutes(db: Db, ids: string[]): Promise<void> {
-  await db.query(`DELETE FROM mutes WHERE id IN ${IDS}`, [ids])
-}
-
 /** Gives a function that says whether the stored mutes hide an item. */
 export async function loadMuteTest(db: Db): Promise<(item: Omit<Judged, 'id'>) => boolean> {
   const mutes = await listMutes(db)
@@ -57,16 +53,24 @@ export async function judgeItems(db: Db, itemIds: string[]): Promise<string[]> {
 }
 
 /**
- * Call in the transaction that changes the mutes, with the phrases that it adds or removes; without them every mute is applied afresh.
+ * Call in the transaction that adds mutes, with their phrases; without them every mute is applied.
  * Lists read only the result, so they cost the same however many mutes there are. Gives the ids of the newly muted items.
  */
-export async function applyMutes(db: Db, changedPhrases?: string[]): Promise<string[]> {
-  const phrases = changedPhrases ?? (await listMutes(db)).map(({ phrase }) => phrase)
-  const ids = await queryIds(db, 'SELECT rowid FROM search WHERE search MATCH ? UNION SELECT id FROM states WHERE muted = 1', [
+export async function applyMutes(db: Db, addedPhrases?: string[]): Promise<string[]> {
+  const phrases = addedPhrases ?? (await listMutes(db)).map(({ phrase }) => phrase)
+  const ids = await queryIds(db, 'SELECT id FROM search CROSS JOIN states ON id = search.rowid WHERE search MATCH ? AND muted = 0', [
     phrases.map(phraseExpression).join(' OR ') || '""'
   ])
   db.announce('mutes')
   return judgeItems(db, ids)
+}
+
+/** Also shows again the items that no other mute hides. Call inside a transaction. */
+export async function deleteMutes(db: Db, ids: string[]): Promise<void> {
+  if (ids.length === 0) return
+  await db.query(`DELETE FROM mutes WHERE id IN ${IDS}`, [ids])
+  db.announce('mutes')
+  await judgeItems(db, await queryIds(db, 'SELECT id FROM states WHERE muted = 1'))
 }
 
 /** Those of some muted items whose downloads the app queued by itself, and have yet to arrive. */

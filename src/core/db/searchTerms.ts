@@ -108,12 +108,13 @@ export function phraseFinder<Entry extends { phrase: string }>(entries: Entry[])
   const byFirstWord = groupBy(phrases, ({ form }) => form)
   return (texts) => {
     const tokens = indexedForm(texts).match(TOKEN) ?? []
-    return tokens.flatMap(
-      (token, start) =>
-        byFirstWord
-          .get(token)
-          ?.flatMap(({ rest, entry }) => (rest.every((next, step) => tokens[start + 1 + step] === next) ? entry : [])) ?? []
+    const found: Entry[] = []
+    tokens.forEach((token, start) =>
+      byFirstWord.get(token)?.forEach(({ rest, entry }) => {
+        if (rest.every((next, step) => tokens[start + 1 + step] === next)) found.push(entry)
+      })
     )
+    return found
   }
 }
 

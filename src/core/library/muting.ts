@@ -28,9 +28,9 @@ export function createMuting({ db, clock }: { db: Db; clock: Clock }): Muting {
       const mutes = await listMutes(tx)
       const removed = mutes.filter(isReplaced)
       if (added.length > removed.length && mutes.length >= LIMITS.mutes) throw new Failure('tooManyMutes', LIMITS.mutes)
-      await deleteMutes(tx, idsOf(removed))
       const addedIds: string[] = []
       for (const mute of added) addedIds.push(await insertMute(tx, mute))
+      await deleteMutes(tx, idsOf(removed))
 
       const phrases = added.map(({ phrase }) => phrase)
       const hiddenIds = await applyMutes(tx, phrases)
@@ -59,5 +59,5 @@ const idsOf = (mutes: Mute[]): string[] => mutes.map(({ id }) => id)
 
 export async function endExpiredMutes(db: Db, now: number): Promise<void> {
   const expired = (await listMutes(db)).filter(({ endsAt }) => endsAt !== null && endsAt <= now)
-  if (expired.length > 0) await db.transaction((tx) => deleteMutes(tx, idsOf(expired)).then(() => applyMutes(tx, [])))
+  if (expired.length > 0) await db.transaction((tx) => deleteMutes(tx, idsOf(expired)))
 }
