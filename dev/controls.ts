@@ -4,6 +4,7 @@ import { problemOf } from '@/src/utils/failure'
 
 import { shareToApp } from './device/sharing'
 import { log, type LogEntry } from './log'
+import { preload } from './preload'
 import { OPEN_FEEDS, sampleAddress, type SampleFeed, type SampleName } from './samples/addresses'
 import { DEV_PAGE_HEADER } from './protocol'
 import { setSwitches, switches, type Switches } from './switches'
@@ -23,6 +24,8 @@ export interface Controls {
   moveClock(ms: number): void
   /** Shares a link or some words from another app. */
   share(text: string): void
+  /** Fetches the code that loads on first use, which a browser cannot do once it is offline. */
+  preload(): Promise<void>
 }
 
 declare global {
@@ -39,6 +42,7 @@ export function createControls(runtime: Runtime): Controls {
     log,
     set: setSwitches,
     share: shareToApp,
+    preload,
     address,
     async subscribe(...feeds) {
       const { subscriptions } = await runtime.services()

@@ -6,15 +6,13 @@ import { createRuntime } from '@/src/core/services'
 
 import { createControls } from './controls'
 import { createBrowserDevice } from './device'
-import { preload } from './preload'
+import { preloadAfterStart } from './preload'
 import { Shell } from './shell/Shell'
 
 const { device, views } = createBrowserDevice()
 const runtime = createRuntime(device)
 const controls = createControls(runtime)
 window.haversack = controls
-// A phone has all of its code with it. A browser must fetch what loads on first use while it is still online.
-void import('@/src/core/articles/extract')
 
 function Root(): ReactNode {
   return (
@@ -25,4 +23,4 @@ function Root(): ReactNode {
 }
 
 registerRootComponent(Root)
-preload()
+preloadAfterStart(runtime)

@@ -42,8 +42,8 @@ export function driveControls(page: Page): Dev {
       return entries.filter((entry) => entry.kind === kind).map(({ text }) => text)
     },
     async goOffline() {
-      // A phone has its icon font already, but the page may still be fetching it.
-      await page.evaluate(async () => void (await document.fonts.ready))
+      // A phone has its icon font and all its code already, but the page may still be fetching them.
+      await page.evaluate(async () => void (await Promise.all([document.fonts.ready, window.haversack.preload()])))
       await setOnline(false)
       const attempts: string[] = []
       page.on('request', (request) => request.url().startsWith('http') && attempts.push(request.url()))
