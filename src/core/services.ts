@@ -156,7 +156,19 @@ async function createServices(
   const sharer = createSharer(db, sharing)
   const cleanUp = createCleanUp({ db, settings, cache, playback, logins, clock })
   const packer = createPacker({ db, settings, cache, clock, network, report, refreshFeeds: (scope) => scheduler.refresh(scope) })
-  const backups = createBackups({ db, settings, ingest, articles, logins, files, documents: device.documents, sharing, clock, log })
+  const backups = createBackups({
+    db,
+    settings,
+    ingest,
+    articles,
+    logins,
+    files,
+    documents: device.documents,
+    sharing,
+    clock,
+    gestures,
+    log
+  })
   // Before anything can take the downloaded files for leftovers.
   const recovered = await backups.recover(onRecovering)
   const scheduler = createScheduler({

@@ -41,6 +41,21 @@ test('it is made once a day, on screen or off, and sooner when the library has g
   }
 })
 
+test('it waits while a finger is on the screen', async () => {
+  const app = await launchWith(POSTS)
+  const { clock } = app.device
+  const before = await app.backups.automaticTime()
+  clock.jump(DAY)
+  const dueAt = clock.now()
+  app.gestures.notice()
+  const saving = app.backups.saveIfDue()
+  await clock.advance(100)
+  expect(await app.backups.automaticTime()).toBe(before)
+  await clock.advance(500)
+  await saving
+  expect(await app.backups.automaticTime()).toBe(dueAt + 500)
+})
+
 test('on a full disk the last one stays, nobody is told, and it is tried again in an hour', async () => {
   const app = await launchWith(POSTS)
   const { clock, documents } = app.device

@@ -5,6 +5,7 @@ import type { Database } from '@/src/core/db/database'
 import { readNote, writeNote } from '@/src/core/db/notes'
 import type { Files } from '@/src/types/device'
 import { problemOf } from '@/src/utils/failure'
+import type { Gestures } from '@/src/utils/gestures'
 import { MEGABYTE } from '@/src/utils/limits'
 import { DAY, HOUR } from '@/src/utils/time'
 
@@ -32,18 +33,21 @@ export interface AutomaticBackup {
 export interface AutomaticParts extends RestorerParts {
   db: Database
   documents: Files
+  gestures: Gestures
   log(error: unknown): void
 }
 
 export function createAutomaticBackup(parts: AutomaticParts): AutomaticBackup {
-  const { db, documents, clock, log } = parts
+  const { db, documents, clock, gestures, log } = parts
+  // Nobody waits for this backup, so it leaves the database to whatever the user has just tapped.
+  const unhurried = { ...parts, clock: { ...clock, yieldToScreen: gestures.whenStill } }
   const lock = new Mutex()
   let failedAt = -Infinity
 
   async function save(): Promise<void> {
-    if ((await writeUnfinished(documents, writeBackup(parts, FOR_THIS_DEVICE))) > MOST_BYTES_CARRIED) {
+    if ((await writeUnfinished(documents, writeBackup(unhurried, FOR_THIS_DEVICE))) > MOST_BYTES_CARRIED) {
       await documents.move(UNFINISHED, STORED.large)
-      await writeUnfinished(documents, writeBackup(parts, WITHOUT_TEXTS))
+      await writeUnfinished(documents, writeBackup(unhurried, WITHOUT_TEXTS))
       await documents.move(UNFINISHED, STORED.carried)
     } else {
       await documents.move(UNFINISHED, STORED.carried)
@@ -55,7 +59,7 @@ export function createAutomaticBackup(parts: AutomaticParts): AutomaticBackup {
     const [now, last, count] = [clock.now(), await readNote(db, 'backup'), await countUserData(db)]
     const isDue = count > (last?.count ?? 0) * GROWTH_WORTH_A_BACKUP || (!!last && Math.abs(now - last.madeAt) >= DAY)
     if (!isDue || Math.abs(now - failedAt) < HOUR) return
-    await checkTables(db, clock.yieldToScreen)
+    await checkTables(db, gestures.whenStill)
     await save()
     await writeNote(db, 'backup', { madeAt: now, count })
     db.announce('backup')
