@@ -33,7 +33,8 @@ interface UpNextEditor {
   addAll(itemIds: string[]): void
   /** Plays an episode and queues those that followed it. Offers Undo. */
   playFromHere(item: Item): void
-  reorder(itemIds: string[]): void
+  /** Moves an item by some places among those listed, from wherever it is now. */
+  move(itemId: string, places: number, listed: Item[]): void
   /** Offers Undo. */
   remove(itemIds: string[]): void
 }
@@ -51,6 +52,17 @@ export function useUpNextEditor(): UpNextEditor {
     showNotice(t('upNext.added'))
   }
 
+  function move(itemId: string, places: number, listed: Item[]): Promise<void> {
+    const listedIds = new Set(listed.map(({ id }) => id))
+    return db.transaction(async (tx) => {
+      const ids = (await listUpNext(tx)).flatMap(({ id }) => (listedIds.has(id) ? id : []))
+      const from = ids.indexOf(itemId)
+      if (from < 0) return
+      ids.splice(Math.max(0, from + places), 0, ...ids.splice(from, 1))
+      await orderUpNext(tx, ids)
+    })
+  }
+
   async function remove(itemIds: string[]): Promise<void> {
     const putBack = await takeFromUpNext(db, itemIds, clock.now())
     showUndoNotice(t('upNext.removed'), putBack)
@@ -65,7 +77,7 @@ export function useUpNextEditor(): UpNextEditor {
     playFromHere: (item) => attempt(playFromHere(item)),
     add: (itemId, end) => attempt(add([itemId], end)),
     addAll: (itemIds) => attempt(add(itemIds, 'last')),
-    reorder: (itemIds) => attempt(orderUpNext(db, itemIds)),
+    move: (itemId, places, listed) => attempt(move(itemId, places, listed)),
     remove: (itemIds) => attempt(remove(itemIds))
   }
 }

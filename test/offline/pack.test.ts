@@ -111,6 +111,18 @@ describe('the plan', () => {
   })
 })
 
+test('Retry refreshes a feed that could not be reached, and packs its news', async () => {
+  app = await launchWith([article('old')])
+  app.device.web.serve(FEED_URL, { status: 500 })
+  await app.packer.refresh(ALL)
+  await pack()
+  expect(await status()).toMatchObject({ phase: 'partly', articles: 1 })
+
+  app.device.web.serve(FEED_URL, rss(app.offer([article('new'), article('old')])))
+  await app.packer.retry().then(settle)
+  expect(await status()).toMatchObject({ phase: 'ready', articles: 2, staleFeeds: [] })
+})
+
 test('unticked picks stay behind', async () => {
   app = await launchWith([article('wanted'), article('unwanted')])
   await pack(await app.ids('unwanted'))

@@ -89,7 +89,9 @@ export function PackReport({ status }: { status: PackStatus }): ReactNode {
       {lacking > shown && <Button label={t('common.showMore')} onPress={() => setShown(shown + 30)} />}
       <PlanShortfalls {...status} />
       <View style={layout.padded}>
-        {lacking + absent > 0 && <Button mode="outlined" label={t('common.retry')} onPress={() => attempt(retry())} />}
+        {lacking + absent + status.staleFeeds.length > 0 && (
+          <Button mode="outlined" label={t('common.retry')} onPress={() => attempt(retry())} />
+        )}
         <Button
           mode="contained"
           label={t('common.done')}

@@ -29,7 +29,7 @@ export interface Packer {
   plan(scope: FeedScope): Promise<PackPlan>
   /** Packs the plan, less the picks that the user unticked. If the refresh is still running, what it brings is packed too. */
   start(scope: FeedScope, untickedIds?: string[]): Promise<void>
-  /** Asks again for whatever the pack lacks. */
+  /** Asks again for whatever the pack lacks, and for the feeds that it could not refresh. */
   retry(): Promise<void>
   /** Gives up what has yet to arrive, and keeps the rest. */
   stop(): Promise<void>
@@ -172,25 +172,34 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     if (missing.length > 0) await pack(picks, missing, { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
   }
 
+  async function refresh(scope: FeedScope): Promise<void> {
+    refreshStartedAt = clock.now()
+    const own = (refreshing = refreshFeeds(scope).catch(report))
+    await own
+    if (refreshing === own) refreshing = null
+  }
+
+  function start(order: Order, untickedIds: string[]): Promise<void> {
+    const requested = new Set<string>()
+    const run = (): Promise<void> => commands.runExclusive(() => packPlan(order, untickedIds, requested))
+    latestStart = run
+    refreshing?.then(() => (latestStart === run ? run() : undefined)).catch(report)
+    return run()
+  }
+
   return {
+    refresh,
     plan: (scope) => plan(orderFor(scope)),
+    start: (scope, untickedIds = []) => start(orderFor(scope), untickedIds),
 
-    async refresh(scope) {
-      refreshStartedAt = clock.now()
-      const own = (refreshing = refreshFeeds(scope).catch(report))
-      await own
-      if (refreshing === own) refreshing = null
+    async retry() {
+      await commands.runExclusive(async () => request(db, await packedIds(db, ['incomplete', 'summaryOnly', 'failed', 'absent'])))
+      const terms = await readNote(db, 'pack')
+      if (!terms?.staleFeeds.length) return
+      latestStart = terms
+      await refresh(terms.scope)
+      if (latestStart === terms) await start({ scope: terms.scope, trip: terms.trip }, terms.untickedIds)
     },
-
-    start(scope, untickedIds = []) {
-      const [order, requested] = [orderFor(scope), new Set<string>()]
-      const run = (): Promise<void> => commands.runExclusive(() => packPlan(order, untickedIds, requested))
-      latestStart = run
-      refreshing?.then(() => (latestStart === run ? run() : undefined)).catch(report)
-      return run()
-    },
-
-    retry: () => commands.runExclusive(async () => request(db, await packedIds(db, ['incomplete', 'summaryOnly', 'failed', 'absent']))),
 
     async stop() {
       latestStart = null

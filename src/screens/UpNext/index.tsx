@@ -42,15 +42,9 @@ function Summary({ items }: { items: QueuedItem[] }): ReactNode {
 
 function Queue({ items }: { items: QueuedItem[] }): ReactNode {
   const { t } = useTranslation()
-  const { reorder } = useUpNextEditor()
+  const { move } = useUpNextEditor()
   const scroller = useAnimatedRef<Animated.ScrollView>()
   const [shownCount, setShownCount] = useState(ROWS_AT_ONCE)
-
-  function move(from: number, to: number): void {
-    const ids = items.map(({ id }) => id)
-    ids.splice(to, 0, ...ids.splice(from, 1))
-    reorder(ids)
-  }
 
   return (
     <Animated.ScrollView ref={scroller} contentContainerStyle={styles.list}>
@@ -69,12 +63,12 @@ function Queue({ items }: { items: QueuedItem[] }): ReactNode {
         itemEntering={null}
         itemExiting={null}
         scrollableRef={scroller}
-        onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+        onDragEnd={({ key, fromIndex, toIndex }) => move(key, toIndex - fromIndex, items)}
         renderItem={({ item, index }) => (
           <QueuedRow
             item={item}
-            onMoveUp={index > 0 ? () => move(index, index - 1) : undefined}
-            onMoveDown={index < items.length - 1 ? () => move(index, index + 1) : undefined}
+            onMoveUp={index > 0 ? () => move(item.id, -1, items) : undefined}
+            onMoveDown={index < items.length - 1 ? () => move(item.id, 1, items) : undefined}
           />
         )}
       />
