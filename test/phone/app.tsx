@@ -12,6 +12,7 @@ import { startApp } from '../support/app'
 import { article, episode } from '../support/offline'
 
 const complaints = jest.spyOn(console, 'error')
+let clock
 
 /** A browser draws these, and a phone does not. */
 const textOutsideText = (node) =>
@@ -21,7 +22,11 @@ const textOutsideText = (node) =>
 export async function step(action = () => {}) {
   await act(async () => void action())
   // Each render can start a query whose answer leads to another.
-  for (let round = 0; round < 6; round++) await act(() => jest.advanceTimersByTimeAsync(50))
+  for (let round = 0; round < 6; round++) {
+    // The device's clock times the pause between two reloads of the queries.
+    void clock.advance(50)
+    await act(() => jest.advanceTimersByTimeAsync(50))
+  }
   expect([screen.toJSON()].flat().flatMap(textOutsideText)).toEqual([])
   expect(complaints).not.toHaveBeenCalled()
 }
@@ -35,6 +40,7 @@ export async function openApp({ link = null, ...parts } = {}) {
   getLinkingURL.mockReturnValue(link)
   Linking.getInitialURL.mockResolvedValue(link)
   const app = await startApp(createFakeDevice(parts))
+  clock = app.device.clock
   await app.subscribe([article('river')])
   await app.subscribe([episode('tides', { duration: 600, html: '<p>From 1:30 on, <b>waves</b>.</p>' })], {
     url: 'https://show.example/rss',
