@@ -3,17 +3,18 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Action } from '@/src/components/controls/action'
-import { ChoiceDialog, ConfirmDialog, NameDialog } from '@/src/components/overlays/dialogs'
+import { ConfirmDialog } from '@/src/components/overlays/dialogs'
 import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { usePackAction } from '@/src/components/pack/PackSheet'
 import { showNotice, showOverlay } from '@/src/context/overlays'
-import { useConfigureFeeds, useFolders } from '@/src/hooks/feeds'
 import { useBulkMarks } from '@/src/hooks/marks'
-import { useFeedCommands, useFolderCommands } from '@/src/hooks/organizing'
+import { useFeedCommands } from '@/src/hooks/organizing'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { usePlayedMarks } from '@/src/hooks/shows'
 import type { FeedScope } from '@/src/types/lists'
 import type { Feed } from '@/src/types/records'
+
+import { MoveFeedDialog, RenameFeedDialog } from './feedDialogs'
 
 export function useFeedSettingsAction(feedId: string): Action {
   const { t } = useTranslation()
@@ -28,30 +29,6 @@ export function useMarkAllAction(scope: FeedScope): Action {
   const { t } = useTranslation()
   const { markListRead } = useBulkMarks()
   return { icon: 'check-all', label: t('list.markAll'), onPress: () => markListRead({ scope, sort: 'dateDesc' }) }
-}
-
-export function MoveFeedDialog({ feed }: { feed: Feed }): ReactNode {
-  const { t } = useTranslation()
-  const commands = useFolderCommands()
-  const folders = useFolders() ?? []
-  const configure = useConfigureFeeds([feed.id])
-  const newFolder = (
-    <NameDialog title={t('folders.create')} onSave={async (name) => configure({ folderId: await commands.name(null, name) })} />
-  )
-  return (
-    <ChoiceDialog
-      title={t('folders.moveTo')}
-      choices={[{ value: null, label: t('folders.none') }, ...folders.map(({ id, name }) => ({ value: id, label: name }))]}
-      confirm={{ label: t('folders.create'), onPress: () => showOverlay(newFolder) }}
-      value={feed.folderId}
-      onChange={(folderId) => configure({ folderId })}
-    />
-  )
-}
-
-export function RenameFeedDialog({ feed }: { feed: Feed }): ReactNode {
-  const { t } = useTranslation()
-  return <NameDialog title={t('common.rename')} name={feed.title} onSave={useFeedCommands(feed.id).rename} />
 }
 
 export function FeedSheet({ feed }: { feed: Feed }): ReactNode {

@@ -23,7 +23,7 @@ export function withParagraphs(nodes: HtmlNode[]): HtmlNode[] {
   return partsOf(nodes).map((part) => (Array.isArray(part) ? element('p', {}, part) : divided(part)))
 }
 
-export function holdsBlock(node: HtmlNode): boolean {
+function holdsBlock(node: HtmlNode): boolean {
   return typeof node !== 'string' && (BLOCKS.has(node.tag) || node.children.some(holdsBlock))
 }
 

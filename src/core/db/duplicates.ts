@@ -34,7 +34,7 @@ export function countStories(db: Db, itemIds: string[]): Promise<number> {
  * Needs `states`. Of a story's items that meet a condition on `other`, this is the one to list:
  * the first to arrive, or one that has been downloaded.
  */
-export function standsForItsStory(condition: string): string {
+export function isListedDuplicate(condition: string): string {
   return `(states.id NOT IN (SELECT itemId FROM duplicates) OR states.id = (
     SELECT other.id FROM states AS other NOT INDEXED CROSS JOIN items USING (id) LEFT JOIN downloads ON downloads.itemId = other.id
     WHERE other.id IN ${duplicatesOf('states.id')} AND ${condition}

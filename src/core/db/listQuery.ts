@@ -3,7 +3,7 @@ import { isFeedScope } from '@/src/utils/scopeKey'
 
 import { HAS_NO_FEED, IS_BEGUN, IS_DOWNLOADED, IS_READY, IS_STARRED_OR_HIGHLIGHTED } from './conditions'
 import type { Db } from './database'
-import { standsForItsStory } from './duplicates'
+import { isListedDuplicate } from './duplicates'
 import { feedsIn } from './feeds'
 import { readNote } from './notes'
 import { feedToken, matchExpression } from './searchTerms'
@@ -103,7 +103,7 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
     season !== undefined && `(SELECT season FROM items AS numbered WHERE numbered.id = states.id) = ${Number(season)}`,
     state.unplayed && "states.kind = 'episode' AND played = 0",
     state.downloaded && id !== 'downloaded.itemId' && isDownloaded(id),
-    storiesOnce && standsForItsStory(`other.muted = states.muted AND other.feedId IN (SELECT id FROM feeds WHERE ${storiesOnce.where})`),
+    storiesOnce && isListedDuplicate(`other.muted = states.muted AND other.feedId IN (SELECT id FROM feeds WHERE ${storiesOnce.where})`),
     text !== undefined && 'search MATCH ?'
   ]
   return {

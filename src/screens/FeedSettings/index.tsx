@@ -10,7 +10,7 @@ import { NewItemOptions } from '@/src/components/settings/NewItemOptions'
 import { ChoiceRow, Section, SwitchRow } from '@/src/components/settings/rows'
 import { showOverlay } from '@/src/context/overlays'
 import { useConfigureFeeds, useFeed, useFolders } from '@/src/hooks/feeds'
-import { MoveFeedDialog, RenameFeedDialog } from '@/src/navigation/FeedSheet'
+import { MoveFeedDialog, RenameFeedDialog } from '@/src/navigation/feedDialogs'
 import { GoHome } from '@/src/navigation/stacks'
 import type { Feed } from '@/src/types/records'
 

@@ -83,7 +83,7 @@ export const FeedSchema = v.object({
   onDevice: v.optional(v.object({ id: v.pipe(v.string(), v.digits()), hasLogin: v.boolean() }))
 })
 
-export const ContentSchema = v.object({
+const ContentSchema = v.object({
   title: v.string(),
   link: v.nullable(Address),
   author: v.nullable(v.string()),
