@@ -5,7 +5,6 @@ import { createInstance } from 'i18next'
 
 import type { Strings } from '@/src/types/strings'
 
-import { DRAFTS } from './drafts'
 import { LANGUAGES } from './languages'
 
 declare module 'i18next' {
@@ -25,6 +24,5 @@ i18n.services.formatter?.add('number', (value, tag = 'en') => (numberFormats[tag
 export function applyLanguage(tag: string): void {
   if (i18n.language === tag) return
   i18n.addResourceBundle(tag, 'translation', LANGUAGES[tag].load())
-  for (const draft of DRAFTS) i18n.addResourceBundle(tag, 'translation', draft, true, tag === 'en')
   void i18n.changeLanguage(tag)
 }

@@ -1,4 +1,3 @@
-import type { Drafts } from '@/src/locales/drafts'
 import type english from '@/src/locales/en.json'
 
-export type Strings = typeof english & Drafts
+export type Strings = typeof english
