@@ -36,7 +36,7 @@ export function useMarks(): Record<'setRead' | 'setStarred', SetMark> {
 
 interface BulkMarks extends Record<'setRead' | 'setStarred', SetMark> {
   /** With `arrivedBy`, it leaves alone what has come since the list was loaded. */
-  markListRead(list: ListQuery, options?: { arrivedBy: number; olderThanDays?: number }): void
+  markListRead(list: ListQuery, options?: { arrivedBy?: number; olderThanDays?: number }): void
   isMarking: boolean
 }
 

@@ -62,6 +62,16 @@ test('a screen reader opens a show’s sheet, which clears its count and leaves 
   expect(await app.item('tides')).toMatchObject({ read: true, played: false })
 })
 
+test('Mark all as read works from a menu that was opened before the rows had loaded', async () => {
+  const app = await openApp()
+  jest.spyOn(app.library, 'page').mockReturnValueOnce(new Promise(() => {}))
+  await visit('/list')
+  await press('Options for All items')
+  expect(screen.queryByText('Story river')).toBeNull()
+  await press('Mark all as read')
+  expect(await app.item('river')).toMatchObject({ read: true })
+})
+
 test('pulling the home screen down refreshes every feed', async () => {
   const { requests } = (await openApp()).device.web
   requests.length = 0

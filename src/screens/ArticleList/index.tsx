@@ -51,10 +51,12 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
   const feedSettings = useFeedSettingsAction(feed?.id ?? '')
   const ownSheet = feed ? <FeedSheet feed={feed} /> : folder && <FolderSheet folder={folder} />
 
+  // The menu keeps the actions that it opened with, perhaps before the rows that they are for had loaded.
+  const arrivedBy = list.items && !list.isOutdated ? list.arrivedBy : undefined
   const markings = MARKINGS.map(({ icon, label, days }): Action => ({
     icon,
     label: t(label),
-    onPress: () => marks.markListRead(list.source, { arrivedBy: list.arrivedBy, olderThanDays: days })
+    onPress: () => marks.markListRead(query, { arrivedBy, olderThanDays: days })
   }))
   const unread = query.state?.muted ? undefined : left
   const counts = factLine(
