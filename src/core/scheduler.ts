@@ -123,7 +123,12 @@ export function createScheduler(parts: Parts): Scheduler {
     }
 
     hasInterface = true
-    const subscriptions = [onScreen.subscribe(resumeOnScreen), network.subscribe(catchUp), settings.subscribe(schedule), notifications.watch()]
+    const subscriptions = [
+      onScreen.subscribe(resumeOnScreen),
+      network.subscribe(catchUp),
+      settings.subscribe(schedule),
+      notifications.watch()
+    ]
     schedule()
     resumeOnScreen()
     void recover()
