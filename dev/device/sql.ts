@@ -33,14 +33,20 @@ export async function deleteSql(): Promise<void> {
 
 async function connect(): Promise<Connection> {
   const worker = new Worker('/sqlite-worker.js', { type: 'module' })
+  const waiting = new Map<number, { resolve(result: never): void; reject(error: Error): void }>()
+  let lastId = 0
+  worker.onerror = () => waiting.forEach(({ reject }) => reject(new Error('The database worker could not run.')))
+  worker.onmessage = ({ data }) => {
+    if ('error' in data) waiting.get(data.id)?.reject(new Error(data.error))
+    else waiting.get(data.id)?.resolve(data.result as never)
+    waiting.delete(data.id)
+  }
 
   function ask<Result>(operation: 'open' | 'startOver' | 'exec' | 'all', sql?: string, params?: SqlValue[]): Promise<Result> {
-    const { port1: replies, port2 } = new MessageChannel()
-    return new Promise<Result>((resolve, reject) => {
-      replies.onmessage = ({ data }) => ('error' in data ? reject(new Error(data.error)) : resolve(data.result))
-      worker.onerror = () => reject(new Error('The database worker could not run.'))
-      worker.postMessage({ operation, sql, params }, [port2])
-    }).finally(() => replies.close())
+    return new Promise((resolve, reject) => {
+      waiting.set(++lastId, { resolve, reject })
+      worker.postMessage({ id: lastId, operation, sql, params })
+    })
   }
 
   try {

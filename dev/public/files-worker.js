@@ -1,6 +1,4 @@
 // Only a worker may write into a file in place. A page would copy the whole file for each piece that it appends.
-let last = Promise.resolve()
-
 async function write({ folder, name, bytes, append }) {
   const file = await (await folder.getFileHandle(name, { create: true })).createSyncAccessHandle()
   try {
@@ -12,8 +10,8 @@ async function write({ folder, name, bytes, append }) {
 }
 
 self.onmessage = ({ data, ports: [reply] }) => {
-  last = last
-    .then(() => write(data))
+  navigator.locks
+    .request(data.name, () => write(data))
     .then(
       () => reply.postMessage(null),
       (error) => reply.postMessage(error)

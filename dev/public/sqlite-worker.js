@@ -50,10 +50,10 @@ const operations = {
   all: (sql, params) => database.selectObjects(sql, params.length > 0 ? params : undefined)
 }
 
-globalThis.onmessage = async ({ data: { operation, sql, params }, ports: [caller] }) => {
+globalThis.onmessage = async ({ data: { id, operation, sql, params } }) => {
   try {
-    caller.postMessage({ result: await operations[operation](sql, params) })
+    globalThis.postMessage({ id, result: await operations[operation](sql, params) })
   } catch (error) {
-    caller.postMessage({ error: error.message })
+    globalThis.postMessage({ id, error: error.message })
   }
 }

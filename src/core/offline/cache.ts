@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex'
+import { Semaphore } from 'async-mutex'
 
 import type { Db } from '@/src/core/db/database'
 import { removeDownloads } from '@/src/core/db/downloads'
@@ -15,6 +15,7 @@ import { MEGABYTE } from '@/src/utils/limits'
 const FOLDERS: Record<FileRole, string> = { text: 'articles', media: 'episodes', picture: 'images' }
 export const PARTIAL_FOLDER = 'partial'
 const FILES_PER_STEP = 50
+const WRITES_AT_ONCE = 16
 
 export interface NewFile {
   role: FileRole
@@ -49,8 +50,9 @@ interface Parts {
 }
 
 export function createCache({ db, files, settings, clock }: Parts): Cache {
-  // Keeps a sweep from taking a file that has been written but not yet attached.
-  const disk = new Mutex()
+  const writes = new Semaphore(WRITES_AT_ONCE)
+  /** Keeps a sweep from taking a file that has been written but not yet attached. */
+  const betweenWrites = (work: () => Promise<void>): Promise<void> => writes.runExclusive(work, WRITES_AT_ONCE)
   /** Files that are gone, though their rows may not be. */
   let unrecorded: string[] = []
 
@@ -59,7 +61,7 @@ export function createCache({ db, files, settings, clock }: Parts): Cache {
   async function sweep(): Promise<void> {
     if (unrecorded.length > 0) await forgetFiles(db, unrecorded).then(() => (unrecorded = []))
     if ((await listFiles(db, 'unused')).length === 0) return
-    await disk.runExclusive(async () => {
+    await betweenWrites(async () => {
       for (const paths of chunks(await listFiles(db, 'unused'), FILES_PER_STEP)) {
         for (const path of paths) await files.remove(path)
         await unregisterFiles(db, paths)
@@ -73,7 +75,7 @@ export function createCache({ db, files, settings, clock }: Parts): Cache {
     reachableBytes: async (sparedIds = []) => (await freeBytes()) + (await evictableBytes(db, clock.trustedNow(), sparedIds)),
 
     add: ({ role, name, bytes, write }, attach) =>
-      disk.runExclusive(async () => {
+      writes.runExclusive(async () => {
         const path = `${FOLDERS[role]}/${name}`
         // A text or a picture is named by its content or address, and another download may be using it.
         const isNew = role === 'media' || (await files.size(path)) !== bytes
@@ -98,7 +100,7 @@ export function createCache({ db, files, settings, clock }: Parts): Cache {
     },
 
     reconcile: () =>
-      disk.runExclusive(async () => {
+      betweenWrites(async () => {
         const partials = await files.list(PARTIAL_FOLDER)
         const onDisk = new Set([partials, ...(await Promise.all(Object.values(FOLDERS).map((folder) => files.list(folder))))].flat())
         const used = new Set(await listFiles(db, 'used'))
