@@ -29,6 +29,9 @@ test('Up next is reached from the Player, put in order by dragging or from a men
   await app.button('Up next').tap()
   await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(THUNDER, DAWN, MOON))
 
+  // Rows can be dragged once the list has measured them, which is when it starts to place them itself.
+  const isPlaced = (row: HTMLElement) => !!row.closest('[style*="position: absolute"][style*="z-index"]')
+  await expect.poll(() => app.row(THUNDER).evaluate(isPlaced)).toBe(true)
   await touch.drag(app.row(THUNDER).getByTestId('drag-handle'), { y: 170 })
   await expect.poll(() => fromTheTop(app.rows)).toEqual(rowsOf(DAWN, MOON, THUNDER))
   await app.row(MOON).getByRole('button', { name: 'More options' }).tap()
