@@ -9,6 +9,7 @@ const TEXT_HOLDERS = tagSet('blockquote code math pre svg table')
 /** A wrapper may be called "newsletter" and hold the whole story. */
 const LARGEST_FURNITURE_SHARE = 0.25
 const LONGEST_PITCH = 200
+const LONGEST_ICON_LABEL = 24
 
 /** The body of a page, without the parts that name themselves as something other than its article. */
 export function withoutClutter(page: HtmlNode[]): HtmlNode[] {
@@ -28,11 +29,19 @@ export function withoutClutter(page: HtmlNode[]): HtmlNode[] {
       if (part === 'comments' || (proseIn(node) <= LONGEST_PITCH && asksForEmail(node))) return []
       // Readability takes anything named "social" for share buttons.
       if (isQuotedPost(node) && proseIn(node) <= mostProse) return elementsOf([node], 'blockquote')
-      if (part && proseIn(node) <= mostProse) return []
+      if (part && proseIn(node) <= mostProse) return picturesOfferedForSharing(node)
       return element(isCaption(node) ? 'figcaption' : tag, attributes, clean(children))
     })
   }
   return clean(page)
+}
+
+/** Some sites wrap each photo together with its share button. Unlike the buttons' icons, it is described and stands outside any link. */
+function picturesOfferedForSharing({ attributes, children }: HtmlElement): HtmlNode[] {
+  if (!/shar(e|ing)/i.test(attributes.class ?? '')) return []
+  return children.filter(
+    (child) => typeof child !== 'string' && child.tag === 'img' && (child.attributes.alt ?? '').length > LONGEST_ICON_LABEL
+  )
 }
 
 function asksForEmail(node: HtmlNode): boolean {
