@@ -94,6 +94,20 @@ export function requestDownloads(db: Db, itemIds: string[], { priority, now, tex
   })
 }
 
+/** The same, and gives a function that removes the downloads which this began, unless they have been asked for more urgently since. */
+export async function requestUndoably(db: Db, itemIds: string[], request: Request): Promise<(db: Db) => Promise<void>> {
+  const isUnwanted = `id IN ${IDS} AND NOT EXISTS (
+    SELECT 1 FROM downloads WHERE itemId = id AND state <> 'none' AND (priority > ${PRIORITY.viewed} OR ${hasFile('text')}))`
+  const begun = await queryIds(db, `SELECT id FROM states WHERE ${isUnwanted}`, [itemIds])
+  const firstTimers = await queryIds(db, `SELECT id FROM states WHERE id IN ${IDS} AND NOT wasQueued`, [begun])
+  await requestDownloads(db, itemIds, request)
+  return async (tx) => {
+    const ids = await queryIds(tx, `SELECT itemId FROM downloads WHERE itemId IN ${IDS} AND +priority = ?`, [begun, request.priority])
+    await removeDownloads(tx, ids)
+    await tx.query(`UPDATE states SET wasQueued = 0 WHERE id IN ${IDS} AND id IN ${IDS}`, [ids, firstTimers])
+  }
+}
+
 /** Those of the items whose audio or video is neither stored nor asked for. */
 export function withoutMedia(db: Db, itemIds: string[]): Promise<string[]> {
   return queryIds(

@@ -38,7 +38,7 @@ function checked(text: string, limit: number): string {
 export function createHighlights({ db, clock }: { db: Db; clock: Clock }): Highlights {
   function add(itemId: string, words: Words, atSec: number | null): Promise<Highlight> {
     return db.transaction(async (tx) => {
-      await markItems(tx, [itemId], 'starred', true, clock.now())
+      await markItems(tx, clock, [itemId], 'starred', true)
       // Never edited, so that it takes no note from a highlight that is there already.
       return mergeHighlight(tx, itemId, { ...words, atSec, comment: '', createdAt: clock.now(), editedAt: 0 })
     })

@@ -1,5 +1,5 @@
 import type { Db } from '@/src/core/db/database'
-import { requestDownloads } from '@/src/core/db/downloads'
+import { requestUndoably } from '@/src/core/db/downloads'
 import { articlesAmong } from '@/src/core/db/enclosures'
 import { isByTitle, listIds, listPage } from '@/src/core/db/lists'
 import { setPlayed } from '@/src/core/db/played'
@@ -34,12 +34,16 @@ export interface Library {
   forgetPlace(item: Item): Promise<Marked>
 }
 
-/** Gives the ids of the items that changed. An article that gains a star is queued for download. */
-export function markItems(db: Db, itemIds: string[], name: Mark, value: boolean, now: number): Promise<string[]> {
+/** An article that gains a star is queued for download. Undo takes that back too, and queues nothing itself. */
+export function markItems(db: Db, clock: Clock, itemIds: string[], name: Mark, value: boolean): Promise<Marked> {
   return db.transaction(async (tx) => {
+    const now = clock.now()
     const ids = await setMark(tx, itemIds, name, value, now)
-    if (name === 'starred' && value) await requestDownloads(tx, await articlesAmong(tx, ids), { priority: PRIORITY.starred, now })
-    return ids
+    const withdraw =
+      name === 'starred' && value ? await requestUndoably(tx, await articlesAmong(tx, ids), { priority: PRIORITY.starred, now }) : null
+    const undo = (): Promise<void> =>
+      db.transaction((later) => setMark(later, ids, name, !value, clock.now()).then(() => withdraw?.(later)))
+    return { count: ids.length, undo }
   })
 }
 
@@ -54,9 +58,9 @@ export function createLibrary({ db, clock }: { db: Db; clock: Clock }): Library 
   }
 
   async function mark(itemIds: string[], name: Mark, value: boolean): Promise<Marked> {
-    let changed: string[] = []
-    for (const part of chunks(itemIds, MARKS_PER_WRITE)) changed = changed.concat(await markItems(db, part, name, value, clock.now()))
-    return { count: changed.length, undo: () => mark(changed, name, !value) }
+    const writes: Marked[] = []
+    for (const part of chunks(itemIds, MARKS_PER_WRITE)) writes.push(await markItems(db, clock, part, name, value))
+    return { count: writes.reduce((sum, { count }) => sum + count, 0), undo: () => Promise.all(writes.map(({ undo }) => undo())) }
   }
 
   return {
