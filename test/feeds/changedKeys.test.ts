@@ -59,6 +59,12 @@ test.each([
   ],
   ['does the same without dates', (site, number) => ({ guid: number + site, title: 'Notice', link: OLD, html: `Gate ${number}` })],
   [
+    'changes the guids of undated notes without links',
+    (site, number) => ({ guid: number + site, title: 'Notice', html: `Gate ${number}` })
+  ],
+  ['does the same with notes that are only a title', (site, number) => ({ guid: number + site, title: `Gate ${number}` })],
+  ['does the same with untitled notes', (site, number) => ({ guid: number + site, title: null, html: `Gate ${number}` })],
+  [
     'changes the guids of posts that share a title or a link',
     (site, number) => ({ guid: number + site, title: `Post ${number >> 1}`, link: `${OLD}/${number % 2}`, date: day(1) })
   ]
@@ -132,6 +138,30 @@ test.each([
   await app.subscribe([{ ...fields('Morning'), date: day(1) }])
   await app.publish([{ ...fields('Evening'), date: day(1) }])
   expect(await app.titles()).toEqual(['Evening', 'Morning'])
+})
+
+describe('an undated note without a link', () => {
+  const note = (guid, fields) => ({ guid, title: 'Notice', html: `${'Please note. '.repeat(30)}Gate 1`, ...fields })
+  const picture = (name) => ({ more: `<enclosure url="${OLD}/${name}.jpg" type="image/jpeg"/>` })
+
+  test.each([
+    ['another title', [[note('a')], [note('b', { title: 'Warning' })]]],
+    ['another ending', [[note('a')], [note('b', { html: note().html.replace('1', '2') })]]],
+    ['no text', [[note('a')], [note('b', { html: null })]]],
+    ['another picture', [[note('a', picture('pier'))], [note('b', picture('quay'))]]],
+    ['the same words, posted again later', [[note('a')], [{ guid: 'between' }], [note('b')]]],
+    [
+      'the same words, in a feed that repeats them',
+      [
+        [note('b'), note('a')],
+        [note('c'), note('b')]
+      ]
+    ]
+  ])('is not replaced by one with %s', async (_, [first, ...later]) => {
+    await app.subscribe(first)
+    for (const entries of later) await app.publish(entries)
+    expect(new Set((await app.items()).map(({ guid }) => guid))).toEqual(new Set([first, ...later].flat().map(({ guid }) => guid)))
+  })
 })
 
 test('two new keys never take over one item, nor one key two items', async () => {

@@ -3,7 +3,8 @@ import { departedEntriesDated, describeEntries, findEntries, type StoredEntry } 
 import { findFormerKeys } from '@/src/core/parsing/changedKeys'
 import { baseOf } from '@/src/core/parsing/keys'
 import { resolveLink } from '@/src/core/parsing/links'
-import { compared, fingerprintOf, hashIn, traitsOf } from '@/src/core/parsing/traits'
+import { isBareNote } from '@/src/core/parsing/stories'
+import { compared, fingerprintOf, hashIn, traitsIn, traitsOf } from '@/src/core/parsing/traits'
 import type { KnownEntry, ParsedItem } from '@/src/types/parsed'
 import { chunks } from '@/src/utils/chunks'
 import { groupBy } from '@/src/utils/groupBy'
@@ -67,7 +68,8 @@ export async function compareKeys(
   for (const some of chunks(newcomers, ENTRIES_PER_QUERY)) {
     const seconds = new Set(compared(some).map(({ traits }) => (traits.date ? Number(traits.date) : null)))
     for (const entry of await withFingerprints(db, feedId, await departedEntriesDated(db, feedId, [...seconds]))) {
-      if (!listed.has(entry.guid)) departed.set(entry.guid, entry)
+      // A note that comes again after a time away is news, though its words are the same.
+      if (!listed.has(entry.guid) && !isBareNote(traitsIn(entry.fingerprint))) departed.set(entry.guid, entry)
     }
     await yieldToScreen()
   }

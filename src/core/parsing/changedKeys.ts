@@ -3,20 +3,31 @@ import { chunks } from '@/src/utils/chunks'
 import type { Steps } from '@/src/utils/steps'
 
 import { baseOf } from './keys'
-import { differ } from './stories'
-import { type Compared, compared, type Traits } from './traits'
+import { differ, isBareNote } from './stories'
+import { type Compared, compared, hashIn, type Traits } from './traits'
 
 const ENTRIES_PER_STEP = 500
 
-/** The traits that show two entries to be one story, the surest first. */
-const SIGNS: (keyof Traits)[][] = [
-  ['title', 'audio'],
-  ['title', 'link'],
-  ['title', 'link', 'text'],
-  ['date', 'title', 'text'],
-  ['date', 'audio'],
-  ['date', 'link'],
-  ['date', 'title']
+/** Gives the same for two entries that it shows to be one story, and nothing for an entry of which it cannot tell. */
+type Sign = (entry: Compared<KnownEntry>) => string
+
+function sameIn(...names: (keyof Traits)[]): Sign {
+  return ({ traits }) => (names.every((name) => traits[name]) ? names.map((name) => traits[name]).join() : '')
+}
+
+/** An empty text counts here, if a document has shown it to be empty. */
+const sameNote: Sign = ({ fingerprint, traits }) => (isBareNote(traits) && hashIn(fingerprint) ? `${traits.title} ${traits.text}` : '')
+
+/** The surest first. */
+const SIGNS = [
+  sameIn('title', 'audio'),
+  sameIn('title', 'link'),
+  sameIn('title', 'link', 'text'),
+  sameIn('date', 'title', 'text'),
+  sameIn('date', 'audio'),
+  sameIn('date', 'link'),
+  sameIn('date', 'title'),
+  sameNote
 ]
 
 /** For each of the listed entries with a new key, the key of the departed entry that tells the same story, if there is one. */
@@ -37,6 +48,8 @@ export function* findFormerKeys(listed: KnownEntry[], newKeys: ReadonlySet<strin
         const later = groupsAfter.get(value)
         // What several stories have in common, such as one day and the home page as their link, shows nothing.
         if (!later || !isOneStory(earlier) || !isOneStory(later) || cannotBeOneStory(earlier[0], later[0])) continue
+        // Beside a copy that has kept its key, a note is being posted again.
+        if (sign === sameNote && later.some(({ guid }) => !newKeys.has(guid))) continue
         const free = earlier.filter(({ guid }) => !taken.has(guid))
         const waiting = later.filter(({ guid }) => newKeys.has(guid) && !formerKeys.has(guid))
         waiting.slice(0, free.length).forEach(({ guid }, index) => {
@@ -66,12 +79,12 @@ function* comparedInSteps(entries: KnownEntry[]): Steps<Compared<KnownEntry>[]> 
   return all
 }
 
-function* groupBySign(entries: Compared<KnownEntry>[], sign: (keyof Traits)[]): Steps<Map<string, Compared<KnownEntry>[]>> {
+function* groupBySign(entries: Compared<KnownEntry>[], sign: Sign): Steps<Map<string, Compared<KnownEntry>[]>> {
   const groups = new Map<string, Compared<KnownEntry>[]>()
   for (const some of chunks(entries, ENTRIES_PER_STEP)) {
     for (const entry of some) {
-      const values = sign.map((name) => entry.traits[name])
-      if (!values.includes('') && !groups.get(values.join())?.push(entry)) groups.set(values.join(), [entry])
+      const value = sign(entry)
+      if (value && !groups.get(value)?.push(entry)) groups.set(value, [entry])
     }
     yield
   }

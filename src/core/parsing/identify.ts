@@ -25,8 +25,9 @@ export function identify(entry: Entry, hash: string, copy: number): Identity | n
   const title = entry.title || standInForTitle(entry, words)
   const date = parseDate(entry.published) ?? parseDate(entry.updated)
   const audio = enclosureOf(entry)?.url ?? null
+  const text = date === null && !link && !audio ? digestOf(entry) : fullTextOf(entry)
   // The address of an untitled episode is compared as its audio, and so stays out of its title.
-  const fingerprint = fingerprintOf(hash, traitsOf({ title: (audio && words) || title, date, link, audio, text: fullTextOf(entry) }))
+  const fingerprint = fingerprintOf(hash, traitsOf({ title: (audio && words) || title, date, link, audio, text }))
   if (id)
     return { base: id.length > LIMITS.addressLength ? hashText(id) : detached(id), isLink: id === link, standIn: null, fingerprint, date }
 
@@ -36,6 +37,12 @@ export function identify(entry: Entry, hash: string, copy: number): Identity | n
   const place = link ?? (entry.title || writtenDate ? '' : copy)
   const standIn = hashText(`${place}\n${title}\n${writtenDate}`)
   return { base: detached(link ?? standIn), isLink: !!link, standIn, fingerprint, date }
+}
+
+/** Of other entries the opening words are compared, but a note with no date, link or audio has nothing else to tell it by. */
+function digestOf({ description, content, imageUrl, attachments, mediaPictures }: Entry): string {
+  const whole = [description, content, imageUrl, ...[...attachments, ...mediaPictures].map(({ url }) => url)].join('')
+  return whole && hashText(whole)
 }
 
 function standInForTitle(entry: Entry, words: string): string {

@@ -23,6 +23,11 @@ export function isEdit(before: Traits, after: Traits, link: 'own' | 'perhapsFixe
   return !isNewIssue && !differ(before, after, 'link', 'audio') && !(differ(before, after, 'date') && differ(before, after, 'text'))
 }
 
+/** An entry with no date, link or audio. */
+export function isBareNote({ date, link, audio }: Traits): boolean {
+  return !date && !link && !audio
+}
+
 /** Whether the date has moved too far for an edit to have bumped it. */
 export function isRedated(before: Traits, after: Traits): boolean {
   return differ(before, after, 'date') && Math.abs(Number(after.date) - Number(before.date)) * SECOND >= NEW_ISSUE_AFTER
