@@ -163,11 +163,47 @@ test('a file that ends at a tenth of its length is kept, and Retry streams the r
   expectPlayingAt(60)
 })
 
-test('a whole file that is far shorter than its feed says is finished', async () => {
-  audio.fileDurationSec = 30
+describe('in place of an episode that was never loaded, a short notice', () => {
+  async function hearNotice() {
+    audio.fileDurationSec = 30
+    await app.play('one')
+    await audio.playFor(29)
+    await audio.finish()
+  }
+
+  test.each([
+    ['as a stream', () => {}],
+    ['as a download', () => app.download('one')]
+  ])('is heard %s, and leaves the episode untouched', async (_, prepare) => {
+    await prepare()
+    await hearNotice()
+    await expectStoppedAt(0, 'endedEarly')
+    audio.fileDurationSec = 600
+    await app.play('one')
+    expectPlayingAt(0)
+    expect(audio.source.uri).toBe(at('one.mp3'))
+    await audio.finish()
+    expect((await app.item('one')).played).toBe(true)
+  })
+
+  test('is known by the size alone, where the feed states no length', async () => {
+    await app.publish([episode('one', { bytes: 30_000_000 }), episode('two')])
+    await hearNotice()
+    expect([playback.get().problem, await app.item('one')]).toMatchObject([{ code: 'endedEarly' }, { played: false, durationSec: null }])
+  })
+})
+
+test.each([
+  ['is too long for a notice', 130, { duration: 3600 }],
+  ['has the size that its feed states', 30, { duration: 30_000, bytes: 480_000 }],
+  ['is not much shorter than its feed says', 30, { duration: 90 }],
+  ['has no stated length or size', 30, {}]
+])('a short file that %s is the whole episode', async (_, fileSec, stated) => {
+  await app.publish([episode('one', stated), episode('two')])
+  audio.fileDurationSec = fileSec
   await app.play('one')
   await audio.finish()
-  expect(await app.item('one')).toMatchObject({ played: true, durationSec: 30 })
+  expect(await app.item('one')).toMatchObject({ played: true, durationSec: fileSec })
 })
 
 test('offline, a paused stream goes on for as long as it has sound in store', async () => {

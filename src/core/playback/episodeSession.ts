@@ -162,13 +162,14 @@ export function openEpisode(parts: EpisodeParts, track: Track, { onProgress, onF
 
   function onEnd(outcome: Outcome, source: Source): void {
     loaded = null
-    if (outcome === 'ended' && timeline.isAtEnd(source.isLocal)) return finish()
+    const ending = outcome === 'ended' && timeline.end(source.isLocal)
+    if (ending === 'whole') return finish()
     if (state === 'paused') return publish()
     if (outcome === 'unseekable') return fail({ code: 'unseekable' })
     state = 'waiting'
     publish()
     // Android stops timers off screen, so the first new attempt waits for none.
-    if (!hasBroken) connect()
+    if (!hasBroken && ending !== 'notice') connect()
     else if (source.isLocal || outcome === 'ended') {
       isFileBad ||= source.isLocal
       fail({ code: outcome === 'ended' ? 'endedEarly' : 'unplayable' })

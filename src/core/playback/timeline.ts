@@ -1,9 +1,16 @@
+import { isVideo } from '@/src/utils/listening'
+
 import type { Track } from './track'
 
 /** Where a place that the file turns out not to have is moved to, counted from the end. */
 const BEFORE_END_SEC = 30
 /** Playing moves the position by less than this between two statuses, and a skip by more. */
 const LONGEST_STEP_SEC = 10
+const LONGEST_NOTICE_SEC = 120
+/** Feeds state lengths roughly, but seldom this many times too long. */
+const FAR_LONGER = 4
+/** The least that a second of audio takes, and the most. */
+const BYTES_PER_SEC = { least: 2000, compressed: 40_000, uncompressed: 200_000 }
 
 /** An episode's place and length. It decides when to believe what a player reports of them. */
 export interface Timeline {
@@ -16,8 +23,16 @@ export interface Timeline {
   load(fileSec: number): 'fits' | 'tooShort' | 'pastEnd'
   /** Follows the player, and says whether it has played into the ending that the show skips. */
   follow(positionSec: number, fileSec: number): boolean
-  /** Whether sound that ran out here was the whole episode. */
-  isAtEnd(isLocal: boolean): boolean
+  /** Judges sound that ran out here. After a `notice` that played in the episode's stead, the place is what it was before. */
+  end(isLocal: boolean): 'whole' | 'early' | 'notice'
+}
+
+/** Whether a feed describes something far longer than a file. A size that suits the file shows that it is the stated length that is wrong. */
+function promisesMore({ item, durationSec }: Track, fileSec: number): boolean {
+  const bytesPerSec = isVideo(item) ? 0 : (item.enclosureBytes ?? 0) / fileSec
+  // Feeds that do not know the size give 0, 1 or the like.
+  const sizeSuits = bytesPerSec > BYTES_PER_SEC.least && bytesPerSec <= BYTES_PER_SEC.compressed
+  return durationSec > 0 ? durationSec > fileSec * FAR_LONGER && !sizeSuits : bytesPerSec > BYTES_PER_SEC.uncompressed
 }
 
 export function createTimeline(track: Track, onMeasured: (durationSec: number) => void): Timeline {
@@ -28,6 +43,8 @@ export function createTimeline(track: Track, onMeasured: (durationSec: number) =
   let isLengthKnown = false
   /** The place before a seek that no file has yet been seen to reach. */
   let soughtFromSec: number | null = null
+  /** While the loaded file seems to be a notice, the episode's own place. */
+  let ownPlaceSec: number | null = null
 
   const durationSec = (): number => measuredSec || track.durationSec
   /** A trailer is not cut by times that were chosen for whole episodes. */
@@ -50,7 +67,10 @@ export function createTimeline(track: Track, onMeasured: (durationSec: number) =
 
     load(fileSec) {
       const heardToSec = Math.min(soughtFromSec ?? positionSec, positionSec)
-      isLengthKnown = fileSec > Math.max(measuredSec, heardToSec) / 2
+      const isShort = fileSec > 0 && fileSec <= LONGEST_NOTICE_SEC
+      isLengthKnown = fileSec > Math.max(measuredSec, heardToSec) / 2 && !(isShort && !measuredSec && promisesMore(track, fileSec))
+      // It is played all the same, since it may say what is wrong, or be a trailer that its feed describes badly.
+      ownPlaceSec = isShort && !isLengthKnown ? (ownPlaceSec ?? heardToSec) : null
       if (isLengthKnown) measure(fileSec)
       if (isUntouched && hasRoomToSkip()) positionSec = skipStartSec
       isUntouched = false
@@ -72,11 +92,15 @@ export function createTimeline(track: Track, onMeasured: (durationSec: number) =
       return skipEndSec > 0 && hasRoomToSkip() && fromSec < endingSec && reachedSec >= endingSec && reachedSec - fromSec < LONGEST_STEP_SEC
     },
 
-    isAtEnd(isLocal) {
-      if (soughtFromSec !== null) return false
+    end(isLocal) {
+      if (ownPlaceSec !== null) {
+        positionSec = ownPlaceSec
+        return 'notice'
+      }
+      if (soughtFromSec !== null) return 'early'
       // A feed's length is rough. A file's is an estimate too, and in a download nothing else can explain a small gap.
       const margin = !isLengthKnown ? 0.1 : isLocal ? 0.5 : 0.02
-      return durationSec() - positionSec <= Math.max(5, durationSec() * margin)
+      return durationSec() - positionSec <= Math.max(5, durationSec() * margin) ? 'whole' : 'early'
     }
   }
 }
