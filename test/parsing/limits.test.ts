@@ -51,7 +51,7 @@ test("cuts an item's text and its chapters at their limits", async () => {
 })
 
 test('reads an entry with too many elements as far as the limit', async () => {
-  const flood = '<category/>'.repeat(LIMITS.elementsPerItem)
+  const flood = '<topic/>'.repeat(LIMITS.elementsPerItem)
   const feed = await read(rss([`<title>One</title>${flood}<author>Late</author>`, '<title>Two</title>']))
   expect(titlesOf(feed)).toEqual(['One', 'Two'])
   expect(feed.items[0].author).toBeNull()

@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser'
 import { LIMITS } from '@/src/utils/limits'
 
 import { decodeEntities } from '../text'
-import { withBodiesAsCdata } from './cdata'
+import { lighten } from './lighten'
 import { repair, unreserved } from './repair'
 
 /** Names are in lower case, and values are decoded. */
@@ -35,7 +35,7 @@ const parser = new XMLParser({
 
 /** The elements that stand side by side in some XML, ill-formed or not. Those past the limit on their number are left out. */
 export function parseSiblings(xml: string): XmlNode[] {
-  return tryToParse(withBodiesAsCdata(xml)) ?? tryToParse(repair(xml)) ?? []
+  return tryToParse(lighten(xml)) ?? tryToParse(repair(xml)) ?? []
 }
 
 function tryToParse(xml: string): XmlNode[] | null {
