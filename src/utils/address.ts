@@ -14,6 +14,11 @@ const TRACKING_PARAM =
 const REFERRER_PARAM =
   /^(ref|referrer|source|src|from|via|partner)=([\w-]*(rss|feed|atom|news|mail|social|twitter)[\w-]*|[\w.-]+\.(com|org|net|io))$/i
 
+/** Such an address is not parsed, since the phone's URL is written in JavaScript and reads a character at a time. */
+function isNormal(address: string): boolean {
+  return address.length <= LONGEST_USUAL_ADDRESS && NORMAL_ADDRESS.test(address)
+}
+
 function parse(address: string, base?: string): URL {
   const url = new URL(address, base)
   // The phone's URL leaves international hosts in Unicode, which would make two sites of one.
@@ -25,8 +30,7 @@ function parse(address: string, base?: string): URL {
 export function webAddress(text: string | null | undefined, base?: string): string | null {
   const reference = text?.trim()
   if (!reference) return null
-  // The phone's URL is written in JavaScript, and reads a character at a time.
-  if (reference.length <= LONGEST_USUAL_ADDRESS && NORMAL_ADDRESS.test(reference)) return reference
+  if (isNormal(reference)) return reference
   try {
     const url = parse(reference, base)
     return /^https?:$/.test(url.protocol) && url.hostname ? url.href : null
@@ -61,7 +65,7 @@ export function originOf(address: string): string {
 }
 
 export function hostOf(address: string): string {
-  return parse(address).host
+  return isNormal(address) ? address.split('/', 3)[2] : parse(address).host
 }
 
 export function siteName(address: string): string {
@@ -70,8 +74,8 @@ export function siteName(address: string): string {
 
 /** Takes `user:password@` out of an address. */
 export function splitLogin(address: string): { url: string; login: SiteLogin | null } {
-  const url = parse(address)
-  if (!url.username && !url.password) return { url: address, login: null }
+  const url = isNormal(address) ? null : parse(address)
+  if (!url?.username && !url?.password) return { url: address, login: null }
   const login = { username: percentDecode(url.username), password: percentDecode(url.password), origin: url.origin }
   url.username = ''
   url.password = ''

@@ -1,5 +1,5 @@
 // Accents, soft hyphens, Hebrew points, Arabic vowel marks and stretching, and variation selectors. Other scripts spell with their marks.
-const IGNORED = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0610-\u061a\u064b-\u065f\u0670\ufe00-\ufe0f]|\u00ad|\u0640/g
+const IGNORED = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0610-\u061a\u064b-\u065f\u0670\ufe00-\ufe0f\u00ad\u0640]/g
 
 // Й, ў, ї, ѓ and ќ are letters of their own, which nobody types without the mark.
 const OWN_LETTERS = /[иу]\u0306|і\u0308|[гк]\u0301/g

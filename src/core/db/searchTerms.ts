@@ -6,7 +6,8 @@ import { groupBy } from '@/src/utils/groupBy'
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g
 const GAP_IN_UNSPACED = new RegExp(`(${UNSPACED.source})[^a-z\\d+#\\x80-\\uffff]+(?=${UNSPACED.source})`, 'g')
 // SQLite's own Unicode tables are old and take newer signs and emoji for letters, so it is left to judge only ASCII.
-const SEPARATOR = /[^\0-\x7f\p{L}\p{N}\p{M}]/gu
+const NOT_ASCII = /[^\0-\x7f]+/g
+const SEPARATOR = /[^\p{L}\p{N}\p{M}]/gu
 // The ends of C++ and C# are words. Elsewhere these signs are punctuation.
 const SIGN = /(\+\+|#(?<=[a-z]#))|[+#]/g
 const TOKEN = /[\p{L}\p{N}\p{M}+#]+/gu
@@ -39,7 +40,11 @@ interface Term {
 
 /** Unspaced scripts go in a character at a time, and are found again as phrases. A sign marks each gap, so that none runs across one. */
 function spaced(text: string): string {
-  const words = fold(text).normalize('NFC').replace(SEPARATOR, ' ').replace(SIGN, ' $1 ')
+  // A pattern of Unicode classes is slow over a whole article, so it is given only what it has to judge.
+  const words = fold(text)
+    .normalize('NFC')
+    .replace(NOT_ASCII, (run) => run.replace(SEPARATOR, ' '))
+    .replace(SIGN, ' $1 ')
   return words.search(UNSPACED) < 0 ? words : words.replace(GAP_IN_UNSPACED, '$1#').replace(UNSPACED, ' $& ')
 }
 
