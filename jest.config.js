@@ -71,4 +71,5 @@ const phone = (platform) => ({
   transformIgnorePatterns: [allBut([...esModules, ...nativeModules])]
 })
 
-module.exports = { testTimeout: 60_000, projects: [node, phone('android'), phone('ios')] }
+// Jest would keep a core free, which on a machine with two leaves it one.
+module.exports = { maxWorkers: '100%', testTimeout: 60_000, projects: [node, phone('android'), phone('ios')] }
