@@ -4,6 +4,7 @@ import { createClock } from '@/src/device/clock'
 import { systemLanguages } from '@/src/device/languages'
 import { createOnScreen } from '@/src/device/onScreen'
 import { settingsStore } from '@/src/device/settingsStore'
+import { sha256 } from '@/src/device/sha256'
 import type { Device } from '@/src/types/device'
 import type { PageViewProps, VideoViewProps } from '@/src/types/views'
 import { createStore } from '@/src/utils/observable'
@@ -63,6 +64,7 @@ export function createBrowserDevice(): BrowserDevice {
       background: { runEvery: async (minutes) => record('schedule', `Background task every ${minutes} minutes`) },
       sharing,
       clock: movable(createClock(onScreen)),
+      sha256,
       catalog,
       systemLanguages,
       restart: async () => location.reload()

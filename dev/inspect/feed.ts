@@ -1,9 +1,11 @@
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { ParsedItem, RawDocument } from '@/src/types/parsed'
 
+import { sha256 } from './sha256'
+
 /** A feed and its items as they would be stored. An item with no usable date shows null where the app puts the time first seen. */
 export async function inspectFeed(document: RawDocument): Promise<object> {
-  const feed = await parseFeed(document, { now: Date.now(), yieldToScreen: async () => {} })
+  const feed = await parseFeed(document, { now: Date.now(), sha256, yieldToScreen: async () => {} })
   const items: ParsedItem[] = []
   for await (const batch of feed.changedItems()) items.push(...batch)
   return {

@@ -144,7 +144,7 @@ async function createServices(
   const reader = createReader({ db, files, clock, network })
   const playback = await createPlayback({ ...device, clock, network, db, http, logins, settings, downloads, reader, extras, report })
 
-  const ingest = createIngest({ db, clock })
+  const ingest = createIngest({ db, clock, sha256: device.sha256 })
   const olderPages = createOlderPages({ db, http, ingest, logins })
   const moves = createMoves({ db, ingest, logins, clock })
   const refresher = createRefresher({ db, http, ingest, moves, logins, clock, network })

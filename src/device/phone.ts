@@ -18,6 +18,7 @@ import { createScreenReader } from './screenReader'
 import { Page } from './Page'
 import { secrets } from './secrets'
 import { settingsStore } from './settingsStore'
+import { sha256 } from './sha256'
 import { sharing } from './sharing'
 import { speech } from './speech'
 import { deleteSql, openSql } from './sql'
@@ -54,6 +55,7 @@ export function createPhone(catalog: Catalog): Phone {
       background,
       sharing,
       clock: createClock(onScreen),
+      sha256,
       catalog,
       systemLanguages,
       restart: () => reloadAppAsync()

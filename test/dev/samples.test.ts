@@ -1,3 +1,4 @@
+import { sha256 } from '@/dev/inspect/sha256'
 import { sampleAddress, TEST_LOGIN } from '@/dev/samples/addresses'
 import { createDevServer } from '@/dev/server/app'
 import { extractArticle } from '@/src/core/articles/extract'
@@ -27,7 +28,7 @@ async function load(url) {
 }
 
 async function itemsOf(name, site = 'one') {
-  const feed = await parseFeed(await load(address(name, site)), { now: Date.now(), yieldToScreen: async () => {} })
+  const feed = await parseFeed(await load(address(name, site)), { now: Date.now(), sha256, yieldToScreen: async () => {} })
   const items = []
   for await (const batch of feed.changedItems()) items.push(...batch)
   return items

@@ -1,3 +1,4 @@
+import { sha256 } from '@/dev/inspect/sha256'
 import { openSqlFile } from '@/dev/inspect/sqlFile'
 import { createStore } from '@/src/utils/observable'
 
@@ -38,6 +39,7 @@ export function createFakeDevice(overrides = {}) {
     sql,
     openSql: async () => sql,
     openSqlFile,
+    sha256,
     fetch: web.fetch,
     downloader: createFakeDownloader(files, web),
     settingsStore: createFakeStore(),

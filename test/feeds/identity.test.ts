@@ -170,3 +170,14 @@ test('only the items that changed are written', async () => {
   await app.publish([...stories('new', 'a'), { guid: 'b', html: 'Edited' }, { guid: 'c' }])
   expect(column(app, 'SELECT DISTINCT guid FROM written ORDER BY guid')).toEqual(['b', 'new'])
 })
+
+test('entries that were stored with another kind of checksum are known again, and keep their marks', async () => {
+  const entries = [bulletin('Tuesday', 5), bulletin('Monday', 4), { title: 'Bare' }, { title: 'Named', guid: 'named' }]
+  await app.subscribe(entries)
+  await markRead(app, 'named')
+  const before = await app.items()
+  app.device.sql.raw.exec("UPDATE entries SET fingerprint = 'old' || fingerprint; UPDATE feeds SET documentHash = 'old', etag = NULL")
+  await app.publish(entries)
+  expect(await app.items()).toEqual(before)
+  expect(app.device.sql.raw.all("SELECT guid FROM entries WHERE fingerprint LIKE 'old%'")).toEqual([])
+})

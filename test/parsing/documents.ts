@@ -1,3 +1,4 @@
+import { sha256 } from '@/dev/inspect/sha256'
 import { parseFeed } from '@/src/core/parsing/feed'
 
 export const NOW = Date.UTC(2025, 0, 15)
@@ -9,7 +10,12 @@ export function documentOf(source, rest = {}) {
 
 /** The parsed feed with its changed items, and what a caller would remember for the next document. */
 export async function read(source, { known = [], ...rest } = {}) {
-  const { changedItems, entries, ...feed } = await parseFeed(documentOf(source, rest), { now: NOW, yieldToScreen: async () => {}, known })
+  const { changedItems, entries, ...feed } = await parseFeed(documentOf(source, rest), {
+    now: NOW,
+    sha256,
+    yieldToScreen: async () => {},
+    known
+  })
   const items = []
   for await (const batch of changedItems()) items.push(...batch)
   return { ...feed, items, guids: entries.map(({ guid }) => guid), known: entries }

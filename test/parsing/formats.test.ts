@@ -1,3 +1,4 @@
+import { sha256 } from '@/dev/inspect/sha256'
 import { parseFeed } from '@/src/core/parsing/feed'
 
 import { atom, documentOf, NOW, read, rss, titlesOf } from './documents'
@@ -174,7 +175,7 @@ test('hands out a feed too large to keep in small batches, with pauses, as often
   const guids = Array.from({ length: 2000 }, (_, index) => `id${index}`)
   const source = rss(guids.map((guid) => `<guid>${guid}</guid><title>${guid}</title><description>${'é '.repeat(1000)}</description>`))
   const yieldToScreen = jest.fn(async () => {})
-  const feed = await parseFeed(documentOf(source), { now: NOW, yieldToScreen })
+  const feed = await parseFeed(documentOf(source), { now: NOW, sha256, yieldToScreen })
   expect(feed.entries.map(({ guid }) => guid)).toEqual(guids)
   expect(yieldToScreen.mock.calls.length).toBeGreaterThan(100)
 

@@ -13,6 +13,7 @@ import type { Reply } from '@/src/core/http/client'
 import { isWantedOnArrival, queueAutomatically, queueLatest } from '@/src/core/offline/automatic'
 import { parseFeed } from '@/src/core/parsing/feed'
 import type { CheckedClock } from '@/src/types/clock'
+import type { Sha256 } from '@/src/types/device'
 import type { KnownEntry, ParsedFeed, ParsedItem } from '@/src/types/parsed'
 import type { Feed } from '@/src/types/records'
 import { addressKey } from '@/src/utils/address'
@@ -32,6 +33,8 @@ export interface Ingest {
   store(feedId: string, reply: Reply): Promise<string | null>
   /** Stores the older page that was asked for at `url`, and gives the number of items that it added. */
   storeOlderPage(feedId: string, url: string, reply: Reply): Promise<number>
+  /** Parses a document without storing it. Call inside `withLock`. */
+  read(reply: Reply): Promise<ParsedFeed>
   /** Runs other work that parses a feed or adds items, in turn with this. */
   withLock<Result>(work: () => Promise<Result>): Promise<Result>
 }
@@ -79,10 +82,11 @@ async function takeAsNews(tx: Db, feed: Feed, news: AddedItem[], now: number): P
   if (feed.notify) await addUnseen(tx, news)
 }
 
-export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): Ingest {
+export function createIngest({ db, clock, sha256 }: { db: Db; clock: CheckedClock; sha256: Sha256 }): Ingest {
   // Parsing holds the only thread, so documents take turns however many were fetched side by side.
   const lock = new Mutex()
   const { yieldToScreen } = clock
+  const parsing = { sha256, yieldToScreen }
   const thisSecond = (): number => Math.floor(clock.likeliestNow() / SECOND) * SECOND
 
   async function parse(feedId: string, reply: Reply): Promise<{ known: KnownEntry[]; parsed: ParsedFeed }> {
@@ -91,7 +95,7 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
       withFingerprints(db, feedId, await departedEntriesUnder(db, feedId, bases))
     // An item's own date is believed if any clock says that it has passed.
     const now = Math.max(clock.now(), clock.likeliestNow())
-    return { known, parsed: await parseFeed(reply, { now, yieldToScreen, known, findDeparted }) }
+    return { known, parsed: await parseFeed(reply, { ...parsing, now, known, findDeparted }) }
   }
 
   async function dateBeforeAll(feedId: string): Promise<number> {
@@ -138,7 +142,7 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
   async function store(feedId: string, reply: Reply): Promise<ParsedFeed['movedTo']> {
     const now = clock.now()
     const { etag, lastModified } = reply
-    const received = { ...successAt(now), etag, lastModified, documentHash: await hashDocument(reply, yieldToScreen), lastReceivedAt: now }
+    const received = { ...successAt(now), etag, lastModified, documentHash: await hashDocument(reply, parsing), lastReceivedAt: now }
     const before = await getFeed(db, feedId)
     const lastReceivedAt = before?.lastReceivedAt ?? null
     if (before?.documentHash === received.documentHash && before.postGapMs !== null && lastReceivedAt !== null) {
@@ -211,6 +215,7 @@ export function createIngest({ db, clock }: { db: Db; clock: CheckedClock }): In
   return {
     store: (feedId, reply) => lock.runExclusive(() => store(feedId, reply)),
     storeOlderPage: (feedId, url, reply) => withLock(() => storeOlderPage(feedId, url, reply)),
+    read: (reply) => parseFeed(reply, { ...parsing, now: clock.now() }),
     withLock
   }
 }

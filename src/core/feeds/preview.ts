@@ -1,7 +1,5 @@
 import type { Http, Reply } from '@/src/core/http/client'
 import { FEED_REQUEST } from '@/src/core/http/documents'
-import { parseFeed } from '@/src/core/parsing/feed'
-import type { Clock } from '@/src/types/device'
 import type { FeedDetails, KnownEntry } from '@/src/types/parsed'
 import type { FeedKind, SiteLogin } from '@/src/types/records'
 import { splitLogin, typedAddress } from '@/src/utils/address'
@@ -53,7 +51,7 @@ export function targetOf(typed: string, givenLogin: SiteLogin | null): Target {
   return { url, login, mayBePlain: !/https?:\/\//i.test(typed) && !login && !url.includes('?') }
 }
 
-export async function previewFeed({ http, ingest, clock }: { http: Http; ingest: Ingest; clock: Clock }, target: Target): Promise<Preview> {
+export async function previewFeed({ http, ingest }: { http: Http; ingest: Ingest }, target: Target): Promise<Preview> {
   const options = { ...FEED_REQUEST, login: target.login }
   const reply = await http.get(target.url, options).catch((error) => {
     if (!target.mayBePlain || problemOf(error).code !== 'unreachable') throw error
@@ -61,7 +59,7 @@ export async function previewFeed({ http, ingest, clock }: { http: Http; ingest:
   })
 
   const preview = ingest.withLock(async () => {
-    const parsed = await parseFeed(reply, { now: clock.now(), yieldToScreen: clock.yieldToScreen }).catch((error) => {
+    const parsed = await ingest.read(reply).catch((error) => {
       throw problemOf(error).code === 'notFeed' ? new NotAFeed(reply) : error
     })
     const firstTitles: string[] = []

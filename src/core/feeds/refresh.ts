@@ -5,7 +5,6 @@ import { getFeed, hasAddress, subscriptionAt, updateFeeds } from '@/src/core/db/
 import { AskedToWait, type Http, Refusal, type Reply, retryWithoutBlame } from '@/src/core/http/client'
 import { FEED_REQUEST } from '@/src/core/http/documents'
 import { createHostLimit } from '@/src/core/http/hostLimit'
-import { parseFeed } from '@/src/core/parsing/feed'
 import type { Logins } from '@/src/core/settings/logins'
 import type { Clock, Network, Observable } from '@/src/types/device'
 import type { ParsedFeed } from '@/src/types/parsed'
@@ -56,8 +55,7 @@ export function createRefresher({ db, http, ingest, moves, logins, clock, networ
   /** The user can give a feed another address while the old one is still being asked. */
   const wasReaddressed = async (feed: Feed): Promise<boolean> => !(await hasAddress(db, feed))
 
-  const read = (reply: Reply): Promise<ParsedFeed> =>
-    ingest.withLock(() => parseFeed(reply, { now: clock.now(), yieldToScreen: clock.yieldToScreen }))
+  const read = (reply: Reply): Promise<ParsedFeed> => ingest.withLock(() => ingest.read(reply))
 
   /** Like a typed address, an imported one is a duplicate whatever kind of redirect leads from it to a subscription. */
   async function addressAfter(feed: Feed, { url, permanentUrl }: Reply): Promise<string> {

@@ -1,8 +1,9 @@
+import type { Sha256 } from '@/src/types/device'
 import type { FeedDetails, KnownEntry, ParsedFeed, ParsedItem, RawDocument } from '@/src/types/parsed'
 import { siteName } from '@/src/utils/address'
 import { chunks } from '@/src/utils/chunks'
 import { Failure } from '@/src/utils/failure'
-import { hashText } from '@/src/utils/hash'
+import { checksumOf } from '@/src/utils/hash'
 import { LIMITS, MEGABYTE } from '@/src/utils/limits'
 
 import type { Entry } from './entry'
@@ -13,9 +14,13 @@ import { scanFeed, type ScannedHead } from './scan'
 import { shorten } from './text'
 import { hashIn } from './traits'
 
-interface Options {
-  now: number
+export interface ParsingParts {
+  sha256: Sha256
   yieldToScreen(): Promise<void>
+}
+
+interface Options extends ParsingParts {
+  now: number
   /** The entries of the feed's previous document. Those that come again unchanged are not parsed, and keep their guid. */
   known?: readonly KnownEntry[]
   /** The entries that had one of these guids or links as their key, and have left the feed. The latest come first. */
@@ -70,8 +75,9 @@ async function survey(document: RawDocument, options: Options): Promise<Survey> 
   for (let step = scan.next(); ; step = scan.next()) {
     if (step.done) return { head: step.value, entries, changes }
     const changed: Change[] = []
+    const hashes = await Promise.all(step.value.map(({ text }) => checksumOf(text, options.sha256)))
     step.value.forEach(({ text, read }, index) => {
-      const textHash = hashText(text)
+      const textHash = hashes[index]
       const copy = copies.get(textHash) ?? 0
       copies.set(textHash, copy + 1)
       const hash = copy ? `${textHash}+${copy}` : textHash

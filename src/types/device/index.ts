@@ -6,7 +6,7 @@ import type { Observable } from './observable'
 import type { Sharing } from './sharing'
 import type { OpenSqlFile } from './sqlFile'
 import type { KeyValueStore, SqlConnection } from './storage'
-import type { BackgroundScheduler, Clock, Notifier } from './system'
+import type { BackgroundScheduler, Clock, Notifier, Sha256 } from './system'
 
 export type * from './catalog'
 export type * from './files'
@@ -46,6 +46,7 @@ export interface Device {
   background: BackgroundScheduler
   sharing: Sharing
   clock: Clock
+  sha256: Sha256
   catalog: Catalog
   /** The user's languages as BCP 47 tags, best first. */
   systemLanguages(): string[]

@@ -8,6 +8,9 @@ export interface Clock {
   yieldToScreen(): Promise<void>
 }
 
+/** Has taken the bytes by the time it returns, so the caller can use their place again. */
+export type Sha256 = (bytes: Uint8Array) => Promise<ArrayBuffer>
+
 /** `unasked` is also a refusal after which the system would still show its question. */
 export type PermissionState = 'granted' | 'unasked' | 'denied'
 
