@@ -3,6 +3,7 @@ import { PRIORITY } from '@/src/types/downloads'
 import { HAS_NO_FEED, hasFile, IS_OFFERED, IS_STARRED_OR_HIGHLIGHTED, isRemovable } from './conditions'
 import type { Db } from './database'
 import { rememberUnstarring } from './entries'
+import { rememberStars } from './formerStars'
 import { idBefore } from './itemIds'
 import { readNote, writeNote } from './notes'
 import { IDS, queryIds, queryNumber } from './statements'
@@ -27,6 +28,7 @@ async function deleteItems(db: Db, from: string, now: number, between: () => Pro
       const ids = await queryIds(tx, `SELECT id ${from} AND ${isRemovable(now)} LIMIT ${CHUNK_SIZE}`)
       if (ids.length === 0) return 0
       await rememberUnstarring(tx, ids)
+      await rememberStars(tx, ids)
       await tx.query(`DELETE FROM items WHERE id IN ${IDS}`, [ids])
       await removeFromIndex(tx, ids)
       await writeNote(tx, 'deletedFromIndex', (await readNote(tx, 'deletedFromIndex')) + ids.length)

@@ -6,6 +6,7 @@ import { forgetPrunedEntries } from '@/src/core/db/entries'
 import { findFeed, getFeed, insertFeed, type StoredFeed, updateFeeds } from '@/src/core/db/feeds'
 import { listFolders, updateFolder } from '@/src/core/db/folders'
 import { formerOwner, rememberAddresses } from '@/src/core/db/formerAddresses'
+import { addFormerLinks, formerStarTimes } from '@/src/core/db/formerStars'
 import { mergeHighlight } from '@/src/core/db/highlights'
 import { readNote, writeNote } from '@/src/core/db/notes'
 import { ensureFolders } from '@/src/core/feeds/folders'
@@ -69,12 +70,33 @@ async function mergeFolders(db: Db, folders: BackupHeader['folders']): Promise<M
   return new Map(names.map((name, index) => [name, ids[index]]))
 }
 
+/** Leaves out the stars of items that have been deleted here since, and the items too unless they have highlights. */
+async function withoutFormerStars(db: Db, feedId: string | null, items: BackupItem[]): Promise<BackupItem[]> {
+  const times = await formerStarTimes(
+    db,
+    !feedId,
+    items.filter(({ state }) => state.starred)
+  )
+  return items.map((item) =>
+    (times.get(item.guid) ?? -Infinity) < (item.state.starredAt ?? 0)
+      ? item
+      : { ...item, state: { ...item.state, starred: false, starredAt: 0 }, content: item.highlights?.length ? item.content : undefined }
+  )
+}
+
 async function mergeBackupItems(db: Db, feedId: string | null, items: BackupItem[], now: number): Promise<MergedItem[]> {
-  const incoming = items.map((item) => (item.highlights?.length ? { ...item, overridesPruning: true } : item))
+  const incoming = (await withoutFormerStars(db, feedId, items)).map((item) =>
+    item.highlights?.length ? { ...item, overridesPruning: true } : item
+  )
   const merged = await mergeItems(db, feedId, incoming, now)
   for (const [index, { id }] of merged.entries()) {
     if (id) for (const highlight of items[index].highlights ?? []) await mergeHighlight(db, id, highlight)
   }
+  if (!feedId)
+    await addFormerLinks(
+      db,
+      items.flatMap(({ guid, content, state: { starredAt = 0 } }) => (content ? [] : { guid, starredAt }))
+    )
   // Imported links can be thousands, and go on waiting to be asked for.
   const starredIds = merged.flatMap(({ id, gainedStar }, index) => (id && gainedStar && (feedId || items[index].wasQueued) ? id : []))
   await requestDownloads(db, await articlesAmong(db, starredIds), { priority: PRIORITY.starred, now })

@@ -6,6 +6,7 @@ import type { Db } from '@/src/core/db/database'
 import { prunedState } from '@/src/core/db/entries'
 import { listFolders } from '@/src/core/db/folders'
 import { formerAddresses } from '@/src/core/db/formerAddresses'
+import { formerLinks, type FormerStar } from '@/src/core/db/formerStars'
 import { highlightsOf } from '@/src/core/db/highlights'
 import { touchedFields } from '@/src/core/db/mergeState'
 import { readNote } from '@/src/core/db/notes'
@@ -20,6 +21,7 @@ import * as format from './format'
 
 const CHARACTERS_PER_WRITE = 256 * 1024
 const ITEMS_PER_QUERY = 50
+const LINKS_PER_STEP = 500
 
 export interface Contents {
   /** The items that are written whole. Of the others there are only marks. */
@@ -91,6 +93,10 @@ function markRecord(entry: stored.MarkedEntry): format.BackupItem {
   })
 }
 
+function formerLinkRecord({ guid, starredAt }: FormerStar): format.BackupItem {
+  return { type: 'item', guid, story: '', listedDate: null, state: { starred: false, starredAt } }
+}
+
 async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerator<format.BackupRecord[]> {
   const { db, clock } = parts
   const folders = await listFolders(db)
@@ -99,6 +105,8 @@ async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerato
   )
   const header = { format: format.FORMAT, version: format.VERSION, type: 'header', madeAt: clock.now(), sorts: await readNote(db, 'sorts') }
   yield [parse(format.HeaderSchema, { ...header, settings, folders, mutes: await stored.mutesOf(db, null) })]
+
+  for (const links of chunks(await formerLinks(db), LINKS_PER_STEP)) yield links.map(formerLinkRecord)
 
   const folderNames = new Map<string | null, string>(folders.map(({ id, name }) => [id, name]))
   for (const feed of [null, ...(await stored.feedRows(db))]) {
