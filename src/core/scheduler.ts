@@ -51,6 +51,7 @@ interface Parts extends Pick<Device, 'network' | 'onScreen' | 'background'> {
   cleanUp: CleanUp
   packer: Packer
   backups: Backups
+  joinSavedLinks(): Promise<void>
   clock: CheckedClock
   report(error: unknown): void
 }
@@ -73,7 +74,7 @@ export function createScheduler(parts: Parts): Scheduler {
     await refresher.refresh(feeds, deadline)
     if (network.get() !== 'offline') feeds.forEach(({ id }) => owed.delete(id))
     // A call that joined a longer refresh leaves the one notification to that.
-    if (!refresher.progress.get()) await announce()
+    if (!refresher.progress.get()) await parts.joinSavedLinks().catch(report).then(announce)
     // A page that fails is tried again at the next refresh, and the show's list gives the reason.
     for (const { id, isSerial } of feeds) if (isSerial) await parts.olderPages.loadBeginning(id).catch(() => 0)
     if (feeds.length > 0) await followShowOptions(db, clock.trustedNow())

@@ -26,6 +26,7 @@ import { createPacker, type Packer } from './offline/packer'
 import { createHighlightExport, type ExportHighlights } from './exchange/markdown'
 import { createHighlights, type Highlights } from './library/highlights'
 import { createLibrary, type Library } from './library/library'
+import { createLinkJoiner } from './library/linkTwins'
 import { createMuting, type Muting } from './library/muting'
 import { createCheckedClock } from './library/checkedClock'
 import { createSavedLinks, type SavedLinks } from './library/savedLinks'
@@ -187,6 +188,7 @@ async function createServices(
     onScreen,
     notifications,
     background,
+    joinSavedLinks: createLinkJoiner({ db, ingest, clock }),
     report
   })
 

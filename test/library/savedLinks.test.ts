@@ -1,11 +1,13 @@
 import { downloadSummaries } from '@/src/core/db/downloadLists'
+import { highlightsOf, mergeHighlight } from '@/src/core/db/highlights'
 import { getItem } from '@/src/core/db/items'
+import { addToUpNext } from '@/src/core/db/upNext'
 import { MEGABYTE } from '@/src/utils/limits'
 import { MINUTE } from '@/src/utils/time'
 
 import { settle } from '../fakes/clock'
 import { fileAnswer } from '../fakes/downloader'
-import { article, at, episode, expectStorageInOrder, launchWith } from '../support/offline'
+import { article, at, episode, expectStorageInOrder, launchWith, teaser } from '../support/offline'
 import { longText, mp3, png } from '../support/samples'
 
 const PAGE = `<html><head><title>Walking the estuary | The Paper</title><meta name="description" content="A month on foot.">
@@ -103,12 +105,6 @@ describe('a link that a feed has', () => {
     expect(await save(at('tides.mp3'))).toMatchObject({ guid: 'tides', starred: true, hasMedia: true })
   })
 
-  test('stays the saved link that it was before the feed had it', async () => {
-    const { id } = await save(at('walk'))
-    await app.publish([{ ...article('own'), link: at('walk') }])
-    expect(await save(at('walk'))).toMatchObject({ id })
-  })
-
   test.each([
     ['only remarks on the page', ELSEWHERE, ['remark']],
     ['gives it to several items', at('walk'), ['monday', 'tuesday']]
@@ -116,6 +112,59 @@ describe('a link that a feed has', () => {
     app.device.web.serve(ELSEWHERE, PAGE)
     await app.publish(guids.map((guid) => ({ ...article(guid), link })))
     expect(await save(link)).toMatchObject({ feedId: null, title: 'Walking the estuary' })
+  })
+})
+
+describe('a link that its feed brings later', () => {
+  const own = { ...teaser('own'), link: at('walk?utm_source=rss') }
+  const aMinuteLater = () => app.device.clock.advance(MINUTE)
+
+  test("gives the feed's article its marks, place, highlights, turn and download, and is no news", async () => {
+    await app.subscriptions.configure([app.feedId], { notify: true })
+    const { id } = await save(at('walk'))
+    await app.reader.open(id).then(app.reader.close)
+    await app.reader.saveProgress(id, 0.5, 7)
+    await mergeHighlight(app.db, id, { quote: 'mudflats', prefix: '', suffix: '', atSec: null, comment: '', createdAt: 1, editedAt: 1 })
+    await addToUpNext(app.db, id, 'last')
+    await aMinuteLater()
+    app.device.web.remove(at('walk'))
+    await app.publish([own])
+    expect(await app.search('mudflats')).toMatchObject([{ guid: 'own', starred: true, read: true, readPlace: 7, cachedState: 'cached' }])
+    expect((await app.content('own')).fullText.html).toContain('mudflats')
+    expect([await starred(), await highlightsOf(app.db, await app.ids('own'))]).toMatchObject([[{ guid: 'own' }], [{ quote: 'mudflats' }]])
+    expect([await app.upNext(), app.device.notifier.counts]).toEqual([['own'], []])
+  })
+
+  test("gives the show's episode its file and position, when the show is subscribed to", async () => {
+    const entries = app.offer([episode('tides')])
+    await app.playback.seek(await save(at('tides.mp3')), 90)
+    await app.subscribe(entries, { url: at('show.xml') })
+    await aMinuteLater()
+    expect(await starred()).toMatchObject([{ guid: 'tides', hasMedia: true, playPositionSec: 90 }])
+    expect(app.transfers()).toEqual(['tides.mp3'])
+  })
+
+  test("gets the feed's text where the page gave none", async () => {
+    app.device.web.serve(at('walk'), '<title>Sign in</title><form><input type="password"></form>')
+    await save(at('walk')).then(aMinuteLater)
+    await app.publish([{ ...article('own'), link: at('walk') }]).then(settle)
+    expect(await starred()).toMatchObject([{ guid: 'own', cachedState: 'cached' }])
+  })
+
+  test('stays itself while it is open, also when saved again', async () => {
+    const { id } = await save(at('walk'))
+    await app.reader.open(id).then(aMinuteLater)
+    await app.publish([own])
+    expect(await save(at('walk'))).toMatchObject({ id })
+    await app.reader.close().then(aMinuteLater)
+    expect(await starred()).toMatchObject([{ guid: 'own' }])
+  })
+
+  test('stays apart from a post that only remarks on it', async () => {
+    app.device.web.serve('https://other.example/walk', PAGE)
+    await save('https://other.example/walk').then(aMinuteLater)
+    await app.publish([{ ...article('remark'), link: 'https://other.example/walk' }])
+    expect(await starred()).toMatchObject([{ feedId: null }])
   })
 })
 

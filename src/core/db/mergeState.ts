@@ -27,6 +27,11 @@ export function mergeStates(ownFields: Partial<ItemState>, otherFields: Partial<
   return Object.assign(merged, there.leftOffAt > here.leftOffAt || fillsGap ? there : here)
 }
 
+/** The same for two items that become one. A star may have been taken off only because the story stood twice in Starred. */
+export function joinStates(own: Partial<ItemState>, other: Partial<ItemState>): ItemState {
+  return { ...mergeStates(own, other), starred: !!(own.starred || other.starred) }
+}
+
 export function isSameState(one: ItemState, other: ItemState): boolean {
   return STATE_COLUMNS.every((column) => one[column] === other[column])
 }

@@ -4,7 +4,7 @@ import { deleteEntries, forgetPrunedEntries, prunedState } from '@/src/core/db/e
 import { chosenOptions, type StoredFeed, updateFeeds } from '@/src/core/db/feeds'
 import { formerAddresses, rememberAddresses } from '@/src/core/db/formerAddresses'
 import { absorbFeed, changeKeys, entriesInUse, type EntryInUse, replaceItems } from '@/src/core/db/mergeFeeds'
-import { mergeStates } from '@/src/core/db/mergeState'
+import { joinStates } from '@/src/core/db/mergeState'
 import { setStates, statesOf } from '@/src/core/db/merging'
 import { judgeItems } from '@/src/core/db/mutes'
 import type { ItemState } from '@/src/core/db/states'
@@ -57,11 +57,9 @@ async function joinItems(db: Db, pairs: EntryInUse[][]): Promise<void> {
   const ids = pairs.flat().flatMap(({ itemId }) => itemId ?? [])
   const stored = await statesOf(db, ids)
   const stateOf = (entry: EntryInUse): Partial<ItemState> => stored.get(entry.itemId ?? '') ?? entry.awaitedState ?? prunedState(entry)
-  const states = pairs.flatMap(([kept, dropped]) => {
-    const [own, other] = [stateOf(kept), stateOf(dropped)]
-    // A star may have been taken off only because the story stood twice in Starred.
-    return kept.itemId ? { ...mergeStates(own, other), starred: !!(own.starred || other.starred), id: kept.itemId } : []
-  })
+  const states = pairs.flatMap(([kept, dropped]) =>
+    kept.itemId ? { ...joinStates(stateOf(kept), stateOf(dropped)), id: kept.itemId } : []
+  )
   const replaced = pairs.flatMap(([kept, dropped]): [string, string][] =>
     kept.itemId && dropped.itemId ? [[dropped.itemId, kept.itemId]] : []
   )

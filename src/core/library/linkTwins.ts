@@ -1,35 +1,76 @@
 import { shapeOf } from '@/src/core/articles/shape'
-import type { Db } from '@/src/core/db/database'
+import type { Database, Db } from '@/src/core/db/database'
+import { handOverDownload, requestDownloads } from '@/src/core/db/downloads'
 import { linkKeyOf } from '@/src/core/db/duplicates'
-import type { NewItem } from '@/src/core/db/items'
-import { type LinkedItem, linkedItems } from '@/src/core/db/linkedItems'
-import { findSavedLinks } from '@/src/core/db/merging'
+import { rememberStars } from '@/src/core/db/formerStars'
+import { getItem } from '@/src/core/db/items'
+import { areInUse, type Link, type LinkedItem, linkedItems, linksInFeeds } from '@/src/core/db/linkedItems'
+import { replaceItems } from '@/src/core/db/mergeFeeds'
+import { joinStates } from '@/src/core/db/mergeState'
+import { findSavedLinks, setStates, statesOf } from '@/src/core/db/merging'
+import type { Ingest } from '@/src/core/feeds/ingest'
+import type { Clock } from '@/src/types/device'
+import { PRIORITY } from '@/src/types/downloads'
 import { siteName } from '@/src/utils/address'
-
-type Link = Pick<NewItem, 'guid' | 'link' | 'enclosureUrl' | 'contentHtml'>
+import { coalesce } from '@/src/utils/coalesce'
 
 /** A link blog's post has the address of the page that it remarks on, and is not that page. */
 function isItsPage(item: LinkedItem): boolean {
   return !!item.link && (siteName(item.link) === siteName(item.homeUrl) || shapeOf(item).pageUrl === item.link)
 }
 
-/** For each link that is not saved yet, the feed's item that is the same page or recording, if that would lose none of the link's text. */
-export async function twinsInFeeds(db: Db, links: Link[]): Promise<(LinkedItem | undefined)[]> {
-  const guids = links.map(({ guid }) => guid)
+/** For each link, the feed's item that is the same page or recording, if that would lose none of the link's text. */
+async function twinsOf(db: Db, links: Link[]): Promise<(LinkedItem | undefined)[]> {
   const keys = links.map(({ link }) => linkKeyOf({ link, kind: 'article' }))
   const recordings = links.flatMap(({ enclosureUrl }) => enclosureUrl ?? [])
-  const saved = new Set((await findSavedLinks(db, guids)).map(({ guid }) => guid))
   const articles = await linkedItems(
     db,
     'linkKey',
     keys.flatMap((key) => key ?? [])
   )
   const episodes = await linkedItems(db, 'enclosureUrl', recordings)
-  return links.map(({ guid, enclosureUrl, contentHtml }, index) => {
-    if (saved.has(guid)) return undefined
+  return links.map(({ enclosureUrl, contentHtml }, index) => {
     if (enclosureUrl) return episodes.find((item) => item.enclosureUrl === enclosureUrl)
     return articles.find(
       (item) => item.linkKey === keys[index] && (item.contentHtml ?? '').length >= (contentHtml ?? '').length && isItsPage(item)
     )
+  })
+}
+
+/** The same for links that are about to be saved. One that is saved already has none. */
+export async function twinsInFeeds(db: Db, links: (Link & { guid: string })[]): Promise<(LinkedItem | undefined)[]> {
+  const guids = links.map(({ guid }) => guid)
+  const saved = new Set((await findSavedLinks(db, guids)).map(({ guid }) => guid))
+  return (await twinsOf(db, links)).map((twin, index) => (saved.has(guids[index]) ? undefined : twin))
+}
+
+/** Gives a feed's item all that a saved link has, and deletes the link. False when that has to wait. */
+async function join(db: Db, linkId: string, twinId: string, now: number): Promise<boolean> {
+  if (await areInUse(db, [linkId, twinId], now)) return false
+  const states = await statesOf(db, [linkId, twinId])
+  const [link, twin] = [states.get(linkId), states.get(twinId)]
+  if (!link || !twin) return true
+  const hasFailed = !(await handOverDownload(db, linkId, twinId)) && (await getItem(db, linkId))?.cachedState !== 'none'
+  // The feed may give what the page would not.
+  if (hasFailed) await requestDownloads(db, [twinId], { priority: PRIORITY.starred, now })
+  await rememberStars(db, [linkId])
+  await replaceItems(db, [[linkId, twinId]])
+  await setStates(db, [{ ...joinStates(twin, link), id: twinId }])
+  return true
+}
+
+/** Gives a function that makes one item of each saved link and its twin, where a feed has brought that since. */
+export function createLinkJoiner({ db, ingest, clock }: { db: Database; ingest: Ingest; clock: Clock }): () => Promise<void> {
+  let isDue = true
+  db.onChange((topics) => (isDue ||= topics.includes('arrivals')))
+
+  return coalesce(async () => {
+    if (!isDue) return
+    isDue = false
+    const links = await linksInFeeds(db)
+    for (const [index, twin] of (await twinsOf(db, links)).entries()) {
+      if (twin && !(await ingest.withLock(() => db.transaction((tx) => join(tx, links[index].id, twin.id, clock.now()))))) isDue = true
+      await clock.yieldToScreen()
+    }
   })
 }
