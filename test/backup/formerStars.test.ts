@@ -69,6 +69,7 @@ test("a saved link that has become its feed's item does not return, and keeps it
   const newer = await backupOf(app)
   app = await launch()
   for (const file of [older, newer]) await restore(app, file)
+  await app.downloads.remove((await starredItems(app)).map(({ id }) => id))
   await app.publish([post('walk')])
   expect(await starredItems(app)).toMatchObject([{ guid: 'walk' }])
 })

@@ -8,11 +8,17 @@ import { areInUse, type Link, type LinkedItem, linkedItems, linksInFeeds } from 
 import { replaceItems } from '@/src/core/db/mergeFeeds'
 import { joinStates } from '@/src/core/db/mergeState'
 import { findSavedLinks, setStates, statesOf } from '@/src/core/db/merging'
-import type { Ingest } from '@/src/core/feeds/ingest'
 import type { Clock } from '@/src/types/device'
 import { PRIORITY } from '@/src/types/downloads'
 import { siteName } from '@/src/utils/address'
 import { coalesce } from '@/src/utils/coalesce'
+
+interface Parts {
+  db: Database
+  clock: Clock
+  /** Its lock keeps a restore or an import from losing an item half way. */
+  ingest: { withLock<Result>(work: () => Promise<Result>): Promise<Result> }
+}
 
 /** A link blog's post has the address of the page that it remarks on, and is not that page. */
 function isItsPage(item: LinkedItem): boolean {
@@ -60,7 +66,7 @@ async function join(db: Db, linkId: string, twinId: string, now: number): Promis
 }
 
 /** Gives a function that makes one item of each saved link and its twin, where a feed has brought that since. */
-export function createLinkJoiner({ db, ingest, clock }: { db: Database; ingest: Ingest; clock: Clock }): () => Promise<void> {
+export function createLinkJoiner({ db, ingest, clock }: Parts): () => Promise<void> {
   let isDue = true
   db.onChange((topics) => (isDue ||= topics.includes('arrivals')))
 
