@@ -133,7 +133,9 @@ test('a post whose text could not be packed still offers its audio', async ({ de
   const talk = `<item><title>Talk</title><link>${link}</link><description>We walked along the…</description>${audio}</item>`
   await dev.subscribeAt(site.serve('/feed', `<rss version="2.0"><channel><title>Walks</title>${talk}${posts.join('')}</channel></rss>`))
   await app.button('Pack for offline').tap()
+  await expect(app.overlay).toContainText('of listening')
   await app.button('Articles').tap()
+  await expect(app.overlay).not.toContainText('of listening')
   await app.button('Pack').tap()
   await expect(app.overlay).toContainText('Summary only')
   await app.choose('Done')
