@@ -99,4 +99,6 @@ export interface PackTerms extends Omit<PackPlan, 'picks'> {
   untickedIds: string[]
   /** The user has seen what the pack lacks. */
   isReportSeen?: boolean
+  /** How many more times picks that could not be had may be replaced. */
+  refillsLeft?: number
 }

@@ -210,6 +210,59 @@ test('a teaser behind a wall is summary only, and the next pack tries it again',
   expect(await status()).toMatchObject({ phase: 'ready', articles: 1 })
 })
 
+describe('picks that cannot be had', () => {
+  const WALL = '<meta property="article:content_tier" content="locked"><article><p>We set out.</p></article>'
+  const letFail = () => app.device.clock.advance(2 * MINUTE)
+
+  test('are made up for from the feeds that deliver, and stay in the report', async () => {
+    const walled = many('walled', 30, teaser)
+    app = await launchWith(walled)
+    for (const { link } of walled) app.device.web.serve(link, WALL)
+    await follow('open', many('post', 60, article))
+    const tried = (await picks({ packHours: 1 })).filter((guid) => guid.startsWith('walled'))
+    await pack()
+    const ready = await app.items({ scope: { kind: 'ready' } })
+    expect(Math.round(ready.reduce((sum, { readingSec }) => sum + readingSec, 0) / 300)).toBe(12)
+    expect([await app.inState('summaryOnly'), await status()]).toMatchObject([tried, { phase: 'partly', lacking: tried.length }])
+  })
+
+  describe('among episodes', () => {
+    async function packWithout(broken, channel, unticked = []) {
+      app = await launchWith(many('talk', 9, lasting(20)), { channel })
+      for (const number of broken) app.device.downloader.fail(at(`talk${number}.mp3`))
+      await app.settings.update({ packHours: 1 })
+      await pack(await app.ids(...unticked))
+    }
+
+    test('are made up for after a restart too, but what was unticked is not', async () => {
+      await packWithout([1], undefined, ['talk2'])
+      app = await app.restart()
+      app.offer(many('talk', 9, lasting(20)))
+      app.device.downloader.fail(at('talk1.mp3'))
+      app.scheduler.runInForeground()
+      await letFail()
+      expect(await app.inState('cached')).toEqual(['talk0', 'talk3'])
+    })
+
+    test('are replaced three times at most', async () => {
+      await packWithout([2, 3, 4, 5])
+      for (let round = 0; round < 5; round++) await letFail()
+      expect([await app.inState('cached'), await status()]).toMatchObject([['talk0', 'talk1'], { phase: 'partly', lacking: 4 }])
+    })
+
+    test('do not make a serial run further past its gap', async () => {
+      await packWithout([6], SERIAL).then(letFail)
+      expect(await app.inState('cached')).toEqual(['talk7', 'talk8'])
+    })
+
+    test('are not replaced once packing is stopped', async () => {
+      await packWithout([1])
+      await app.packer.stop().then(letFail)
+      expect(await app.inState('cached')).toEqual(['talk0', 'talk2'])
+    })
+  })
+})
+
 test('the report says what is ready and what is not, and follows a retry', async () => {
   app = await launchWith([article('post', 'gone.png'), episode('broken'), episode('fine')])
   app.device.downloader.fail(at('broken.mp3'))

@@ -1,4 +1,4 @@
-import { type PackTerms, PRIORITY } from '@/src/types/downloads'
+import { type PackPick, type PackTerms, PRIORITY } from '@/src/types/downloads'
 import type { FeedScope } from '@/src/types/lists'
 
 import { hasFile, IS_PACKED_AND_UNFINISHED } from './conditions'
@@ -6,12 +6,7 @@ import type { Db } from './database'
 import { dropUnfinished } from './downloads'
 import { feedsIn } from './feeds'
 import { readNote } from './notes'
-import { IDS, insertRows, queryIds } from './statements'
-
-export interface PackedItem {
-  itemId: string
-  withMedia: boolean
-}
+import { IDS, insertRows, queryIds, queryNumber } from './statements'
 
 /** A packed item's present state. `absent` has been cancelled or deleted since. */
 export type PackedState = 'ready' | 'pending' | 'incomplete' | 'summaryOnly' | 'failed' | 'absent'
@@ -58,11 +53,16 @@ export function packedIds(db: Db, wanted: PackedState[]): Promise<string[]> {
   return queryIds(db, `SELECT id FROM (${PACKED_STATES}) WHERE packedState IN (SELECT value FROM json_each(?)) ORDER BY place`, [wanted])
 }
 
+export async function isPacking(db: Db): Promise<boolean> {
+  return (await queryNumber(db, "SELECT 1 FROM downloads WHERE state = 'queued' AND +itemId IN (SELECT itemId FROM pack)")) === 1
+}
+
 export function textOnlyIdsOfPack(db: Db): Promise<string[]> {
   return queryIds(db, 'SELECT itemId FROM pack WHERE NOT withMedia')
 }
 
-export async function addToPack(db: Db, items: PackedItem[]): Promise<void> {
+export async function addToPack(db: Db, picks: Pick<PackPick, 'id' | 'withMedia'>[]): Promise<void> {
+  const items = picks.map(({ id, withMedia }) => ({ itemId: id, withMedia }))
   await insertRows(db, 'pack', ['itemId', 'withMedia'], items, 'ON CONFLICT DO UPDATE SET withMedia = withMedia OR excluded.withMedia')
   db.announce('downloads', 'items')
 }

@@ -69,6 +69,15 @@ export function repeatsAmong(items: Candidate[]): Set<string> {
   )
 }
 
+export const hasFailed = ({ cachedState }: Candidate): boolean => cachedState === 'summaryOnly' || cachedState === 'failed'
+
+/** The feeds of which no more is worth packing: a serial with a gap, and a site that has refused each of several items. */
+export function fruitlessFeeds(packed: Candidate[]): Set<string | null> {
+  const isFruitless = (items: Candidate[]): boolean =>
+    items[0].isSerial ? items.some(hasFailed) : items.length > 1 && items.every(hasFailed)
+  return new Set([...groupBy(packed, ({ feedId }) => feedId)].flatMap(([feedId, items]) => (isFruitless(items) ? [feedId] : [])))
+}
+
 /** What to take of one kind, the most important first. */
 function choose(
   all: PackCandidates,

@@ -2,23 +2,25 @@ import { Mutex } from 'async-mutex'
 
 import { shapeOf } from '@/src/core/articles/story'
 import * as candidates from '@/src/core/db/candidates'
-import type { Db } from '@/src/core/db/database'
+import type { Database, Db } from '@/src/core/db/database'
 import { requestDownloads } from '@/src/core/db/downloads'
 import { listFeeds } from '@/src/core/db/feeds'
 import { readNote, writeNote } from '@/src/core/db/notes'
-import { addToPack, emptyPack, packedIds, stopPacking, textOnlyIdsOfPack, unpack } from '@/src/core/db/pack'
+import { addToPack, emptyPack, isPacking, packedIds, stopPacking, textOnlyIdsOfPack, unpack } from '@/src/core/db/pack'
 import type { SettingsService } from '@/src/core/settings/settings'
 import type { Device } from '@/src/types/device'
 import { type PackPick, type PackPlan, type PackTerms, PRIORITY } from '@/src/types/downloads'
 import type { FeedScope } from '@/src/types/lists'
+import { coalesce } from '@/src/utils/coalesce'
 import { DAY, MINUTE } from '@/src/utils/time'
 
 import type { Cache } from './cache'
-import { type PackCandidates, pickForTrip, repeatsAmong, withinRoom } from './packPicks'
+import { fruitlessFeeds, hasFailed, type PackCandidates, pickForTrip, repeatsAmong, withinRoom } from './packPicks'
 import { networkWait } from './rules'
 
 const RECENT = 30 * DAY
 const TOP_UP_EVERY = 15 * MINUTE
+const MOST_REFILLS = 3
 // Enough to fill the longest trip, however few feeds there are.
 const CANDIDATES = { articles: 1200, episodes: 120, leastPerFeed: 6 }
 
@@ -40,7 +42,7 @@ export interface Packer {
 }
 
 interface Parts extends Pick<Device, 'clock' | 'network'> {
-  db: Db
+  db: Database
   settings: SettingsService
   cache: Cache
   refreshFeeds(scope: FeedScope): Promise<unknown>
@@ -65,6 +67,7 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
   let refreshing: Promise<unknown> | null = null
   let latestStart: object | null = null
   let toppedUpAt = -Infinity
+  let mayRefill = true
 
   async function gather(
     { scope, trip }: Order,
@@ -119,10 +122,7 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
   function pack(picks: PackPick[], toRequest: PackPick[], terms: PackTerms): Promise<void> {
     return db.transaction(async (tx) => {
       await emptyPack(tx, terms.scope)
-      await addToPack(
-        tx,
-        picks.map(({ id, withMedia }) => ({ itemId: id, withMedia }))
-      )
+      await addToPack(tx, picks)
       await stopPacking(tx, 'unpacked')
       await request(
         tx,
@@ -139,7 +139,8 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     const picks = offered.filter(({ id }) => !unticked.has(id))
     toppedUpAt = clock.now()
     const fresh = picks.filter((pick) => !requested.has(keyOf(pick)))
-    await pack(picks, fresh, { ...terms, untickedIds })
+    mayRefill = true
+    await pack(picks, fresh, { ...terms, untickedIds, refillsLeft: MOST_REFILLS })
     for (const pick of fresh) requested.add(keyOf(pick))
   }
 
@@ -165,12 +166,44 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     toppedUpAt = clock.now()
     const unticked = new Set(terms.untickedIds)
     // As with auto-download, what was removed or could not be had is not asked for again. A serial must not skip what an earlier pack dropped.
-    const isWanted = ({ id, wasQueued, isSerial, cachedState }: candidates.Candidate): boolean =>
-      !unticked.has(id) && (cachedState === 'none' ? isSerial || !wasQueued : !['summaryOnly', 'failed'].includes(cachedState))
+    const isWanted = (item: candidates.Candidate): boolean =>
+      !unticked.has(item.id) && (item.cachedState === 'none' ? item.isSerial || !item.wasQueued : !hasFailed(item))
     const { picks } = await planFrom(terms, await gather(terms, await candidates.stillPackedIn(db, terms.scope), isWanted))
     const missing = picks.filter(({ cachedState, withMedia }) => cachedState === 'none' || (withMedia && cachedState === 'textOnly'))
     if (missing.length > 0) await pack(picks, missing, { ...terms, leftOut: 0, staleFeeds: [], isReportSeen: true })
   }
+
+  /** The further picks that fill the time of those which could not be had. What the user took out is not made up for. */
+  async function replacements(terms: PackTerms): Promise<PackPick[]> {
+    const packed = await candidates.stillPackedIn(db, terms.scope)
+    if (!packed.some(hasFailed)) return []
+    const [fruitless, decided] = [fruitlessFeeds(packed), new Set([...packed.map(({ id }) => id), ...terms.untickedIds])]
+    const found = await gather(terms, packed, (item) => !hasFailed(item) && (decided.has(item.id) || !fruitless.has(item.feedId)))
+    return (await planFrom(terms, found)).picks.filter(({ id }) => !decided.has(id))
+  }
+
+  /** Once all that was picked has been tried, packs others beside the failures, which stay for the report. */
+  async function refill(): Promise<void> {
+    if (await isPacking(db)) return
+    const terms = await readNote(db, 'pack')
+    const left = terms && !terms.isReportSeen ? (terms.refillsLeft ?? 0) : 0
+    mayRefill = left > 0
+    if (!terms || !mayRefill) return
+    const picks = await replacements(terms)
+    await db.transaction(async (tx) => {
+      await writeNote(tx, 'pack', { ...terms, refillsLeft: picks.length > 0 ? left - 1 : 0 })
+      if (picks.length > 0)
+        await addToPack(tx, picks).then(() =>
+          request(
+            tx,
+            picks.map(({ id }) => id)
+          )
+        )
+    })
+  }
+
+  const refillInTurn = coalesce(() => commands.runExclusive(refill).catch(report))
+  db.onChange((topics) => mayRefill && topics.includes('items') && refillInTurn())
 
   async function refresh(scope: FeedScope): Promise<void> {
     refreshStartedAt = clock.now()
