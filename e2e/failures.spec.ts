@@ -81,8 +81,10 @@ test('a damaged library is repaired, and the log tells of it', async ({ app, dev
   })
   await page.reload()
   await expect(app.text('Your library is damaged')).toBeVisible()
+  await expect(app.text(/Changes since .+ may be missing/)).toBeVisible()
   await app.button('Repair').tap()
-  await expect(app.text('Backup restored')).toBeVisible()
+  await expect(page.getByRole('dialog', { name: 'Your library was rebuilt' })).toContainText(/Changes since .+ may be missing/)
+  await app.button('Done').tap()
   await expect(app.button(`${NEWS}, 5 unread`)).toBeVisible()
 
   await app.tab('Settings').tap()

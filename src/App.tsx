@@ -6,13 +6,13 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 
 import { InterfaceProvider } from '@/src/context/Interface'
-import { showNotice } from '@/src/context/overlays'
+import { showOverlay } from '@/src/context/overlays'
 import { RuntimeContext } from '@/src/context/Runtime'
 import { ServicesProvider } from '@/src/context/Services'
 import { type Views, ViewsContext } from '@/src/context/Views'
 import { useObserved } from '@/src/hooks/observed'
 import { i18n } from '@/src/locales/i18n'
-import { RecoveringScreen, StartupFailedScreen } from '@/src/screens/Failed'
+import { RecoveredDialog, RecoveringScreen, StartupFailedScreen } from '@/src/screens/Failed'
 import { Failure } from '@/src/utils/failure'
 import type { Runtime, Services } from './core/services'
 
@@ -27,12 +27,14 @@ async function startUp(runtime: Runtime): Promise<Start> {
 }
 
 function Started({ services, views }: { services: Services; views: Views }): ReactNode {
-  const { db, recovered } = services
+  const { db, backups, errors, recovered } = services
   const isDamaged = useObserved(db.isDamaged)
   const [isRepairPutOff, setRepairPutOff] = useState(false)
   useEffect(() => {
-    if (recovered) showNotice(i18n.t(recovered === 'whole' ? 'settings.restored' : 'startup.restoredInPart'))
-  }, [recovered])
+    if (!recovered) return
+    showOverlay(<RecoveredDialog {...recovered} />)
+    backups.forgetRecovery().catch(errors.emit)
+  }, [recovered, backups, errors])
 
   // Damage that only work in the background meets would otherwise never lead to Repair.
   if (isDamaged && !isRepairPutOff)

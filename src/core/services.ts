@@ -1,6 +1,6 @@
 import { type Backups, createBackups } from './exchange/backup/backups'
-import type { Recovered } from './exchange/backup/automatic'
 import { openLibrary, requestRepair } from './exchange/backup/repair'
+import { automaticBackupTime } from './exchange/backup/stored'
 import { createErrorLog, type ErrorLog } from './exchange/errorLog'
 import type { Database } from './db/database'
 import { loadKnownSites } from './db/knownSites'
@@ -38,6 +38,7 @@ import { createSettings, type SettingsService } from './settings/settings'
 import { createSharer, type Sharer } from './exchange/sharing'
 import type { CheckedClock } from '@/src/types/clock'
 import type { Device, Observable } from '@/src/types/device'
+import type { Recovery } from '@/src/types/records'
 import { logUnexpectedErrorsTo } from '@/src/utils/failure'
 import { createGestures, type Gestures } from '@/src/utils/gestures'
 import { createEmitter, createStore, type Emitter } from '@/src/utils/observable'
@@ -66,8 +67,8 @@ export interface Services extends Pick<Device, 'network' | 'onScreen' | 'screenR
   extras: EpisodeExtras
   sharer: Sharer
   backups: Backups
-  /** Set when this start filled a new database from the backups on the device. */
-  recovered: Recovered | null
+  /** Set when a new database was filled from the backups on the device, and the user has yet to be told. */
+  recovered: Recovery | null
   cleanUp: CleanUp
   scheduler: Scheduler
   packer: Packer
@@ -86,6 +87,8 @@ export interface Runtime {
   services(): Promise<Services>
   /** Restarts the app with a new database in place of a damaged one. */
   repair(): Promise<void>
+  /** When the backup that a repair falls back on was made, if there is one. */
+  backupTime(): Promise<number | null>
 }
 
 export function createRuntime(device: Device): Runtime {
@@ -104,7 +107,14 @@ export function createRuntime(device: Device): Runtime {
     }
   }
 
-  return { settings, errorLog, recoveredShare, services: untilItWorks(start), repair: () => requestRepair(device) }
+  return {
+    settings,
+    errorLog,
+    recoveredShare,
+    services: untilItWorks(start),
+    repair: () => requestRepair(device),
+    backupTime: () => automaticBackupTime(device.documents)
+  }
 }
 
 /** Keeps the first result, and tries again on the next call after a failure. */

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { Platform } from 'react-native'
 
 import config from '@/app.json'
@@ -12,4 +13,12 @@ export function useExportErrorLog(): () => Promise<void> {
 
 export function useRepair(): () => Promise<void> {
   return useRuntime().repair
+}
+
+/** Null when there is no automatic backup, and undefined until that is known. */
+export function useBackupTime(): number | null | undefined {
+  const { backupTime } = useRuntime()
+  const [time, setTime] = useState<number | null>()
+  useEffect(() => void backupTime().then(setTime), [backupTime])
+  return time
 }

@@ -5,13 +5,25 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/src/components/controls/buttons'
 import { EmptyState } from '@/src/components/EmptyState'
+import { Dialog } from '@/src/components/overlays/dialogs'
 import { ProblemText } from '@/src/components/Problem'
 import { Progress } from '@/src/components/Progress'
 import { useFormat } from '@/src/context/Interface'
 import { closeOverlay } from '@/src/context/overlays'
-import { useExportErrorLog, useRepair } from '@/src/hooks/trouble'
+import { useBackupTime, useExportErrorLog, useRepair } from '@/src/hooks/trouble'
 import { useGoHome } from '@/src/hooks/useGoHome'
+import type { Recovery } from '@/src/types/records'
 import { problemOf } from '@/src/utils/failure'
+
+/** Says what a library that is rebuilt may lack. */
+function useLossWarning(backupAt: number | null | undefined): string | false {
+  const { t } = useTranslation()
+  const format = useFormat()
+  return (
+    backupAt !== undefined &&
+    (backupAt === null ? t('startup.noBackup') : t('startup.mayBeMissing', { date: format.dateAndTime(backupAt) }))
+  )
+}
 
 function Failed({ title, error, retry, children }: ErrorBoundaryProps & { title: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation()
@@ -21,8 +33,10 @@ function Failed({ title, error, retry, children }: ErrorBoundaryProps & { title:
   const [ownError, setOwnError] = useState<unknown>()
   const problem = problemOf(error)
   const isDamaged = problem.code === 'damagedDatabase'
+  const backupAt = useBackupTime()
+  const warning = useLossWarning(backupAt)
   const texts = isDamaged
-    ? { title: format.reason(problem), hint: t('startup.repairHint') }
+    ? { title: format.reason(problem), hint: [backupAt && t('startup.repairHint'), warning].filter(Boolean).join('\n') }
     : { title, hint: [problem.code !== 'unexpected' && format.reason(problem), t('startup.nothingLost')].filter(Boolean).join('\n') }
   return (
     <View style={styles.screen}>
@@ -53,6 +67,12 @@ export function RecoveringScreen({ share }: { share: number }): ReactNode {
       </EmptyState>
     </View>
   )
+}
+
+export function RecoveredDialog({ isWhole, backupAt }: Recovery): ReactNode {
+  const { t } = useTranslation()
+  const message = [!isWhole && t('startup.restoredInPart'), useLossWarning(backupAt)].filter(Boolean).join('\n')
+  return <Dialog title={t('startup.rebuilt')} message={message} closeLabel={t('common.done')} />
 }
 
 /** Takes the place of a screen that threw, while the rest of the app carries on. */

@@ -146,6 +146,14 @@ export interface Login {
 }
 
 /** A login and the only origin that it may be sent to. */
+/** What came of filling a new database from the backups on the device. */
+export interface Recovery {
+  /** Every file could be read to its end. */
+  isWhole: boolean
+  /** When the automatic backup was made, if there was one. */
+  backupAt: number | null
+}
+
 export interface SiteLogin extends Login {
   origin: string
   /** The login for a site that wants one too before it redirects to this one. */

@@ -45,7 +45,7 @@ test('an empty database is filled from the automatic backup, and no download is 
   const paths = [...device.files.contents.keys()]
   damage(() => '')
   app = await launch(device)
-  expect(app.recovered).toBe('whole')
+  expect(app.recovered.isWhole).toBe(true)
   await expectBack(paths)
   await app.connect('wifi')
   await fetchFeeds(app)
@@ -64,6 +64,27 @@ test.each([
   await repair()
   await expectBack(paths)
   expect(await app.db.query('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }])
+})
+
+test("the backup's date is known before a repair, and the outcome is given at each start until the user has been told", async () => {
+  const backupAt = await app.backups.automaticTime()
+  device.clock.jump(HOUR)
+  damage((bytes) => bytes.fill(7))
+  expect(await createRuntime(device).backupTime()).toBe(backupAt)
+  await repair()
+  await app.scheduler.runInBackground()
+  app = await app.restart()
+  expect(app.recovered).toEqual({ isWhole: true, backupAt })
+  await app.backups.forgetRecovery()
+  expect((await app.restart()).recovered).toBeNull()
+})
+
+test('a repair with no automatic backup does not claim one', async () => {
+  device.documents.contents.clear()
+  damage(withoutLastPage)
+  expect(await createRuntime(device).backupTime()).toBeNull()
+  await repair()
+  expect(app.recovered.backupAt).toBeNull()
 })
 
 test('whichever table or index is lost, Repair brings the library back', async () => {

@@ -29,6 +29,8 @@ interface DialogProps {
   message?: string
   confirm?: Answer
   alternative?: Answer
+  /** In place of Cancel, where there is nothing to call off. */
+  closeLabel?: string
   /** A stray tap beside a form must not throw away what was typed. */
   isForm?: boolean
   scrollRef?: Ref<ScrollView>
@@ -36,7 +38,7 @@ interface DialogProps {
 }
 
 /** Show these with `showOverlay`. Paper's own Dialog gives its backdrop a name that cannot be translated. */
-export function Dialog({ title, message, confirm, alternative, isForm, scrollRef, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, confirm, alternative, closeLabel, isForm, scrollRef, children }: DialogProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { width, fontScale } = useWindowDimensions()
@@ -65,7 +67,7 @@ export function Dialog({ title, message, confirm, alternative, isForm, scrollRef
             {children}
           </ScrollView>
           <View style={styles.buttons}>
-            <Button label={t('common.cancel')} onPress={closeOverlay} />
+            <Button label={closeLabel ?? t('common.cancel')} onPress={closeOverlay} />
             {alternative && <Button {...alternative} />}
             {confirm && <Button {...confirm} />}
           </View>

@@ -1,4 +1,5 @@
 import type { PackTerms } from '@/src/types/downloads'
+import type { Recovery } from '@/src/types/records'
 import type { Sort } from '@/src/types/settings'
 
 import type { Db } from './database'
@@ -14,8 +15,8 @@ const DEFAULTS = {
   sorts: {} as Partial<Record<string, Sort>>,
   lastList: '',
   prunedAt: 0,
-  /** The last automatic backup, and how many feeds, stars, highlights and downloads the library had then. */
-  backup: null as { madeAt: number; count: number } | null,
+  /** The last automatic backup, and how many feeds, stars, highlights and downloads the library had then. A recovery is kept until the user is told. */
+  backup: null as { madeAt: number; count: number; recovery?: Recovery } | null,
   /** The device's clock when it was last read, and the time that it was taken to be. */
   clock: null as { shown: number; trusted: number } | null,
   /** Deleted items whose words are still in the search index. */

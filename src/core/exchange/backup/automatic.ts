@@ -4,13 +4,14 @@ import { checkTables, countUserData } from '@/src/core/db/backups'
 import type { Database } from '@/src/core/db/database'
 import { readNote, writeNote } from '@/src/core/db/notes'
 import type { Files } from '@/src/types/device'
+import type { Recovery } from '@/src/types/records'
 import { problemOf } from '@/src/utils/failure'
 import type { Gestures } from '@/src/utils/gestures'
 import { MEGABYTE } from '@/src/utils/limits'
 import { DAY, HOUR } from '@/src/utils/time'
 
 import { restoreBackup, type RestorerParts } from './restore'
-import { FOR_THIS_DEVICE, openStored, STORED, UNFINISHED, writeUnfinished } from './stored'
+import { automaticBackupTime, FOR_THIS_DEVICE, openStored, STORED, UNFINISHED, writeUnfinished } from './stored'
 import { type Contents, writeBackup } from './write'
 
 // Android drops the whole backup of an app that holds over 25 MB.
@@ -19,13 +20,12 @@ const WITHOUT_TEXTS: Contents = { whole: 'held', texts: false, pastMarks: false,
 // After an import or a pack, a day would be too long to wait.
 const GROWTH_WORTH_A_BACKUP = 1.1
 
-export type Recovered = 'whole' | 'inPart'
-
 export interface AutomaticBackup {
   /** Never fails: nobody asked for it, so an error is only logged, and it is tried again in an hour. */
   saveIfDue(): Promise<void>
-  /** Fills a database that is new from the backups on the device. Null when that was not called for. */
-  recover(onProgress: (share: number) => void): Promise<Recovered | null>
+  /** Fills a database that is new from the backups on the device. Gives the outcome at each start until it is forgotten, since this may run off screen. */
+  recover(onProgress: (share: number) => void): Promise<Recovery | null>
+  forgetRecovery(): Promise<void>
   /** Keeps the file as it is while it is read. */
   whileUnchanged<Result>(work: () => Promise<Result>): Promise<Result>
 }
@@ -61,7 +61,7 @@ export function createAutomaticBackup(parts: AutomaticParts): AutomaticBackup {
     if (!isDue || Math.abs(now - failedAt) < HOUR) return
     await checkTables(db, gestures.whenStill)
     await save()
-    await writeNote(db, 'backup', { madeAt: now, count })
+    await writeNote(db, 'backup', { ...last, madeAt: now, count })
     db.announce('backup')
   }
 
@@ -76,23 +76,30 @@ export function createAutomaticBackup(parts: AutomaticParts): AutomaticBackup {
 
     async recover(onProgress) {
       // Without the note, this database neither made the backups that are here, nor has it taken them in to the end.
-      if (await readNote(db, 'backup')) return null
+      const last = await readNote(db, 'backup')
+      if (last) return last.recovery ?? null
       const files = (await Promise.all(Object.values(STORED).map((path) => openStored(documents, path)))).filter((file) => !!file)
       if (files.length === 0) return null
-      let recovered: Recovered = 'whole'
+      const recovery = { isWhole: true, backupAt: await automaticBackupTime(documents) }
       onProgress(0)
       for (const [index, file] of files.entries()) {
         const terms = { withSettings: false, isOwn: true, onProgress: (share: number) => onProgress((index + share) / files.length) }
         // There is nothing here to spoil, so a damaged file is taken as far as it can be read.
         await restoreBackup(parts, file, terms).catch((error) => {
           if (problemOf(error).code !== 'notBackup') throw error
-          recovered = 'inPart'
+          recovery.isWhole = false
           log(error)
         })
       }
-      await writeNote(db, 'backup', { madeAt: 0, count: 0 })
+      await writeNote(db, 'backup', { madeAt: 0, count: 0, recovery })
       await documents.remove(STORED.rescued)
-      return recovered
-    }
+      return recovery
+    },
+
+    forgetRecovery: () =>
+      lock.runExclusive(async () => {
+        const last = await readNote(db, 'backup')
+        await writeNote(db, 'backup', last && { ...last, recovery: undefined })
+      })
   }
 }

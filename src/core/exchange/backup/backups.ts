@@ -19,7 +19,7 @@ export interface CheckedBackup {
   madeAt: number | null
 }
 
-export interface Backups extends Pick<AutomaticBackup, 'saveIfDue' | 'recover'> {
+export interface Backups extends Pick<AutomaticBackup, 'saveIfDue' | 'recover' | 'forgetRecovery'> {
   exportAll(): Promise<void>
   /** Checks a file that the user picks; null for none. */
   pick(onProgress?: OnProgress): Promise<CheckedBackup | null>
@@ -42,7 +42,7 @@ async function* withinLimit(texts: AsyncIterable<string>): AsyncGenerator<string
 
 export function createBackups(parts: AutomaticParts & { sharing: Sharing }): Backups {
   const { sharing, documents, clock } = parts
-  const { saveIfDue, recover, whileUnchanged } = createAutomaticBackup(parts)
+  const { whileUnchanged, ...automatic } = createAutomaticBackup(parts)
 
   /** Reads the whole file, so that a damaged one is refused before anything changes. */
   async function check(file: PickedFile, onProgress?: OnProgress): Promise<CheckedBackup> {
@@ -56,8 +56,7 @@ export function createBackups(parts: AutomaticParts & { sharing: Sharing }): Bac
   }
 
   return {
-    saveIfDue,
-    recover,
+    ...automatic,
     automaticTime: () => automaticBackupTime(documents),
 
     exportAll: () =>
