@@ -103,6 +103,23 @@ test('a stream that breaks while it is paused stays quietly paused', async () =>
   expect([playback.get().state, audio.loads.length]).toEqual(['paused', 1])
 })
 
+test('a player that connects again and claims to play, with no sound, does not put the report off', async () => {
+  await app.play('one', 118)
+  await audio.playFor(2)
+  await clock.advance(20 * SECOND)
+  expect(audio.loads).toHaveLength(2)
+  await expectStoppedAt(120, 'timeout')
+})
+
+test('an episode that the app was closed at the very end of plays its last second', async () => {
+  await app.play('one')
+  audio.report({ positionSec: 600 })
+  await clock.advance(0)
+  app = await app.restart()
+  await app.play('one')
+  expect([app.playback.get(), app.reported]).toMatchObject([{ state: 'playing', positionSec: 599 }, []])
+})
+
 test('a clock that is put forward is not taken for silence', async () => {
   await app.play('one')
   clock.jump(60 * MINUTE)

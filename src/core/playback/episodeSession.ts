@@ -119,8 +119,8 @@ export function openEpisode(parts: EpisodeParts, track: Track, { onProgress, onF
   }
 
   function onSilence(): void {
-    // A late timer, or a clock that was put forward, is no sign of a long silence.
-    if (state === 'playing') silence.restart(CHECK_EVERY)
+    // A late timer, or a clock that was put forward, is no sign of a long silence. After a stall, only sound ends it.
+    if (state === 'playing' && !hasStalled) silence.restart(CHECK_EVERY)
     setState('waiting')
     hasStalled = true
     if (!problem && silence.silentFor() >= LIMITS.silenceSec * SECOND) {

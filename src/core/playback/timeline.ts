@@ -76,6 +76,8 @@ export function createTimeline(track: Track, onMeasured: (durationSec: number) =
       isUntouched = false
       if (fileSec === 0) return 'fits'
       soughtFromSec = null
+      // The app was closed between the last sound and recording it.
+      if (isLengthKnown && heardToSec >= fileSec && positionSec < fileSec + 1) positionSec = fileSec - 1
       if (positionSec < fileSec) return 'fits'
       if (!isLengthKnown) return 'tooShort'
       positionSec = heardToSec < fileSec ? heardToSec : Math.max(0, fileSec - BEFORE_END_SEC)
