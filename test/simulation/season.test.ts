@@ -4,6 +4,7 @@ import { EVENTS, simulate } from './season'
 jest.setTimeout(180_000)
 
 // To live through other seasons: SEEDS="$(seq 4 100)" npx jest season
+// Mishaps strike at counted calls, so a seed repeats its season only until the app makes other calls. Study a failure at its own commit.
 const SEEDS = process.env.SEEDS?.trim().split(/\s+/) ?? ['1', '2', '3']
 const happened = new Set()
 

@@ -33,10 +33,17 @@ export function createUser({ phone, world, model, chance }) {
     return () => void times.set(word, time)
   }
   const open = (app, item) => model.attempt([item], { read: 1 }, () => app.reader.open(item.id)).then(noteTime(model.openedAt, item))
-  const allowRewind = (item) => model.allow([item], { position: Math.max(0, item.position - REWIND_SEC) })
-  const start = (app, item) => (allowRewind(item), app.playback.play(item.id).then(noteTime(model.openedAt, item)).then(settle))
+  const allowRewind = (item) =>
+    model.allow([item], { position: [Math.max(0, item.position - REWIND_SEC), Math.min(item.position, EPISODE_SEC - 1)] })
   // On a full disk the player can be ahead of what is stored, so the user gives up on it.
   const pause = ({ playback }) => playback.pause().finally(() => phone.device.files.isFull && playback.close())
+
+  function start(app, item) {
+    allowRewind(item)
+    // A full disk can fail the start after the sound has begun.
+    const giveUp = (error) => (phone.device.files.isFull ? pause(app).then(() => Promise.reject(error)) : Promise.reject(error))
+    return app.playback.play(item.id).then(noteTime(model.openedAt, item), giveUp).then(settle)
+  }
 
   return {
     read: onAny(
@@ -59,7 +66,7 @@ export function createUser({ phone, world, model, chance }) {
       (item) => isEpisode(item) && !item.played,
       (app, item) =>
         model.attempt([item], { played: 1, read: 1, position: 0, progress: [0, item.progress], queued: 0 }, () =>
-          app.library.setPlayed([item.id], true)
+          app.playback.closeFor([item.id], () => app.library.setPlayed([item.id], true))
         )
     ),
     async saveLink({ savedLinks }) {
