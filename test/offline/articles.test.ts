@@ -38,6 +38,16 @@ test("a teaser's page is kept beside the feed's text, and is searchable until it
   expect(await app.search('estuary')).toEqual([])
 })
 
+test('a complete summary is the standfirst of the full text alone', async () => {
+  const summary = 'We walked along the estuary for a month, and wrote down all that we saw.'
+  app = await launchWith([{ ...teaser('post'), html: `<p>${summary}</p>` }])
+  app.device.web.serve(at('post'), webPage(longText('estuary')))
+  await app.download('post')
+  const [id] = await app.ids('post')
+  expect(await app.reader.textToShow(id)).toMatchObject({ isFull: true, subtitle: summary })
+  expect(await app.reader.textToShow(id, 'feed')).toMatchObject({ isFull: false, subtitle: null })
+})
+
 test("a page that is poorer than the feed's text is discarded", async () => {
   app = await launchWith([{ ...teaser('post'), html: '<p>The path is open again.</p>' }])
   app.device.web.serve(at('post'), webPage('<p>Please log in or subscribe, and accept cookies to go on with this story.</p>'))

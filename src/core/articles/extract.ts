@@ -11,6 +11,7 @@ import { withoutLeftovers } from './extraction/leftovers'
 import { mainPartOf } from './extraction/mainPart'
 import { type Metadata, metadataOf } from './extraction/metadata'
 import { type NextPage, nextPageOf } from './extraction/paging'
+import { withoutPointers } from './extraction/pointers'
 import { findArticle } from './extraction/readability'
 import { skim } from './extraction/skim'
 import { withPlainImages } from './images'
@@ -65,7 +66,7 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   yield
   const found = findArticle(body, metadata.title)
   yield
-  const article = yield* sanitizeParsed(yield* withoutLeftovers(found, metadata.title, baseUrl), baseUrl)
+  const article = yield* sanitizeParsed(yield* withoutLeftovers(withoutPointers(found, baseUrl), metadata, baseUrl), baseUrl)
   if (!HAS_TEXT.test(article.html)) return null
   return { ...metadata, ...article, url: page.url, nextPage, hasGate: hasLogin || metadata.isForSubscribers, hasForm }
 }

@@ -6,6 +6,8 @@ const UNSPACED = [
   { runs: /[\p{Script=Hiragana}\p{Script=Katakana}ー]+/gu, perWord: 3 },
   { runs: /[\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Script=Tibetan}]+/gu, perWord: 5 }
 ]
+/** Much quicker to look for than the scripts themselves. */
+const MAY_BE_UNSPACED = /[\u0e00-\u19ff\u2e80-\uffff]/
 
 export function readingMinutes(words: number): number {
   return Math.round(words / WORDS_PER_MINUTE)
@@ -15,7 +17,7 @@ export function readingMinutes(words: number): number {
 export function lengthInWords(text: string): number {
   let words = 0
   let spaced = text
-  for (const { runs, perWord } of UNSPACED) {
+  for (const { runs, perWord } of MAY_BE_UNSPACED.test(text) ? UNSPACED : []) {
     words += (spaced.match(runs) ?? []).join('').length / perWord
     spaced = spaced.replace(runs, ' ')
   }

@@ -12,6 +12,7 @@ import { setOpenItem } from '@/src/core/db/openItems'
 import { downloadOwners } from '@/src/core/db/sharedDownloads'
 import { recordOpened, setItemState, setMark } from '@/src/core/db/states'
 import { getBody, getExtras } from '@/src/core/db/texts'
+import { subtitleOf } from '@/src/core/parsing/subtitle'
 import { escapeHtml } from '@/src/core/parsing/text'
 import { presentFile } from '@/src/core/playback/sources'
 import type { Device } from '@/src/types/device'
@@ -22,6 +23,7 @@ import { runWithPauses } from '@/src/utils/steps'
 /** An item's texts, as they were when asked for. */
 export interface ReaderContent {
   item: Item
+  summary: string
   subtitle: string | null
   language: string | null
   shape: PostShape
@@ -34,7 +36,7 @@ export interface ReaderContent {
 }
 
 /** One of an item's texts, ready for the Reader's page. */
-export interface ShownText extends Omit<ReaderContent, 'feedText' | 'fullText'>, Pick<Article, 'imageUrls'> {
+export interface ShownText extends Omit<ReaderContent, 'feedText' | 'fullText' | 'summary'>, Pick<Article, 'imageUrls'> {
   layout: Layout
   isFull: boolean
   hasFullText: boolean
@@ -75,6 +77,7 @@ export function createReader({ db, files, clock, network }: { db: Db } & Pick<De
     const hasUntriedPage = item.kind === 'article' && shape.kind !== 'video' && (shape.pageUrl ? !isDownloaded : !!item.link && !fullText)
     return {
       ...{ item, shape, feedText, fullText, isDownloaded },
+      summary: body.summary,
       subtitle: body.subtitle,
       language: feed?.language ?? null,
       opensFullArticle: (feed?.opensFullArticle ?? true) && hasUntriedPage
@@ -102,12 +105,15 @@ export function createReader({ db, files, clock, network }: { db: Db } & Pick<De
     async textToShow(itemId, which) {
       const content = await contentOf(itemId)
       if (!content) return null
-      const { feedText, fullText, ...facts } = content
+      const { feedText, fullText, summary, ...facts } = content
       const { title, imageUrl, kind, durationSec, link, enclosureUrl } = content.item
       const article = (which !== 'feed' && fullText) || feedText
       const episode = kind === 'episode' ? { durationSec, ownUrls: [link, enclosureUrl] } : undefined
       const layout = await layOut({ title, pictureUrl: imageUrl, article, shape: content.shape, episode }, clock.yieldToScreen)
-      return { ...facts, layout, imageUrls: article.imageUrls, isFull: article === fullText, hasFullText: !!fullText }
+      // A complete summary that the full text does not open with is its standfirst.
+      const isSummedUp = article === fullText && (facts.shape.kind === 'short' || facts.shape.kind === 'empty')
+      const subtitle = facts.subtitle ?? (isSummedUp ? subtitleOf(summary, title, article.html) : null)
+      return { ...facts, subtitle, layout, imageUrls: article.imageUrls, isFull: article === fullText, hasFullText: !!fullText }
     },
 
     pictureForPage: (picture) => sourceOf(picture, asData),

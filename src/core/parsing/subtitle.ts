@@ -1,6 +1,6 @@
 import { openingWords } from './text'
 
-const LONGEST_SUBTITLE = 300
+export const LONGEST_SUBTITLE = 300
 const COMPARED_LETTERS = 24
 /** Far enough to get past a caption or a byline. */
 const OPENING_LENGTH = 600

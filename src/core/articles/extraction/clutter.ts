@@ -6,6 +6,7 @@ const FRAME = tagSet('html head body')
 const NEVER_ARTICLE = tagSet('base button link meta title')
 /** Inside these, names such as "date" and "meta" mark up the text itself. */
 const TEXT_HOLDERS = tagSet('blockquote code math pre svg table')
+const PICTURES = tagSet('amp-img figcaption iframe img math picture svg video')
 /** A wrapper may be called "newsletter" and hold the whole story. */
 const LARGEST_FURNITURE_SHARE = 0.25
 const LONGEST_PITCH = 200
@@ -29,7 +30,10 @@ export function withoutClutter(page: HtmlNode[]): HtmlNode[] {
       if (part === 'comments' || (proseIn(node) <= LONGEST_PITCH && asksForEmail(node))) return []
       // Readability takes anything named "social" for share buttons.
       if (isQuotedPost(node) && proseIn(node) <= mostProse) return elementsOf([node], 'blockquote')
-      if (part && proseIn(node) <= mostProse) return picturesOfferedForSharing(node)
+      if (part && proseIn(node) <= mostProse) {
+        if (part !== 'label') return picturesOfferedForSharing(node)
+        if (!elementsOf([node]).some(isPictureOrCaption)) return []
+      }
       return element(isCaption(node) ? 'figcaption' : tag, attributes, clean(children))
     })
   }
@@ -42,6 +46,10 @@ function picturesOfferedForSharing({ attributes, children }: HtmlElement): HtmlN
   return children.filter(
     (child) => typeof child !== 'string' && child.tag === 'img' && (child.attributes.alt ?? '').length > LONGEST_ICON_LABEL
   )
+}
+
+function isPictureOrCaption({ tag, attributes }: HtmlElement): boolean {
+  return PICTURES.has(tag) || /caption/i.test(attributes.class ?? '')
 }
 
 function asksForEmail(node: HtmlNode): boolean {
