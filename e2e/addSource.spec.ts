@@ -88,6 +88,7 @@ test('asks for the login of a protected feed, and keeps it for later refreshes',
   await page.keyboard.press('Enter')
   await expect(app.field('Password')).toBeFocused()
   await app.field('Password').fill('mistyped')
+  await expect(app.text(/^This site does not use https/)).toBeVisible()
   await app.button('Sign in').tap()
   await expect(page.getByRole('alert')).toHaveText('The login is missing or wrong')
 

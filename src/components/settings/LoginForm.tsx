@@ -30,6 +30,7 @@ export function LoginForm({ origin, tried, error, username: firstUsername = '', 
   return (
     <>
       <Text variant="titleMedium">{t('add.loginAt', { site: siteName(origin) })}</Text>
+      {origin.startsWith('http:') && <Text tone="error">{t('add.unencrypted')}</Text>}
       <Field
         {...VERBATIM}
         label={t('add.username')}
