@@ -10,6 +10,7 @@ const BOAT = '<img src="/boat.jpg">'
 const CAPTION = 'The boats at low tide, seen from the end of the quay.'
 const PICTURE = `<figure>${BOAT}<figcaption>${CAPTION}</figcaption></figure>`
 const FERRY = '<a href="/ferry">The ferry is late once again</a>'
+const CARD = `<article><h3>${FERRY}</h3><p>Passengers waited for three hours, and nobody told them why.</p></article>`
 const HALF = story(8)
 
 /** A story in its container, with something above it, at its start, amid it, at its end or below it. */
@@ -25,13 +26,15 @@ test.each([
   ['a reading time', { start: '<p class="reading-time">Four minutes</p>' }],
   ['hidden text', { amid: '<div class="hidden story-gate"><p>Your session has run out, so please sign in again.</p></div>' }],
   ['text for screen readers', { amid: '<div class="visually-hidden story-marker">The story goes on</div>' }],
+  ['text clipped out of view', { amid: '<p style="position:absolute;clip:rect(0 0 0 0)">Opens in a new tab.</p>' }],
+  ['a long row of teasers', { end: `<section>${CARD.repeat(12)}</section>` }],
   ['an advertisement known by its id', { amid: '<div id="ad-middle"><p>Ropes and nets at half price, all through May.</p></div>' }],
-  ['a caption with no picture', { amid: `<figure><div class="lazy"></div><figcaption>${CAPTION}</figcaption></figure>` }],
+  ['a caption with no picture', { amid: `<figure><p>Image</p><figcaption>${CAPTION}</figcaption></figure>` }],
   ['a pull quote', { amid: '<blockquote>“The crews, who had waited since dawn, carried their nets down”</blockquote>' }],
   ['a pointer set as a heading', { amid: `<h3>Leia também: ${FERRY}</h3>` }],
   ['a pointer under its label', { amid: `<p>Lees ook:</p><p>${FERRY}</p>` }],
   ["a pointer to the site's other host", { amid: `<p>${FERRY.replace('/ferry', 'https://sport.harbour.co.uk/ferry')}</p>` }],
-  ['a teaser', { amid: `<article><h3>${FERRY}</h3><p>Passengers waited for three hours, and nobody told them why.</p></article>` }],
+  ['a teaser', { amid: CARD }],
   ['a heading with nothing under it', { end: '<h3>Comments</h3>' }],
   ["the writer's biography", { end: '<p>Ines Marlow has covered the coast for us since she left school.</p>' }],
   ['a contact line', { end: '<p>Send your tips to desk@harbour.example.</p>' }],
@@ -56,6 +59,7 @@ test.each([
   ['a quotation of its own', { amid: '<blockquote>I have never seen the water so high, not in all my years here.</blockquote>' }],
   ["a table's caption", { amid: '<figure><table><tr><th>Ebb</th></tr></table><figcaption>Tides in May</figcaption></figure>' }],
   ['the speakers of an interview', { amid: `<p>Ines</p>${story(1)}<p>The pilot</p>${story(1)}`.repeat(2) }],
+  ['the entries of a round-up', { amid: CARD.repeat(12) }],
   ['a correction', { end: '<p><em>An earlier version gave the wrong day.</em></p>' }],
   ['a last word that names an account', { end: '<p>“Ask @harbourmaster, not me,” she said.</p>' }],
   ['a closing list of sources', { end: `<ul>${'<li>The tables of the <a href="https://tides.example/">office</a></li>'.repeat(3)}</ul>` }],

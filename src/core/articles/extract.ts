@@ -14,6 +14,7 @@ import { type NextPage, nextPageOf } from './extraction/paging'
 import { withoutPointers } from './extraction/pointers'
 import { findArticle } from './extraction/readability'
 import { skim } from './extraction/skim'
+import { withoutTeasers } from './extraction/teasers'
 import { withPlainImages } from './images'
 import { type Article, sanitizeParsed } from './sanitize'
 import { elementsOf, type HtmlElement, type HtmlNode, parseInSteps } from './tree'
@@ -62,7 +63,7 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   const nextPage = nextPageOf(elements, page.url, baseUrl, pageNumber)
   yield
 
-  const body = yield* withPlainImages(mainPartOf(withoutClutter(nodes), metadata.title), baseUrl)
+  const body = yield* withPlainImages(withoutTeasers(mainPartOf(withoutClutter(nodes), metadata.title), baseUrl), baseUrl)
   yield
   const found = findArticle(body, metadata.title)
   yield

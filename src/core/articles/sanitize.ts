@@ -22,6 +22,7 @@ export interface Article {
 
 const NOT_CONTENT = tagSet('button canvas dialog head title')
 const UNSEEN_CLASS = /(^|\s)(MathJax_Preview|screen-reader-text|sr-only|visually-hidden)(\s|$)/
+const UNSEEN_STYLE = /display:\s*none|clip:\s*rect\((\s*[01](px)?,?){4}\)/i
 const MARGIN_NOTE_CLASS = /(^|\s)(side|margin)-?note(\s|$)/
 
 /** Makes a feed's or a page's markup safe and plain. Sanitizing the result again changes nothing. */
@@ -63,7 +64,7 @@ function contentOf(nodes: HtmlNode[], baseUrl?: string): Steps<HtmlNode[]> {
 }
 
 function isHidden({ attributes: { hidden, style, class: names } }: HtmlElement): boolean {
-  return hidden !== undefined || (!!style && /display:\s*none/i.test(style)) || (!!names && UNSEEN_CLASS.test(names))
+  return hidden !== undefined || (!!style && UNSEEN_STYLE.test(style)) || (!!names && UNSEEN_CLASS.test(names))
 }
 
 /** A phone has no margin for such a note, which would otherwise run on as part of its sentence. */

@@ -1,5 +1,7 @@
 import { figureOf, type Line } from './lines'
 
+const LONGEST_PLACEHOLDER = 15
+
 /** The credits, counters and player controls beside a picture that has a caption. */
 export function figureLabels(lines: Line[]): Line[] {
   const captioned = new Set(lines.filter(({ kind }) => kind === 'caption').map(figureOf))
@@ -12,7 +14,7 @@ export function figureLabels(lines: Line[]): Line[] {
   })
 }
 
-/** The captions of pictures and videos that only a script would bring. */
+/** The captions of pictures and videos that only a script would bring, and the words that hold their place. */
 export function strayCaptions(lines: Line[]): Line[] {
   const strays: Line[] = []
   let start = 0
@@ -22,10 +24,15 @@ export function strayCaptions(lines: Line[]): Line[] {
     strays.push(...lines.slice(start, end).filter((caption) => !neighbours.some((line) => line && isDescribed(line, caption))))
     start = end + 1
   }
-  return strays
+  const emptied = new Set(strays.map(figureOf).filter(Boolean))
+  const isPlaceholder = (line: Line): boolean =>
+    line.kind === 'text' && line.text.length <= LONGEST_PLACEHOLDER && emptied.has(figureOf(line))
+  return [...strays, ...lines.filter(isPlaceholder)]
 }
 
 function isDescribed(line: Line, caption: Line): boolean {
   const figure = figureOf(caption)
-  return line.kind === 'exhibit' || line.kind === 'quote' || (!!figure && line.around.includes(figure))
+  return (
+    line.kind === 'exhibit' || line.kind === 'quote' || (!!figure && line.around.includes(figure) && line.text.length > LONGEST_PLACEHOLDER)
+  )
 }
