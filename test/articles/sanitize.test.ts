@@ -112,6 +112,13 @@ test('a style sheet that was pasted in as text is left out, unless it is shown a
   expect(sanitize(kept).html).toMatch(/a note.*font-size/)
 })
 
+test('bare style rules at the end of a post are left out, unless its author shows them', () => {
+  const rules = '.boat a {<br>margin: 0;<br>}<br>.boat b { color: red }<br>#quay { top: 0 }'
+  expect(sanitize(`<p>Fair winds.</p><p>${rules}</p> <p>${rules}</p>`)).toEqual(sanitize('<p>Fair winds.</p>'))
+  for (const shown of [`<p>Add this:</p><p>${rules}</p>`, `<p>Done.</p><pre>${rules}</pre>`, `<p>${rules}</p><p>That is all.</p>`])
+    expect(sanitize(shown).html).toContain('color: red')
+})
+
 test('one very long run of text stays one paragraph, with its words and addresses whole', () => {
   const text = 'See https://a.example/tides for more. '.repeat(2000)
   const { html } = sanitize(`<p>${text}</p>`)

@@ -8,7 +8,7 @@ import { formulaIn } from './cleaning/formulas'
 import { isShareButton, linkResolver, withBareAddressesLinked } from './cleaning/links'
 import { withWholeLists } from './cleaning/lists'
 import { simplify } from './cleaning/simplify'
-import { withoutStyleSheets } from './cleaning/styleSheets'
+import { withoutClosingStyleSheet, withoutStyleSheets } from './cleaning/styleSheets'
 import { markDirections } from './direction'
 import { withPlainImages } from './images'
 import { renderInSections } from './sections'
@@ -36,7 +36,7 @@ export function* sanitizeInSteps(html: string, baseUrl: string): Steps<Article> 
 
 export function* sanitizeParsed(parsed: HtmlNode[], baseUrl: string): Steps<Article> {
   const base = webAddress(baseUrl) ?? undefined
-  let nodes = withoutStyleSheets(parsed)
+  let nodes = withoutClosingStyleSheet(withoutStyleSheets(parsed))
   for (const clean of [contentOf, withPlainImages, withPlainListings, simplify]) nodes = yield* clean(nodes, base)
   nodes = withWholeLists(nodes)
   yield
