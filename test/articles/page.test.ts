@@ -107,6 +107,11 @@ test('a figure in a table is kept on one line, and prose gets room', async () =>
   expect((await page({ body })).select('td', 'class').map((name) => name || null)).toEqual(['figure', null, 'prose'])
 })
 
+test('only a very long text is laid out as it comes near', async () => {
+  expect((await page({ body: story(100) })).html).not.toContain('content-visibility')
+  expect((await page({ body: story(2500) })).html).toContain('content-visibility: auto')
+})
+
 test('a row of dashes is drawn as a rule', async () => {
   const shown = await page({ body: `<p>Notes</p><p>${'-'.repeat(90)}</p><p>-- Ann</p>` })
   expect([shown.select('article p'), shown.select('hr', 'data-p')]).toEqual([['Notes', '-- Ann'], ['1']])

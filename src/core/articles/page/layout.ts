@@ -39,13 +39,17 @@ export interface Layout {
 }
 
 const LONGEST_FOOTER_WORDS = 10
+const MOST_LAID_OUT_AT_ONCE = 300_000
+/** The browser then lays a paragraph out only as it comes near. */
+const LAZY_PARAGRAPHS = 'article p { content-visibility: auto; contain-intrinsic-block-size: auto 10em }'
 
 export async function layOut(subject: Subject, pause: () => Promise<void>): Promise<Layout> {
   const nodes = await runWithPauses(numbered(subject.article.html), pause)
   const { marked, formulas } = withTexMarked(nodes, subject.article.html)
   await pause()
   const rules = formulas.length > 0 ? await runWithPauses((await import('./typeset')).typeset(formulas), pause) : ''
-  return { ...(await runWithPauses(arranged(marked, subject), pause)), rules }
+  const layout = await runWithPauses(arranged(marked, subject), pause)
+  return { ...layout, rules: layout.text.length > MOST_LAID_OUT_AT_ONCE ? rules + LAZY_PARAGRAPHS : rules }
 }
 
 function* numbered(html: string): Steps<HtmlNode[]> {
