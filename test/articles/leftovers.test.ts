@@ -1,4 +1,7 @@
 import { extractArticle } from '@/src/core/articles/extract'
+import { linesOf } from '@/src/core/articles/extraction/lines'
+import { outsiders } from '@/src/core/articles/extraction/outsiders'
+import { parseHtml } from '@/src/core/articles/tree'
 import { htmlToText } from '@/src/core/parsing/text'
 
 import { ADDRESS, story } from './samples'
@@ -84,4 +87,12 @@ test.each([
 
 test('leaves out a label that keeps coming between paragraphs', () => {
   expect(htmlToText(extract({ amid: `<p>Reklam</p>${story(1)}`.repeat(2) }).html)).not.toContain('Reklam')
+})
+
+test("whole sections outside the story's container are part of it", () => {
+  const section = '<h3>Parking</h3><p>Leave your car behind the church, where it costs nothing.</p>'
+  const around = (above, below) => outsiders(linesOf(parseHtml(`${above}<div class="copy">${HALF}</div>${below}`)))
+  expect(around('', section)).toHaveLength(2)
+  expect(around('', section.repeat(2))).toEqual([])
+  expect(around(section.repeat(3), '')).toEqual([])
 })

@@ -6,7 +6,7 @@ const CONTAINERS = tagSet('article div main section')
 const LEAST_STORY_SHARE = 0.5
 const FEWEST_KEYWORDS = 4
 const LEAST_SHARED = 0.55
-const LARGEST_EDGE = { share: 0.25, length: 1000 }
+const LARGEST_EDGE = { share: 0.25, length: 1000, sections: 1 }
 
 /**
  * Most of a story is in containers of one class. What comes after the last of them in a style and on a subject of its own is a
@@ -20,14 +20,18 @@ export function outsiders(lines: Line[]): Line[] {
   if (!home) return []
 
   const isInside = ({ around }: Line): boolean => around.some(({ attributes }) => attributes.class === home)
-  const [start, end] = [lines.findIndex(isInside), lines.findLastIndex(isInside) + 1]
+  // The first sentences may be a standfirst, but by the second the story has begun.
+  const secondProse = lines.filter(isProse).at(1)
+  const [start, end] = [lines.findIndex((line) => line === secondProse || isInside(line)), lines.findLastIndex(isInside) + 1]
   const styles = new Set(lines.slice(start, end).map(styleOf))
   const isOutsider = (line: Line): boolean =>
     (line.kind === 'text' || line.kind === 'heading') &&
     !figureOf(line) &&
     !styles.has(styleOf(line)) &&
     shareFound(home.split(/\s+/), placeOf(line).split(/\s+/)) < 0.5
-  const isSmall = (edge: Line[]): boolean => lengthOf(edge) < Math.min(total * LARGEST_EDGE.share, LARGEST_EDGE.length)
+  const isSmall = (edge: Line[]): boolean =>
+    lengthOf(edge) < Math.min(total * LARGEST_EDGE.share, LARGEST_EDGE.length) &&
+    edge.slice(1).filter((line, before) => edge[before].kind === 'heading' && isProse(line)).length <= LARGEST_EDGE.sections
   const before = lines.slice(0, start).filter((line) => isOutsider(line) && !isProse({ ...line, kind: 'text' }))
   const after = lines.slice(end).filter(isOutsider)
   const strangers = [before, after].filter(isSmall).flat()
