@@ -1,27 +1,38 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { createContext, type ReactNode, use } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Icon } from 'react-native-paper'
 
 import { layout } from '@/src/theme/layout'
+import { sizeOfTitle } from '@/src/theme/textWidth'
 
 import { OutsideText, Text } from './Text'
 
-/** A toolbar's title, with a line of facts under it. */
-export function BarTitle({ title, subtitle, mark }: { title: string; subtitle?: string; mark?: ReactNode }): ReactNode {
+const LARGEST_SCALE = 1.3
+const ARROW_SIZE = 24
+
+/** The width that a toolbar's buttons leave for its title. */
+export const TitleRoom = createContext(Infinity)
+
+/** A toolbar's title, with a line of facts under it. An arrow says that a tap changes it. */
+export function BarTitle({ title, subtitle, hasArrow }: { title: string; subtitle?: string; hasArrow?: boolean }): ReactNode {
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_SCALE)
+  const room = use(TitleRoom) - (hasArrow ? ARROW_SIZE : 0)
+  const fontSize = sizeOfTitle(title, room, (hasArrow ? 19 : 22) * scale) / scale
   return (
     <View>
       <View style={layout.row}>
         <OutsideText
           role="heading"
           variant="titleLarge"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={[layout.shrink, !!mark && styles.name]}>
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          style={[layout.shrink, { fontSize, lineHeight: Math.round(fontSize * 1.27) }]}>
           {title}
         </OutsideText>
-        {mark}
+        {hasArrow && <Icon source="menu-down" size={ARROW_SIZE} />}
       </View>
       {!!subtitle && (
-        <Text variant="bodySmall" tone="onSurfaceVariant" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.facts}>
+        <Text variant="bodySmall" tone="onSurfaceVariant" numberOfLines={2} maxFontSizeMultiplier={LARGEST_SCALE} style={styles.facts}>
           {subtitle}
         </Text>
       )}
@@ -29,4 +40,4 @@ export function BarTitle({ title, subtitle, mark }: { title: string; subtitle?: 
   )
 }
 
-const styles = StyleSheet.create({ name: { fontSize: 19, lineHeight: 24 }, facts: { letterSpacing: 0 } })
+const styles = StyleSheet.create({ facts: { letterSpacing: 0, lineHeight: 14 } })

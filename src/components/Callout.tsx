@@ -21,7 +21,7 @@ export function Callout({ icon, text, action, isError }: Notice & { icon: IconNa
           {text}
         </Text>
       </View>
-      {action && <Button {...action} textColor={colors[tone]} />}
+      {action && <Button {...action} tone={tone} />}
     </View>
   )
 }

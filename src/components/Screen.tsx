@@ -1,19 +1,23 @@
 import { router, useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Appbar, Icon, useTheme } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useIsOffline } from '@/src/hooks/observed'
 import { useBackPress } from '@/src/hooks/useBackPress'
-import { layout } from '@/src/theme/layout'
+import { COLUMN_WIDTH, layout, TARGET_SIZE } from '@/src/theme/layout'
 
+import { BarTitle, TitleRoom } from './BarTitle'
 import { type Actions, presentActions } from './controls/action'
 import { IconAction } from './controls/buttons'
 import { MiniPlayer } from './items/MiniPlayer'
 import { Floating } from './overlays/Floating'
 import { Text } from './Text'
+
+/** Paper's, at each end. */
+const BAR_PADDING = 4
 
 function goBack(): void {
   if (router.canGoBack()) router.back()
@@ -32,20 +36,18 @@ interface ToolbarProps {
 export function Toolbar({ title, isTab, onBack, actions = [] }: ToolbarProps): ReactNode {
   const { t } = useTranslation()
   useBackPress(useIsFocused() && onBack ? onBack : null)
+  const buttons = presentActions(actions)
+  const indent = isTab ? 12 : 4
+  const width = Math.min(useWindowDimensions().width - 2 * BAR_PADDING, COLUMN_WIDTH)
+  const room = width - indent - (buttons.length + (isTab ? 0 : 1)) * TARGET_SIZE
   return (
     <Appbar.Header style={styles.bar}>
       <View style={[layout.row, layout.column]}>
         {!isTab && <IconAction icon="arrow-left" label={t('common.back')} onPress={onBack ?? goBack} />}
-        <View style={[layout.fill, isTab ? styles.tabTitle : styles.title]}>
-          {typeof title === 'string' ? (
-            <Text role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
+        <View style={[layout.fill, { paddingStart: indent }]}>
+          <TitleRoom value={room}>{typeof title === 'string' ? <BarTitle title={title} /> : title}</TitleRoom>
         </View>
-        {presentActions(actions).map((action, index) => (
+        {buttons.map((action, index) => (
           <IconAction key={index} {...action} />
         ))}
       </View>
@@ -97,7 +99,5 @@ export function CoveringScreen(props: ScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'center' },
-  title: { paddingHorizontal: 4 },
-  tabTitle: { paddingHorizontal: 12 },
   offline: { justifyContent: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 6 }
 })

@@ -14,3 +14,15 @@ export function widthInEms(text: string): number {
 export function longestWordInEms(text: string): number {
   return Math.max(...text.replace(FULL_WIDTH, ' ').split(/[\s-]/).map(widthInEms))
 }
+
+const TITLE_SIZES = { leastOnOneLine: 17, onTwoLines: 16, least: 13 }
+// A single word can be well wider than its letters are on average.
+const WORD_MARGIN = 1.1
+
+/** A toolbar's title shrinks a little to keep to one line. Past that it takes two, at a size that breaks none of its words. */
+export function sizeOfTitle(title: string, room: number, usual: number): number {
+  const unbroken = room / (longestWordInEms(title) * WORD_MARGIN)
+  const onOneLine = Math.min(room / widthInEms(title), unbroken, usual)
+  if (onOneLine >= Math.min(TITLE_SIZES.leastOnOneLine, usual)) return onOneLine
+  return Math.max(Math.min(unbroken, TITLE_SIZES.onTwoLines), TITLE_SIZES.least)
+}

@@ -1,36 +1,65 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { type ButtonProps, IconButton, type IconButtonProps, Button as PaperButton, useTheme } from 'react-native-paper'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { ActivityIndicator, Icon, IconButton, type IconButtonProps, TouchableRipple, useTheme } from 'react-native-paper'
 
-import { useDirection } from '@/src/context/Interface'
-import { TARGET_SIZE } from '@/src/theme/layout'
+import type { IconName } from '@/src/context/Interface'
+import { layout, TARGET_SIZE } from '@/src/theme/layout'
 import type { Palette } from '@/src/theme/palettes'
 
+import { Text, type Tone } from '../Text'
 import type { Action } from './action'
 import { singleTap } from './singleTap'
 
+const ICON_SIZE = 18
+const FILLS = {
+  contained: { ground: 'fill', ink: 'onFill' },
+  'contained-tonal': { ground: 'secondaryContainer', ink: 'onSecondaryContainer' }
+} as const
+
+interface ButtonProps extends Omit<Action, 'icon'> {
+  icon?: IconName
+  mode?: 'text' | 'outlined' | keyof typeof FILLS
+  /** The label's, on a button with no fill. */
+  tone?: Tone
+  loading?: boolean
+  disabled?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+/** Material's button, with a label that wraps. Paper's own cuts a long one off. */
 export function Button({
   label,
-  onPress,
-  repeats,
+  icon,
+  mode = 'text',
+  tone = 'primary',
+  loading,
+  disabled,
   style,
-  ...props
-}: Omit<ButtonProps, 'children' | 'onPress'> & Omit<Action, 'icon'>): ReactNode {
-  const direction = useDirection()
+  repeats,
+  onPress
+}: ButtonProps): ReactNode {
   const { colors } = useTheme<{ colors: Palette }>()
+  const fill = mode === 'text' || mode === 'outlined' ? undefined : FILLS[mode]
+  const color = colors[disabled ? 'onSurfaceDisabled' : (fill?.ink ?? tone)]
+  const backgroundColor = fill && colors[disabled ? 'surfaceDisabled' : fill.ground]
   return (
-    <PaperButton
-      {...(props.mode === 'contained' && { buttonColor: colors.fill, textColor: colors.onFill })}
-      {...props}
-      // The label has only one line.
-      maxFontSizeMultiplier={1.5}
-      onPress={singleTap({ repeats, onPress: () => props.loading || onPress() })}
-      style={[styles.button, style]}
-      // Paper spaces the icon by left and right, and swaps those only for a reversed row.
-      contentStyle={[styles.content, direction === 'rtl' && { direction: 'ltr', flexDirection: 'row-reverse' }]}
-      labelStyle={[styles.label, { writingDirection: direction }]}>
-      {label}
-    </PaperButton>
+    <TouchableRipple
+      borderless
+      role="button"
+      disabled={disabled}
+      onPress={singleTap({ repeats, onPress: () => loading || onPress() })}
+      style={[styles.button, { backgroundColor }, mode === 'outlined' && { borderWidth: 1, borderColor: colors.outline }, style]}>
+      <View style={[layout.row, styles.content, mode !== 'text' && styles.roomy]}>
+        {loading ? (
+          <ActivityIndicator aria-hidden size={ICON_SIZE} color={color} />
+        ) : (
+          icon && <Icon source={icon} size={ICON_SIZE} color={color} />
+        )}
+        <Text variant="labelLarge" selectable={false} maxFontSizeMultiplier={1.5} style={[layout.shrink, layout.centredText, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   )
 }
 
@@ -43,8 +72,8 @@ export function IconAction({ label, onPress, repeats, style, ...props }: IconAct
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: TARGET_SIZE / 2, maxWidth: '100%' },
-  content: { minHeight: TARGET_SIZE },
-  label: { flexShrink: 1 },
+  button: { minWidth: 64, maxWidth: '100%', borderRadius: TARGET_SIZE / 2 },
+  content: { minHeight: TARGET_SIZE, justifyContent: 'center', gap: 8, paddingHorizontal: 12, paddingVertical: 4 },
+  roomy: { paddingHorizontal: 20 },
   icon: { width: TARGET_SIZE, height: TARGET_SIZE, borderRadius: TARGET_SIZE / 2, margin: 0 }
 })

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Searchbar, type SearchbarProps, TextInput, type TextInputProps, useTheme } from 'react-native-paper'
 
 import { useDirection } from '@/src/context/Interface'
+import { widthInEms } from '@/src/theme/textWidth'
 
 import { ProblemText } from '../Problem'
 import { Text } from '../Text'
@@ -37,6 +38,8 @@ export function Field({ label, error, ...props }: Omit<TextInputProps, 'label' |
   )
 }
 
+const HINT = { beside: 96, usualSize: 16, leastSize: 12 }
+
 type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'autoFocus' | 'onFocus'> & {
   label: string
   isInToolbar?: boolean
@@ -44,11 +47,15 @@ type SearchFieldProps = Pick<SearchbarProps, 'value' | 'onChangeText' | 'onSubmi
 
 export function SearchField({ label, isInToolbar, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation()
+  // A toolbar's buttons leave room for one word. Elsewhere a long hint is set smaller.
+  const placeholder = isInToolbar ? t('search.title') : label
+  const fitting = (useWindowDimensions().width - HINT.beside) / widthInEms(placeholder)
+  const fontSize = props.value ? HINT.usualSize : Math.max(Math.min(fitting, HINT.usualSize), HINT.leastSize)
   return (
     <Searchbar
       {...props}
       {...VERBATIM}
-      placeholder={label}
+      placeholder={placeholder}
       placeholderTextColor={useTheme().colors.onSurfaceVariant}
       role="searchbox"
       aria-label={label}
@@ -58,7 +65,7 @@ export function SearchField({ label, isInToolbar, ...props }: SearchFieldProps):
       searchAccessibilityLabel={t('search.title')}
       clearAccessibilityLabel={t('common.clear')}
       style={!isInToolbar && styles.search}
-      inputStyle={[useInputAlignment(), isInToolbar && styles.lowInput]}
+      inputStyle={[useInputAlignment(), { fontSize }, isInToolbar && styles.lowInput]}
     />
   )
 }

@@ -21,7 +21,7 @@ function PackLine(): ReactNode {
   const status = usePackStatus()
   const reason = useWaitReason()
   const pack = usePackAction({ kind: 'all' })
-  const details = <Button compact label={t('pack.details')} onPress={() => showOverlay(<PackSheet />)} />
+  const details = <Button label={t('pack.details')} onPress={() => showOverlay(<PackSheet />)} />
 
   if (status?.phase === 'packing') {
     return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Icon, TouchableRipple } from 'react-native-paper'
+import { TouchableRipple } from 'react-native-paper'
 
 import { BarTitle } from '@/src/components/BarTitle'
 import { showOverlay } from '@/src/context/overlays'
@@ -19,7 +19,7 @@ export function ScopeTitle({ scope, title, subtitle }: { scope: FeedScope; title
       aria-label={[title, t('list.changeFeed'), subtitle].filter(Boolean).join(', ')}
       onPress={() => showOverlay(<ChangeFeedSheet current={scope} onChange={changeList} />)}
       style={styles.target}>
-      <BarTitle title={title} subtitle={subtitle} mark={<Icon source="menu-down" size={24} />} />
+      <BarTitle title={title} subtitle={subtitle} hasArrow />
     </TouchableRipple>
   )
 }
