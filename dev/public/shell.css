@@ -35,11 +35,13 @@ body {
 /* What `textAlign` means on a phone, where inputs do not swap it. textAlign.ts does the same for styles that are not inline. */
 :root,
 input,
-[dir='ltr'] {
+[dir='ltr'],
+[style*='direction: ltr']:not([dir]) {
   --left: left;
   --right: right;
 }
-[dir='rtl'] {
+[dir='rtl'],
+[style*='direction: rtl']:not([dir]) {
   --left: right;
   --right: left;
 }

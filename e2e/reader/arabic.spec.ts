@@ -31,11 +31,15 @@ test('in Arabic, swiping right opens the next item, and row swipes are mirrored'
   await expect(app.item(FOURTH)).toHaveAccessibleName(new RegExp(`${ar.item.unread}, ${ar.item.starred}`))
 })
 
-test('in Arabic, time in the Player still runs to the right', async ({ page, dev, app, touch }) => {
+test('in Arabic, time in the Player still runs to the right, and so does an English transcript', async ({ page, dev, app, touch }) => {
   await dev.subscribe('podcast')
   await app.openList(PODCAST)
   await app.item(TIDES).tap()
   await touch.drag(seekBar(page), { x: 100 })
   await expect.poll(() => position(page)).toBeGreaterThan(40)
   expect(await leftOf(app.button(ar.player.skipBack))).toBeLessThan(await leftOf(app.button(ar.player.skipForward)))
+
+  await app.button(ar.player.transcript).tap()
+  const line = app.button(/gravity/)
+  expect(await leftOf(line.getByText(/^0:/))).toBeLessThan(await leftOf(line.getByText(/gravity/)))
 })

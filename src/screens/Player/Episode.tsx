@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { ChipGroup } from '@/src/components/controls/Chips'
 import { HighlightRow } from '@/src/components/highlights/HighlightRow'
@@ -7,6 +8,7 @@ import { useEpisodeGuide, useShowNotes } from '@/src/hooks/episodeGuide'
 import { useHighlightsOf } from '@/src/hooks/highlights'
 import { usePlayer, usePosition } from '@/src/hooks/playback'
 import type { Item } from '@/src/types/records'
+import { directionOf } from '@/src/utils/direction'
 import { indexAt } from '@/src/utils/listening'
 
 import { ChapterRow, CueRow, Note } from './passages'
@@ -34,7 +36,12 @@ export function Episode({ item }: { item: Item }): ReactNode {
     if (part === 'chapters') return <ChapterRow item={item} chapters={chapters} index={index} />
     if (part === 'bookmarks') return <HighlightRow highlight={bookmarks[index]} onOpen={() => play(item.id, bookmarks[index].atSec ?? 0)} />
     const { speaker, ...cue } = cues[index]
-    return <CueRow itemId={item.id} cue={speaker === cues[index - 1]?.speaker ? cue : cues[index]} isCurrent={index === currentCue} />
+    return (
+      // A transcript is running text, which starts on its own side.
+      <View style={{ direction: directionOf(cues[0].text) ?? undefined }}>
+        <CueRow itemId={item.id} cue={speaker === cues[index - 1]?.speaker ? cue : cues[index]} isCurrent={index === currentCue} />
+      </View>
+    )
   }
 
   return (
