@@ -100,7 +100,8 @@ test('the title’s chips change feed without adding to the way back', async ({ 
 test('marks everything, or what is older, as read, and undoes it', async ({ app, dev }) => {
   await dev.subscribe('news')
   await app.openList(NEWS)
-  await app.chooseFor(NEWS, 'Mark older than a day as read')
+  await app.chooseFor(NEWS, 'Mark older items as read')
+  await app.choose('Mark older than a day as read')
   await expect(app.text('2 items marked as read')).toBeVisible()
   await expect(app.rows).toHaveCount(3)
 

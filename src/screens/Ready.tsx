@@ -13,7 +13,7 @@ export function ReadyScreen(): ReactNode {
   const { list, filters, sort } = useListOptions({ kind: 'ready' })
   const pack = usePackAction({ kind: 'all' })
   return (
-    <ListScreen isCovering list={list} name={t('ready.title')} filters={filters} filterActions={[sort]}>
+    <ListScreen isCovering list={list} name={t('ready.title')} filters={filters.length > 1 ? filters : undefined} menu={[sort]}>
       <ItemList
         list={list}
         empty={

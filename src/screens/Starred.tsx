@@ -7,6 +7,7 @@ import { ItemList } from '@/src/components/items/ItemList'
 import { ListScreen } from '@/src/components/items/ListScreen'
 import { NothingListed } from '@/src/components/items/NothingListed'
 import { useListOptions } from '@/src/components/items/useListOptions'
+import { useItemCount } from '@/src/hooks/items'
 import { useReloadOnReturn } from '@/src/hooks/useItemList'
 
 import { HighlightsView } from './Highlights'
@@ -16,8 +17,9 @@ function StarredItems({ tabs }: { tabs: ReactNode }): ReactNode {
   const options = useListOptions({ kind: 'starred' })
   const { list, filters, sort } = options
   useReloadOnReturn(list)
+  const hasNone = useItemCount({ scope: { kind: 'starred' }, sort: 'dateDesc' }) === 0 && !list.items?.length
   return (
-    <ListScreen isTab list={list} name={t('starred.title')} above={tabs} filters={filters} filterActions={[sort]}>
+    <ListScreen isTab list={list} name={t('starred.title')} above={tabs} filters={hasNone ? undefined : filters} filterActions={[sort]}>
       <ItemList
         list={list}
         empty={

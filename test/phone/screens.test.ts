@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { Linking, RefreshControl } from 'react-native'
+import { Linking, RefreshControl, StyleSheet } from 'react-native'
 
 import { addToUpNext } from '@/src/core/db/upNext'
 import { KeepAwake } from '@/src/components/KeepAwake'
@@ -146,4 +146,23 @@ describe('from outside', () => {
     await press('Back')
     expect(screen.getByText('Haversack')).toBeOnTheScreen()
   })
+})
+
+test('Starred has chips once it has items, and does not dim those that are read', async () => {
+  const app = await openApp()
+  const { id } = await app.item('river')
+  const colourOfTitle = () => StyleSheet.flatten(screen.getByText('Story river').props.style).color
+  await visit('/starred')
+  expect(screen.queryByRole('checkbox')).toBeNull()
+  await visit('/')
+  await step(() => app.library.setStarred([id], true))
+  await visit('/starred')
+  expect(screen.getByRole('checkbox', { name: 'Downloaded' })).toBeOnTheScreen()
+  const unread = colourOfTitle()
+  await step(() => app.library.setRead([id], true))
+  expect(screen.queryByRole('button', { name: /^Story river.*Unread/ })).toBeNull()
+  expect(colourOfTitle()).toBe(unread)
+
+  await visit('/ready')
+  expect(screen.queryByRole('checkbox')).toBeNull()
 })

@@ -21,6 +21,10 @@ test('History keeps its days', () => {
   expect(outline({ scope: { kind: 'history' }, sort: 'title' })).toBe('today 0 1 yesterday 2 day 3 day 4 day 5 day 6')
 })
 
+test('one feed’s list has no headings', () => {
+  expect(outline({ scope: { kind: 'feed', id: 'weekly' } })).toBe('0 1 2 3 4 5 6')
+})
+
 test.each(['title', 'readFirst'])('a list sorted by %s has no headings', (sort) => {
   expect(outline({ sort })).toBe('0 1 2 3 4 5 6')
 })

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { layout, TARGET_SIZE } from '@/src/theme/layout'
@@ -37,35 +38,46 @@ function QuietChip({ label, isOn, onPress }: Filter): ReactNode {
   )
 }
 
-/** The second line of a list's toolbar. */
+/** The second line of a list's toolbar. Chips that do not fit on it wait behind an arrow, which unfolds them. */
 export function FilterBar({ filters, actions = [] }: { filters: Filter[]; actions?: Actions }): ReactNode {
+  const { t } = useTranslation()
   const { colors } = useTheme()
+  // The arrow takes room itself, so other chips or another width are tried without it first.
+  const arrangement = [useWindowDimensions().width, ...filters.map(({ label }) => label)].join()
+  const [overflowing, setOverflowing] = useState<string | null>(null)
+  const [isUnfolded, setUnfolded] = useState(false)
   const hasActionChips = filters.some(({ isOn }) => isOn === undefined)
   return (
-    <View style={[layout.row, styles.bar, { borderColor: colors.outlineVariant }]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.chips, hasActionChips && styles.apart]}>
-        {filters.map((filter, index) => (
-          <QuietChip key={index} {...filter} />
-        ))}
-      </ScrollView>
-      {presentActions(actions).map((action, index, { length }) => (
-        <IconAction key={index} {...action} size={20} style={index === length - 1 && styles.last} />
+    <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+      <View style={[layout.fill, !isUnfolded && styles.folded]}>
+        <View
+          // Mounted anew, it reports its height even if that has not changed.
+          key={arrangement}
+          onLayout={({ nativeEvent }) => setOverflowing(nativeEvent.layout.height > TARGET_SIZE * 1.5 ? arrangement : null)}
+          style={[styles.chips, hasActionChips && styles.apart]}>
+          {filters.map((filter, index) => (
+            <QuietChip key={index} {...filter} />
+          ))}
+        </View>
+      </View>
+      {overflowing === arrangement && !isUnfolded && (
+        <IconAction icon="chevron-down" size={20} label={t('common.showMore')} onPress={() => setUnfolded(true)} style={styles.button} />
+      )}
+      {presentActions(actions).map((action, index) => (
+        <IconAction key={index} {...action} size={20} style={styles.button} />
       ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: TARGET_SIZE + 1, borderBottomWidth: StyleSheet.hairlineWidth },
-  chips: { flexGrow: 1, paddingHorizontal: 8 },
-  apart: { gap: 8 },
-  target: { minHeight: TARGET_SIZE, minWidth: 44, justifyContent: 'center' },
-  chip: { alignItems: 'center', paddingHorizontal: 10, paddingVertical: 6, borderRadius: 8 },
+  bar: { flexDirection: 'row', minHeight: TARGET_SIZE + 1, paddingStart: 8, paddingEnd: 6, borderBottomWidth: StyleSheet.hairlineWidth },
+  folded: { height: TARGET_SIZE, overflow: 'hidden' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap' },
+  apart: { columnGap: 8 },
+  target: { minHeight: TARGET_SIZE, minWidth: 44, maxWidth: '100%', justifyContent: 'center' },
+  chip: { alignItems: 'center', paddingHorizontal: 9, paddingVertical: 6, borderRadius: 8 },
   label: { letterSpacing: 0 },
   pressed: { opacity: 0.6 },
-  last: { marginEnd: 4 }
+  button: { width: 44 }
 })

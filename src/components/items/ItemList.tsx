@@ -74,6 +74,8 @@ export function ItemList({ list, mark = 'read', empty, header, footer, isBusy, r
     mark,
     isOwnFeed: source.scope.kind === 'feed',
     isCompact: listLayout === 'compact',
+    // Nearly all that is in these has been read, and dimming it all would say nothing.
+    dims: source.scope.kind !== 'history' && source.scope.kind !== 'starred',
     dating: datingOf(source) ?? 'publishedAt'
   }
 

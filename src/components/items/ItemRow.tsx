@@ -13,7 +13,7 @@ import { IconAction } from '../controls/buttons'
 import { singleTap } from '../controls/singleTap'
 import { Picture, usePicture } from '../Picture'
 import { DownloadButton } from './DownloadButton'
-import { CompactSummary, isDimmed, ItemSummary, type RowLook, useRowLabel } from './ItemSummary'
+import { CompactSummary, ItemSummary, type RowLook, useRowLabel } from './ItemSummary'
 import { PlayButton } from './PlayButton'
 import { SwipeRow } from './SwipeRow'
 import { useMarkActions } from './useItemActions'
@@ -25,6 +25,8 @@ const STACKED_FROM_FONT_SCALE = 1.5
 interface Props extends RowLook {
   listed: ListedItem
   isCompact: boolean
+  /** Whether the row fades once it is read or played. */
+  dims: boolean
   /** Undefined unless the user is selecting. */
   isSelected?: boolean
   onOpen(item: Item): void
@@ -45,7 +47,17 @@ export function ItemRow(props: Props): ReactNode {
   )
 }
 
-function PresentRow({ item, isOwnFeed, dating, mark, isCompact, isSelected, onOpen, onMore }: Props & { item: ListedItem }): ReactNode {
+function PresentRow({
+  item,
+  isOwnFeed,
+  dating,
+  mark,
+  isCompact,
+  dims,
+  isSelected,
+  onOpen,
+  onMore
+}: Props & { item: ListedItem }): ReactNode {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const isStacked = useWindowDimensions().fontScale > STACKED_FROM_FONT_SCALE
@@ -57,23 +69,19 @@ function PresentRow({ item, isOwnFeed, dating, mark, isCompact, isSelected, onOp
   // A result needs room to show why it was found, and large text the whole width.
   const isSlim = isCompact && !item.excerpt && !isStacked
   const plays = item.kind === 'episode' && !isSlim
+  const summary = { item, isOwnFeed, dating, mark, isDimmed: dims && item[mark] }
   const share = shareDoneOf(item)
   const tick = isSelecting && (
     <Icon source={isSelected ? 'check-circle' : 'circle-outline'} size={22} color={isSelected ? colors.primary : colors.outline} />
   )
 
   const content = isSlim ? (
-    <CompactSummary item={item} isOwnFeed={isOwnFeed} dating={dating} mark={mark} trailing={tick} />
+    <CompactSummary {...summary} trailing={tick} />
   ) : (
     <View style={!isStacked && styles.sideBySide}>
-      {picture && (
-        <Picture
-          source={picture}
-          style={[isStacked ? styles.widePicture : ROW_PICTURE, isDimmed(item, { dating, mark }) && styles.faded]}
-        />
-      )}
+      {picture && <Picture source={picture} style={[isStacked ? styles.widePicture : ROW_PICTURE, summary.isDimmed && styles.faded]} />}
       <View style={[styles.texts, !isStacked && layout.fill, plays && { paddingBottom: TARGET_SIZE * (isStacked ? 1.4 : 1) }]}>
-        <ItemSummary item={item} isOwnFeed={isOwnFeed} dating={dating} mark={mark} />
+        <ItemSummary {...summary} />
       </View>
       <View style={styles.tick}>{tick}</View>
     </View>

@@ -28,10 +28,7 @@ export interface RowLook {
   mark: RowMark
 }
 
-/** In History every row has been read, and dimming them all would say nothing. */
-export function isDimmed(item: Item, { dating, mark }: Omit<RowLook, 'isOwnFeed'>): boolean {
-  return item[mark] && dating !== 'openedAt'
-}
+type SummaryProps = RowLook & { item: ListedItem; isDimmed: boolean }
 
 /** All that a row shows, as one label for screen readers. */
 export function useRowLabel(item: Item, { dating, mark }: Omit<RowLook, 'isOwnFeed'>): string {
@@ -71,7 +68,7 @@ export function Badges({ item: { starred, cachedState }, hasButton }: { item: It
 }
 
 /** The words and badges of a row. */
-export function ItemSummary({ item, isOwnFeed, dating, mark }: RowLook & { item: ListedItem }): ReactNode {
+export function ItemSummary({ item, isOwnFeed, dating, mark, isDimmed }: SummaryProps): ReactNode {
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item[dating], useNow())
   const { excerpt, summary } = item
@@ -80,11 +77,11 @@ export function ItemSummary({ item, isOwnFeed, dating, mark }: RowLook & { item:
   // An untitled post is headed by its opening words already.
   const showsSummary = isOwnFeed && !excerpt && !!summary && !summary.startsWith(title.replace(/…$/, ''))
   const origin = isOwnFeed ? numbering : item.sourceName
-  const lesser = isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurfaceVariant'
+  const lesser = isDimmed ? 'dimmed' : 'onSurfaceVariant'
 
   return (
     <>
-      <OutsideText text={title} variant="bodyLarge" tone={isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurface'} style={styles.title}>
+      <OutsideText text={title} variant="bodyLarge" tone={isDimmed ? 'dimmed' : 'onSurface'} style={styles.title}>
         {excerpt && isMatchInTitle ? <Highlighted {...excerpt} /> : title}
       </OutsideText>
       {excerpt && !isMatchInTitle && (
@@ -114,7 +111,7 @@ export function ItemSummary({ item, isOwnFeed, dating, mark }: RowLook & { item:
 }
 
 /** The same in the height of one target, with the facts in a column at the far end. */
-export function CompactSummary({ item, isOwnFeed, dating, mark, trailing }: RowLook & { item: Item; trailing: ReactNode }): ReactNode {
+export function CompactSummary({ item, isOwnFeed, dating, mark, isDimmed, trailing }: SummaryProps & { trailing: ReactNode }): ReactNode {
   const { colors } = useTheme()
   const { title, numbering } = useItemFacts(item)
   const age = useFormat().ago(item[dating], useNow())
@@ -122,21 +119,14 @@ export function CompactSummary({ item, isOwnFeed, dating, mark, trailing }: RowL
   return (
     <View style={[layout.row, styles.compact]}>
       <UnreadDot isShown={!item[mark]} />
-      <OutsideText
-        tone={isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurface'}
-        numberOfLines={2}
-        style={[layout.fill, styles.compactTitle]}>
+      <OutsideText tone={isDimmed ? 'dimmed' : 'onSurface'} numberOfLines={2} style={[layout.fill, styles.compactTitle]}>
         {title}
       </OutsideText>
       <Badges item={item} />
       {item.kind === 'episode' && <Icon source="headphones" size={16} color={colors.onSurfaceVariant} />}
       <View style={[styles.column, !!origin && styles.named]}>
         {!!origin && (
-          <OutsideText
-            variant="labelMedium"
-            tone={isDimmed(item, { dating, mark }) ? 'dimmed' : 'onSurfaceVariant'}
-            numberOfLines={1}
-            style={styles.tight}>
+          <OutsideText variant="labelMedium" tone={isDimmed ? 'dimmed' : 'onSurfaceVariant'} numberOfLines={1} style={styles.tight}>
             {origin}
           </OutsideText>
         )}

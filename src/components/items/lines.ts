@@ -20,10 +20,13 @@ export function datingOf({ scope, sort, text, state }: ListQuery): 'publishedAt'
   return sort === 'dateDesc' || sort === 'dateAsc' || state?.unread ? 'publishedAt' : null
 }
 
-/** Heads each day's rows. Past a week a month's go together, or a weekly feed would have a heading for every row; History keeps its days. */
+/**
+ * Heads each day's rows. Past a week a month's go together, except in History.
+ * One feed's list has no headings, since most feeds would have one for every row.
+ */
 export function linesOf(items: ListedItem[], list: ListQuery, now: number): Line[] {
   const dating = datingOf(list)
-  if (!dating) return items
+  if (!dating || list.scope.kind === 'feed') return items
   const today = new Date(now)
   const midnight = (days: number): number => new Date(today.getFullYear(), today.getMonth(), today.getDate() + days).getTime()
   const [tomorrowAt, todayAt, yesterdayAt, weekAt] = [1, 0, -1, 1 - DAYS_NAMED].map(midnight)

@@ -22,8 +22,6 @@ export interface ListOptions {
   mutedCount: number
   sort: Action
   hideRead: Action
-  /** The last chip again, for the menu, since on a narrow phone that chip is out of view. */
-  showMuted: Action | false
   clearFilters(): void
 }
 
@@ -80,7 +78,6 @@ export function useListOptions(scope: Scope, text?: string): ListOptions {
         : [{ label: t('downloads.state.done'), isOn: !!downloaded, onPress: () => choose({ downloaded: !downloaded }) }]),
       ...(mutedCount > 0 || muted ? [mutedOnes] : [])
     ],
-    showMuted: mutedCount > 0 && !muted && { icon: 'comment-off-outline', label: mutedOnes.label, onPress: mutedOnes.onPress },
     sort: {
       icon: 'sort',
       label: t('list.sort'),

@@ -6,6 +6,7 @@ import { ItemList } from '@/src/components/items/ItemList'
 import { ListScreen } from '@/src/components/items/ListScreen'
 import { OlderItemsButton } from '@/src/components/items/OlderItemsButton'
 import { useListOptions } from '@/src/components/items/useListOptions'
+import { ActionSheet } from '@/src/components/overlays/Sheet'
 import { usePackAction } from '@/src/components/pack/PackSheet'
 import { useRefresh } from '@/src/components/useRefresh'
 import { showOverlay } from '@/src/context/overlays'
@@ -53,11 +54,16 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
 
   // The menu keeps the actions that it opened with, perhaps before the rows that they are for had loaded.
   const arrivedBy = list.items && !list.isOutdated ? list.arrivedBy : undefined
-  const markings = MARKINGS.map(({ icon, label, days }): Action => ({
+  const [markAll, ...markings] = MARKINGS.map(({ icon, label, days }): Action => ({
     icon,
     label: t(label),
     onPress: () => marks.markListRead(query, { arrivedBy, olderThanDays: days })
   }))
+  const markOlder: Action = {
+    icon: 'calendar-check-outline',
+    label: t('import.markOlder'),
+    onPress: () => showOverlay(<ActionSheet title={name} actions={markings} />)
+  }
   const unread = query.state?.muted ? undefined : left
   const counts = factLine(
     !!unread?.article && t('feeds.unread', { count: unread.article }),
@@ -79,9 +85,9 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
       filters={options.filters}
       filterActions={[options.hideRead, options.sort]}
       menu={[
-        options.showMuted,
         refresh.action,
-        ...markings,
+        markAll,
+        markOlder,
         usePackAction(scope),
         feed && feedSettings,
         ownSheet && { icon: 'dots-horizontal', label: t('common.more'), onPress: () => showOverlay(ownSheet) }
@@ -92,7 +98,7 @@ function ArticleList({ scope, name, feed }: { scope: FeedScope; name: string; fe
         footer={
           <>
             <OlderItemsButton {...older} />
-            {left && <ListEnd scope={scope} markAll={totalOf(left) > 0 ? markings[0] : null} />}
+            {left && <ListEnd scope={scope} markAll={totalOf(left) > 0 ? markAll : null} />}
           </>
         }
         empty={<EmptyList scope={scope} options={options} refresh={refresh.action} feed={feed} />}
