@@ -64,8 +64,8 @@ export function DownloadsScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.summary}>
             {hasLibrary && <ReadyCard />}
-            <StorageBar />
             <QueueWait itemIds={async () => null} />
+            <StorageBar />
           </View>
         }
         ListEmptyComponent={
