@@ -60,6 +60,15 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await stop('import-summary', t('import.finished'))
   await tap(t('common.done'))
 
+  await app.tab(t('add.podcasts')).tap()
+  await tap(t('common.showMore'))
+  await stop('latest', /thunder/)
+  await back()
+  await tap(PODCAST)
+  await stop('show-top', /thunder/)
+  await back()
+
+  await openTab('feeds')
   await tap(t('feeds.allItems'))
   await stop('list', /night train/)
   await tap(t('feeds.allItems'))
@@ -80,6 +89,14 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await tap(BLOG)
   await app.item(/night train/).tap()
   await stop('reader', /night train/)
+  await page
+    .getByRole('group', { name: /night train/ })
+    .frameLocator('iframe')
+    .locator('article p')
+    .first()
+    .selectText()
+  await stop('reader-selection', t('highlights.highlight'))
+  await tap(t('highlights.highlight'))
   await tap(t('share.title'))
   await stop('share', t('share.copyLink'))
   await app.choose('Telegram')
@@ -107,6 +124,7 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
 
   await stop('feeds', t('continue.title'))
   for (const [list, showing] of [
+    ['ready', /footbridge/],
     ['continue', /two tides/],
     ['history', /night train/]
   ] as const) {
@@ -135,11 +153,14 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await rowOptions(/wind farm/)
   await app.choose(t('mutes.add'))
   await stop('mute', t('mutes.field'))
-  await app.choose(t('common.cancel'))
+  await app.field(t('mutes.field')).fill('oranges')
+  await app.choose(t('mutes.mute'))
   await rowOptions(/wind farm/)
   await app.choose(t('list.select'))
   await stop('selection', t('item.unstar'))
   await back()
+  await app.tab(t('highlights.title')).tap()
+  await stop('highlights', /night train/)
   await openTab('feeds')
   await tap(t('search.title'))
   await stop('search-empty', t('search.start'))
@@ -161,6 +182,9 @@ export async function tour(page: Page, language: string, visit: (stop: string) =
   await tap(new RegExp(`^${t('settings.language')}`))
   await stop('languages', 'Deutsch')
   await app.choose(t('common.cancel'))
+  await tap(new RegExp(`^${t('mutes.title')}`))
+  await stop('muted', 'oranges')
+  await back()
   await tap(new RegExp(`^${t('about.title')}`))
   await stop('about', t('about.tagline'))
 }
