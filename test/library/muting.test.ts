@@ -82,6 +82,26 @@ test('muting the same words again changes the mute, and Undo brings the first ba
   expect(await app.titles()).toEqual([])
 })
 
+test('unmuting reads only the items that have the word', async () => {
+  const app = await startApp()
+  await app.subscribe(titled('Rain', 'Hail'))
+  await mute(app, 'hail')
+  const { undo } = await mute(app, 'rain')
+  const statements = jest.spyOn(app.device.sql, 'all')
+  await undo()
+  const rows = (await Promise.all(statements.mock.results.map(({ value }) => value))).flat()
+  expect(rows.flatMap(({ title }) => title ?? [])).toEqual(['Rain'])
+})
+
+test('unmuting shows an item whose summary was cut inside a longer word', async () => {
+  const app = await startApp()
+  const { undo } = await mute(app, 'art')
+  await app.subscribe([{ guid: 'a', html: `<p>${'lo/'.repeat(132)}article/index</p>` }])
+  expect(await app.titles(MUTED)).toEqual(['Story a'])
+  await undo()
+  expect(await app.titles()).toEqual(['Story a'])
+})
+
 test('an edited headline is judged again', async () => {
   const app = await startApp()
   await mute(app, 'live')

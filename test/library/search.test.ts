@@ -4,7 +4,9 @@ import { forgetFullTexts, saveExtras } from '@/src/core/db/texts'
 import { escapeHtml } from '@/src/core/parsing/text'
 import { DAY } from '@/src/utils/time'
 
+import { settle } from '../fakes/clock'
 import { startApp } from '../support/app'
+import { article, launchWith } from '../support/offline'
 
 const found = async (app, typed) => (await app.search(typed)).map(({ guid }) => guid)
 
@@ -147,6 +149,18 @@ test('an edit replaces an item’s words, and its downloaded text is found until
   expect(await results()).toEqual([[], [], ['a'], ['a'], ['a']])
   await forgetFullTexts(app.db, [id])
   expect(await results()).toEqual([[], [], ['a'], ['a'], []])
+})
+
+test('a search among downloads finds the oldest, muted or not, and is not run in a list that has none', async () => {
+  const app = await launchWith([article('rain'), article('sun'), article('hail')])
+  await app.library.setStarred(await app.ids('rain', 'hail'), true).then(settle)
+  await app.muting.mute({ phrase: 'story', feedId: null, days: 0 })
+  const among = (kind) => app.titles({ scope: { kind }, text: 'story', state: { downloaded: true } })
+  expect(await among('all')).toEqual(['Story rain', 'Story hail'])
+
+  const statements = jest.spyOn(app.device.sql, 'all')
+  expect(await among('history')).toEqual([])
+  expect(statements.mock.calls.flatMap(([, params]) => params).join()).not.toContain('story')
 })
 
 test.each([Date.UTC(2026, 0, 1), -DAY])('the words of a pruned item dated %i do not pass to the next item of that date', async (date) => {

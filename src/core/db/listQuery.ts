@@ -6,8 +6,9 @@ import type { Db } from './database'
 import { isListedDuplicate } from './duplicates'
 import { feedsIn } from './feeds'
 import { readNote } from './notes'
-import { feedToken, matchExpression } from './searchTerms'
+import { feedToken, MATCHES_NOTHING, matchExpression } from './searchTerms'
 import { SHARING_IDS } from './sharedDownloads'
+import { queryOne } from './statements'
 import type { Param } from './values'
 
 export interface ListSql {
@@ -56,11 +57,22 @@ interface PreparedList extends ListQuery {
   match?: string
   /** Has every item of a story, and not just the one that is listed. */
   withDuplicates?: boolean
+  withMuted?: boolean
+  /** The list has nothing older, so a search can stop there. */
+  oldestId?: string
+}
+
+async function oldestIdOf(db: Db, list: ListQuery): Promise<string | undefined> {
+  const { from, params, id } = itemsOf({ ...list, text: undefined, withDuplicates: true, withMuted: true })
+  return (await queryOne<{ id: string }>(db, `SELECT ${id} AS id ${from} ORDER BY ${id} LIMIT 1`, params))?.id
 }
 
 export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
-  const { scope, text } = list
+  const { scope, text, state } = list
   if (text === undefined) return list
+  // Downloads are few, so a search among them may never fill its page, and would read the index to its end.
+  const oldestId = state?.downloaded ? await oldestIdOf(db, list) : undefined
+  if (state?.downloaded && !oldestId) return { ...list, match: MATCHES_NOTHING }
   const { where, params } = feedsOf(scope) ?? { where: '1', params: [] }
   const feeds = await db.query<{ id: string; title: string }>(
     `SELECT id, coalesce(customTitle, title) AS title FROM feeds WHERE ${where}`,
@@ -70,12 +82,7 @@ export async function prepare(db: Db, list: ListQuery): Promise<PreparedList> {
   const match = matchExpression(text, scope.kind === 'feed' ? [] : feeds)
   // The index skips other feeds' items faster than a filter does, once every item in it has its feed's token.
   const canSkip = 'id' in scope && feeds.length > 0 && feeds.length <= MOST_FEED_TOKENS && (await readNote(db, 'upgradeFromId')) === null
-  return { ...list, match: canSkip ? `${match} AND (${feeds.map(({ id }) => `"${feedToken(id)}"`).join(' OR ')})` : match }
-}
-
-/** The lower bound lets a search stop at the oldest download. */
-function isDownloaded(id: string): string {
-  return `${id} >= (SELECT coalesce(min(itemId), ${Number.MAX_SAFE_INTEGER}) FROM ${DOWNLOADED_IDS}) AND +${id} IN ${DOWNLOADED_IDS}`
+  return { ...list, oldestId, match: canSkip ? `${match} AND (${feeds.map(({ id }) => `"${feedToken(id)}"`).join(' OR ')})` : match }
 }
 
 export function itemsOf(list: PreparedList, start = startOf(list), readStates = list.state?.unread ? [0] : [0, 1]): ListSql {
@@ -95,14 +102,15 @@ export function itemsOf(list: PreparedList, start = startOf(list), readStates = 
   ]
   const conditions = [
     // Naming every value lets SQLite enter an index past these columns.
-    `muted IN (${mutedStatesOf(list).join()})`,
+    `muted IN (${list.withMuted ? '0, 1' : mutedStatesOf(list).join()})`,
     `read IN (${readStates.join()})`,
     `states.kind IN (${kind ? `'${kind}'` : "'article', 'episode'"})`,
     feeds ? `${feedId} IN (SELECT id FROM feeds WHERE ${feeds.where})` : `(NOT ${HAS_NO_FEED} OR ${IS_STARRED_OR_HIGHLIGHTED})`,
     OWN_LISTS[scope.kind]?.condition,
     season !== undefined && `(SELECT season FROM items AS numbered WHERE numbered.id = states.id) = ${Number(season)}`,
     state.unplayed && "states.kind = 'episode' AND played = 0",
-    state.downloaded && id !== 'downloaded.itemId' && isDownloaded(id),
+    state.downloaded && id !== 'downloaded.itemId' && `+${id} IN ${DOWNLOADED_IDS}`,
+    list.oldestId && `${id} >= ${Number(list.oldestId)}`,
     storiesOnce && isListedDuplicate(`other.muted = states.muted AND other.feedId IN (SELECT id FROM feeds WHERE ${storiesOnce.where})`),
     text !== undefined && 'search MATCH ?'
   ]

@@ -5,7 +5,7 @@ import { chunks } from '@/src/utils/chunks'
 
 import { IS_MUTED_AND_UNWANTED } from './conditions'
 import type { Db } from './database'
-import { phraseExpression, phraseFinder } from './searchTerms'
+import { phraseFinder, phrasesExpression } from './searchTerms'
 import { IDS, queryIds } from './statements'
 
 const ITEMS_PER_STEP = 200
@@ -52,25 +52,31 @@ export async function judgeItems(db: Db, itemIds: string[]): Promise<string[]> {
   return changed.muted
 }
 
+function findItems(db: Db, expression: string, muted: boolean): Promise<string[]> {
+  return queryIds(db, 'SELECT id FROM search CROSS JOIN states ON id = search.rowid WHERE search MATCH ? AND muted = ?', [
+    expression,
+    muted
+  ])
+}
+
 /**
  * Call in the transaction that adds mutes, with their phrases; without them every mute is applied.
  * Lists read only the result, so they cost the same however many mutes there are. Gives the ids of the newly muted items.
  */
 export async function applyMutes(db: Db, addedPhrases?: string[]): Promise<string[]> {
   const phrases = addedPhrases ?? (await listMutes(db)).map(({ phrase }) => phrase)
-  const ids = await queryIds(db, 'SELECT id FROM search CROSS JOIN states ON id = search.rowid WHERE search MATCH ? AND muted = 0', [
-    phrases.map(phraseExpression).join(' OR ') || '""'
-  ])
   db.announce('mutes')
-  return judgeItems(db, ids)
+  return judgeItems(db, await findItems(db, phrasesExpression(phrases), false))
 }
 
 /** Also shows again the items that no other mute hides. Call inside a transaction. */
 export async function deleteMutes(db: Db, ids: string[]): Promise<void> {
   if (ids.length === 0) return
-  await db.query(`DELETE FROM mutes WHERE id IN ${IDS}`, [ids])
+  const deleted = await db.query<Pick<Mute, 'phrase'>>(`DELETE FROM mutes WHERE id IN ${IDS} RETURNING phrase`, [ids])
+  const phrases = deleted.map(({ phrase }) => phrase)
   db.announce('mutes')
-  await judgeItems(db, await queryIds(db, 'SELECT id FROM states WHERE muted = 1'))
+  // A summary can end inside a word, which the index has only whole.
+  await judgeItems(db, await findItems(db, phrasesExpression(phrases, { isUnfinished: true }), true))
 }
 
 /** Those of some muted items whose downloads the app queued by itself, and have yet to arrive. */

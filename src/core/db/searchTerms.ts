@@ -18,6 +18,8 @@ const SHORTEST_PREFIX = 3
 const MOST_WORDS = 32
 const LONGEST_HIGHLIGHT = 100
 
+export const MATCHES_NOTHING = '""'
+
 const WORD_LETTER = `(?!${UNSPACED.source})[\\p{L}\\p{N}\\p{M}]`
 // Folding takes a Korean syllable or a voiced kana apart, and a match must not end inside one.
 const END_OF_CHARACTER = '(?![\\u1160-\\u11ff\\u3099\\u309a])\\p{M}*'
@@ -89,8 +91,9 @@ function expressionOf({ tokens: [first = '', ...rest], isUnfinished }: Term): st
     .join(' OR ')
 }
 
-export function phraseExpression(phrase: string): string {
-  return expressionOf({ tokens: tokensOf(phrase), isUnfinished: false })
+/** An FTS query for any of some phrases. */
+export function phrasesExpression(phrases: string[], { isUnfinished = false } = {}): string {
+  return phrases.map((phrase) => expressionOf({ tokens: tokensOf(phrase), isUnfinished })).join(' OR ') || MATCHES_NOTHING
 }
 
 /** An FTS query in which each typed word or phrase must occur, in an item or in the name of its feed. With no word it matches nothing. */
@@ -101,7 +104,7 @@ export function matchExpression(typed: string, feeds: Pick<Feed, 'id' | 'title'>
     const named = names.filter(({ words }) => forms.some((form) => words.includes(form)))
     return `(${[expressionOf(term), ...named.map(({ token }) => `"${token}"`)].join(' OR ')})`
   })
-  return parts.join(' AND ') || '""'
+  return parts.join(' AND ') || MATCHES_NOTHING
 }
 
 /** Gives a function that finds which of the phrases some texts hold, as whole words. Its time does not grow with their number. */
