@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo'
+import { preventAutoHideAsync } from 'expo-splash-screen'
 import { createElement } from 'react'
 
 import { App } from '@/src/App'
@@ -7,6 +8,8 @@ import { logCrashesTo } from '@/src/device/crashes'
 import { createPhone } from '@/src/device/phone'
 import { bundledCatalog } from '@/src/core/feeds/catalog/bundled'
 import { createRuntime } from '@/src/core/services'
+
+void preventAutoHideAsync()
 
 const { device, views } = createPhone(bundledCatalog)
 const runtime = createRuntime(device)

@@ -16,8 +16,6 @@ import { RecoveredDialog, RecoveringScreen, StartupFailedScreen } from '@/src/sc
 import { Failure } from '@/src/utils/failure'
 import type { Runtime, Services } from './core/services'
 
-void SplashScreen.preventAutoHideAsync()
-
 const routes = require.context('../app', true, /\.tsx?$/)
 
 type Start = PromiseSettledResult<Services>
@@ -55,13 +53,14 @@ export function App({ runtime, views }: { runtime: Runtime; views: Views }): Rea
   const isReady = hasTriedFont && (start !== null || recoveredShare !== null)
   useEffect(() => void startUp(runtime).then(setStart), [runtime])
   useEffect(() => void (isReady && SplashScreen.hide()), [isReady])
-  if (!isReady) return null
+  if (!hasTriedFont) return null
 
+  // The providers do not wait for the start, so that the theme is worked out while the database opens.
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={i18n}>
         <InterfaceProvider settings={runtime.settings}>
-          {!start && <RecoveringScreen share={recoveredShare ?? 0} />}
+          {!start && recoveredShare !== null && <RecoveringScreen share={recoveredShare} />}
           {start?.status === 'fulfilled' && <Started services={start.value} views={views} />}
           {start?.status === 'rejected' && <StartupFailedScreen error={start.reason} retry={() => startUp(runtime).then(setStart)} />}
         </InterfaceProvider>
