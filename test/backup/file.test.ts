@@ -208,3 +208,18 @@ test("a picked file cannot lay claim to the device's files or logins", async () 
   await restore(app, rewritten(claim))
   expect(await app.db.query("SELECT 1 FROM item_files WHERE role = 'media' UNION ALL SELECT 1 FROM feeds WHERE hasLogin")).toHaveLength(1)
 })
+
+test('a backup reads short items together and a long one by itself', async () => {
+  const long = { guid: 'long', html: `<p>${'Harbour '.repeat(10_000)}</p>` }
+  const app = await launch()
+  await app.subscribe([{ guid: 'a' }, long, { guid: 'b' }])
+  await app.downloads.setPaused(true)
+  await app.library.setStarred(await app.ids('a', 'long', 'b'), true)
+
+  const statements = jest.spyOn(app.device.sql, 'all')
+  const written = recordsIn(await backupOf(app)).filter(({ content }) => content)
+  expect(written).toMatchObject([{ guid: 'b' }, { guid: 'long', content: { contentHtml: long.html } }, { guid: 'a' }])
+  const answers = await Promise.all(statements.mock.results.map(({ value }) => value))
+  const withTexts = answers.filter(([row]) => row && 'contentHtml' in row)
+  expect(withTexts.map((rows) => rows.map(({ guid }) => guid).sort())).toEqual([['a', 'b'], ['long']])
+})

@@ -24,7 +24,8 @@ type Key = Pick<Entry, 'guid' | 'story'> & { listedDate: number | null }
 
 /** The state's fields are null where there is no item. */
 export type MarkedEntry = Key & Pick<Entry, 'awaitedState' | 'unstarredAt'> & ItemState & { id: string | null }
-export type WholeItem = NewItem & ItemState & { story: string | null; listedDate: number | null; upNextPosition: number | null }
+export type WholeItem = NewItem &
+  ItemState & { id: string; story: string | null; listedDate: number | null; upNextPosition: number | null; wasQueued: boolean | null }
 
 export interface DownloadedFile {
   itemId: string
@@ -59,14 +60,15 @@ export async function wholeItemIds(db: Db, feedId: string | null, which: WholeIt
   return rows.map(({ id }) => id)
 }
 
-export function wholeItem(db: Db, id: string): Promise<(WholeItem & { wasQueued: boolean | null }) | null> {
-  return queryOne(
-    db,
-    `SELECT items.publishedAt, ${[...CONTENT_COLUMNS.map((column) => `items.${column}`), ...BODY_COLUMNS, ...STATE_COLUMNS].join()},
+/** Leaves out those whose text is longer than `mostBytes`. */
+export function wholeItems(db: Db, ids: string[], mostBytes = Number.MAX_SAFE_INTEGER): Promise<WholeItem[]> {
+  return db.query(
+    `SELECT id, items.publishedAt, ${[...CONTENT_COLUMNS.map((column) => `items.${column}`), ...BODY_COLUMNS, ...STATE_COLUMNS].join()},
        story, entries.publishedAt AS listedDate, position AS upNextPosition, iif(items.feedId IS NULL, wasQueued, NULL) AS wasQueued
      FROM items CROSS JOIN states USING (id) CROSS JOIN bodies ON bodies.itemId = id LEFT JOIN up_next ON up_next.itemId = id
-     LEFT JOIN entries ON entries.feedId = items.feedId AND entries.guid = items.guid WHERE id = ?`,
-    [id]
+     LEFT JOIN entries ON entries.feedId = items.feedId AND entries.guid = items.guid
+     WHERE id IN ${IDS} AND coalesce(octet_length(contentHtml), 0) <= ?`,
+    [ids, mostBytes]
   )
 }
 

@@ -21,6 +21,7 @@ import * as format from './format'
 
 const CHARACTERS_PER_WRITE = 256 * 1024
 const ITEMS_PER_QUERY = 50
+const MOST_BYTES_OF_SHORT_TEXT = 32 * 1024
 const LINKS_PER_STEP = 500
 
 export interface Contents {
@@ -39,30 +40,32 @@ export interface WriterParts extends Pick<Device, 'files' | 'clock'> {
   settings: SettingsService
 }
 
-interface Attachments {
-  id: string
+interface StoredItem {
+  item: stored.WholeItem
   downloaded: stored.DownloadedFile[]
   highlights: Highlight[]
 }
 
-/** Each item's files and highlights. Most have none, so these are looked up for many at once. */
-async function* attachmentsOf(db: Db, itemIds: string[]): AsyncGenerator<Attachments> {
+/** Reads many items at once, with their files and highlights. One that is long, or shares a query that meets damage, is read by itself. */
+async function* storedItems(db: Db, itemIds: string[]): AsyncGenerator<StoredItem> {
   for (const ids of chunks(itemIds, ITEMS_PER_QUERY)) {
+    const short = groupBy(await stored.wholeItems(db, ids, MOST_BYTES_OF_SHORT_TEXT), ({ id }) => id)
     const files = groupBy(await stored.downloadedFiles(db, ids), ({ itemId }) => itemId)
     const highlights = groupBy(await highlightsOf(db, ids), ({ itemId }) => itemId)
-    for (const id of ids) yield { id, downloaded: files.get(id) ?? [], highlights: highlights.get(id) ?? [] }
+    for (const id of ids) {
+      const [item] = short.get(id) ?? (await stored.wholeItems(db, [id]))
+      if (item) yield { item, downloaded: files.get(id) ?? [], highlights: highlights.get(id) ?? [] }
+    }
   }
 }
 
 async function wholeRecord(
   { db, files }: WriterParts,
-  { id, downloaded, highlights }: Attachments,
+  { item, downloaded, highlights }: StoredItem,
   contents: Contents
-): Promise<format.BackupItem | null> {
-  const item = await stored.wholeItem(db, id)
-  if (!item) return null
+): Promise<format.BackupItem> {
   const textPath = downloaded.find(({ role }) => role === 'text')?.path
-  const isFromPage = !!textPath && (await stored.hasFullText(db, id))
+  const isFromPage = !!textPath && (await stored.hasFullText(db, item.id))
   // The device has the downloaded text already, but the system's backup leaves that file behind.
   const needsCopy = contents.texts && (!contents.onDevice || item.starred || highlights.length > 0)
   // A file can have vanished, or be evicted while the backup is written.
@@ -116,11 +119,9 @@ async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerato
       yield [parse(format.FeedSchema, { ...feed, ...more, type: 'feed', folder, onDevice: contents.onDevice ? feed : undefined })]
     }
     const wholeIds = new Set<string | null>()
-    for await (const item of attachmentsOf(db, await stored.wholeItemIds(db, feed?.id ?? null, contents.whole))) {
-      const record = await wholeRecord(parts, item, contents)
-      if (!record) continue
-      wholeIds.add(item.id)
-      yield [record]
+    for await (const whole of storedItems(db, await stored.wholeItemIds(db, feed?.id ?? null, contents.whole))) {
+      wholeIds.add(whole.item.id)
+      yield [await wholeRecord(parts, whole, contents)]
     }
     for (let after = feed && !feed.deleted ? '' : undefined; feed && after !== undefined;) {
       const entries = await stored.markedEntries(db, feed.id, after, { onlyCurrent: !contents.pastMarks })
