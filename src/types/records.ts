@@ -145,7 +145,6 @@ export interface Login {
   password: string
 }
 
-/** A login and the only origin that it may be sent to. */
 /** What came of filling a new database from the backups on the device. */
 export interface Recovery {
   /** Every file could be read to its end. */
@@ -154,6 +153,7 @@ export interface Recovery {
   backupAt: number | null
 }
 
+/** A login and the only origin that it may be sent to. */
 export interface SiteLogin extends Login {
   origin: string
   /** The login for a site that wants one too before it redirects to this one. */
