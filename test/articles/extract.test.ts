@@ -118,6 +118,12 @@ test('keeps the markup and the exact characters of a paragraph, and the indentat
   expect(html).toContain('if ebb:\n    sail()')
 })
 
+test('reads the tags that describe a page, and no other turns into text', () => {
+  const tags = '<meta name="section" content="News > Coast"><meta name="robots" content="all"><meta name="dc.creator" content="Ines">'
+  const article = extractArticle(page(`${story(5)}<p>Ebb${tags}</p>`))
+  expect([article.author, htmlToText(article.html)]).toEqual(['Ines', `${htmlToText(story(5))} Ebb`])
+})
+
 test('refuses a page over 5 MB', () => {
   expect(() => extractArticle({ bytes: new Uint8Array(5 * 1024 * 1024 + 1), url: ADDRESS })).toThrow('tooLarge (5)')
 })

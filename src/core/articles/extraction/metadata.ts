@@ -26,6 +26,8 @@ export interface Metadata {
 
 type Thing = Partial<Record<string, unknown>>
 
+/** The endings of the names of the `<meta>` tags that are read here. The others are cut out before the page is parsed. */
+export const READ_META = /(title|description|author|creator|date|published|published_time|image|og:type|content_tier)"/i
 const ARTICLE_TYPE = /Article|Posting|Report/
 const BEFORE_SITE_NAME = /^(.{10,})\s[|\-–—·»:]+\s.{1,40}$/
 const LONGEST_NAME = 100

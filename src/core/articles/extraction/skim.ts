@@ -1,8 +1,10 @@
+import { READ_META } from './metadata'
 import { partOf } from './parts'
 
 type Range = [start: number, end: number]
 
-const UNREAD = /<(?:!--|(script|style|select|template|svg|link)(?=[\s>])([^<>]*)>)/g
+const UNREAD = /<(?:!--|(script|style|select|template|svg|link|meta)(?=[\s>])([^<>]*)>)/g
+const WHOLE_VALUES = /^(\s*[\w:-]+="[^"]*")*\s*\/?$/
 const DECORATION = /icon|logo|aria-hidden|display:\s*none/i
 const CONTAINER = /<(\/?)(div|ul|ol|section|nav|aside|footer|header)(?=[\s>])([^<>]*)>/g
 const CLASS = /\sclass=["']([^"']*)/
@@ -42,7 +44,7 @@ function codeIn(html: string): { code: Range[]; linkedData: string[] } {
   for (let found = opening.exec(html); found; found = opening.exec(html)) {
     const [, tag, attributes = ''] = found
     if (isRead(tag, attributes)) continue
-    if (tag !== 'link') {
+    if (tag !== 'link' && tag !== 'meta') {
       const closing = html.indexOf(tag ? `</${tag}` : '-->', found.index)
       if (closing < 0) break
       if (attributes.includes('ld+json')) linkedData.push(html.slice(opening.lastIndex, closing))
@@ -54,6 +56,8 @@ function codeIn(html: string): { code: Range[]; linkedData: string[] } {
 }
 
 function isRead(tag: string | undefined, attributes: string): boolean {
+  // A tag that seems to end anywhere but after a value may have a ">" in it.
+  if (tag === 'meta') return READ_META.test(attributes) || !WHOLE_VALUES.test(attributes)
   if (tag === 'svg') return attributes.endsWith('/') || !DECORATION.test(attributes)
   return attributes.includes(tag === 'link' ? 'next' : 'math/tex') && !attributes.includes('/_next/')
 }
