@@ -244,6 +244,15 @@ describe('picks that cannot be had', () => {
       expect(await app.inState('cached')).toEqual(['talk0', 'talk3'])
     })
 
+    test('are not reported until the last round is over', async () => {
+      await packWithout([2, 3])
+      const seen = []
+      app.db.onChange((topics) => topics.includes('items') && seen.push(status()))
+      for (let round = 0; round < 3; round++) await letFail()
+      const phases = (await Promise.all(seen)).map(({ phase }) => phase)
+      expect(phases.filter((phase, index) => phase !== phases[index - 1])).toEqual(['packing', 'partly'])
+    })
+
     test('are replaced three times at most', async () => {
       await packWithout([2, 3, 4, 5])
       for (let round = 0; round < 5; round++) await letFail()

@@ -36,6 +36,9 @@ export interface PackStatus extends Omit<PackTerms, 'untickedIds'> {
   absent: number
 }
 
+/** How many more times the pack may replace picks that could not be had. */
+export const refillsOf = ({ isReportSeen, refillsLeft = 0 }: PackTerms): number => (isReportSeen ? 0 : refillsLeft)
+
 export async function packStatus(db: Db): Promise<PackStatus | null> {
   const terms = await readNote(db, 'pack')
   const [counts] = await db.query<Omit<PackStatus, keyof PackTerms | 'phase'>>(
@@ -46,7 +49,9 @@ export async function packStatus(db: Db): Promise<PackStatus | null> {
   )
   if (!terms || counts.total === 0) return null
   const isWhole = counts.lacking + counts.absent + terms.leftOut + terms.staleFeeds.length === 0
-  return { ...terms, ...counts, phase: counts.pending > 0 ? 'packing' : isWhole ? 'ready' : 'partly' }
+  const isBetweenRounds = async (): Promise<boolean> => counts.lacking > 0 && refillsOf(terms) > 0 && !(await isPacking(db))
+  const isGoingOn = counts.pending > 0 || (await isBetweenRounds())
+  return { ...terms, ...counts, phase: isGoingOn ? 'packing' : isWhole ? 'ready' : 'partly' }
 }
 
 export function packedIds(db: Db, wanted: PackedState[]): Promise<string[]> {

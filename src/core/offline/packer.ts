@@ -6,7 +6,7 @@ import type { Database, Db } from '@/src/core/db/database'
 import { requestDownloads } from '@/src/core/db/downloads'
 import { listFeeds } from '@/src/core/db/feeds'
 import { readNote, writeNote } from '@/src/core/db/notes'
-import { addToPack, emptyPack, isPacking, packedIds, stopPacking, textOnlyIdsOfPack, unpack } from '@/src/core/db/pack'
+import { addToPack, emptyPack, isPacking, packedIds, refillsOf, stopPacking, textOnlyIdsOfPack, unpack } from '@/src/core/db/pack'
 import type { SettingsService } from '@/src/core/settings/settings'
 import type { Device } from '@/src/types/device'
 import { type PackPick, type PackPlan, type PackTerms, PRIORITY } from '@/src/types/downloads'
@@ -184,21 +184,17 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
 
   /** Once all that was picked has been tried, packs others beside the failures, which stay for the report. */
   async function refill(): Promise<void> {
-    if (await isPacking(db)) return
+    if (!mayRefill || (await isPacking(db))) return
     const terms = await readNote(db, 'pack')
-    const left = terms && !terms.isReportSeen ? (terms.refillsLeft ?? 0) : 0
-    mayRefill = left > 0
+    mayRefill = !!terms && refillsOf(terms) > 0
     if (!terms || !mayRefill) return
     const picks = await replacements(terms)
+    const ids = picks.map(({ id }) => id)
     await db.transaction(async (tx) => {
-      await writeNote(tx, 'pack', { ...terms, refillsLeft: picks.length > 0 ? left - 1 : 0 })
-      if (picks.length > 0)
-        await addToPack(tx, picks).then(() =>
-          request(
-            tx,
-            picks.map(({ id }) => id)
-          )
-        )
+      await writeNote(tx, 'pack', { ...terms, refillsLeft: ids.length > 0 ? refillsOf(terms) - 1 : 0 })
+      // Even with no picks, this announces the change, and so the report.
+      await addToPack(tx, picks)
+      await request(tx, ids)
     })
   }
 
@@ -242,6 +238,7 @@ export function createPacker({ db, settings, cache, clock, network, refreshFeeds
     },
 
     dismissReport: () => commands.runExclusive(() => dismissReport(db)),
-    topUp: () => commands.runExclusive(topUp)
+    // The app may have been closed between two rounds.
+    topUp: () => commands.runExclusive(() => refill().then(topUp))
   }
 }
