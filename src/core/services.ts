@@ -198,7 +198,7 @@ async function createServices(
     onScreen,
     notifications,
     background,
-    joinSavedLinks: createLinkJoiner({ db, ingest, clock }),
+    joinSavedLinks: createLinkJoiner({ db, ingest, reader, clock }),
     report
   })
 

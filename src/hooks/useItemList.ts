@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, keepPreviousData, type QueryClient, useInfiniteQuery } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
-import { useCallback, useId, useRef, useState } from 'react'
+import { useCallback, useEffect, useId, useRef, useState } from 'react'
 
 import { useServices } from '@/src/context/Services'
 import { departedIds, lastArrival } from '@/src/core/db/lists'
@@ -63,6 +63,9 @@ export function useItemList(source: ListQuery, isKnown = true): ItemListState {
     ids: await departedIds(db, shown.source, [...(distinct?.keys() ?? [])])
   }))
   const gone = new Set(departed?.key === shown.key ? departed.ids : [])
+  // A saved link that goes may have become its feed's item, which has to take its place.
+  const lostLinks = [...gone].filter((id) => distinct?.get(id)?.feedId === null).join()
+  useEffect(() => void (lostLinks && refetch()), [lostLinks, refetch])
 
   return {
     source: shown.source,

@@ -1,6 +1,7 @@
 import { downloadSummaries } from '@/src/core/db/downloadLists'
 import { highlightsOf, mergeHighlight } from '@/src/core/db/highlights'
 import { getItem } from '@/src/core/db/items'
+import { getExtras } from '@/src/core/db/texts'
 import { addToUpNext } from '@/src/core/db/upNext'
 import { MEGABYTE } from '@/src/utils/limits'
 import { MINUTE } from '@/src/utils/time'
@@ -142,6 +143,27 @@ describe('a link that its feed brings later', () => {
     await aMinuteLater()
     expect(await starred()).toMatchObject([{ guid: 'tides', hasMedia: true, playPositionSec: 90 }])
     expect(app.transfers()).toEqual(['tides.mp3'])
+  })
+
+  test.each([
+    ['fetches', () => {}],
+    ['keeps', () => app.download('tides')]
+  ])("%s the episode's chapters and picture, which the link's download lacks", async (_, prepare) => {
+    app.device.web.serve(at('tides.json'), JSON.stringify({ chapters: [{ startTime: 0, title: 'Ebb' }] }))
+    const more = `<podcast:chapters url="${at('tides.json')}"/><itunes:image href="${at('lead.png')}"/>`
+    const entries = app.offer([episode('tides', { more })])
+    await save(at('tides.mp3'))
+    await app.publish(entries).then(prepare).then(aMinuteLater).then(aMinuteLater)
+    const [item] = await starred()
+    expect(item).toMatchObject({ guid: 'tides', hasMedia: true, cachedState: 'cached', imagePath: expect.any(String) })
+    expect(await getExtras(app.db, item.id)).toMatchObject({ chapters: [{ title: 'Ebb' }] })
+  })
+
+  test('stays itself while the Reader could be swiped on to it', async () => {
+    const { id } = await save(at('walk'))
+    await app.reader.open((await save(at('lead.png'))).id).then(aMinuteLater)
+    await app.publish([own])
+    expect(await getItem(app.db, id)).toMatchObject({ starred: true })
   })
 
   test("gets the feed's text where the page gave none", async () => {

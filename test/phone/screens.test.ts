@@ -6,6 +6,7 @@ import { KeepAwake } from '@/src/components/KeepAwake'
 import { DAY, SECOND } from '@/src/utils/time'
 
 import { createFakeNotifier } from '../fakes/notifier'
+import { article, at } from '../support/offline'
 import { openApp, press, step, visit } from './app'
 
 test('draws every screen', async () => {
@@ -40,6 +41,15 @@ test('draws every screen', async () => {
     await visit(route)
     expect([route, screen.queryAllByText(text).length > 0]).toEqual([route, true])
   }
+})
+
+test('a saved link in an open list gives its place to the feed’s item that it becomes', async () => {
+  const app = await openApp()
+  await step(() => app.savedLinks.save(at('walk')).then((id) => app.downloads.remove([id])))
+  await visit('/starred')
+  app.device.clock.jump(DAY)
+  await step(() => app.publish([{ ...article('walk'), link: at('walk') }]))
+  expect(screen.getByText('Story walk')).toBeOnTheScreen()
 })
 
 test('renames a feed through its sheet and a dialog', async () => {

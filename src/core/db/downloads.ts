@@ -4,7 +4,7 @@ import { hasFile, LACKS_PARTS, TIME_TO_UNDO } from './conditions'
 import type { Db } from './database'
 import { duplicatesOf } from './duplicates'
 import { IDS, queryIds, queryNumber } from './statements'
-import { forgetFullTexts, reindex } from './texts'
+import { forgetFullTexts } from './texts'
 
 // A place is a serial number, lowered by this for each step of priority.
 const PLACES_PER_PRIORITY = 1e12
@@ -125,19 +125,6 @@ export function removeDownloads(db: Db, itemIds: string[]): Promise<void> {
     await forgetFullTexts(tx, itemIds)
     tx.announce('downloads', 'items')
   })
-}
-
-/** Gives a finished download to another item, in place of its own. False when there is none. Call inside a transaction. */
-export async function handOverDownload(db: Db, fromId: string, toId: string): Promise<boolean> {
-  const hasOwnFile = `iif(kind = 'episode', ${hasFile('media')}, ${hasFile('text')})`
-  if (!(await queryNumber(db, `SELECT ${hasOwnFile} FROM states WHERE id = ?`, [fromId]))) return false
-  await removeDownloads(db, [toId])
-  await db.query('PRAGMA defer_foreign_keys = ON')
-  for (const table of ['downloads', 'item_files', 'transfers', 'extras'])
-    await db.query(`UPDATE OR REPLACE ${table} SET itemId = ? WHERE itemId = ?`, [toId, fromId])
-  await db.query('UPDATE states SET wasQueued = 1 WHERE id = ?', [toId])
-  await reindex(db, [toId])
-  return true
 }
 
 /** Removes the downloads among these that hold neither a text nor an episode. */

@@ -4,7 +4,7 @@ import type { Db } from './database'
 import { changeDownloads, removeDownloads, removeMedia } from './downloads'
 import { duplicatesOf } from './duplicates'
 import { IDS, queryIds, TEXTS } from './statements'
-import { forgetFullTexts } from './texts'
+import { forgetFullTexts, getExtras, saveExtras } from './texts'
 import { IS_PICTURE } from './transfers'
 
 export interface StoredFile {
@@ -76,6 +76,22 @@ export function attachPicture(db: Db, url: string, path: string): Promise<void> 
 /** Stops waiting for an item's text, and for the pictures of an earlier one. Call inside `changeDownloads`. */
 export async function forgetTextTransfers(db: Db, itemId: string): Promise<void> {
   await db.query("DELETE FROM transfers WHERE itemId = ? AND part IN ('text', 'page', 'picture')", [itemId])
+}
+
+/** Adds an item's files to the download of another, which keeps its own but for a text. */
+export function handOverFiles(db: Db, fromId: string, toId: string): Promise<void> {
+  return changeDownloads(db, [toId], async (tx) => {
+    const files = await tx.query<StoredFile>('SELECT role FROM item_files WHERE itemId = ?', [fromId])
+    const roles = new Set(files.map(({ role }) => role))
+    if (roles.has('text')) {
+      await tx.query("DELETE FROM item_files WHERE itemId = ? AND role = 'text'", [toId])
+      await forgetTextTransfers(tx, toId)
+      await tx.query("UPDATE OR IGNORE transfers SET itemId = ? WHERE itemId = ? AND part = 'picture'", [toId, fromId])
+      await saveExtras(tx, toId, { fullText: (await getExtras(tx, fromId))?.fullText ?? null })
+    }
+    if (roles.has('media')) await tx.query("DELETE FROM transfers WHERE itemId = ? AND part = 'media'", [toId])
+    await tx.query('UPDATE OR IGNORE item_files SET itemId = ? WHERE itemId = ?', [toId, fromId])
+  })
 }
 
 /** A story is downloaded once, so an item without a file of its own uses its duplicate's. */

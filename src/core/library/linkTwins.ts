@@ -1,7 +1,8 @@
 import { shapeOf } from '@/src/core/articles/shape'
 import type { Database, Db } from '@/src/core/db/database'
-import { handOverDownload, requestDownloads } from '@/src/core/db/downloads'
+import { requestDownloads } from '@/src/core/db/downloads'
 import { linkKeyOf } from '@/src/core/db/duplicates'
+import { handOverFiles } from '@/src/core/db/files'
 import { rememberStars } from '@/src/core/db/formerStars'
 import { getItem } from '@/src/core/db/items'
 import { areInUse, type Link, type LinkedItem, linkedItems, linksInFeeds } from '@/src/core/db/linkedItems'
@@ -13,9 +14,12 @@ import { PRIORITY } from '@/src/types/downloads'
 import { siteName } from '@/src/utils/address'
 import { coalesce } from '@/src/utils/coalesce'
 
+import type { Reader } from './reading'
+
 interface Parts {
   db: Database
   clock: Clock
+  reader: Pick<Reader, 'isOpen'>
   /** Its lock keeps a restore or an import from losing an item half way. */
   ingest: { withLock<Result>(work: () => Promise<Result>): Promise<Result> }
 }
@@ -56,9 +60,11 @@ async function join(db: Db, linkId: string, twinId: string, now: number): Promis
   const states = await statesOf(db, [linkId, twinId])
   const [link, twin] = [states.get(linkId), states.get(twinId)]
   if (!link || !twin) return true
-  const hasFailed = !(await handOverDownload(db, linkId, twinId)) && (await getItem(db, linkId))?.cachedState !== 'none'
-  // The feed may give what the page would not.
-  if (hasFailed) await requestDownloads(db, [twinId], { priority: PRIORITY.starred, now })
+  if ((await getItem(db, linkId))?.cachedState !== 'none') {
+    // Also where the link's download failed, since the feed may give what the page would not.
+    await requestDownloads(db, [twinId], { priority: PRIORITY.starred, now })
+    await handOverFiles(db, linkId, twinId)
+  }
   await rememberStars(db, [linkId])
   await replaceItems(db, [[linkId, twinId]])
   await setStates(db, [{ ...joinStates(twin, link), id: twinId }])
@@ -66,12 +72,13 @@ async function join(db: Db, linkId: string, twinId: string, now: number): Promis
 }
 
 /** Gives a function that makes one item of each saved link and its twin, where a feed has brought that since. */
-export function createLinkJoiner({ db, ingest, clock }: Parts): () => Promise<void> {
+export function createLinkJoiner({ db, ingest, reader, clock }: Parts): () => Promise<void> {
   let isDue = true
   db.onChange((topics) => (isDue ||= topics.includes('arrivals')))
 
   return coalesce(async () => {
-    if (!isDue) return
+    // The Reader can be swiped on to any link in the list that it was opened from.
+    if (!isDue || reader.isOpen()) return
     isDue = false
     const links = await linksInFeeds(db)
     for (const [index, twin] of (await twinsOf(db, links)).entries()) {

@@ -53,6 +53,7 @@ export interface Reader {
   /** Marks an item read, and spares it from pruning and eviction until the next is opened or the Reader closes. */
   open(itemId: string): Promise<void>
   close(): Promise<void>
+  isOpen(): boolean
   /** Queues an article that has held the user's attention. */
   keep(item: Item): Promise<void>
   /** With a progress between 0 and 1, the article is begun and not finished. */
@@ -60,6 +61,7 @@ export interface Reader {
 }
 
 export function createReader({ db, files, clock, network }: { db: Db } & Pick<Device, 'files' | 'clock' | 'network'>): Reader {
+  let isOpen = false
   const sanitize = (html: string, baseUrl: string): Promise<Article> => runWithPauses(sanitizeInSteps(html, baseUrl), clock.yieldToScreen)
 
   async function contentOf(itemId: string): Promise<ReaderContent | null> {
@@ -119,14 +121,21 @@ export function createReader({ db, files, clock, network }: { db: Db } & Pick<De
     pictureForPage: (picture) => sourceOf(picture, asData),
     pictureForViewer: (picture) => sourceOf(picture, files.uri),
 
-    open: (itemId) =>
-      db.transaction(async (tx) => {
+    open(itemId) {
+      isOpen = true
+      return db.transaction(async (tx) => {
         await setOpenItem(tx, 'reader', itemId)
         await setMark(tx, [itemId], 'read', true, clock.now())
         await recordOpened(tx, itemId, clock.now())
-      }),
+      })
+    },
 
-    close: () => setOpenItem(db, 'reader', null),
+    close() {
+      isOpen = false
+      return setOpenItem(db, 'reader', null)
+    },
+
+    isOpen: () => isOpen,
 
     keep: async ({ id, kind }) =>
       kind === 'article'
