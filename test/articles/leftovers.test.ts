@@ -24,7 +24,6 @@ function extract({ above = '', start = '', amid = '', end = '', below = '' }) {
 
 test.each([
   ['a headline with its kicker', { start: '<h3><span>Coast news</span> The tide came early</h3>' }],
-  ['a standfirst', { start: `<p class="story-dek">${DESCRIPTION}</p>` }],
   ['a byline and a date', { start: '<p>Von Ines Marlow</p><p>3. Mai 2026, 09:30</p>' }],
   ['a reading time', { start: '<p class="reading-time">Four minutes</p>' }],
   ['hidden text', { amid: '<div class="hidden story-gate"><p>Your session has run out, so please sign in again.</p></div>' }],
@@ -83,6 +82,30 @@ test.each([
   const { html, imageUrls } = extract({ amid })
   expect(htmlToText(html)).toBe(htmlToText(HALF + PICTURE + HALF))
   expect(imageUrls).toEqual(['https://harbour.example/boat.jpg'])
+})
+
+describe('the standfirst', () => {
+  const HEADLINE = '<h1>The tide came early</h1>'
+  const OWN = 'Crews who waited since dawn carried their nets to the boats.'
+
+  test.each([
+    ['is the description, set apart', { start: `<h2>${DESCRIPTION}</h2>` }, DESCRIPTION],
+    ['is named so', { start: `<p class="story-dek">${OWN}</p>` }, OWN],
+    ['stands with the headline', { above: `<footer>${HEADLINE}<div class="intro">${OWN}</div></footer>` }, OWN],
+    [
+      'is no slogan under the headline',
+      { above: `<footer>${HEADLINE}<p class="subhead">Fearless reporting, delivered every morning.</p></footer>` },
+      null
+    ]
+  ])('%s', (_, parts, standfirst) => {
+    const page = extract(parts)
+    expect(page.standfirst).toBe(standfirst)
+    expect(htmlToText(page.html)).toBe(htmlToText(HALF + HALF))
+  })
+
+  test("is not the story's first paragraph again", () => {
+    expect(extract({ above: HEADLINE, start: `<p>${DESCRIPTION}</p>` }).standfirst).toBeNull()
+  })
 })
 
 test('leaves out a label that keeps coming between paragraphs', () => {

@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto'
 import { readMessage } from '@/src/core/articles/page/messages'
 import { paragraphsOf } from '@/src/core/articles/paragraphs'
 import { seekTarget } from '@/src/core/articles/timestamps'
+import { standfirstHtml } from '@/src/core/articles/standfirst'
 import { textOf } from '@/src/core/articles/tree'
 
 import { page, sanitize, story } from './samples'
@@ -22,6 +23,12 @@ test('shows the picture, source, headline, subtitle, byline and text in that ord
     '4 min',
     'Text'
   ])
+})
+
+test("shows the page's own standfirst once, in place of the feed's subtitle, and numbers it for reading aloud", async () => {
+  const shown = await page({ subtitle: 'What it brought', body: `${standfirstHtml('Wind & water')}<p>Text</p>` })
+  expect(shown.select('.subtitle, article p')).toEqual(['Wind & water', 'Text'])
+  expect(shown.select('.subtitle, article p', 'data-p')).toEqual(['0', '1'])
 })
 
 test('allows only pictures, its own styles and its one script, and sends no referrer', async () => {

@@ -48,6 +48,17 @@ test('a complete summary is the standfirst of the full text alone', async () => 
   expect(await app.reader.textToShow(id, 'feed')).toMatchObject({ isFull: false, subtitle: null })
 })
 
+test("a page's standfirst is kept with its story, though the feed's summary breaks off", async () => {
+  const standfirst = 'A month on foot beside the water, from the source to the sea.'
+  app = await launchWith([teaser('post')])
+  app.device.web.serve(at('post'), webPage(`<p class="standfirst">${standfirst}</p>${longText('estuary')}`))
+  await app.download('post')
+  await app.connect('offline')
+  const { layout } = await app.reader.textToShow((await app.ids('post'))[0])
+  expect(layout.standfirst).toBe(standfirst)
+  expect(layout.text).not.toContain(standfirst)
+})
+
 test("a page that is poorer than the feed's text is discarded", async () => {
   app = await launchWith([{ ...teaser('post'), html: '<p>The path is open again.</p>' }])
   app.device.web.serve(at('post'), webPage('<p>Please log in or subscribe, and accept cookies to go on with this story.</p>'))

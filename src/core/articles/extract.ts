@@ -9,11 +9,12 @@ import { withoutClutter } from './extraction/clutter'
 import { gatesIn } from './extraction/gates'
 import { withoutLeftovers } from './extraction/leftovers'
 import { mainPartOf } from './extraction/mainPart'
-import { type Metadata, metadataOf } from './extraction/metadata'
+import { headlineAmong, type Metadata, metadataOf } from './extraction/metadata'
 import { type NextPage, nextPageOf } from './extraction/paging'
 import { withoutPointers } from './extraction/pointers'
 import { findArticle } from './extraction/readability'
 import { skim } from './extraction/skim'
+import { standfirstUnder } from './extraction/standfirst'
 import { withoutTeasers } from './extraction/teasers'
 import { withPlainImages } from './images'
 import { type Article, sanitizeParsed } from './sanitize'
@@ -24,6 +25,8 @@ const HAS_TEXT = /(^|>)\s*[^<\s]/
 
 export interface ExtractedPage extends Article, Metadata {
   url: string
+  /** What the page says between its headline and its story. Like the title, it is no part of `html`. */
+  standfirst: string | null
   nextPage: NextPage | null
   /** The page says that it is for subscribers, or asks for a login beside its text. */
   hasGate: boolean
@@ -60,6 +63,7 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   if (!parsed) return null
   const { nodes, elements, baseUrl, metadata } = parsed
   const { hasLogin, hasForm } = gatesIn(nodes)
+  const headline = headlineAmong(elements, metadata.title)
   const nextPage = nextPageOf(elements, page.url, baseUrl, pageNumber)
   yield
 
@@ -67,7 +71,9 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   yield
   const found = findArticle(body, metadata.title)
   yield
-  const article = yield* sanitizeParsed(yield* withoutLeftovers(withoutPointers(found, baseUrl), metadata, baseUrl), baseUrl)
+  const { story, standfirst: opening } = yield* withoutLeftovers(withoutPointers(found, baseUrl), metadata, baseUrl)
+  const standfirst = opening ?? (headline ? standfirstUnder(headline, elements, story, metadata) : null)
+  const article = yield* sanitizeParsed(story, baseUrl)
   if (!HAS_TEXT.test(article.html)) return null
-  return { ...metadata, ...article, url: page.url, nextPage, hasGate: hasLogin || metadata.isForSubscribers, hasForm }
+  return { ...metadata, ...article, standfirst, url: page.url, nextPage, hasGate: hasLogin || metadata.isForSubscribers, hasForm }
 }

@@ -11,6 +11,7 @@ import { isSamePage, wasTurnedAway } from './extraction/addresses'
 import { isSameArticle, isWithheld, refusalOf, verdictOn } from './extraction/verdict'
 import { type Article, sanitizeArticle } from './sanitize'
 import { isVideoPage, type Post, shapeOf } from './shape'
+import { standfirstHtml } from './standfirst'
 import { picturesOf } from './teaser'
 import { element, parseHtml, renderHtml } from './tree'
 
@@ -51,7 +52,7 @@ export async function fetchStory(post: Post, pageUrl: string, source: PageSource
   if (verdict !== 'fuller' && verdict !== 'same') throw new Failure(verdict)
   const pages = await withLaterPages(page, source)
   if (verdict === 'same' && pages.length === 1) return null
-  return joined(kind === 'link' ? pages : [...lostPicture(post, page), ...pages])
+  return joined(page.standfirst, kind === 'link' ? pages : [...lostPicture(post, page), ...pages])
 }
 
 /** The page of a link that came with no title or summary. Fails when it is plainly a wall, a portal or an empty shell. */
@@ -77,7 +78,7 @@ async function linkedPageIn(received: RawDocument, pageUrl: string, source: Page
   const page = await extract(received, 1, source)
   const refusal = refusalOf(page, pageUrl)
   if (refusal) throw new Failure(refusal)
-  const article = joined(await withLaterPages(page, source))
+  const article = joined(page.standfirst, await withLaterPages(page, source))
   const { url, title, description, author, publishedAt, imageUrl } = page
   return { url, title, description, author, publishedAt, imageUrl: imageUrl ?? article.imageUrls[0] ?? null, article }
 }
@@ -129,6 +130,9 @@ function lostPicture({ contentHtml, baseUrl }: Post, { imageUrls }: Article): Ar
   return isShown ? [] : [sanitizeArticle(renderHtml([picture.image]), baseUrl)]
 }
 
-function joined(parts: Article[]): Article {
-  return { html: parts.map(({ html }) => html).join(''), imageUrls: [...new Set(parts.flatMap(({ imageUrls }) => imageUrls))] }
+function joined(standfirst: string | null, parts: Article[]): Article {
+  return {
+    html: standfirstHtml(standfirst) + parts.map(({ html }) => html).join(''),
+    imageUrls: [...new Set(parts.flatMap(({ imageUrls }) => imageUrls))]
+  }
 }

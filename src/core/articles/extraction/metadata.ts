@@ -67,6 +67,12 @@ export function metadataOf(elements: HtmlElement[], linkedData: string[], baseUr
   }
 }
 
+/** The element that shows the title. A bar at the top of the page may show it too, in a lesser heading. */
+export function headlineAmong(elements: HtmlElement[], title: string): HtmlElement | undefined {
+  const showing = elements.filter((node) => (node.tag === 'h1' || node.tag === 'h2') && lineOf(node) === title)
+  return showing.find(({ tag }) => tag === 'h1') ?? showing[0]
+}
+
 /** The heading that a title repeats is the title without the site's name. */
 function bestTitle(titles: string[], headings: string[], topHeadings: string[]): string {
   if (titles.length === 0) return headings[0] ?? ''

@@ -1,15 +1,11 @@
-import { LONGEST_SUBTITLE } from '@/src/core/parsing/subtitle'
-
 import { isProse, type Line } from './lines'
 import type { Metadata } from './metadata'
 import { shareFound, wordsOf } from './overlap'
 
-const STANDFIRST_NAMES = /dec?k|standfirst|sub-?(title|head)|excerpt|summary|desc|teaser/i
 const DATE = /\b\d\d?\b.{1,15}\b20\d\d\b|\b20\d\d\D\d\d?\D\d/
 const LONGEST_BYLINE = 70
 const MOST_BYLINES = 6
 const LINES_PAST_STANDFIRST = 3
-const FEWEST_PARAGRAPHS = 3
 
 /** The Reader has its own place for the headline. A heading may add a kicker to the title, and a title the site's name. */
 export function headline(lines: Line[], { title }: Metadata): Line[] {
@@ -19,21 +15,6 @@ export function headline(lines: Line[], { title }: Metadata): Line[] {
     const words = wordsOf(text)
     const [shorter, longer] = [words, titleWords].sort((one, other) => one.length - other.length)
     return shareFound(shorter, longer) === 1 && shorter.length * 2 > longer.length
-  })
-}
-
-/** The page's description, where it is set apart above the story. The Reader shows an item's summary there. */
-export function standfirst(lines: Line[], { description }: Metadata): Line[] {
-  const [first, ...story] = lines.filter(isProse)
-  if (story.length < FEWEST_PARAGRAPHS) return []
-  const described = wordsOf(description)
-  return lines.slice(0, lines.indexOf(first) + 1).filter(({ node, kind, text, around }) => {
-    if ((kind !== 'text' && kind !== 'heading') || text.length > LONGEST_SUBTITLE) return false
-    const own = [node, ...around.filter((outer) => !story[1].around.includes(outer))]
-    const isNamed = own.some(({ attributes }) => STANDFIRST_NAMES.test(attributes.class ?? ''))
-    const words = wordsOf(text)
-    const isApart = kind === 'heading' || isNamed || !story.some((line) => line.around.at(-1) === around.at(-1))
-    return isApart && Math.min(shareFound(words, described), shareFound(described, words)) > 0.8
   })
 }
 

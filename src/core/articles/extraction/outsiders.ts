@@ -1,10 +1,9 @@
 import { tagSet } from '../tree'
 import { figureOf, isProse, type Line } from './lines'
-import { keywordsOf, shareFound, wordsOf } from './overlap'
+import { shareFound, shareOnSubject } from './overlap'
 
 const CONTAINERS = tagSet('article div main section')
 const LEAST_STORY_SHARE = 0.5
-const FEWEST_KEYWORDS = 4
 const LEAST_SHARED = 0.55
 const LARGEST_EDGE = { share: 0.25, length: 1000, sections: 1 }
 
@@ -41,12 +40,7 @@ export function outsiders(lines: Line[]): Line[] {
     .map(({ text }) => text)
     .join(' ')
     .toLowerCase()
-  return strangers.filter(({ text }) => !isOnSubject(text, story))
-}
-
-function isOnSubject(text: string, story: string): boolean {
-  const keywords = keywordsOf(wordsOf(text))
-  return keywords.length >= FEWEST_KEYWORDS && keywords.filter((keyword) => story.includes(keyword)).length > keywords.length * LEAST_SHARED
+  return strangers.filter(({ text }) => shareOnSubject(text, story) <= LEAST_SHARED)
 }
 
 function placeOf({ around }: Line): string {

@@ -3,6 +3,7 @@ const WORD = new RegExp(`[${UNSPACED}]|(?:(?![${UNSPACED}])[\\p{L}\\p{M}\\p{N}])
 const SYLLABLE = new RegExp(`[${UNSPACED}]`)
 const SHORTEST_KEYWORD = 4
 const STEM_LENGTH = 5
+const FEWEST_TELLING = 4
 
 /** In scripts that are written without spaces, and in Korean, each character counts as a word. */
 export function wordsOf(text: string): string[] {
@@ -21,6 +22,12 @@ export function keywordsOf(words: string[]): string[] {
     return SYLLABLE.test(word) && SYLLABLE.test(words[index + 1] ?? '') ? word + words[index + 1] : []
   })
   return [...new Set(keywords)]
+}
+
+/** The share of a line's keywords that a story has too, or 0 when they are too few to tell. The story is given in lower case. */
+export function shareOnSubject(line: string, story: string): number {
+  const keywords = keywordsOf(wordsOf(line))
+  return keywords.length < FEWEST_TELLING ? 0 : keywords.filter((keyword) => story.includes(keyword)).length / keywords.length
 }
 
 /** From 0 to 1, and 0 when there is nothing to look for. */

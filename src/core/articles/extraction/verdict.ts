@@ -4,6 +4,7 @@ import { htmlToText } from '@/src/core/parsing/text'
 import type { ExtractedPage } from '../extract'
 import { lengthInWords } from '../readingTime'
 import { LONGEST_CAPTION_WORDS, type Post, type PostShape } from '../shape'
+import { standfirstHtml } from '../standfirst'
 import { type Ending, endingOf, paragraphTextsOf, picturesOf, trailsOff } from '../teaser'
 import { parseHtml } from '../tree'
 import { isSamePage } from './addresses'
@@ -37,7 +38,9 @@ const NOTICE_WORDS = { line: 25, paragraph: 100, pitch: 300 }
 export function verdictOn(page: ExtractedPage, post: Post, kind: PostShape['kind'], askedUrl: string): Verdict {
   // The text of a link post is about its discussion, and says nothing of the story.
   const inFeed = feedVersionOf(kind === 'link' ? { ...post, summary: '', contentHtml: null } : post)
-  const paragraphs = paragraphTextsOf(parseHtml(page.html))
+  // A wall shows the standfirst too, so it counts only as what the feed has already given.
+  const isGiven = shareFound(wordsOf(page.standfirst ?? ''), inFeed.text) > 0.8
+  const paragraphs = paragraphTextsOf(parseHtml(standfirstHtml(isGiven ? page.standfirst : null) + page.html))
   const body = wordsOf(paragraphs.join(' '))
   const phrases = phrasesOf(body)
   const repeatsPost = [inFeed.text, inFeed.summary].some((words) => shareFound(phrasesOf(words.slice(0, OPENING_WORDS)), phrases) > 0.5)

@@ -8,6 +8,7 @@ import { lookRules, RULES } from './style'
 
 export interface Heading {
   title: string
+  /** The feed's, which gives way to the page's own standfirst. */
   subtitle: string | null
   source: string
   /** Author, date and reading time, already translated. */
@@ -51,13 +52,17 @@ ${openingTag(element('article', { lang }))}${layout.text}</article><div class="o
 </html>`
 }
 
-function header({ hasHeadline }: Layout, { title, subtitle, source, byline }: Heading, lang?: string): HtmlElement {
+function header({ hasHeadline, standfirst }: Layout, heading: Heading, lang?: string): HtmlElement {
+  const { title, source, byline } = heading
+  const subtitle = standfirst ?? heading.subtitle
   const isolated = (text: string): HtmlElement => element('bdi', {}, [text])
   const size = HEADLINE_STEPS.find(({ longerThan }) => widthOf(title) > longerThan)?.size
   return element('header', { dir: directionOf(title), class: hasHeadline ? undefined : 'untitled' }, [
     element('p', { class: 'source', ...(!hasHeadline && { role: 'heading', 'aria-level': '1' }) }, [isolated(source)]),
     hasHeadline ? element('h1', { lang, class: size, 'data-p': '-1' }, [title]) : '',
-    subtitle ? element('p', { lang, class: 'subtitle', dir: directionOf(subtitle) }, [subtitle]) : '',
+    subtitle
+      ? element('p', { lang, class: 'subtitle', dir: directionOf(subtitle), 'data-p': standfirst ? '0' : undefined }, [subtitle])
+      : '',
     element(
       'p',
       { class: 'byline' },

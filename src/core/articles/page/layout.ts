@@ -7,6 +7,7 @@ import { lengthInWords, readingMinutes } from '../readingTime'
 import type { Article } from '../sanitize'
 import { renderInSections } from '../sections'
 import type { PostShape } from '../shape'
+import { splitStandfirst } from '../standfirst'
 import { withTimestampLinks } from '../timestamps'
 import { element, elementsOf, type HtmlElement, type HtmlNode, parseInSteps, renderHtml, replaceElements, textOf } from '../tree'
 import { copyOf, splitLead } from './lead'
@@ -28,6 +29,8 @@ export interface Subject {
 /** An article as markup for the Reader's page. Nothing in it depends on the app's look or language. */
 export interface Layout {
   lead: string
+  /** The page's own, which is paragraph 0. */
+  standfirst: string | null
   text: string
   /** Styles that only this article needs. */
   rules: string
@@ -63,7 +66,8 @@ function* numbered(html: string): Steps<HtmlNode[]> {
 function* arranged(nodes: HtmlNode[], subject: Subject): Steps<Omit<Layout, 'rules'>> {
   const { episode, pictureUrl } = subject
   const hasHeadline = !isOpeningOfText(subject)
-  const outlined = withOutline(hasHeadline ? withoutRepeats(nodes, subject) : nodes)
+  const { standfirst, body: story } = splitStandfirst(nodes)
+  const outlined = withOutline(hasHeadline ? withoutRepeats(story, subject) : story)
   yield
   const { lead, body } = withLead(outlined, subject)
   yield
@@ -79,7 +83,7 @@ function* arranged(nodes: HtmlNode[], subject: Subject): Steps<Omit<Layout, 'rul
     )
     return renderHtml(episode ? withTimestampLinks(section, episode.durationSec, episode.ownUrls) : section)
   })
-  return { lead: leadHtml, text, pictures, hasHeadline, minutes: readingMinutes(words) }
+  return { lead: leadHtml, standfirst, text, pictures, hasHeadline, minutes: readingMinutes(words) }
 }
 
 function withLead(nodes: HtmlNode[], { pictureUrl, shape, episode }: Subject): { lead: HtmlNode[]; body: HtmlNode[] } {
