@@ -1,3 +1,4 @@
+import { highlightsOf, mergeHighlight, setComment } from '@/src/core/db/highlights'
 import { HOUR } from '@/src/utils/time'
 
 import { at, launch } from '../support/offline'
@@ -72,6 +73,22 @@ test("a saved link that has become its feed's item does not return, and keeps it
   await app.downloads.remove((await starredItems(app)).map(({ id }) => id))
   await app.publish([post('walk')])
   expect(await starredItems(app)).toMatchObject([{ guid: 'walk' }])
+})
+
+test("such a link's highlights are not doubled by an older backup, and keep their later notes", async () => {
+  const linkId = await app.savedLinks.save(at('walk'))
+  await app.downloads.remove([linkId])
+  const words = { quote: 'mud', prefix: '', suffix: '', atSec: null }
+  const { id } = await mergeHighlight(app.db, linkId, { ...words, comment: 'First', createdAt: 1, editedAt: 1 })
+  older = await backupOf(app)
+  await setComment(app.db, id, 'Second', 2)
+  await app.subscribe([post('walk')])
+  const refreshLater = () => (app.device.clock.jump(HOUR), app.publish([post('walk')]))
+  await refreshLater()
+  await restore(app, older)
+  await refreshLater()
+  expect(await app.search('walk')).toMatchObject([{ guid: 'walk', starred: true }])
+  expect(await highlightsOf(app.db, await app.ids('walk'))).toMatchObject([{ comment: 'Second' }])
 })
 
 test('an item that was unstarred comes back without its star, when an older backup brings back its deleted feed', async () => {

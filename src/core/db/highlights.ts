@@ -38,6 +38,16 @@ export function mergeHighlight(db: Db, itemId: string, fields: HighlightFields):
   })
 }
 
+/** Of an item's highlights of one passage or moment, keeps the one that was edited last. */
+export async function removeRepeatedHighlights(db: Db, itemIds: string[]): Promise<void> {
+  await db.query(
+    `DELETE FROM highlights WHERE id IN (SELECT id FROM (
+       SELECT id, row_number() OVER (PARTITION BY itemId, coalesce(atSec, json_array(quote, prefix, suffix)) ORDER BY editedAt DESC, id) AS rank
+       FROM highlights WHERE itemId IN ${IDS}) WHERE rank > 1)`,
+    [itemIds]
+  )
+}
+
 export function setComment(db: Db, id: string, comment: string, now: number): Promise<void> {
   return db.transaction(async (tx) => {
     const edited = await queryOne<Highlight>(tx, 'UPDATE highlights SET comment = ?, editedAt = ? WHERE id = ? RETURNING *', [

@@ -1,6 +1,7 @@
 import { IS_DOWNLOADED } from './conditions'
 import type { Db } from './database'
 import type { StoredEntry } from './entries'
+import { removeRepeatedHighlights } from './highlights'
 import { IDS, queryIds } from './statements'
 import { reindex, removeFromIndex } from './texts'
 
@@ -31,6 +32,7 @@ export async function replaceItems(db: Db, twins: [droppedId: string, keptId: st
   await db.query(`DELETE FROM items WHERE id IN ${IDS}`, [droppedIds])
   await removeFromIndex(db, droppedIds)
   const keptIds = twins.map(([, id]) => id)
+  await removeRepeatedHighlights(db, keptIds)
   await reindex(db, await queryIds(db, `SELECT DISTINCT itemId FROM highlights WHERE itemId IN ${IDS} AND comment <> ''`, [keptIds]))
   db.announce('removals', 'downloads', 'upNext', 'highlights')
 }
