@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon } from 'react-native-paper'
 
 import { layout } from '@/src/theme/layout'
-import { sizeOfTitle } from '@/src/theme/textWidth'
+import { sizeOfTitle, widthInEms } from '@/src/theme/textWidth'
 
 import { OutsideText, Text } from './Text'
 
@@ -18,6 +18,8 @@ export function BarTitle({ title, subtitle, hasArrow }: { title: string; subtitl
   const scale = Math.min(useWindowDimensions().fontScale, LARGEST_SCALE)
   const room = use(TitleRoom) - (hasArrow ? ARROW_SIZE : 0)
   const fontSize = sizeOfTitle(title, room, (hasArrow ? 19 : 22) * scale) / scale
+  // The bar is three lines high.
+  const factLines = Math.floor(fontSize * scale * widthInEms(title)) > room ? 1 : 2
   return (
     <View>
       <View style={layout.row}>
@@ -32,7 +34,12 @@ export function BarTitle({ title, subtitle, hasArrow }: { title: string; subtitl
         {hasArrow && <Icon source="menu-down" size={ARROW_SIZE} />}
       </View>
       {!!subtitle && (
-        <Text variant="bodySmall" tone="onSurfaceVariant" numberOfLines={2} maxFontSizeMultiplier={LARGEST_SCALE} style={styles.facts}>
+        <Text
+          variant="bodySmall"
+          tone="onSurfaceVariant"
+          numberOfLines={factLines}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          style={styles.facts}>
           {subtitle}
         </Text>
       )}

@@ -109,7 +109,9 @@ function PresentRow({
               {!isSelecting && <IconAction {...more} size={16} iconColor={colors.outline} style={!plays && styles.besideFacts} />}
             </View>
           )}
-          {share > 0 && <View style={[styles.share, { width: `${share * 100}%`, backgroundColor: colors.primary }]} />}
+          {share > 0 && (
+            <View style={[styles.share, { width: `${share * 100}%`, backgroundColor: colors.primary, borderColor: colors.background }]} />
+          )}
         </View>
       )}
     </SwipeRow>
@@ -126,5 +128,6 @@ const styles = StyleSheet.create({
   buttons: { position: 'absolute', bottom: 0, start: 0, end: 0, pointerEvents: 'box-none' },
   besideFacts: { marginBottom: -4 },
   play: { flex: 1, alignItems: 'flex-start', paddingStart: 16, pointerEvents: 'box-none' },
-  share: { position: 'absolute', bottom: 0, start: 0, height: 3, zIndex: 1 }
+  // The border sets it off from a picture of the same colour.
+  share: { position: 'absolute', bottom: 0, start: 0, height: 5, borderTopWidth: 2, zIndex: 1 }
 })
