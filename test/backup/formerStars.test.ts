@@ -1,6 +1,7 @@
 import { highlightsOf, mergeHighlight, setComment } from '@/src/core/db/highlights'
 import { HOUR } from '@/src/utils/time'
 
+import { importAll } from '../import/helpers'
 import { at, launch } from '../support/offline'
 import { backupOf, post, POSTS, restore, starredItems } from './helpers'
 
@@ -48,6 +49,13 @@ describe('a saved link that was unstarred and deleted', () => {
     await other.savedLinks.save(at('walk'))
     await restore(app, await backupOf(other))
     expect(await starredItems(app)).toHaveLength(1)
+  })
+
+  test('lasts once it is imported again, though the file dates it earlier', async () => {
+    const without = await backupOf(app)
+    await importAll(app, `title,url,time_added\nWalk,${at('walk')},1700000000`)
+    await restore(app, without)
+    expect(await starredItems(app)).toMatchObject([{ title: 'Walk' }])
   })
 
   test('lasts once it is saved again, though the clock has been set back', async () => {

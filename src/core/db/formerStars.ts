@@ -26,7 +26,7 @@ export async function rememberStars(db: Db, itemIds: string[]): Promise<void> {
 export async function formerStarTimes(
   db: Db,
   areLinks: boolean,
-  items: { guid: string; story: string; listedDate: number | null }[]
+  items: { guid: string; story: string; listedDate?: number | null }[]
 ): Promise<Map<string, number>> {
   if (items.length === 0) return new Map()
   const found = await db.query<{ guid: string; note: number }>(

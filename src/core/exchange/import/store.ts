@@ -1,6 +1,7 @@
 import type { Db } from '@/src/core/db/database'
 import { findFeed, insertFeed } from '@/src/core/db/feeds'
 import { formerOwner } from '@/src/core/db/formerAddresses'
+import { formerStarTimes } from '@/src/core/db/formerStars'
 import { ensureFolders } from '@/src/core/feeds/folders'
 import type { Ingest } from '@/src/core/feeds/ingest'
 import { twinsInFeeds } from '@/src/core/library/linkTwins'
@@ -96,6 +97,15 @@ async function merge({ db, ingest, clock, advance }: Run, feedId: string | null,
   return merged
 }
 
+/** A link that was removed here is starred after that, or a backup that knows of the removal would remove it again. */
+async function datedPastRemovals(db: Db, links: IncomingLink[]): Promise<IncomingLink[]> {
+  const times = await formerStarTimes(db, true, links)
+  return links.map((link) => ({
+    ...link,
+    state: { ...link.state, starredAt: Math.max(link.state.starredAt ?? 0, (times.get(link.guid) ?? -1) + 1) }
+  }))
+}
+
 /** A link that a feed has stars the feed's item. Gives how many items gained a star. */
 async function mergeLinks(run: Run, links: IncomingLink[]): Promise<number> {
   const contents = links.map(({ content }) => content)
@@ -118,7 +128,7 @@ async function storeLinks(run: Run, links: ListedLink[]): Promise<number> {
     characters += link.contentHtml?.length ?? 0
     if (batch.length < PER_TRANSACTION.items && characters < PER_TRANSACTION.characters && index < links.length - 1) continue
     characters = 0
-    added += await mergeLinks(run, batch.splice(0))
+    added += await mergeLinks(run, await datedPastRemovals(run.db, batch.splice(0)))
   }
   return added
 }
