@@ -3,7 +3,7 @@ import { HOUR } from '@/src/utils/time'
 
 import { importAll } from '../import/helpers'
 import { at, launch } from '../support/offline'
-import { backupOf, post, POSTS, restore, starredItems } from './helpers'
+import { backupOf, everythingIn, post, POSTS, restore, starredItems } from './helpers'
 
 let app, older
 
@@ -36,6 +36,12 @@ describe('a saved link that was unstarred and deleted', () => {
   test('does not return from an older backup', async () => {
     await restore(app, older)
     expect(await app.search('walk')).toEqual([])
+  })
+
+  test('leaves its address neither in a backup nor in the library', async () => {
+    expect(String(older)).toContain('/walk')
+    expect(String(await backupOf(app))).not.toContain('/walk')
+    expect(JSON.stringify(everythingIn(app))).not.toContain('/walk')
   })
 
   test('has no star on a new phone, whichever backup comes first', async () => {

@@ -6,7 +6,7 @@ import { forgetPrunedEntries } from '@/src/core/db/entries'
 import { findFeed, getFeed, insertFeed, type StoredFeed, updateFeeds } from '@/src/core/db/feeds'
 import { listFolders, updateFolder } from '@/src/core/db/folders'
 import { formerOwner, rememberAddresses } from '@/src/core/db/formerAddresses'
-import { addFormerLinks, formerStarTimes } from '@/src/core/db/formerStars'
+import { addFormerLinks, formerStarTimes, linksByHash } from '@/src/core/db/formerStars'
 import { mergeHighlight } from '@/src/core/db/highlights'
 import { readNote, writeNote } from '@/src/core/db/notes'
 import { ensureFolders } from '@/src/core/feeds/folders'
@@ -84,7 +84,17 @@ async function withoutFormerStars(db: Db, feedId: string | null, items: BackupIt
   )
 }
 
-async function mergeBackupItems(db: Db, feedId: string | null, items: BackupItem[], now: number): Promise<MergedItem[]> {
+/** A link without content was removed, and has a hash for its guid. If this phone still has the link, it gets its guid back. */
+async function noteRemovedLinks(db: Db, links: BackupItem[]): Promise<BackupItem[]> {
+  const removed = links.flatMap(({ guid, content, state: { starredAt = 0 } }) => (content ? [] : { hash: guid, starredAt }))
+  if (removed.length === 0) return links
+  await addFormerLinks(db, removed)
+  const guids = await linksByHash(db)
+  return links.map((link) => (link.content ? link : { ...link, guid: guids.get(link.guid) ?? link.guid }))
+}
+
+async function mergeBackupItems(db: Db, feedId: string | null, given: BackupItem[], now: number): Promise<MergedItem[]> {
+  const items = feedId ? given : await noteRemovedLinks(db, given)
   const incoming = (await withoutFormerStars(db, feedId, items)).map((item) =>
     item.highlights?.length ? { ...item, overridesPruning: true } : item
   )
@@ -92,11 +102,6 @@ async function mergeBackupItems(db: Db, feedId: string | null, items: BackupItem
   for (const [index, { id }] of merged.entries()) {
     if (id) for (const highlight of items[index].highlights ?? []) await mergeHighlight(db, id, highlight)
   }
-  if (!feedId)
-    await addFormerLinks(
-      db,
-      items.flatMap(({ guid, content, state: { starredAt = 0 } }) => (content ? [] : { guid, starredAt }))
-    )
   // Imported links can be thousands, and go on waiting to be asked for.
   const starredIds = merged.flatMap(({ id, gainedStar }, index) => (id && gainedStar && (feedId || items[index].wasQueued) ? id : []))
   await requestDownloads(db, await articlesAmong(db, starredIds), { priority: PRIORITY.starred, now })

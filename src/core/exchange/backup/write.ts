@@ -6,7 +6,7 @@ import type { Db } from '@/src/core/db/database'
 import { prunedState } from '@/src/core/db/entries'
 import { listFolders } from '@/src/core/db/folders'
 import { formerAddresses } from '@/src/core/db/formerAddresses'
-import { formerLinks, type FormerStar } from '@/src/core/db/formerStars'
+import { type FormerLink, formerLinks } from '@/src/core/db/formerStars'
 import { highlightsOf } from '@/src/core/db/highlights'
 import { touchedFields } from '@/src/core/db/mergeState'
 import { readNote } from '@/src/core/db/notes'
@@ -96,8 +96,8 @@ function markRecord(entry: stored.MarkedEntry): format.BackupItem {
   })
 }
 
-function formerLinkRecord({ guid, starredAt }: FormerStar): format.BackupItem {
-  return { type: 'item', guid, story: '', listedDate: null, state: { starred: false, starredAt } }
+function formerLinkRecord({ hash, starredAt }: FormerLink): format.BackupItem {
+  return { type: 'item', guid: hash, story: '', listedDate: null, state: { starred: false, starredAt } }
 }
 
 async function* recordsOf(parts: WriterParts, contents: Contents): AsyncGenerator<format.BackupRecord[]> {
