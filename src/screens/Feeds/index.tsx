@@ -25,12 +25,15 @@ import { Overview } from './Overview'
 import { ARTWORK_SIZE, OutlineLine } from './rows'
 
 const ALL = { kind: 'all' } as const
+// Rows beyond the screen's edge would hold up the app's first frame, so they follow it.
+const ROWS_AHEAD = { distance: 500, afterMs: 150 }
 
 function Home({ subscriptions, add, importFeeds }: { subscriptions: Subscriptions; add: Action; importFeeds: Action }): ReactNode {
   const { t } = useTranslation()
   const { feeds, folders, unreadIn } = subscriptions
   const [{ hideRead }] = useSettings()
   const [showsRead, setShowsRead] = useState(false)
+  const [drawDistance, setDrawDistance] = useState(0)
   const refresh = useRefresh(ALL)
   const search = useSearchAction()
   const view = useRef<FlashListRef<OutlineRow>>(null)
@@ -47,6 +50,8 @@ function Home({ subscriptions, add, importFeeds }: { subscriptions: Subscription
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <OutlineLine row={item} />}
+        drawDistance={drawDistance}
+        onLoad={() => setTimeout(() => setDrawDistance(ROWS_AHEAD.distance), ROWS_AHEAD.afterMs)}
         refreshControl={refresh.pullControl}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
