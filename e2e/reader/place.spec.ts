@@ -57,3 +57,21 @@ test('reading aloud marks its sentence, and the page follows', async ({ dev, app
   await expect(text.locator('mark')).toHaveText(['Then', 'the sun', /^ ?came out.*out\.$/])
   await expect(text.locator('mark').first()).toBeInViewport()
 })
+
+test('in a book-length text, a link lands on its paragraph, and the lines stay put while scrolling back', async ({ openPost }) => {
+  const stages = paragraphs(700, (index) => `<p id="stage-${index}">Stage ${index}. ${FILLER}</p>`)
+  const text = await openPost(`<p><a href="#stage-644">Skip ahead</a></p>${stages}`)
+  const stage = text.getByText('Stage 644.')
+  await text.getByRole('link', { name: 'Skip ahead' }).tap()
+  await expect(stage).toBeInViewport()
+  await expect(text.getByText('Stage 699.')).toHaveCSS('content-visibility', 'visible')
+  const moved = await stage.evaluate(async (element) => {
+    const before = element.getBoundingClientRect().top
+    for (let step = 0; step < 8; step++) {
+      scrollBy(0, -400)
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    }
+    return element.getBoundingClientRect().top - before
+  })
+  expect(moved).toBeCloseTo(3200, -1)
+})

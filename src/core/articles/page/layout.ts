@@ -43,7 +43,7 @@ export interface Layout {
 
 const LONGEST_FOOTER_WORDS = 10
 const MOST_LAID_OUT_AT_ONCE = 300_000
-/** The browser then lays a paragraph out only as it comes near. */
+/** The browser then lays a paragraph out only as it comes near, or when the page's script asks. */
 const LAZY_PARAGRAPHS = 'article p { content-visibility: auto; contain-intrinsic-block-size: auto 10em }'
 
 export async function layOut(subject: Subject, pause: () => Promise<void>): Promise<Layout> {

@@ -1,4 +1,5 @@
 import { all, closest, create } from './dom'
+import { leaveFor } from './place'
 
 const LONGEST_NOTE = 5000
 
@@ -14,7 +15,7 @@ export function followFragment(link: HTMLElement): void {
   if (wasOpen || !target) return
 
   const content = link.matches('.note-mark') && follows(target, link) ? noteAt(target) : null
-  if (!content) return target.scrollIntoView({ block: link.matches('.note-mark') ? 'center' : 'start' })
+  if (!content) return leaveFor(() => target.scrollIntoView({ block: link.matches('.note-mark') ? 'center' : 'start' }))
   open = { mark: link, note: create('span', { class: 'note', role: 'note' }, content) }
   link.setAttribute('aria-expanded', 'true')
   ;(closest(link, 'sup') ?? link).after(open.note)

@@ -3,6 +3,7 @@ import type { MessageToPage } from '@/src/types/page'
 
 import { askForBars } from './bars'
 import { post } from './bridge'
+import { finishLayout } from './layout'
 import { findMark, setMarks } from './marks'
 import { showOffer } from './offers'
 import { retryPictures, showPicture, watchPictures } from './pictures'
@@ -51,6 +52,7 @@ addEventListener('DOMContentLoaded', () => {
   watchSidewaysBlocks()
   watchSelection()
   watchTaps()
+  finishLayout()
   // Android sends messages to the document and iOS to the window, and capturing hears both.
   addEventListener('message', ({ data }) => typeof data === 'string' && obey(JSON.parse(data)), true)
   post({ type: 'ready' })

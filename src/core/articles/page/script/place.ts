@@ -7,6 +7,7 @@ import { all, inset } from './dom'
 /** A glance down a page does not make it half read. */
 const BEGUN_AT = 400
 const GAP_UNDER_BAR = 12
+const MOST_SCREENS_GLIDED = 3
 
 /** What is at the top of the screen: a point `share` of the way down an element, or `gap` above it. */
 let anchor: { element: Element; share: number; gap: number } | null = null
@@ -58,6 +59,13 @@ export function jumpTo(element: Element, gap = innerHeight / 5): void {
   moveTo({ element, share: 0, gap })
 }
 
+/** Takes the place where `scroll` ends at once, before paragraphs that are laid out there can shift the old one. */
+export function leaveFor(scroll: () => void): void {
+  scroll()
+  anchor = null
+  holdPlace()
+}
+
 /** Keeps the spoken mark in view as `moveMark` changes it, unless the reader has scrolled away from it. */
 export function follow(moveMark: () => void): void {
   const before = all('mark.spoken')[0]?.getBoundingClientRect()
@@ -65,8 +73,10 @@ export function follow(moveMark: () => void): void {
   const boxes = all('mark.spoken').map((mark) => mark.getBoundingClientRect())
   isFollowingVoice = boxes.length > 0 && (isFollowingVoice || !before || (before.bottom > 0 && before.top < innerHeight))
   if (!isFollowingVoice || (boxes[0].top >= inset('top') && boxes[boxes.length - 1].bottom <= innerHeight - inset('bottom'))) return
-  const behavior = matchMedia('(prefers-reduced-motion: reduce)').matches ? 'instant' : 'smooth'
-  scrollBy({ top: boxes[0].top - readingLine() - innerHeight / 10, behavior })
+  const top = boxes[0].top - readingLine() - innerHeight / 10
+  if (Math.abs(top) > innerHeight * MOST_SCREENS_GLIDED || matchMedia('(prefers-reduced-motion: reduce)').matches)
+    leaveFor(() => scrollBy(0, top))
+  else scrollBy({ top, behavior: 'smooth' })
 }
 
 function moveTo(place: typeof anchor): void {
