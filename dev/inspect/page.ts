@@ -7,5 +7,5 @@ import { Failure } from '@/src/utils/failure'
 export function inspectPage(document: RawDocument): object {
   const article = extractArticle(document)
   if (!article) throw new Failure('noArticle')
-  return { title: article.title, text: htmlToText(article.html), imageUrls: article.imageUrls }
+  return { title: article.title, standfirst: article.standfirst, text: htmlToText(article.html), imageUrls: article.imageUrls }
 }

@@ -17,6 +17,7 @@ afterEach(() => jest.restoreAllMocks())
 test('gives the story with its lazy images, and nothing from around it', () => {
   expect(inspectPage(page(`<h1>The tide came early</h1>${story(6)}<img data-src="boat.jpg"><script>run()</script>`))).toEqual({
     title: expect.stringContaining('The tide came early'),
+    standfirst: null,
     text: htmlToText(story(6)),
     imageUrls: ['https://harbour.example/news/boat.jpg']
   })

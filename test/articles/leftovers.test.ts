@@ -37,6 +37,12 @@ test.each([
   ['a pointer under its label', { amid: `<p>Lees ook:</p><p>${FERRY}</p>` }],
   ["a pointer to the site's other host", { amid: `<p>${FERRY.replace('/ferry', 'https://sport.harbour.co.uk/ferry')}</p>` }],
   ['a teaser', { amid: CARD }],
+  ['a form', { amid: '<form><p>By sending this you agree that we may keep your answers for a year.</p></form>' }],
+  ['a headline in other words than the title', { start: '<h1>Harbour caught out by the sea</h1>' }],
+  [
+    "a box at the end of the story's container",
+    { end: '<div class="box-7"><h4>Chip in</h4><p>Independent reporting survives only through generous people.</p></div>' }
+  ],
   ['a heading with nothing under it', { end: '<h3>Comments</h3>' }],
   ["the writer's biography", { end: '<p>Ines Marlow has covered the coast for us since she left school.</p>' }],
   ['a contact line', { end: '<p>Send your tips to desk@harbour.example.</p>' }],
@@ -62,6 +68,17 @@ test.each([
   ["a table's caption", { amid: '<figure><table><tr><th>Ebb</th></tr></table><figcaption>Tides in May</figcaption></figure>' }],
   ['the speakers of an interview', { amid: `<p>Ines</p>${story(1)}<p>The pilot</p>${story(1)}`.repeat(2) }],
   ['the entries of a round-up', { amid: CARD.repeat(12) }],
+  [
+    'a folded answer',
+    { end: '<h3>Why?</h3><div class="faq-answer hidden" hidden><p>Because the wind had turned to the west overnight.</p></div>' }
+  ],
+  ["a gallery's own text", { amid: `<figure><figcaption>${`${CAPTION} `.repeat(8)}</figcaption></figure>` }],
+  ['a last paragraph with an address', { end: '<p>The crews who waited with their nets and boats answer at @harbourcrews.</p>' }],
+  ["a link to the story's chapter", { amid: `<p>${FERRY.replace('/ferry', `${ADDRESS}/ferry`)}</p>` }],
+  [
+    'closing steps that link to forms',
+    { end: `<p>What to do</p><ul>${'<li>Fill in the <a href="/form">form</a>, and hand it in at the office.</li>'.repeat(2)}</ul>` }
+  ],
   ['a correction', { end: '<p><em>An earlier version gave the wrong day.</em></p>' }],
   ['a last word that names an account', { end: '<p>“Ask @harbourmaster, not me,” she said.</p>' }],
   ['a closing list of sources', { end: `<ul>${'<li>The tables of the <a href="https://tides.example/">office</a></li>'.repeat(3)}</ul>` }],
@@ -91,6 +108,7 @@ describe('the standfirst', () => {
   test.each([
     ['is the description, set apart', { start: `<h2>${DESCRIPTION}</h2>` }, DESCRIPTION],
     ['is named so', { start: `<p class="story-dek">${OWN}</p>` }, OWN],
+    ['is in the header', { start: `<header><p>${OWN}</p></header>` }, OWN],
     ['stands with the headline', { above: `<footer>${HEADLINE}<div class="intro">${OWN}</div></footer>` }, OWN],
     [
       'is no slogan under the headline',
@@ -118,4 +136,11 @@ test("whole sections outside the story's container are part of it", () => {
   expect(around('', section)).toHaveLength(2)
   expect(around('', section.repeat(2))).toEqual([])
   expect(around(section.repeat(3), '')).toEqual([])
+})
+
+test('a block that is named as a paragraph is part of the story, wherever it stands', () => {
+  const after = (name) =>
+    outsiders(linesOf(parseHtml(`<div class="copy">${HALF}</div><div class="${name}"><p>Tickets cost nine euros.</p></div>`)))
+  expect(after('box')).toHaveLength(1)
+  expect(after('block-paragraph')).toEqual([])
 })

@@ -9,7 +9,7 @@ import { withoutClutter } from './extraction/clutter'
 import { gatesIn } from './extraction/gates'
 import { withoutLeftovers } from './extraction/leftovers'
 import { mainPartOf } from './extraction/mainPart'
-import { headlineAmong, type Metadata, metadataOf } from './extraction/metadata'
+import { headlinesAmong, type Metadata, metadataOf } from './extraction/metadata'
 import { type NextPage, nextPageOf } from './extraction/paging'
 import { withoutPointers } from './extraction/pointers'
 import { findArticle } from './extraction/readability'
@@ -63,11 +63,11 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   if (!parsed) return null
   const { nodes, elements, baseUrl, metadata } = parsed
   const { hasLogin, hasForm } = gatesIn(nodes)
-  const headline = headlineAmong(elements, metadata.title)
+  const headline = headlinesAmong(elements, metadata.title).at(0)
   const nextPage = nextPageOf(elements, page.url, baseUrl, pageNumber)
   yield
 
-  const body = yield* withPlainImages(withoutTeasers(mainPartOf(withoutClutter(nodes), metadata.title), baseUrl), baseUrl)
+  const body = yield* withPlainImages(withoutTeasers(mainPartOf(withoutClutter(nodes, headline), metadata.title), baseUrl), baseUrl)
   yield
   const found = findArticle(body, metadata.title)
   yield

@@ -118,6 +118,17 @@ export function elementsOf(nodes: HtmlNode[], tag?: string): HtmlElement[] {
   return found
 }
 
+/** An element and those around it, the innermost first. Empty when it is not there. */
+export function pathTo(wanted: HtmlElement, nodes: HtmlNode[]): HtmlElement[] {
+  for (const node of nodes) {
+    if (typeof node === 'string') continue
+    if (node === wanted) return [node]
+    const inner = pathTo(wanted, node.children)
+    if (inner.length > 0) return [...inner, node]
+  }
+  return []
+}
+
 export function textOf(nodes: HtmlNode[]): string {
   let text = ''
   for (const node of nodes) text += typeof node === 'string' ? node : textOf(node.children)

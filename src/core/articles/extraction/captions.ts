@@ -1,6 +1,8 @@
 import { figureOf, type Line } from './lines'
 
 const LONGEST_PLACEHOLDER = 15
+/** Past this, it is a gallery's own text, and worth reading without its picture. */
+const LONGEST_CAPTION = 400
 
 /** The credits, counters and player controls beside a picture that has a caption. */
 export function figureLabels(lines: Line[]): Line[] {
@@ -21,7 +23,11 @@ export function strayCaptions(lines: Line[]): Line[] {
   for (let end = 0; end <= lines.length; end++) {
     if (lines[end]?.kind === 'caption') continue
     const neighbours: (Line | undefined)[] = [lines[start - 1], lines[end]]
-    strays.push(...lines.slice(start, end).filter((caption) => !neighbours.some((line) => line && isDescribed(line, caption))))
+    strays.push(
+      ...lines
+        .slice(start, end)
+        .filter((caption) => caption.text.length <= LONGEST_CAPTION && !neighbours.some((line) => line && isDescribed(line, caption)))
+    )
     start = end + 1
   }
   const emptied = new Set(strays.map(figureOf).filter(Boolean))

@@ -44,6 +44,13 @@ export function isProse({ kind, text }: Line): boolean {
   return lengthInWords(text) >= (SENTENCE_END.test(text.slice(-5)) ? SHORTEST_SENTENCE_WORDS : LONGEST_LABEL.words)
 }
 
+export function lowerTextOf(lines: Line[]): string {
+  return lines
+    .map(({ text }) => text)
+    .join(' ')
+    .toLowerCase()
+}
+
 export function figureOf({ around }: Line): HtmlElement | undefined {
   return around.findLast(({ tag }) => tag === 'figure')
 }

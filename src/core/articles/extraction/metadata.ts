@@ -33,6 +33,7 @@ const BEFORE_SITE_NAME = /^(.{10,})\s[|\-–—·»:]+\s.{1,40}$/
 const LONGEST_NAME = 100
 const LONGEST_TITLE = 300
 const MOST_HEADINGS = 60
+const MOST_HEADLINES = 3
 
 export function metadataOf(elements: HtmlElement[], linkedData: string[], baseUrl: string): Metadata {
   const tagged = (name: string): HtmlElement[] => elements.filter(({ tag }) => tag === name)
@@ -67,10 +68,9 @@ export function metadataOf(elements: HtmlElement[], linkedData: string[], baseUr
   }
 }
 
-/** The element that shows the title. A bar at the top of the page may show it too, in a lesser heading. */
-export function headlineAmong(elements: HtmlElement[], title: string): HtmlElement | undefined {
-  const showing = elements.filter((node) => (node.tag === 'h1' || node.tag === 'h2') && lineOf(node) === title)
-  return showing.find(({ tag }) => tag === 'h1') ?? showing[0]
+/** The headings that show the title, the top level first. A bar at the top of the page may show it too. */
+export function headlinesAmong(elements: HtmlElement[], title: string): HtmlElement[] {
+  return ['h1', 'h2'].flatMap((tag) => elements.filter((node) => node.tag === tag && lineOf(node) === title)).slice(0, MOST_HEADLINES)
 }
 
 /** The heading that a title repeats is the title without the site's name. */

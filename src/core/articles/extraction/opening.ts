@@ -8,9 +8,11 @@ const MOST_BYLINES = 6
 const LINES_PAST_STANDFIRST = 3
 
 /** The Reader has its own place for the headline. A heading may add a kicker to the title, and a title the site's name. */
-export function headline(lines: Line[], { title }: Metadata): Line[] {
+export function headline(lines: Line[], { title, headings }: Metadata): Line[] {
   const titleWords = wordsOf(title)
-  return lines.slice(0, lines.findIndex(isProse) + LINES_PAST_STANDFIRST).filter(({ kind, text }) => {
+  return lines.slice(0, lines.findIndex(isProse) + LINES_PAST_STANDFIRST).filter(({ node, kind, text }) => {
+    // A title for search engines may be in other words than the headline.
+    if (node.tag === 'h1' && text === headings[0] && !headings.includes(title)) return true
     if (kind !== 'heading') return kind === 'text' && text === title
     const words = wordsOf(text)
     const [shorter, longer] = [words, titleWords].sort((one, other) => one.length - other.length)

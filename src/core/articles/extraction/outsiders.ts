@@ -1,8 +1,9 @@
 import { tagSet } from '../tree'
-import { figureOf, isProse, type Line } from './lines'
+import { figureOf, isProse, type Line, lowerTextOf } from './lines'
 import { shareFound, shareOnSubject } from './overlap'
 
 const CONTAINERS = tagSet('article div main section')
+const STORY_PART = /paragraph|faq|accordion/i
 const LEAST_STORY_SHARE = 0.5
 const LEAST_SHARED = 0.55
 const LARGEST_EDGE = { share: 0.25, length: 1000, sections: 1 }
@@ -21,11 +22,15 @@ export function outsiders(lines: Line[]): Line[] {
   const isInside = ({ around }: Line): boolean => around.some(({ attributes }) => attributes.class === home)
   // The first sentences may be a standfirst, but by the second the story has begun.
   const secondProse = lines.filter(isProse).at(1)
-  const [start, end] = [lines.findIndex((line) => line === secondProse || isInside(line)), lines.findLastIndex(isInside) + 1]
+  const [start, end] = [
+    lines.findIndex((line) => line === secondProse || isInside(line)),
+    lines.findLastIndex((line) => placeOf(line) === home) + 1
+  ]
   const styles = new Set(lines.slice(start, end).map(styleOf))
   const isOutsider = (line: Line): boolean =>
     (line.kind === 'text' || line.kind === 'heading') &&
     !figureOf(line) &&
+    !STORY_PART.test(placeOf(line)) &&
     !styles.has(styleOf(line)) &&
     shareFound(home.split(/\s+/), placeOf(line).split(/\s+/)) < 0.5
   const isSmall = (edge: Line[]): boolean =>
@@ -35,11 +40,7 @@ export function outsiders(lines: Line[]): Line[] {
   const after = lines.slice(end).filter(isOutsider)
   const strangers = [before, after].filter(isSmall).flat()
   if (strangers.length === 0) return []
-  const story = lines
-    .slice(start, end)
-    .map(({ text }) => text)
-    .join(' ')
-    .toLowerCase()
+  const story = lowerTextOf(lines.slice(start, end))
   return strangers.filter(({ text }) => shareOnSubject(text, story) <= LEAST_SHARED)
 }
 

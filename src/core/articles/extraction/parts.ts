@@ -14,6 +14,7 @@ const FURNITURE_NAMES = tagSet(`
   disclaimer disclosure meta newsletter postmetadata promo rating ratings share sharing signup subscribe tags timestamp`)
 const FURNITURE_PHRASE = /related[a-z]|read(ing)?[-_]?time|(read|see)[-_]?(also|next)|most[-_]?(read|viewed)|tag[-_]list/i
 const FURNITURE_ID = /(^|[-_])(ads?|author|cookie|newsletter|related|share|signup|subscribe)([-_]|$)/i
+const WIDGET_ID = /(^|[-_])(comments|consent)|Comments|Consent/
 const FURNITURE_PROPERTIES = tagSet('author dateModified datePublished keywords publisher')
 const LABEL_NAMES = tagSet(`
   adsense adslot adunit advertising attribution btn button counter credit credits donate donation eyebrow feedback follow kicker nocontent
@@ -28,10 +29,10 @@ const DESCRIPTIVE_CLASS = /(^|\s)(tag|category|has|with|no)-\S*/g
 export function partOf(tag: string, { class: classes = '', id = '', itemprop = '' }: Attributes): Part | null {
   if (id === 'comments' || (classes && COMMENT_THREAD.test(classes))) return 'comments'
   if (MARGIN_TAGS.has(tag)) return 'margin'
-  if (tag === 'time' || FURNITURE_PROPERTIES.has(itemprop)) return 'furniture'
+  if (tag === 'time' || tag === 'form' || FURNITURE_PROPERTIES.has(itemprop)) return 'furniture'
   if (MARGIN_NAMES.has(id)) return 'margin'
   // The id of a manual's section is made from its heading.
-  if (id && tag === 'div' && classes !== 'section' && FURNITURE_ID.test(id)) return 'furniture'
+  if (id && tag === 'div' && classes !== 'section' && (FURNITURE_ID.test(id) || WIDGET_ID.test(id))) return 'furniture'
   if (!classes) return null
   let isLabel = false
   for (const word of classes.replace(DESCRIPTIVE_CLASS, '').match(/[A-Z]?[a-z]+/g) ?? []) {

@@ -42,12 +42,14 @@ export function withoutPointers(article: HtmlNode[], pageUrl: string): HtmlNode[
 
 export function leadsToOtherStory({ attributes: { href } }: HtmlElement, pageUrl: string): boolean {
   const address = href && !NOT_A_STORY.test(href) && webAddress(href, pageUrl)
-  return !!address && brandOf(address) === brandOf(pageUrl) && pageKey(address) !== pageKey(pageUrl)
+  // What lies under the page's own address is one of its chapters.
+  return !!address && isSameSite(siteName(address), siteName(pageUrl)) && !`${pageKey(address)}/`.startsWith(`${pageKey(pageUrl)}/`)
 }
 
-/** One site may go by several hosts, such as news.harbour.com and harbour.co.uk. */
-function brandOf(address: string): string | undefined {
-  return /([^.]+)(\.(co|com|org|net|ac|gov|ne|or))?\.[^.]+$/.exec(siteName(address))?.[1]
+/** One site may go by several hosts, such as news.harbour.com and harbour.co.uk. Two subdomains may be two writers' blogs. */
+function isSameSite(one: string, other: string): boolean {
+  const [brand, otherBrand] = [one, other].map((host) => /([^.]+)(\.(co|com|org|net|ac|gov|ne|or))?\.[^.]+$/.exec(host)?.[1])
+  return one === other || (brand === otherBrand && [one, other].some((host) => host.startsWith(`${brand}.`)))
 }
 
 /** Headlines, with at most a label such as "Read also:". */

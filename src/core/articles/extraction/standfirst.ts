@@ -18,12 +18,14 @@ const COMPARED_LETTERS = 40
 export function standfirstAmong(lines: Line[], { description }: Metadata): Line | undefined {
   const [first, ...story] = lines.filter(isProse)
   if (story.length === 0) return undefined
-  return lines.slice(0, lines.indexOf(first) + 1).find(({ node, kind, text, around }) => {
+  return lines.slice(0, lines.indexOf(first) + 1).find((line) => {
+    const { node, kind, text, around } = line
     if ((kind !== 'text' && kind !== 'heading') || !hasLength(text)) return false
-    const own = [node, ...around].filter((outer) => !story.some((line) => line.around.includes(outer)))
+    const own = [node, ...around].filter((outer) => !story.some((later) => later.around.includes(outer)))
     const isNamed = (names: RegExp): boolean => own.some(({ attributes }) => names.test(attributes.class ?? ''))
-    if (isNamed(NAMES) && !lines.some((line) => line.node !== node && isStyledAlike(line.node, node))) return true
-    const isApart = kind === 'heading' || isNamed(LOOSE_NAMES) || !story.some((line) => line.around.at(-1) === around.at(-1))
+    const isInHeader = isProse({ ...line, kind: 'text' }) && own.some(({ tag }) => tag === 'header')
+    if ((isInHeader || isNamed(NAMES)) && !lines.some((other) => other !== line && isStyledAlike(other.node, node))) return true
+    const isApart = kind === 'heading' || isNamed(LOOSE_NAMES) || !story.some((later) => later.around.at(-1) === around.at(-1))
     return isApart && isDescription(text, description)
   })
 }
