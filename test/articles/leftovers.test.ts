@@ -109,6 +109,12 @@ describe('the standfirst', () => {
     ['is the description, set apart', { start: `<h2>${DESCRIPTION}</h2>` }, DESCRIPTION],
     ['is named so', { start: `<p class="story-dek">${OWN}</p>` }, OWN],
     ['is in the header', { start: `<header><p>${OWN}</p></header>` }, OWN],
+    ['is under a headline in other words', { above: `<footer><h1>Caught out</h1><span>${DESCRIPTION}</span></footer>` }, DESCRIPTION],
+    [
+      'is not the title again',
+      { above: `<footer>${HEADLINE}<p class="subhead">The tide came early, the tide came early</p></footer>` },
+      null
+    ],
     ['stands with the headline', { above: `<footer>${HEADLINE}<div class="intro">${OWN}</div></footer>` }, OWN],
     [
       'is no slogan under the headline',
@@ -123,6 +129,7 @@ describe('the standfirst', () => {
 
   test("is not the story's first paragraph again", () => {
     expect(extract({ above: HEADLINE, start: `<p>${DESCRIPTION}</p>` }).standfirst).toBeNull()
+    expect(extract({ start: `<h2>${DESCRIPTION}</h2><p>${DESCRIPTION}</p>` }).standfirst).toBeNull()
   })
 })
 

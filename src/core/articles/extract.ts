@@ -14,7 +14,7 @@ import { type NextPage, nextPageOf } from './extraction/paging'
 import { withoutPointers } from './extraction/pointers'
 import { findArticle } from './extraction/readability'
 import { skim } from './extraction/skim'
-import { standfirstUnder } from './extraction/standfirst'
+import { standfirstUnder, unlessRepeated } from './extraction/standfirst'
 import { withoutTeasers } from './extraction/teasers'
 import { withPlainImages } from './images'
 import { type Article, sanitizeParsed } from './sanitize'
@@ -72,7 +72,7 @@ export function* extractInSteps(page: RawDocument, pageNumber: number): Steps<Ex
   const found = findArticle(body, metadata.title)
   yield
   const { story, standfirst: opening } = yield* withoutLeftovers(withoutPointers(found, baseUrl), metadata, baseUrl)
-  const standfirst = opening ?? (headline ? standfirstUnder(headline, elements, story, metadata) : null)
+  const standfirst = unlessRepeated(opening ?? standfirstUnder(elements, story, metadata), story)
   const article = yield* sanitizeParsed(story, baseUrl)
   if (!HAS_TEXT.test(article.html)) return null
   return { ...metadata, ...article, standfirst, url: page.url, nextPage, hasGate: hasLogin || metadata.isForSubscribers, hasForm }
