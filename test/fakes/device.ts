@@ -9,7 +9,7 @@ import { createFakeNotifier } from './notifier'
 import { createFakePlayer } from './player'
 import { createFakeSharing } from './sharing'
 import { createFakeSpeech } from './speech'
-import { openTestSql } from './sql'
+import { openQuickSql } from './sql'
 import { createFakeWeb } from './web'
 
 function createFakeStore() {
@@ -27,7 +27,7 @@ export function createFakeDevice(overrides = {}) {
   const network = { ...createStore('wifi'), check: async () => {} }
   const files = createFakeFiles()
   const web = createFakeWeb(network, clock)
-  const sql = overrides.sql ?? openTestSql()
+  const sql = overrides.sql ?? openQuickSql()
   const intervals = []
   return {
     clock,
