@@ -28,7 +28,7 @@ export default defineConfig({
     launchOptions
   },
   webServer: {
-    command: `npm run -s expo -- export -p web --output-dir ${build} dev && npx tsx dev/server/serve.ts dev/${build} ${port}`,
+    command: `npm run -s expo -- export -p web --no-minify --output-dir ${build} dev && npx tsx dev/server/serve.ts dev/${build} ${port}`,
     cwd: __dirname,
     port,
     reuseExistingServer: process.env.E2E_PORT !== undefined,
