@@ -12,7 +12,7 @@ const isCut = (text: Locator): Promise<boolean> =>
     ({ scrollWidth, clientWidth, scrollHeight, clientHeight }) => scrollWidth > clientWidth || scrollHeight > clientHeight * 1.4
   )
 
-test('long labels wrap, and chips that do not fit wait behind an arrow', async ({ app, dev, page }) => {
+test('long labels wrap, and chips that do not fit wait behind an arrow unless one is chosen', async ({ app, dev, page }) => {
   await dev.subscribe('news', 'podcast')
   expect(await isCut(app.text(ta.pack.title))).toBe(false)
   await app.openList(ta.feeds.allItems)
@@ -26,4 +26,13 @@ test('long labels wrap, and chips that do not fit wait behind an arrow', async (
   await page.setViewportSize({ width: 320, height: 640 })
   await arrow.tap()
   await expect(lastChip).toBeInViewport({ ratio: 1 })
+
+  await app.checkbox(ta.downloads.episodes).tap()
+  await app.listLoaded()
+  await app.button(ta.common.moreFor.replace('{{name}}', ta.feeds.allItems)).tap()
+  await app.choose(ta.list.select)
+  await app.button(ta.import.selectAll).tap()
+  await app.button(ta.common.back).tap()
+  await expect(app.checkbox(ta.downloads.episodes)).toBeInViewport({ ratio: 1 })
+  await expect(arrow).toBeHidden()
 })

@@ -45,7 +45,9 @@ export function FilterBar({ filters, actions = [] }: { filters: Filter[]; action
   // The arrow takes room itself, so other chips or another width are tried without it first.
   const arrangement = [useWindowDimensions().width, ...filters.map(({ label }) => label)].join()
   const [overflowing, setOverflowing] = useState<string | null>(null)
-  const [isUnfolded, setUnfolded] = useState(false)
+  const [wasUnfolded, setUnfolded] = useState(false)
+  // A chosen chip must stay in view, and only the first is sure to fit.
+  const isUnfolded = wasUnfolded || filters.slice(1).some(({ isOn }) => isOn)
   const hasActionChips = filters.some(({ isOn }) => isOn === undefined)
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
