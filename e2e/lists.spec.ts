@@ -105,6 +105,11 @@ test('marks everything, or what is older, as read, and undoes it', async ({ app,
   await expect(app.text('2 items marked as read')).toBeVisible()
   await expect(app.rows).toHaveCount(3)
 
+  await app.chooseFor(NEWS, 'Mark older items as read')
+  await app.choose('Mark older than a week as read')
+  await expect(app.text('0 items marked as read')).toBeVisible()
+  expect(await app.button('Undo').count()).toBe(0)
+
   await app.chooseFor(NEWS, 'Mark all as read')
   await expect(app.text('All caught up')).toBeVisible()
   await app.button('Undo').tap()

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
+import { showNotice } from '@/src/context/overlays'
 import { useServices } from '@/src/context/Services'
 import { lastArrival } from '@/src/core/db/lists'
 import type { ListQuery } from '@/src/types/lists'
@@ -46,8 +47,11 @@ export function useBulkMarks(onMarked?: () => void): BulkMarks {
   const { db, library, errors } = useServices()
   const offerUndo = useOfferUndo()
   const { mutate, isPending } = useMutation({ mutationFn: (work: Promise<void>) => work, onSuccess: onMarked, onError: errors.emit })
-  const report = (change: Promise<Marked>, isRead = false): void =>
-    mutate(offerUndo(change, (count) => t(isRead ? 'list.marked' : 'list.changed', { count })))
+
+  function report(change: Promise<Marked>, isRead = false): void {
+    const describe = (count: number): string => t(isRead ? 'list.marked' : 'list.changed', { count })
+    mutate(change.then(({ count }) => (count > 0 ? offerUndo(change, describe) : showNotice(describe(count)))))
+  }
 
   return {
     isMarking: isPending,
