@@ -16,6 +16,8 @@ export interface Palette extends Material3Scheme {
   /** The accent at its truest, for filled buttons. */
   fill: string
   onFill: string
+  /** Lies over a pressed fill: dark on a light one, light on a dark one. */
+  fillRipple: string
 }
 
 /** Android 12 and later make a palette from the wallpaper. */
@@ -44,7 +46,8 @@ export function paletteOf(accent: Settings['accent'], isDark: boolean): Palette 
   const scheme = schemeOf(accent, isDark ? 'dark' : 'light')
   const bright = !isDark && accent !== 'wallpaper' && ACCENT_COLORS[accent].isBright && ACCENT_COLORS[accent].seed
   const dimmed = isDark ? '#a0a3a5' : '#626668'
-  return { ...scheme, dimmed, fill: bright || scheme.primary, onFill: bright ? scheme.onSurface : scheme.onPrimary }
+  const fillRipple = isDark || bright ? 'rgba(0, 0, 0, 0.16)' : 'rgba(255, 255, 255, 0.2)'
+  return { ...scheme, dimmed, fillRipple, fill: bright || scheme.primary, onFill: bright ? scheme.onSurface : scheme.onPrimary }
 }
 
 /** The dark palette on a ground that an OLED screen leaves unlit. Bars, sheets and cards are darker to match. */

@@ -27,6 +27,13 @@ describe.each([false, true])('dark: %s', (isDark) => {
     expect(pairs.filter((pair) => contrast(...pair) < 4.5)).toEqual([])
   })
 
+  test.each(ACCENTS)('a filled button in %s changes when it is pressed', (accent) => {
+    const { fill, fillRipple } = paletteOf(accent, isDark)
+    const [red, green, blue, alpha] = fillRipple.match(/[\d.]+/g).map(Number)
+    const pressed = channelsOf(fill).map((part, at) => Math.round(part * 255 * (1 - alpha) + [red, green, blue][at] * alpha))
+    expect(contrast(fill, `#${Buffer.from(pressed).toString('hex')}`)).toBeGreaterThan(1.25)
+  })
+
   test.each(ACCENTS)('%s has the hue of its name, and is not washed out', (accent) => {
     const [red, green, blue] = channelsOf(paletteOf(accent, isDark).fill)
     const hue = (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI

@@ -47,6 +47,7 @@ export function Button({
       borderless
       role="button"
       disabled={disabled}
+      rippleColor={mode === 'contained' ? colors.fillRipple : undefined}
       onPress={singleTap({ repeats, onPress: () => loading || onPress() })}
       style={[styles.button, { backgroundColor }, mode === 'outlined' && { borderWidth: 1, borderColor: colors.outline }, style]}>
       <View style={[layout.row, styles.content, mode !== 'text' && styles.roomy]}>
