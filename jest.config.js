@@ -32,7 +32,6 @@ const nativeModules = [
   'use-debounce'
 ]
 
-const dynamicImport = '@babel/plugin-transform-dynamic-import'
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' }
 const allBut = (modules) => `/node_modules/(?!(.*/)?(${modules.join('|')})/)`
 
@@ -42,12 +41,7 @@ const node = {
   testPathIgnorePatterns: ['/test/phone/'],
   testEnvironment: 'node',
   moduleNameMapper,
-  transform: {
-    '\\.m?[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], plugins: [dynamicImport], caller: { name: 'metro', platform: 'web', isServer: true } }
-    ]
-  },
+  transform: { '\\.m?[jt]sx?$': '<rootDir>/test/support/transform.js' },
   transformIgnorePatterns: [allBut(esModules)]
 }
 
@@ -63,7 +57,7 @@ const phone = (platform) => ({
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
-        plugins: [dynamicImport, './test/phone/requireContext.js'],
+        plugins: ['@babel/plugin-transform-dynamic-import', './test/phone/requireContext.js'],
         caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true }
       }
     ]

@@ -10,7 +10,7 @@ async function seriousFaults(page, options) {
   const { violations } = await new AxeBuilder({ page })
     .include('main')
     .setLegacyMode()
-    .options({ iframes: false, ...options })
+    .options({ iframes: false, resultTypes: ['violations'], ...options })
     .analyze()
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
