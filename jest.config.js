@@ -32,6 +32,9 @@ const nativeModules = [
   'use-debounce'
 ]
 
+const plainModules = ['ky', '@exodus/bytes', 'react-native-paper', '@shopify/flash-list', '@testing-library/react-native']
+
+const esbuild = '<rootDir>/test/support/transform.js'
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' }
 const allBut = (modules) => `/node_modules/(?!(.*/)?(${modules.join('|')})/)`
 
@@ -41,7 +44,7 @@ const node = {
   testPathIgnorePatterns: ['/test/phone/'],
   testEnvironment: 'node',
   moduleNameMapper,
-  transform: { '\\.m?[jt]sx?$': '<rootDir>/test/support/transform.js' },
+  transform: { '\\.m?[jt]sx?$': esbuild },
   transformIgnorePatterns: [allBut(esModules)]
 }
 
@@ -53,6 +56,9 @@ const phone = (platform) => ({
   // The bundler takes the sheet's source too. Worklets in its CommonJS build capture the whole of React Native.
   moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: {
+    // These need none of the bundler's plugins.
+    [`/node_modules/(${plainModules.join('|')})/.*\\.js$`]: esbuild,
+    '(?<!node_modules/.*)/src/(core|locales)/.*\\.ts$': esbuild,
     '\\.[jt]sx?$': [
       'babel-jest',
       {

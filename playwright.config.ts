@@ -6,6 +6,14 @@ import { launchOptions } from './e2e/support/chromium'
 const port = Number(process.env.E2E_PORT ?? 8090)
 const build = `dist/web-${port}`
 
+// A page lives for seconds, too short to repay optimizing its code or starting more processes for it.
+const SHORT_VISIT_FLAGS = [
+  '--js-flags=--max-opt=1 --liftoff-only',
+  '--disable-site-isolation-trials',
+  '--in-process-gpu',
+  '--disable-software-rasterizer'
+]
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${port}`,
@@ -26,7 +34,7 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions
+    launchOptions: { ...launchOptions, args: [...(launchOptions.args ?? []), ...SHORT_VISIT_FLAGS] }
   },
   webServer: {
     command: `npm run -s expo -- export -p web --no-minify --output-dir ${build} dev && npx tsx dev/server/serve.ts dev/${build} ${port}`,
